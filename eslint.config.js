@@ -1,0 +1,54 @@
+// Lint rules, and the one direction in which imports may run.
+import js from "@eslint/js";
+import expo from "eslint-config-expo/flat.js";
+import globals from "globals";
+
+const zone = (target, from) => ({ target, from });
+const client = (...folders) => folders.map((folder) => `client/${folder}`);
+const FEATURE_PARTS = "client/components/!(screens)/**";
+
+const ZONES = [
+	zone("rules", ["client", "server"]),
+	zone("server", "client"),
+	zone(client("app", "components", "hooks", "services", "src"), "server"),
+	zone("client/components", "client/app"),
+	zone(FEATURE_PARTS, "client/components/screens"),
+	zone("client/hooks", client("app", "components")),
+	zone("client/src", client("app", "components", "hooks")),
+	zone("client/services", client("app", "components", "hooks", "src")),
+];
+
+export default [
+	{
+		ignores: [
+			"client/dist*",
+			"client/android",
+			"client/ios",
+			"client/.expo",
+			"data",
+			"test-results",
+		],
+	},
+	js.configs.recommended,
+	...expo,
+	{
+		files: ["**/*.{js,jsx,cjs}"],
+		languageOptions: { globals: globals.node },
+		rules: {
+			eqeqeq: ["error", "always", { null: "ignore" }],
+			"no-control-regex": "off",
+			"no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+			"prefer-const": ["error", { destructuring: "all" }],
+			"import/no-restricted-paths": ["error", { basePath: import.meta.dirname, zones: ZONES }],
+			// These parse every imported package, and the bundlers already fail on what they find.
+			"import/namespace": "off",
+			"import/no-named-as-default": "off",
+			"import/no-named-as-default-member": "off",
+		},
+	},
+	{ files: ["client/test/**"], languageOptions: { globals: globals.jest } },
+	{
+		files: ["e2e/**", "bench/**"],
+		rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
+	},
+];
