@@ -1,0 +1,14 @@
+// The stated limits of input. Anything past one is refused at once.
+
+export const LIMITS = {
+	jsonBytes: 1024 * 1024,
+	bulkRecords: 1000,
+	csvBytes: 20 * 1024 * 1024,
+	csvRows: 100_000,
+	containerDepth: 8,
+	name: 200,
+	note: 2000,
+	code: 4000,
+	quantity: 1_000_000_000,
+	pageSize: 1000,
+};

@@ -1,0 +1,29 @@
+// Refusals about access, requests and records.
+import { catalogue } from "../refusal.js";
+
+export const generalRefusals = catalogue({
+	malformed: { status: 400, text: (cause) => cause },
+	notSignedIn: { status: 401, text: "Sign in to continue" },
+	wrongCredentials: { status: 401, text: "Wrong e-mail or password" },
+	noAccess: { status: 403, text: "No access to this company" },
+	roleMissing: { status: 403, text: (role) => `This needs the ${role} role` },
+	companyNotFound: { status: 404, text: "Company not found" },
+	notFound: { status: 404, stale: true, text: (noun) => `${noun} not found` },
+	tooLarge: { status: 413, text: (limit) => `Too large: the limit is ${limit}` },
+	tooManyTries: { status: 429, text: "Too many tries. Wait a few minutes, then try again" },
+	opIdReused: { text: "This clientOpId was already used for another request" },
+	idTaken: { text: "This id is already used by another entry" },
+	duplicate: {
+		text: ({ noun, field, value }) => `A ${noun} with ${field} ${value} already exists`,
+	},
+	archived: { stale: true, text: (name) => `${name} is archived` },
+	lastSupervisor: { text: "The last active supervisor cannot be deactivated or demoted" },
+	fixedByHistory: {
+		text: (sku) => `${sku} has stock movements, so its base unit and tracking are fixed`,
+	},
+	barcodeTaken: { text: ({ barcode, sku }) => `Barcode ${barcode} already belongs to ${sku}` },
+	listedTwice: { text: (what) => `${what} is listed twice` },
+	setUpClosed: { status: 403, text: "This set-up link is not valid, or has been used" },
+	demoClosed: { status: 403, text: "This server does not offer a demo" },
+	demoFull: { status: 429, text: "All demo places are taken. Try again another day" },
+});

@@ -1,0 +1,16 @@
+// How codes, SKUs, lots and names are compared.
+
+/** The form in which two codes are equal: scanners and Caps Lock change case and add spaces. */
+export const fold = (text) => (text ?? "").trim().toLowerCase();
+
+export const sameText = (a, b) => fold(a) === fold(b);
+
+/** The form in which text is searched: folded, and without accents. */
+export const searchable = (text) =>
+	fold(text)
+		.normalize("NFD")
+		.replace(/[\u0300-\u036f]/g, "");
+
+export const searchWords = (query) => searchable(query).split(/\s+/).filter(Boolean);
+
+export const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;

@@ -1,0 +1,99 @@
+// Scale codes, and how a weight becomes a quantity. Weights are kg, kept to the milligram.
+import Big from "big.js";
+import { LIMITS } from "./limits.js";
+import { checkAboveZero, roundQty, toBaseQty } from "./quantities.js";
+import { codeRefusals } from "./refusals/codes.js";
+import { stockRefusals } from "./refusals/stock.js";
+import { cleanScan } from "./scanText.js";
+import { fold } from "./text.js";
+
+const KG_PER_UNIT = new Map([
+	["kg", "1"],
+	["g", "0.001"],
+]);
+const PLAIN_NUMBER = /^(\d+(\.\d*)?|\.\d+)$/;
+
+export const roundKg = (value) => new Big(value).round(6, Big.roundHalfUp).toNumber();
+
+function checkWeight(value) {
+	if (new Big(value).gt(LIMITS.quantity)) throw codeRefusals.weightTooLarge();
+	const weightKg = roundKg(value);
+	if (weightKg <= 0) throw codeRefusals.weightNotPositive();
+	return weightKg;
+}
+
+function valueOf(part, tag, name) {
+	const value = fold(part).startsWith(tag) ? part.trim().slice(tag.length).trim() : "";
+	if (!value) throw codeRefusals.scalePartMissing(name);
+	return value;
+}
+
+function digitsOf(text) {
+	const digits = text.replace(/^[+-] */, "");
+	if (digits.includes(",")) throw codeRefusals.scaleComma();
+	if (/^[\d.]+e[+-]?\d+$/i.test(digits)) throw codeRefusals.scaleExponent();
+	if (!PLAIN_NUMBER.test(digits)) throw codeRefusals.scaleNotNumber(text);
+	if (text.startsWith("-")) throw codeRefusals.weightNotPositive();
+	return digits.replace(/\.$/, "");
+}
+
+/** Reads `SC:<scaleId>;W:<number>;U:kg|g` as `{scaleId, weightKg}`, or names what is wrong. */
+export function readScaleCode(code) {
+	const [scale, weight, unit, ...rest] = cleanScan(code).split(";");
+	const scaleId = valueOf(scale, "sc:", "scale id");
+	const digits = digitsOf(valueOf(weight, "w:", "weight"));
+	const unitCode = valueOf(unit, "u:", "unit");
+	if (!KG_PER_UNIT.has(fold(unitCode))) throw codeRefusals.scaleUnit(unitCode);
+	if (rest.length > 0) throw codeRefusals.scaleExtraPart();
+	return { scaleId, weightKg: checkWeight(new Big(digits).times(KG_PER_UNIT.get(fold(unitCode)))) };
+}
+
+export const scaleCodeFor = (scaleId, number, unit) => `SC:${scaleId};W:${number};U:${unit}`;
+
+/** The weighing that a body's `scaleCode`, `weightKg` and `tareKg` describe, or null. */
+export function weighingOf({ scaleCode, weightKg, tareKg }) {
+	const typed = weightKg != null;
+	if (scaleCode != null && typed) throw codeRefusals.weightTwice();
+	if (scaleCode == null && !typed) {
+		if (tareKg) throw codeRefusals.tareWithoutWeight();
+		return null;
+	}
+	const reading = typed
+		? { scaleId: null, weightKg: checkWeight(weightKg) }
+		: readScaleCode(scaleCode);
+	const weights = { grossKg: reading.weightKg, tareKg: roundKg(tareKg ?? 0) };
+	const netKg = roundKg(new Big(weights.grossKg).minus(weights.tareKg));
+	if (netKg <= 0) throw codeRefusals.tareTooHeavy(weights);
+	return {
+		weightKg: netKg,
+		...weights,
+		scaleId: reading.scaleId,
+		scaleCode: scaleCode ?? null,
+		typed,
+	};
+}
+
+export const isKeptByWeight = (product) => KG_PER_UNIT.has(fold(product.baseUnit));
+
+/** What one base unit weighs in kg, or null when nobody has said. */
+export const kgPerUnit = (product, unitWeightKg) =>
+	KG_PER_UNIT.get(fold(product.baseUnit)) ?? unitWeightKg ?? product.unitWeightKg ?? null;
+
+/** The quantity that a net weight stands for, or null when the product's unit does not tell. */
+export function qtyFromWeight(product, netKg, unitWeightKg) {
+	const perUnit = kgPerUnit(product, unitWeightKg);
+	if (perUnit === null) return null;
+	return roundQty(new Big(netKg).div(perUnit), fold(product.baseUnit) === "pcs" ? 0 : 3);
+}
+
+/** The `{qtyBase, weighing}` of a body with `qty` and `unitCode`, a weight, or both. */
+export function measure(product, body) {
+	const weighing = weighingOf(body);
+	if (body.qty == null && !weighing) throw stockRefusals.quantityMissing();
+	const qtyBase =
+		body.qty == null
+			? qtyFromWeight(product, weighing.weightKg, body.unitWeightKg)
+			: toBaseQty(product, body.qty, body.unitCode);
+	if (qtyBase === null) throw codeRefusals.weightNeedsQuantity(product);
+	return { qtyBase: checkAboveZero(qtyBase), weighing };
+}
