@@ -1,0 +1,3 @@
+// Inventory counts.
+
+export function countRoutes() {}

@@ -1,0 +1,50 @@
+// The embedded database: SQLite with every commit synced to disk.
+import Database from "better-sqlite3";
+import { CompiledQuery, SqliteAdapter, SqliteDialect, SqliteDriver } from "kysely";
+import { LRUCache } from "lru-cache";
+
+class Driver extends SqliteDriver {
+	/** A writer takes the lock at once, since a reader that upgrades later can only fail. */
+	async beginTransaction(connection, { accessMode }) {
+		const begin = accessMode === "read only" ? "begin" : "begin immediate";
+		await connection.executeQuery(CompiledQuery.raw(begin));
+	}
+}
+
+class Adapter extends SqliteAdapter {
+	get supportsTransactionalDdl() {
+		return true;
+	}
+}
+
+function connect(file) {
+	const sqlite = new Database(file);
+	sqlite.pragma("journal_mode = WAL");
+	sqlite.pragma("synchronous = FULL");
+	sqlite.pragma("foreign_keys = ON");
+	const statements = new LRUCache({
+		max: 300,
+		maxSize: 1_000_000,
+		sizeCalculation: (_statement, sql) => sql.length,
+		memoMethod: (sql) => sqlite.prepare(sql),
+	});
+	return { prepare: (sql) => statements.memo(sql), close: () => sqlite.close() };
+}
+
+export class EmbeddedDialect extends SqliteDialect {
+	#config;
+
+	constructor(file) {
+		const config = { database: async () => connect(file) };
+		super(config);
+		this.#config = config;
+	}
+
+	createDriver() {
+		return new Driver(this.#config);
+	}
+
+	createAdapter() {
+		return new Adapter();
+	}
+}

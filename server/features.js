@@ -1,0 +1,30 @@
+// Every feature's routes.
+import { authRoutes } from "./auth/routes.js";
+import { companyRoutes } from "./companies/routes.js";
+import { containerRoutes } from "./containers/routes.js";
+import { countRoutes } from "./counts/routes.js";
+import { demoRoutes } from "./demo/routes.js";
+import { pickingRoutes } from "./picking/routes.js";
+import { productionRoutes } from "./production/routes.js";
+import { putawayRoutes } from "./putaway/routes.js";
+import { catalogueRoutes } from "./records/routes.js";
+import { reportRoutes } from "./reports/routes.js";
+import { stockRoutes } from "./stock/routes.js";
+import { syncRoutes } from "./sync/routes.js";
+import { transferRoutes } from "./transfer/routes.js";
+
+export const FEATURES = [
+	authRoutes,
+	companyRoutes,
+	demoRoutes,
+	catalogueRoutes,
+	stockRoutes,
+	containerRoutes,
+	productionRoutes,
+	countRoutes,
+	pickingRoutes,
+	putawayRoutes,
+	reportRoutes,
+	transferRoutes,
+	syncRoutes,
+];

@@ -1,0 +1,87 @@
+// How features declare routes. Each is signed-in and scoped to a company unless it says `open`.
+import * as z from "zod";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import { hasRole } from "../../rules/roles.js";
+import * as field from "../../rules/schemas/fields.js";
+import { actorOfToken, bearerToken } from "../auth/tokens.js";
+import { runOnce } from "./runOnce.js";
+
+export const envelope = {
+	clientOpId: field.opId,
+	at: field.moment.nullish(),
+	originalUserId: field.id.nullish(),
+};
+
+export const permits = (actor, role) => !role || hasRole(actor.roles, role);
+
+function paramsSchema(path) {
+	const names = [...path.matchAll(/:(\w+)/g)].map(([, name]) => name);
+	return names.length > 0 ? z.object(Object.fromEntries(names.map((n) => [n, field.id]))) : null;
+}
+
+function schemaOf({ path, summary, body, query }) {
+	const params = paramsSchema(path);
+	return { summary, ...(params && { params }), ...(body && { body }), ...(query && { query }) };
+}
+
+function signedInRoute(app, route, handle) {
+	const { path, method, role, bodyLimit } = route;
+	app.route({
+		method,
+		url: path,
+		bodyLimit,
+		schema: schemaOf(route),
+		config: { role: role ?? "member" },
+		attachValidation: true,
+		// Before the body is read, so that a stranger cannot make the server parse one.
+		async onRequest(request) {
+			request.actor = await actorOfToken(app.db, bearerToken(request));
+		},
+		handler(request, reply) {
+			if (!request.validationError) return handle(request, reply);
+			throw permits(request.actor, role)
+				? request.validationError
+				: generalRefusals.roleMissing(role);
+		},
+	});
+}
+
+/** A route for anyone: `run(request, reply)`. */
+export function openRoute(app, { method = "GET", ...route }) {
+	app.route({ method, url: route.path, schema: schemaOf(route), handler: route.run });
+}
+
+/** A route that books nothing: `run(scope, request, reply)`, where `scope` is the actor and `db`. */
+export function readRoute(app, { method = "GET", ...route }) {
+	signedInRoute(app, { method, ...route }, (request, reply) => {
+		if (!permits(request.actor, route.role)) throw generalRefusals.roleMissing(route.role);
+		return route.run({ ...request.actor, db: app.db }, request, reply);
+	});
+}
+
+/**
+ * A write that happens once per `clientOpId`, in one transaction. See `runOnce` for `write`.
+ *
+ * - `body`: the zod fields of the body. A route whose body is a file gives `query` instead.
+ * - `prepare(request)`: slow work before the transaction; its result is `request.prepared`.
+ * - `run(write, request)`: judges and books, and gives the answer.
+ * - `answer(write, result)`: turns the result into a record. A client that sends
+ *   `Prefer: return=minimal` gets `{}` instead.
+ */
+export function writeRoute(app, { method = "POST", status = 200, ...route }) {
+	const input = route.query
+		? { query: z.object({ ...envelope, ...route.query }) }
+		: { body: z.object({ ...envelope, ...route.body }) };
+	signedInRoute(app, { ...route, method, ...input }, async (request, reply) => {
+		const allowed = permits(request.actor, route.role);
+		if (allowed) request.prepared = await route.prepare?.(request);
+		const outcome = await runOnce(app, request, async (write) => {
+			if (!allowed) throw generalRefusals.roleMissing(route.role);
+			const result = await route.run(write, request);
+			if (!route.answer) return { status, result };
+			const minimal = request.headers.prefer === "return=minimal";
+			return { status, result: minimal ? {} : await route.answer(write, result) };
+		});
+		return reply.code(outcome.status).type("application/json").send(outcome.result);
+	});
+}

@@ -1,0 +1,111 @@
+// The wrapper around every write: lock the company, replay or run, store the result, commit.
+import { createHash } from "node:crypto";
+import { Refusal } from "../../rules/refusal.js";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import { hasRole } from "../../rules/roles.js";
+import { isoTime } from "../../rules/time.js";
+
+const REPLAYED_REFUSALS = [409, 422];
+
+/** Nothing that is stored may derive from a password. */
+const withoutSecrets = (key, value) =>
+	/password/i.test(key) || key === "originalUserId" ? undefined : value;
+
+function describeRequest({ method, routeOptions, params, query, body, actor }) {
+	const isFile = Buffer.isBuffer(body);
+	const { clientOpId, at, originalUserId } = isFile ? query : body;
+	const text = JSON.stringify(
+		{ method, route: routeOptions.url, params, body: isFile ? query : body },
+		withoutSecrets,
+	);
+	const hash = createHash("sha256").update(text);
+	if (isFile) hash.update(body);
+	return {
+		clientOpId,
+		at,
+		text,
+		fingerprint: hash.digest("base64url"),
+		// A supervisor may send what someone else left in a device's queue.
+		originalUserId: hasRole(actor.roles, "supervisor") ? (originalUserId ?? null) : null,
+	};
+}
+
+/** Raising the revision also locks the company's row, so its writes run one at a time. */
+async function lockCompany(db, companyId) {
+	const company = await db
+		.updateTable("companies")
+		.set((eb) => ({ rev: eb("rev", "+", 1) }))
+		.where("id", "=", companyId)
+		.returning("rev")
+		.executeTakeFirst();
+	if (!company) throw generalRefusals.notSignedIn();
+	return company.rev;
+}
+
+async function firstOutcome(db, actor, sent) {
+	const first = await db
+		.selectFrom("operations")
+		.select(["userId", "originalUserId", "fingerprint", "status", "result"])
+		.where("companyId", "=", actor.companyId)
+		.where("clientOpId", "=", sent.clientOpId)
+		.executeTakeFirst();
+	if (!first) return null;
+	const sameOwner =
+		(first.originalUserId ?? first.userId) === (sent.originalUserId ?? actor.userId);
+	if (sameOwner && first.fingerprint === sent.fingerprint) return first;
+	const refusal = generalRefusals.opIdReused();
+	return { status: refusal.status, result: JSON.stringify(refusal) };
+}
+
+function commit(app, request, sent, work) {
+	const { actor } = request;
+	return app.db.transaction().execute(async (db) => {
+		const rev = await lockCompany(db, actor.companyId);
+		const first = await firstOutcome(db, actor, sent);
+		if (first) return first;
+
+		const now = isoTime();
+		const at = sent.at ? isoTime(Math.min(Date.parse(sent.at), Date.parse(now))) : now;
+		const { clientOpId, originalUserId, fingerprint } = sent;
+		const entryId = request.body.id ?? clientOpId.toLowerCase();
+		const topics = new Set();
+		const write = { ...actor, db, rev, now, at, clientOpId, originalUserId, entryId, topics };
+
+		const { status, result } = await work(write);
+		const outcome = { status, result: JSON.stringify(result) };
+		await db
+			.insertInto("operations")
+			.values({
+				companyId: actor.companyId,
+				userId: actor.userId,
+				clientOpId,
+				originalUserId,
+				fingerprint,
+				at,
+				...outcome,
+				refusedRequest: status >= 400 ? sent.text : null,
+			})
+			.execute();
+		return { ...outcome, topics };
+	});
+}
+
+/**
+ * Runs `work(write)` unless this `clientOpId` has run before, and gives `{status, result}` as JSON.
+ *
+ * `write` is the actor (`companyId`, `userId`, `roles`, `timeZone`) with the transaction `db`, the
+ * action's `at`, the server's `now`, the `rev` to stamp changed rows with, the `entryId` of what
+ * the action creates, and `topics`: a set to which it adds what devices should hear of.
+ */
+export async function runOnce(app, request, work) {
+	const sent = describeRequest(request);
+	try {
+		const outcome = await commit(app, request, sent, work);
+		if (outcome.topics) app.hints.send(request.actor.companyId, outcome.topics);
+		return outcome;
+	} catch (error) {
+		if (!(error instanceof Refusal) || !REPLAYED_REFUSALS.includes(error.status)) throw error;
+		// The refused work is rolled back, and only its refusal is kept.
+		return commit(app, request, sent, () => ({ status: error.status, result: error }));
+	}
+}

@@ -1,0 +1,3 @@
+// What a device keeps of this feature for work without Wi-Fi.
+
+export const pickingCollections = {};

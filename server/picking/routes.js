@@ -1,0 +1,3 @@
+// Picking orders.
+
+export function pickingRoutes() {}

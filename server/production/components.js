@@ -1,0 +1,71 @@
+// Deducting components, and undoing a deduction.
+import { deductComponent, undoComponent } from "../../rules/production/components.js";
+import * as field from "../../rules/schemas/fields.js";
+import { placeOf } from "../../rules/stock.js";
+import { writeRoute } from "../http/routes.js";
+import { products } from "../records/products.js";
+import { requireRecord } from "../records/store.js";
+import { bookMovements } from "../stock/ledger.js";
+import { loadPlace } from "../stock/places.js";
+import { readOrder, saveOrder } from "./orders.js";
+
+const consumption = (order, entryId, product, place, qtyBase) => ({
+	type: "consume",
+	product,
+	qtyBase,
+	from: placeOf(place),
+	ref: order.id,
+	orderId: order.id,
+	entryId,
+});
+
+async function deduct(write, { params, body }) {
+	const before = await readOrder(write, params.id);
+	const { product, lines } = await loadPlace(write, body);
+	const { order, draws, shortfall } = deductComponent(before, body, { ...write, product, lines });
+	const movements = draws.map(({ line, qtyBase }) => ({
+		...consumption(order, write.entryId, product, line, qtyBase),
+		shortfall,
+	}));
+	await bookMovements(write, movements);
+	return saveOrder(write, before, order);
+}
+
+async function undo(write, { params }) {
+	const before = await readOrder(write, params.id);
+	const { order, use, returns } = undoComponent(before, params.useId, write);
+	const product = await requireRecord(write, products, use.productId);
+	// The material never left, so the reversal is dated like the mistake.
+	const movements = returns.map((draw) => ({
+		...consumption(order, use.id, product, draw, -draw.qtyBase),
+		at: use.at,
+	}));
+	await bookMovements(write, movements);
+	return saveOrder(write, before, order);
+}
+
+export function componentRoutes(app) {
+	const onOrder = { role: "operator", answer: (_write, order) => order };
+
+	writeRoute(app, {
+		...onOrder,
+		path: "/production-orders/:id/component-uses",
+		summary: "Deduct a component, by quantity or by weight",
+		body: {
+			id: field.entryId.optional(),
+			...field.place,
+			qty: field.quantity.nullish(),
+			unitCode: field.name.nullish(),
+			...field.weight,
+			seenQty: field.quantity.nullish(),
+		},
+		run: deduct,
+	});
+
+	writeRoute(app, {
+		...onOrder,
+		path: "/production-orders/:id/component-uses/:useId/reverse",
+		summary: "Undo a deduction by a linked reversal",
+		run: undo,
+	});
+}

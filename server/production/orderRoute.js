@@ -1,0 +1,21 @@
+// Declares a route that changes one order and moves no stock.
+import { writeRoute } from "../http/routes.js";
+import { locations } from "../records/locations.js";
+import { products } from "../records/products.js";
+import { requireRecord } from "../records/store.js";
+import { readOrder, saveOrder } from "./orders.js";
+
+/** `rule(order, request, context)` gives the changed order. */
+export function orderRoute(app, { rule, ...route }) {
+	writeRoute(app, {
+		...route,
+		role: "operator",
+		async run(write, request) {
+			const order = await readOrder(write, request.params.id);
+			await requireRecord(write, locations, request.body.outputLocationId);
+			const product = await requireRecord(write, products, order.productId);
+			return saveOrder(write, order, rule(order, request, { ...write, product }));
+		},
+		answer: (_write, order) => order,
+	});
+}

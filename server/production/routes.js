@@ -1,0 +1,31 @@
+// Production orders and the work on them.
+import * as z from "zod";
+import { ORDER_STATUSES } from "../../rules/production/order.js";
+import * as field from "../../rules/schemas/fields.js";
+import { productionOrderSchema } from "../../rules/schemas/records.js";
+import { whereEqual } from "../http/pages.js";
+import { recordRoutes } from "../records/recordRoutes.js";
+import { componentRoutes } from "./components.js";
+import { orders } from "./orders.js";
+import { outputRoutes } from "./output.js";
+import { registrationRoutes } from "./registrations.js";
+import { stepRoutes } from "./steps.js";
+
+const statuses = field.name
+	.transform((text) => text.split(","))
+	.pipe(z.array(z.enum(ORDER_STATUSES)));
+
+export function productionRoutes(app) {
+	recordRoutes(app, orders, {
+		path: "/production-orders",
+		schema: productionOrderSchema,
+		readRole: "operator",
+		filters: { workCenterId: field.id.optional(), status: statuses.optional() },
+		filter: (query, { workCenterId, status }) =>
+			whereEqual(status ? query.where("status", "in", status) : query, { workCenterId }),
+	});
+	registrationRoutes(app);
+	stepRoutes(app);
+	componentRoutes(app);
+	outputRoutes(app);
+}

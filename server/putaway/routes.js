@@ -1,0 +1,3 @@
+// Receipts and their put-away.
+
+export function putawayRoutes() {}

@@ -1,0 +1,88 @@
+// Products, with their units, barcodes and recipe.
+import { barcodeKey } from "../../rules/gtin.js";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import { fold } from "../../rules/text.js";
+import { insertAll, selectIn } from "../db/batches.js";
+import { requireInUse } from "./store.js";
+
+export function checkListedOnce(values, describe) {
+	const seen = new Set();
+	for (const value of values) {
+		if (seen.has(fold(value))) throw generalRefusals.listedTwice(describe(value));
+		seen.add(fold(value));
+	}
+}
+
+/** Checks the components of a recipe or an order. Those in `kept` may stay archived. */
+export async function checkComponents(write, components, kept = []) {
+	const idsOf = (list) => list.map(({ productId }) => productId);
+	const found = await requireInUse(write, products, idsOf(components), idsOf(kept));
+	checkListedOnce(idsOf(components), (id) => found.get(id).sku);
+}
+
+async function checkStillChangeable({ db }, { id, sku }) {
+	const moved = db.selectFrom("movements").select("id").where("productId", "=", id).limit(1);
+	if (await moved.executeTakeFirst()) throw generalRefusals.fixedByHistory(sku);
+}
+
+async function saveBarcodes({ db, companyId }, { id, barcodes }, before) {
+	if (before) await db.deleteFrom("barcodes").where("productId", "=", id).execute();
+	const keys = [...new Set(barcodes.map(barcodeKey))];
+	const owners = db
+		.selectFrom("barcodes")
+		.innerJoin("products", "products.id", "barcodes.productId")
+		.select(["barcodes.key", "sku"])
+		.where("barcodes.companyId", "=", companyId);
+	const [taken] = await selectIn(owners, "barcodes.key", keys);
+	if (taken) {
+		const barcode = barcodes.find((text) => barcodeKey(text) === taken.key);
+		throw generalRefusals.barcodeTaken({ barcode, sku: taken.sku }, { field: "barcodes" });
+	}
+	await insertAll(
+		db,
+		"barcodes",
+		keys.map((key) => ({ companyId, key, productId: id })),
+	);
+}
+
+export const products = {
+	table: "products",
+	noun: "product",
+	keyField: "sku",
+	searchText: ({ sku, name, barcodes = [] }) => [sku, name, ...barcodes].join(" "),
+	fromRow: (row) => ({
+		sku: row.sku,
+		name: row.name,
+		baseUnit: row.baseUnit,
+		tracking: row.tracking,
+		units: JSON.parse(row.units),
+		barcodes: JSON.parse(row.barcodes),
+		unitWeightKg: row.unitWeightKg,
+		shelfLifeDays: row.shelfLifeDays,
+		recipe: JSON.parse(row.recipe),
+	}),
+	async toRow(write, product, before) {
+		const { sku, name, baseUnit, tracking = "none", barcodes = [], recipe = null } = product;
+		// The base unit needs no entry of its own, but one with factor 1 does no harm.
+		const units = (product.units ?? []).filter(
+			({ code, factor }) => fold(code) !== fold(baseUnit) || factor !== 1,
+		);
+		checkListedOnce([baseUnit, ...units.map(({ code }) => code)], (code) => `Unit ${code}`);
+		if (recipe) await checkComponents(write, recipe.components, before?.recipe?.components);
+		if (before && (before.baseUnit !== baseUnit || before.tracking !== tracking)) {
+			await checkStillChangeable(write, before);
+		}
+		return {
+			sku,
+			name,
+			baseUnit,
+			tracking,
+			units: JSON.stringify(units),
+			barcodes: JSON.stringify(barcodes),
+			unitWeightKg: product.unitWeightKg ?? null,
+			shelfLifeDays: product.shelfLifeDays ?? null,
+			recipe: recipe && JSON.stringify(recipe),
+		};
+	},
+	afterSave: saveBarcodes,
+};

@@ -1,0 +1,64 @@
+// The four routes that every kind of record has: list, read, create and change.
+import * as z from "zod";
+import { flag, pageQuery, readPage, whereWords } from "../http/pages.js";
+import { readRoute, writeRoute } from "../http/routes.js";
+import { readRecord, requireRecord, rowsOf, saveRecord, toRecord } from "./store.js";
+
+/**
+ * `schema` is the record's zod object, and `readRole` who may read (every member by default).
+ * `filters` are the list's extra query fields, which `filter(query, values)` applies.
+ * `detailQuery` are those of GET by id. `prepare(request)` gives fields that are slow to work out.
+ */
+export function recordRoutes(app, kind, options) {
+	const { path, schema, readRole, filters, filter = (query) => query, detailQuery } = options;
+	const fieldsOf = ({ body: { clientOpId, at, originalUserId, ...fields }, prepared }) => ({
+		...fields,
+		...prepared,
+	});
+	const saving = {
+		role: "supervisor",
+		prepare: options.prepare,
+		answer: (write, { id }) => readRecord(write, kind, id),
+	};
+
+	readRoute(app, {
+		path,
+		role: readRole,
+		summary: `List each ${kind.noun}, by ${kind.keyField}`,
+		query: pageQuery({ archived: flag.default(false), ...filters }),
+		run(scope, { query }) {
+			const rows = rowsOf(scope, kind).where("archived", "=", query.archived ? 1 : 0);
+			const matching = filter(whereWords(rows, "search", query.q), query);
+			return readPage(matching, query, { by: "key", toItem: (row) => toRecord(kind, row) });
+		},
+	});
+
+	readRoute(app, {
+		path: `${path}/:id`,
+		role: readRole,
+		summary: `Read a ${kind.noun}`,
+		query: detailQuery && z.object(detailQuery),
+		run: (scope, { params, query }) => readRecord(scope, kind, params.id, query),
+	});
+
+	writeRoute(app, {
+		...saving,
+		path,
+		status: 201,
+		summary: `Create a ${kind.noun}`,
+		body: schema.shape,
+		run: (write, request) => saveRecord(write, kind, fieldsOf(request)),
+	});
+
+	writeRoute(app, {
+		...saving,
+		method: "PATCH",
+		path: `${path}/:id`,
+		summary: `Change a ${kind.noun}`,
+		body: schema.partial().shape,
+		async run(write, request) {
+			const before = await requireRecord(write, kind, request.params.id);
+			return saveRecord(write, kind, fieldsOf(request), before);
+		},
+	});
+}

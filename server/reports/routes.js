@@ -1,0 +1,3 @@
+// Lot tracing.
+
+export function reportRoutes() {}

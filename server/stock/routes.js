@@ -1,0 +1,137 @@
+// Balances, their history, and a supervisor's corrections.
+import * as z from "zod";
+import { fromThousandths, roundQty } from "../../rules/quantities.js";
+import { stockRefusals } from "../../rules/refusals/stock.js";
+import * as field from "../../rules/schemas/fields.js";
+import { stockAdjustmentSchema } from "../../rules/schemas/records.js";
+import { chooseLine, holderKey, placeOf } from "../../rules/stock.js";
+import { fold } from "../../rules/text.js";
+import { containers } from "../containers/containers.js";
+import { familyIds } from "../containers/nesting.js";
+import { pageQuery, readPage, whereEqual, whereWords } from "../http/pages.js";
+import { readRoute, writeRoute } from "../http/routes.js";
+import { locations } from "../records/locations.js";
+import { products } from "../records/products.js";
+import { requireRecord } from "../records/store.js";
+import { bookObservations } from "./ledger.js";
+import { toLine } from "./lines.js";
+import { storedLines } from "./openLines.js";
+import { loadPlace } from "./places.js";
+
+const MOVEMENT_TYPES = ["consume", "produce", "pick", "add", "remove", "putaway", "adjust"];
+
+export const toMovement = (row) => ({
+	id: row.id,
+	type: row.type,
+	productId: row.productId,
+	lot: row.lot,
+	serial: row.serial,
+	qtyBase: fromThousandths(row.qty),
+	fromRef: row.fromRef,
+	toRef: row.toRef,
+	orderId: row.orderId,
+	countId: row.countId,
+	entryId: row.entryId,
+	observationId: row.observationId,
+	note: row.note,
+	userId: row.userId,
+	at: row.at,
+	clientOpId: row.clientOpId,
+});
+
+/** Keeps the rows of the products that match `q`. */
+function whereProduct({ db, companyId }, query, q) {
+	if (!q) return query;
+	const all = db.selectFrom("products").select("id").where("companyId", "=", companyId);
+	return query.where("productId", "in", whereWords(all, "search", q));
+}
+
+async function listStock(scope, { query }) {
+	const { productId, locationId, containerId } = query;
+	await requireRecord(scope, products, productId);
+	await requireRecord(scope, locations, locationId);
+	await requireRecord(scope, containers, containerId);
+	let lines = scope.db
+		.selectFrom("stockLines")
+		.leftJoin("containers", "containers.id", "stockLines.containerId")
+		.selectAll("stockLines")
+		.select("containers.locationId as containerLocationId")
+		.where("qty", ">", 0);
+	if (!productId && !locationId && !containerId) {
+		lines = lines.where("stockLines.companyId", "=", scope.companyId);
+	}
+	if (containerId) lines = lines.where("containerId", "in", await familyIds(scope.db, containerId));
+	if (locationId) {
+		const there = scope.db
+			.selectFrom("containers")
+			.select("id")
+			.where("locationId", "=", locationId);
+		lines = lines.where((eb) =>
+			eb("stockLines.locationId", "=", locationId).or("containerId", "in", there),
+		);
+	}
+	return readPage(whereProduct(scope, whereEqual(lines, { productId }), query.q), query, {
+		by: "stockLines.id",
+		toItem: (row) => ({ ...toLine(row), locationId: row.locationId ?? row.containerLocationId }),
+	});
+}
+
+function listMovements(scope, { query }) {
+	const { type, productId, orderId, countId, lot } = query;
+	const filters = { companyId: scope.companyId, type, productId, orderId, countId };
+	const all = scope.db.selectFrom("movements").selectAll();
+	const matching = whereEqual(all, { ...filters, lotKey: lot && fold(lot) });
+	return readPage(whereProduct(scope, matching, query.q), query, {
+		by: "id",
+		descending: query.newestFirst === "true",
+		toItem: toMovement,
+	});
+}
+
+async function adjustStock(write, { body }) {
+	const { product, place: named, lines } = await loadPlace(write, body);
+	const own = lines.filter((line) => holderKey(line) === holderKey(named));
+	const place = placeOf(chooseLine(product, own, named));
+	if (body.expiry && !place.lot && product.tracking !== "batch") {
+		throw stockRefusals.expiryNeedsLot(product);
+	}
+	const { expiry, note } = body;
+	await bookObservations(write, [
+		{ product, place, qtyBase: roundQty(body.qtyBase), expiry, note },
+	]);
+	return toLine((await storedLines(write.db, [place]))[0]);
+}
+
+export function stockRoutes(app) {
+	const anyId = field.id.optional();
+
+	readRoute(app, {
+		path: "/stock-lines",
+		summary: "List balances above 0",
+		query: pageQuery({ productId: anyId, locationId: anyId, containerId: anyId }),
+		run: listStock,
+	});
+
+	readRoute(app, {
+		path: "/movements",
+		role: "supervisor",
+		summary: "List movements in the order of their booking",
+		query: pageQuery({
+			type: z.enum(MOVEMENT_TYPES).optional(),
+			productId: anyId,
+			orderId: anyId,
+			countId: anyId,
+			lot: field.name.optional(),
+			newestFirst: z.enum(["true", "false"]).optional(),
+		}),
+		run: listMovements,
+	});
+
+	writeRoute(app, {
+		path: "/stock-adjustments",
+		role: "supervisor",
+		summary: "Set the balance of one stock line",
+		body: stockAdjustmentSchema.shape,
+		run: adjustStock,
+	});
+}

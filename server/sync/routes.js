@@ -1,0 +1,70 @@
+// The working set: everything at first, and then only what changed since a device's cursor.
+import * as z from "zod";
+import * as field from "../../rules/schemas/fields.js";
+import { isoTime } from "../../rules/time.js";
+import { selectIn } from "../db/batches.js";
+import { inSnapshot } from "../db/snapshot.js";
+import { permits, readRoute } from "../http/routes.js";
+import { registrationAt } from "../production/registrations.js";
+import { COLLECTIONS } from "./collections.js";
+
+/** A cursor holds only while the database's history and the user's roles are what they were. */
+const cursorBase = (company, roles) => `${company.epoch}_${roles.join("-")}_`;
+
+function revisionOf(cursor, base, latest) {
+	const rev = cursor?.startsWith(base) ? Number(cursor.slice(base.length)) : NaN;
+	return Number.isSafeInteger(rev) && rev <= latest ? rev : null;
+}
+
+async function bookedAmong({ db, companyId }, clientOpIds) {
+	const booked = db
+		.selectFrom("operations")
+		.select("clientOpId")
+		.where("companyId", "=", companyId);
+	const rows = await selectIn(booked.where("status", "<", 300), "clientOpId", clientOpIds);
+	return rows.map(({ clientOpId }) => clientOpId);
+}
+
+async function readChanges(scope, { cursor, unsure = [] }) {
+	const { db, companyId, userId, roles, timeZone } = scope;
+	const company = await db
+		.selectFrom("companies")
+		.select(["rev", "epoch"])
+		.where("id", "=", companyId)
+		.executeTakeFirstOrThrow();
+	const base = cursorBase(company, roles);
+	const since = revisionOf(cursor, base, company.rev);
+
+	const changes = {};
+	for (const [name, collection] of Object.entries(COLLECTIONS)) {
+		if (since === company.rev || !permits(scope, collection.role)) continue;
+		const rows = await collection.read(scope, since);
+		if (rows.length > 0) changes[name] = rows;
+	}
+	const now = isoTime();
+	const workCenterId = (await registrationAt(db, userId, now))?.workCenterId ?? null;
+	return {
+		cursor: base + company.rev,
+		whole: since === null,
+		now,
+		me: { id: "me", userId, roles, timeZone, workCenterId },
+		booked: await bookedAmong(scope, unsure),
+		changes,
+	};
+}
+
+export function syncRoutes(app) {
+	readRoute(app, {
+		path: "/working-set",
+		summary: "What changed since the cursor, and which of the `unsure` clientOpIds that includes",
+		query: z.object({
+			cursor: field.name.optional(),
+			unsure: z
+				.string()
+				.transform((text) => text.split(","))
+				.pipe(field.listOf(field.opId, 200))
+				.optional(),
+		}),
+		run: (scope, { query }) => inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query)),
+	});
+}

@@ -1,0 +1,3 @@
+// CSV import and export.
+
+export function transferRoutes() {}

@@ -1,0 +1,81 @@
+// What the write wrapper and the ledger promise for every route.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { isoTime } from "../../rules/time.js";
+import { apiClient } from "../support/api.js";
+import { createPlant } from "../support/plant.js";
+import { serverForSuite } from "../support/suite.js";
+
+const server = await serverForSuite({ demo: true });
+const plant = await createPlant(server);
+const operator = await plant.operator();
+
+async function deduction(stock) {
+	const part = await plant.product({ name: "Bolt" });
+	await plant.stock(part, stock, { at: isoTime(Date.now() - 60_000) });
+	const order = await plant.runningOrder(operator);
+	const body = { productId: part.id, locationId: plant.shelf.id };
+	return { part, order, body, path: `${order.path}/component-uses` };
+}
+
+test("a repeated clientOpId replays the first answer and books nothing more", async () => {
+	const { part, path, body } = await deduction(10);
+	const sent = { ...body, qty: 3, clientOpId: "repeated-op" };
+	assert.deepEqual(await operator.post(path, sent), await operator.post(path, sent));
+	assert.equal(await plant.balance(part), 7);
+	assert.equal((await operator.refusal(path, { ...sent, qty: 4 }))[0], 422);
+	assert.equal((await plant.refusal(path, sent))[0], 422);
+});
+
+test("a refusal is replayed even after its cause is gone", async () => {
+	const { part, path, body } = await deduction(4);
+	const sent = { ...body, qty: 5, clientOpId: "refused-op" };
+	const refusal = [422, "Not enough stock. Bolt: 4 pcs here, 5 pcs needed"];
+	assert.deepEqual(await operator.refusal(path, sent), refusal);
+	await plant.stock(part, 9);
+	assert.deepEqual(await operator.refusal(path, sent), refusal);
+	assert.equal(await plant.balance(part), 9);
+});
+
+test("a shortfall is a conflict when the balance that the device saw covered it", async () => {
+	const { path, body } = await deduction(4);
+	assert.equal((await operator.refusal(path, { ...body, qty: 5, seenQty: 5 }))[0], 409);
+	assert.equal((await operator.refusal(path, { ...body, qty: 5, seenQty: 4 }))[0], 422);
+});
+
+test("a deduction that arrives after the balance was set is already in that balance", async () => {
+	const { part, path, body } = await deduction(10);
+	const at = isoTime(Date.now() - 1000);
+	await plant.stock(part, 0);
+	await operator.post(path, { ...body, qty: 10, at });
+	assert.equal(await plant.balance(part), 0);
+	const movements = await plant.list(`/movements?productId=${part.id}`);
+	assert.deepEqual(
+		movements.map(({ type, qtyBase }) => `${type} ${qtyBase}`),
+		["adjust 10", "adjust -10", "consume 10", "adjust 10"],
+	);
+});
+
+test("a wrong role is 403, and another company's id is 404", async () => {
+	const { path, body } = await deduction(10);
+	const picker = await plant.member("picker");
+	const stranger = await createPlant(server);
+	assert.equal((await picker.refusal(path, { ...body, qty: 1 }))[0], 403);
+	assert.equal((await stranger.refusal(path, { ...body, qty: 1 }))[0], 404);
+	assert.equal((await apiClient(server.url).refusal(path, body))[0], 401);
+});
+
+test("a demo request gives access to a filled plant", async () => {
+	const open = apiClient(server.url);
+	const { token } = await open.post("/auth/sign-in", await open.post("/demo-requests"));
+	const { changes } = await apiClient(server.url, token).get("/working-set");
+	const statuses = new Set(changes.orders.map(({ status }) => status));
+	assert.deepEqual([...statuses].sort(), [
+		"accepted",
+		"completed",
+		"paused",
+		"released",
+		"running",
+	]);
+	assert.ok((await open.get("/openapi.json")).paths["/production-orders/bulk"].post);
+});
