@@ -1,0 +1,59 @@
+// The providers around the navigator.
+import { QueryClientProvider } from "@tanstack/react-query";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import CrashScreen from "../components/screens/CrashScreen";
+import { useLook } from "../hooks/useLook";
+import { useScanPump } from "../hooks/useScanPump";
+import { prepareSignals } from "../services/device/signals";
+import { queryClient } from "../services/queryClient";
+import { useAccountStore } from "../src/stores/accountStore";
+import { resume, suspend } from "../src/stores/session";
+import Navigation from "./Navigation";
+
+/** Draws nothing, so that its work re-renders nothing else. */
+function Background() {
+	const working = useAccountStore(({ session }) => Boolean(session));
+	useScanPump();
+	useEffect(() => {
+		if (!working) return undefined;
+		// A browser without a wake lock refuses, and its screen then sleeps as usual.
+		activateKeepAwakeAsync().catch(() => {});
+		return () => void deactivateKeepAwake().catch(() => {});
+	}, [working]);
+	return null;
+}
+
+function Resumed({ restarted }) {
+	const [outcome, setOutcome] = useState(null);
+	useEffect(() => {
+		resume().then(
+			() => setOutcome({}),
+			(error) => setOutcome({ error }),
+		);
+	}, []);
+	if (outcome?.error) throw outcome.error;
+	return outcome && <Navigation restarted={restarted} />;
+}
+
+export default function App() {
+	const { dark, colors } = useLook();
+	useEffect(() => {
+		prepareSignals();
+		return () => void suspend();
+	}, []);
+	return (
+		<GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+			<SafeAreaProvider>
+				<QueryClientProvider client={queryClient}>
+					<StatusBar style={dark ? "light" : "dark"} />
+					<CrashScreen>{(restarted) => <Resumed restarted={restarted} />}</CrashScreen>
+					<Background />
+				</QueryClientProvider>
+			</SafeAreaProvider>
+		</GestureHandlerRootView>
+	);
+}

@@ -1,0 +1,52 @@
+// The navigator: entry screens without a session, and with one the screens of the user's roles.
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Platform } from "react-native";
+import { hasRole } from "../../rules/roles";
+import { useLook } from "../hooks/useLook";
+import { useMe } from "../hooks/useWork";
+import { useAccountStore } from "../src/stores/accountStore";
+import { clearError } from "../src/stores/noticeStore";
+import { ENTRY_ROUTES, SET_UP_ROUTE, WORK_ROUTES } from "./routes";
+
+const Stack = createNativeStackNavigator();
+const PATHS = [SET_UP_ROUTE, ...ENTRY_ROUTES, ...WORK_ROUTES].map(({ name, path }) => [
+	name,
+	`app/${path}`,
+]);
+const LINKING = {
+	enabled: Platform.OS === "web",
+	prefixes: [],
+	config: { screens: Object.fromEntries(PATHS) },
+};
+const RESTARTED = { routes: [{ name: "Hub" }] };
+const TITLE = { formatter: () => "Warehouse Scanning" };
+
+export default function Navigation({ restarted }) {
+	const { dark, colors } = useLook();
+	const signedIn = useAccountStore(({ session }) => Boolean(session));
+	const knowsCompany = useAccountStore(({ companyName }) => Boolean(companyName));
+	const roles = useMe()?.roles ?? [];
+	const base = dark ? DarkTheme : DefaultTheme;
+
+	// A shared handheld that knows its company starts at Sign-in.
+	const entry = knowsCompany ? [...ENTRY_ROUTES].reverse() : ENTRY_ROUTES;
+	const routes = signedIn ? WORK_ROUTES.filter(({ role }) => !role || hasRole(roles, role)) : entry;
+	return (
+		<NavigationContainer
+			linking={LINKING}
+			initialState={restarted ? RESTARTED : undefined}
+			documentTitle={TITLE}
+			theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+		>
+			<Stack.Navigator
+				screenOptions={{ headerShown: false }}
+				screenListeners={signedIn ? { blur: clearError } : undefined}
+			>
+				{[...routes, SET_UP_ROUTE].map(({ name, component }) => (
+					<Stack.Screen key={name} name={name} component={component} />
+				))}
+			</Stack.Navigator>
+		</NavigationContainer>
+	);
+}

@@ -1,0 +1,30 @@
+// Every screen as `{name, path, component, role?}`. Paths are those of the web client, under /app.
+import HubScreen from "../../components/screens/HubScreen";
+import ServerEntryScreen from "../../components/screens/ServerEntryScreen";
+import SettingsScreen from "../../components/screens/SettingsScreen";
+import SetUpScreen from "../../components/screens/SetUpScreen";
+import SignInScreen from "../../components/screens/SignInScreen";
+import UnsyncedScreen from "../../components/screens/UnsyncedScreen";
+import { ADMIN_ROUTES } from "./admin";
+import { COUNTING_ROUTES } from "./counting";
+import { PRODUCTION_ROUTES } from "./production";
+import { WAREHOUSE_ROUTES } from "./warehouse";
+import { WEIGHING_ROUTES } from "./weighing";
+
+export const SET_UP_ROUTE = { name: "SetUp", path: "set-up", component: SetUpScreen };
+
+export const ENTRY_ROUTES = [
+	{ name: "ServerEntry", path: "server", component: ServerEntryScreen },
+	{ name: "SignIn", path: "sign-in", component: SignInScreen },
+];
+
+export const WORK_ROUTES = [
+	{ name: "Hub", path: "", component: HubScreen },
+	{ name: "Settings", path: "settings", component: SettingsScreen },
+	{ name: "Unsynced", path: "unsynced", component: UnsyncedScreen },
+	...PRODUCTION_ROUTES,
+	...WEIGHING_ROUTES,
+	...COUNTING_ROUTES,
+	...WAREHOUSE_ROUTES,
+	...ADMIN_ROUTES,
+];

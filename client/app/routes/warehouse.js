@@ -1,0 +1,3 @@
+// The screens of this feature.
+
+export const WAREHOUSE_ROUTES = [];

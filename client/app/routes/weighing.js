@@ -1,0 +1,3 @@
+// The screens of this feature.
+
+export const WEIGHING_ROUTES = [];

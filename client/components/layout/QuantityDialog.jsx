@@ -1,0 +1,35 @@
+// Asks for one quantity of a product on the keypad.
+import { useTypedQty } from "../../hooks/useTypedQty";
+import { useOnce } from "../../hooks/useOnce";
+import { Button, QuantityPad } from "../ui";
+import Dialog from "./Dialog";
+
+/**
+ * `onConfirm({qty, unitCode}, view)` runs inside `attempt`, and the dialog closes once it is
+ * accepted. `offered` is a base quantity to start from. Children go above the figures.
+ */
+export default function QuantityDialog({
+	product,
+	offered,
+	decimals,
+	action = "Confirm",
+	onConfirm,
+	children,
+	...dialog
+}) {
+	const entry = useTypedQty(product.baseUnit, offered);
+	const once = useOnce();
+	async function confirm() {
+		const { qty, unitCode } = entry;
+		if (await once((view) => onConfirm({ qty, unitCode }, view))) dialog.onClose();
+	}
+	const footer = (
+		<Button main title={action} why={entry.qty === null && "Type a quantity"} onPress={confirm} />
+	);
+	return (
+		<Dialog {...dialog} footer={footer}>
+			{children}
+			<QuantityPad product={product} entry={entry} decimals={decimals} />
+		</Dialog>
+	);
+}

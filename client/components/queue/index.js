@@ -1,0 +1,2 @@
+// The list behind the unsynced badge.
+export { default as QueuedAction } from "./QueuedAction";

@@ -1,0 +1,23 @@
+// The foot of a screen or a dialog: the last result, what to scan next, and the main actions.
+import { useNoticeStore } from "../../src/stores/noticeStore";
+import { Banner, Button, Stack } from "../ui";
+import ScanBar from "./ScanBar";
+import Wedge from "./Wedge";
+
+export default function ScanDock({ scan, inFront, style, children }) {
+	const notice = useNoticeStore((store) => (inFront ? store.notice : null));
+	const wedge = inFront && <Wedge />;
+	if (!notice && !scan && !children) return wedge;
+	return (
+		<Stack style={style}>
+			{notice && (
+				<Banner tone={notice.tone} text={notice.text} detail={notice.detail}>
+					{notice.link && <Button title={notice.link.title} onPress={notice.link.open} />}
+				</Banner>
+			)}
+			{scan && <ScanBar prompt={scan.prompt} inFront={inFront} />}
+			{children}
+			{wedge}
+		</Stack>
+	);
+}

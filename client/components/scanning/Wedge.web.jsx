@@ -1,0 +1,87 @@
+// Catches a wedge scanner's keys in a browser, before any focused button can see them.
+import { useEffect, useRef } from "react";
+import { wedgeReader } from "../../services/wedgeStream";
+import { deliverScan } from "../../src/stores/scanStore";
+
+const HIDDEN = {
+	position: "absolute",
+	width: 1,
+	height: 1,
+	opacity: 0,
+	pointerEvents: "none",
+	border: 0,
+	padding: 0,
+};
+const ENDS = { Enter: "\n", Tab: "\t" };
+const STRAY_KEY_MS = 1500;
+const SECOND_END_MS = 100;
+
+// One reader for the page, so that a scan survives a change of screen halfway through.
+const reader = wedgeReader(deliverScan);
+let lastKeyAt = -Infinity;
+
+const isTyping = (element) => element?.matches?.("input, textarea:not([data-wedge])");
+
+function textOf({ key, ctrlKey, altKey, metaKey }) {
+	// Scanners type the GS1 separator as Ctrl+]. Ctrl with Alt is AltGr, which types characters.
+	if (ctrlKey && !altKey) return key === "]" ? "\x1d" : null;
+	return metaKey ? null : (ENDS[key] ?? ([...key].length === 1 ? key : null));
+}
+
+function onKeyDown(event) {
+	const text = event.key && !isTyping(event.target) ? textOf(event) : null;
+	if (text === null) return;
+	const pause = event.timeStamp - lastKeyAt;
+	if (pause > STRAY_KEY_MS) reader.forget();
+	// On their own, Enter, Tab and Space still work the page from a keyboard.
+	if (!reader.hasPartial() && !text.replace(/[\n\t ]/, "") && pause > SECOND_END_MS) return;
+	event.preventDefault();
+	event.stopImmediatePropagation();
+	lastKeyAt = event.timeStamp;
+	reader.add(text);
+}
+
+window.addEventListener(
+	"keydown",
+	(event) => document.querySelector("[data-wedge]") && onKeyDown(event),
+	true,
+);
+
+/** Some scanners insert a code whole instead of typing it, which only a focused field receives. */
+function onInput({ target, timeStamp }) {
+	lastKeyAt = timeStamp;
+	reader.add(target.value);
+	target.value = "";
+}
+
+export default function Wedge() {
+	const field = useRef(null);
+
+	useEffect(() => {
+		const take = () => {
+			const active = document.activeElement;
+			if (isTyping(active) || active?.matches("select") || !document.getSelection().isCollapsed)
+				return;
+			field.current?.focus({ preventScroll: true });
+		};
+		const afterTap = () => setTimeout(take);
+		const frame = requestAnimationFrame(afterTap);
+		window.addEventListener("pointerup", afterTap, true);
+		return () => {
+			cancelAnimationFrame(frame);
+			window.removeEventListener("pointerup", afterTap, true);
+		};
+	}, []);
+
+	return (
+		<textarea
+			ref={field}
+			data-wedge
+			aria-hidden
+			tabIndex={-1}
+			inputMode="none"
+			onInput={onInput}
+			style={HIDDEN}
+		/>
+	);
+}

@@ -1,0 +1,2 @@
+// Scanning: the wedge, the camera and the bar that says what to scan.
+export { default as ScanDock } from "./ScanDock";

@@ -1,0 +1,59 @@
+// Takes an e-mail and a password. A badge fills in the e-mail, never the password.
+import { useRef } from "react";
+import { generalRefusals } from "../../../rules/refusals/general";
+import { signInSchema } from "../../../rules/schemas/access";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { access } from "../../services/access";
+import { serverAddress, useAccountStore } from "../../src/stores/accountStore";
+import { beginSession } from "../../src/stores/session";
+import { EntryCard } from "../layout";
+import { Button, Field } from "../ui";
+
+export default function SignInScreen({ navigation, route }) {
+	const { serverName, companyName } = useAccountStore();
+	const password = useRef(null);
+	const form = useSchemaForm({
+		schema: signInSchema,
+		initialValues: { email: route.params?.email ?? "", password: "" },
+		toInput: (values) => ({ ...values, serverName }),
+		submit: async (credentials) => beginSession(await access.signIn(serverAddress(), credentials)),
+	});
+
+	function badge({ serverName: badgeOf, email = "" }) {
+		if (badgeOf !== serverName) throw generalRefusals.noAccess();
+		form.setFieldValue("email", email);
+		password.current.focus();
+	}
+
+	return (
+		<EntryCard
+			title="Sign in"
+			subtitle={companyName}
+			error={form.status}
+			scan={{ prompt: "Or scan your badge", on: { badge } }}
+		>
+			<Field
+				form={form}
+				name="email"
+				label="E-mail"
+				icon="mail-outline"
+				inputMode="email"
+				autoComplete="username"
+				enterKeyHint="next"
+				onSubmitEditing={() => password.current.focus()}
+			/>
+			<Field
+				form={form}
+				ref={password}
+				name="password"
+				label="Password"
+				icon="lock-closed-outline"
+				secureTextEntry
+				autoComplete="current-password"
+				enterKeyHint="go"
+			/>
+			<Button main title="Sign in" busy={form.isSubmitting} onPress={form.submitForm} />
+			<Button title="Change company" onPress={() => navigation.popTo("ServerEntry")} />
+		</EntryCard>
+	);
+}

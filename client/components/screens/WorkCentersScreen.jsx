@@ -1,0 +1,45 @@
+// Registers the operator at a work center, by scan or by tap.
+import { useProductionScans } from "../../hooks/useProductionScans";
+import { useMe, useView } from "../../hooks/useWork";
+import { attempt } from "../../src/stores/attempt";
+import { Screen } from "../layout";
+import { Card, Empty, Pill, Row } from "../ui";
+
+export default function WorkCentersScreen() {
+	const table = useView((view) => view.workCenters);
+	const centers = table
+		.all()
+		.filter(({ archived }) => !archived)
+		.sort((a, b) => a.name.localeCompare(b.name));
+	const current = useMe()?.workCenterId;
+	const on = useProductionScans();
+	return (
+		<Screen
+			icon="construct-outline"
+			title="Work center"
+			scan={{ prompt: "Scan a work center, or pick one", on }}
+		>
+			{centers.length === 0 ? (
+				<Empty
+					icon="construct-outline"
+					title="No work centers yet"
+					hint="A supervisor adds them in Admin."
+				/>
+			) : (
+				<Card flush>
+					{centers.map((workCenter) => (
+						<Row
+							key={workCenter.id}
+							icon="construct-outline"
+							title={workCenter.name}
+							detail={workCenter.code}
+							onPress={() => attempt(() => on.workCenter({ workCenter }))}
+						>
+							{workCenter.id === current && <Pill tone="emerald" text="Here" />}
+						</Row>
+					))}
+				</Card>
+			)}
+		</Screen>
+	);
+}

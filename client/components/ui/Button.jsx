@@ -1,0 +1,80 @@
+// A button: filled with a gradient when it has a `fill`, and quiet otherwise.
+import { LinearGradient } from "expo-linear-gradient";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { themedStyles, useLook } from "../../hooks/useLook";
+import Icon from "./Icon";
+import Touch from "./Touch";
+import Txt from "./Txt";
+
+/**
+ * `main` is a screen's one main action, amber unless `fill` says otherwise. `why` disables the
+ * button and says why. `label` is its accessible name where the title is not enough.
+ */
+export default function Button({
+	title,
+	label,
+	icon,
+	onPress,
+	main,
+	fill = main ? "amber" : null,
+	tone = "text",
+	why,
+	busy,
+	grow,
+	style,
+}) {
+	const styles = useStyles();
+	const { colors } = useLook();
+	const filled = Boolean(fill) && !why;
+	const ink = why ? "soft" : filled ? "onFill" : tone;
+	return (
+		<Touch
+			label={label ?? title}
+			accessibilityHint={why || undefined}
+			disabled={Boolean(why || busy)}
+			onPress={() => onPress()}
+			style={[styles.button, main && styles.main, grow && styles.grow, why && styles.off, style]}
+		>
+			{filled && <LinearGradient colors={colors.fills[fill]} style={StyleSheet.absoluteFill} />}
+			<View style={styles.face}>
+				{busy ? (
+					<ActivityIndicator color={filled ? colors.onFill : colors.text} />
+				) : (
+					icon && <Icon name={icon} size={20} tone={ink} />
+				)}
+				<Txt bold center size={main ? "strong" : "body"} tone={ink} style={styles.title}>
+					{title}
+				</Txt>
+			</View>
+			{Boolean(why) && (
+				<Txt center size="small" tone="soft">
+					{why}
+				</Txt>
+			)}
+		</Touch>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	button: {
+		minHeight: TOUCH.least,
+		minWidth: TOUCH.least,
+		justifyContent: "center",
+		paddingHorizontal: SPACE.md,
+		paddingVertical: SPACE.xs,
+		borderRadius: RADIUS.lg,
+		backgroundColor: colors.raised,
+		overflow: "hidden",
+	},
+	main: { minHeight: TOUCH.main },
+	grow: { flex: 1 },
+	off: {
+		backgroundColor: "transparent",
+		borderWidth: 1,
+		borderStyle: "dashed",
+		borderColor: colors.line,
+	},
+	face: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: SPACE.sm },
+	title: { flexShrink: 1 },
+}));

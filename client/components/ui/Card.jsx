@@ -1,0 +1,34 @@
+// A rounded card, with a strip in a state's `tone` on top. With `onPress` it is a button.
+import { View } from "react-native";
+import { RADIUS, SPACE } from "../../constants/theme";
+import { themedStyles, useLook } from "../../hooks/useLook";
+import Touch from "./Touch";
+
+/** `flush` leaves out the padding, for a card of rows. `selected` gives the green border. */
+export default function Card({ tone, selected, flush, style, children, ...press }) {
+	const styles = useStyles();
+	const { colors } = useLook();
+	const Frame = press.onPress ? Touch : View;
+	return (
+		<Frame
+			style={[styles.card, !flush && styles.padded, selected && styles.selected, style]}
+			{...press}
+		>
+			{tone && <View style={[styles.strip, { backgroundColor: colors.tones[tone].ink }]} />}
+			{children}
+		</Frame>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	card: {
+		backgroundColor: colors.card,
+		borderRadius: RADIUS.xl,
+		borderWidth: 1,
+		borderColor: colors.line,
+		overflow: "hidden",
+	},
+	padded: { padding: SPACE.lg, gap: SPACE.sm },
+	selected: { borderColor: colors.tones.emerald.ink, backgroundColor: colors.tones.emerald.tint },
+	strip: { position: "absolute", top: 0, left: 0, right: 0, height: 3 },
+}));

@@ -1,0 +1,73 @@
+// Short choices as pills, the active one amber.
+import { ScrollView, View } from "react-native";
+import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { themedStyles } from "../../hooks/useLook";
+import Touch from "./Touch";
+import Txt from "./Txt";
+
+/**
+ * `options` are `{value, label, count?}`. With an array as `value`, several can be on.
+ * `tabs` makes it a row of filter tabs that scrolls sideways.
+ */
+export default function Chips({ label, options, value, onChange, tabs }) {
+	const styles = useStyles();
+	const many = Array.isArray(value);
+	const toggled = (chosen) =>
+		value.includes(chosen) ? value.filter((v) => v !== chosen) : [...value, chosen];
+	const chips = options.map((option) => {
+		const on = many ? value.includes(option.value) : value === option.value;
+		const state = tabs
+			? { role: "tab", "aria-selected": on }
+			: { role: many ? "checkbox" : "radio", "aria-checked": on };
+		return (
+			<Touch
+				key={String(option.value)}
+				{...state}
+				onPress={() => onChange(many ? toggled(option.value) : option.value)}
+				style={[styles.chip, on && styles.on]}
+			>
+				<Txt bold tone={on ? "onFill" : "text"}>
+					{option.label}
+					{option.count != null && (
+						<Txt bold tone={on ? "onFill" : "soft"}>{` ${option.count}`}</Txt>
+					)}
+				</Txt>
+			</Touch>
+		);
+	});
+	if (!tabs)
+		return (
+			<View role={many ? "group" : "radiogroup"} aria-label={label} style={styles.wrap}>
+				{chips}
+			</View>
+		);
+	return (
+		<ScrollView
+			horizontal
+			role="tablist"
+			aria-label={label}
+			showsHorizontalScrollIndicator={false}
+			keyboardShouldPersistTaps="handled"
+			style={styles.tabs}
+			contentContainerStyle={styles.row}
+		>
+			{chips}
+		</ScrollView>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	wrap: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
+	tabs: { flexGrow: 0 },
+	row: { gap: SPACE.sm },
+	chip: {
+		minHeight: TOUCH.least,
+		minWidth: TOUCH.least,
+		alignItems: "center",
+		justifyContent: "center",
+		paddingHorizontal: SPACE.lg,
+		borderRadius: RADIUS.xxl,
+		backgroundColor: colors.raised,
+	},
+	on: { backgroundColor: colors.fills.amber[1] },
+}));

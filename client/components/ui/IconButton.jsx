@@ -1,0 +1,30 @@
+// A square button with only an icon. `label` is its accessible name.
+import { RADIUS, TOUCH } from "../../constants/theme";
+import { themedStyles } from "../../hooks/useLook";
+import Icon from "./Icon";
+import Touch from "./Touch";
+
+export default function IconButton({ icon, label, onPress, active, raised, tone = "text" }) {
+	const styles = useStyles();
+	return (
+		<Touch
+			label={label}
+			onPress={() => onPress()}
+			style={[styles.button, raised && styles.raised, active && styles.active]}
+		>
+			<Icon name={icon} size={24} tone={active ? "onFill" : tone} />
+		</Touch>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	button: {
+		width: TOUCH.least,
+		height: TOUCH.least,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADIUS.lg,
+	},
+	raised: { backgroundColor: colors.raised },
+	active: { backgroundColor: colors.fills.amber[1] },
+}));

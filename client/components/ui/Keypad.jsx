@@ -1,0 +1,60 @@
+// A large on-screen keypad, so that a gloved thumb can type and a scan never lands in a number.
+import { RADIUS, TOUCH } from "../../constants/theme";
+import { themedStyles } from "../../hooks/useLook";
+import Icon from "./Icon";
+import Stack from "./Stack";
+import Touch from "./Touch";
+import Txt from "./Txt";
+
+const ROWS = ["123", "456", "789", ".0<"];
+const NAMES = { ".": "Decimal point", "<": "Delete digit" };
+const MOST_DIGITS = 10;
+
+/** What is typed after one more key. */
+export function afterKey(typed, key, decimals = 3) {
+	if (key === "<") return typed.slice(0, -1);
+	const next = (typed === "" && key === "." ? "0." : typed + key).replace(/^0(?=\d)/, "");
+	const [whole, fraction, extra] = next.split(".");
+	const fits =
+		whole.length <= MOST_DIGITS && extra === undefined && (fraction?.length ?? 0) <= decimals;
+	return fits && (decimals > 0 || fraction === undefined) ? next : typed;
+}
+
+export default function Keypad({ onKey }) {
+	const styles = useStyles();
+	return (
+		<Stack role="group" aria-label="Keypad" gap="sm">
+			{ROWS.map((row) => (
+				<Stack row key={row}>
+					{[...row].map((key) => (
+						<Touch
+							key={key}
+							label={NAMES[key] ?? key}
+							onPress={() => onKey(key)}
+							style={styles.key}
+						>
+							{key === "<" ? (
+								<Icon name="backspace-outline" size={26} tone="text" />
+							) : (
+								<Txt bold size="heading">
+									{key}
+								</Txt>
+							)}
+						</Touch>
+					))}
+				</Stack>
+			))}
+		</Stack>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	key: {
+		flex: 1,
+		minHeight: TOUCH.least + 4,
+		alignItems: "center",
+		justifyContent: "center",
+		borderRadius: RADIUS.lg,
+		backgroundColor: colors.raised,
+	},
+}));

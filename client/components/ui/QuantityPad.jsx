@@ -1,0 +1,77 @@
+// A quantity in large figures, its unit, and the keypad. `entry` comes from `useTypedQty`.
+import { toBaseQty, unitsOf } from "../../../rules/quantities";
+import { refusalOf } from "../../../rules/refusal";
+import { amountText } from "../../../rules/wording";
+import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { themedStyles } from "../../hooks/useLook";
+import Keypad, { afterKey } from "./Keypad";
+import Select from "./Select";
+import Stack from "./Stack";
+import Txt from "./Txt";
+
+function inBaseUnit(product, { qty, unitCode }) {
+	if (qty === null || unitCode === product.baseUnit) return null;
+	let text;
+	return (
+		refusalOf(() => (text = `= ${amountText(product, toBaseQty(product, qty, unitCode))}`))
+			?.message ?? text
+	);
+}
+
+/** `product` needs only `{baseUnit, units}`. */
+export default function QuantityPad({ product, entry, label = "Quantity", decimals }) {
+	const styles = useStyles();
+	const units = unitsOf(product).map(({ code, factor }) => ({
+		value: code,
+		label: factor === 1 ? code : `${code} × ${factor}`,
+	}));
+	const converted = inBaseUnit(product, entry);
+	return (
+		<Stack>
+			<Stack row>
+				<Stack grow gap="none" style={styles.display}>
+					<Txt
+						aria-label={`${label}: ${entry.shown || "none"}`}
+						aria-live="polite"
+						bold
+						size="figure"
+						tone={entry.typed ? "amber" : "text"}
+						lines={1}
+					>
+						{entry.shown || "–"}
+					</Txt>
+					{converted && (
+						<Txt size="small" tone="soft">
+							{converted}
+						</Txt>
+					)}
+				</Stack>
+				{units.length > 1 ? (
+					<Select
+						label="Unit"
+						options={units}
+						value={entry.unitCode}
+						onChange={entry.setUnitCode}
+						style={styles.unit}
+					/>
+				) : (
+					<Txt bold size="title" tone="soft">
+						{product.baseUnit}
+					</Txt>
+				)}
+			</Stack>
+			<Keypad onKey={(key) => entry.setTyped((typed) => afterKey(typed ?? "", key, decimals))} />
+		</Stack>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	display: {
+		minHeight: TOUCH.main,
+		justifyContent: "center",
+		paddingHorizontal: SPACE.md,
+		borderRadius: RADIUS.lg,
+		backgroundColor: colors.page,
+	},
+	unit: { width: 140 },
+}));

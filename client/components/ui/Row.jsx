@@ -1,0 +1,77 @@
+// One row of a card or a list: an icon, a title over a detail, and something on the right.
+import { View } from "react-native";
+import { SPACE, TOUCH } from "../../constants/theme";
+import { themedStyles } from "../../hooks/useLook";
+import Icon from "./Icon";
+import Stack from "./Stack";
+import Touch from "./Touch";
+import Txt from "./Txt";
+
+/** With `checked` true or false, the row is a checkbox. `value` is an amount at its end. */
+export default function Row({
+	icon,
+	tone = "accent",
+	title,
+	detail,
+	value,
+	valueTone = "text",
+	checked,
+	label,
+	onPress,
+	onLongPress,
+	children,
+}) {
+	const styles = useStyles();
+	const isCheck = checked !== undefined;
+	const Frame = onPress ? Touch : View;
+	const press = onPress && {
+		onPress: () => onPress(),
+		onLongPress,
+		label,
+		...(isCheck && { role: "checkbox", "aria-checked": checked }),
+	};
+	return (
+		<Frame style={[styles.row, checked && styles.checked]} {...press}>
+			{isCheck && (
+				<Icon
+					name={checked ? "checkmark-circle" : "ellipse-outline"}
+					size={26}
+					tone={checked ? "emerald" : "soft"}
+				/>
+			)}
+			{icon && !isCheck && <Icon name={icon} tone={tone} />}
+			<Stack grow gap="none">
+				<Txt bold>{title}</Txt>
+				{Boolean(detail) && (
+					<Txt size="small" tone="soft">
+						{detail}
+					</Txt>
+				)}
+			</Stack>
+			{value != null && (
+				<Txt bold tone={valueTone} style={styles.value}>
+					{value}
+				</Txt>
+			)}
+			{children}
+			{onPress && !isCheck && !children && <Icon name="chevron-forward" size={18} />}
+		</Frame>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	row: {
+		minHeight: TOUCH.main,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACE.md,
+		paddingHorizontal: SPACE.lg,
+		paddingVertical: SPACE.sm,
+		// The line above the first row hides under its card's border.
+		marginTop: -1,
+		borderTopWidth: 1,
+		borderColor: colors.line,
+	},
+	checked: { backgroundColor: colors.tones.emerald.tint },
+	value: { maxWidth: "45%", textAlign: "right" },
+}));

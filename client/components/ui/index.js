@@ -1,0 +1,24 @@
+// The shared controls.
+export { default as Banner } from "./Banner";
+export { default as Button } from "./Button";
+export { default as Card } from "./Card";
+export { default as Chips } from "./Chips";
+export { default as Empty, Skeletons } from "./Empty";
+export { default as Field, errorOf } from "./Field";
+export { default as Icon } from "./Icon";
+export { default as IconButton } from "./IconButton";
+export { default as Input } from "./Input";
+export { default as Keypad, afterKey } from "./Keypad";
+export { default as Labelled } from "./Labelled";
+export { default as List } from "./List";
+export { default as Meter } from "./Meter";
+export { default as Pill } from "./Pill";
+export { default as QrCode } from "./QrCode";
+export { default as QuantityPad } from "./QuantityPad";
+export { default as Row } from "./Row";
+export { default as SearchBox } from "./SearchBox";
+export { default as Section } from "./Section";
+export { default as Select } from "./Select";
+export { default as Stack } from "./Stack";
+export { default as Touch } from "./Touch";
+export { default as Txt } from "./Txt";

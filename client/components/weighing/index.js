@@ -1,0 +1,2 @@
+// Components and weights of an order.
+export { default as WeighingSections } from "./WeighingSections";

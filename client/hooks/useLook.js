@@ -1,0 +1,19 @@
+// The current theme and text size, and styles as a memoised function of them.
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { lookFor, TABLET_WIDTH } from "../constants/theme";
+import { usePrefsStore } from "../src/stores/prefsStore";
+
+/** Gives `{dark, colors, type}`. */
+export const useLook = () => usePrefsStore(({ theme, textScale }) => lookFor(theme, textScale));
+
+/** Gives a hook for the styles that `describe(look)` lists. */
+export function themedStyles(describe) {
+	const sheets = new WeakMap();
+	return function useStyles() {
+		const look = useLook();
+		if (!sheets.has(look)) sheets.set(look, StyleSheet.create(describe(look)));
+		return sheets.get(look);
+	};
+}
+
+export const useIsTablet = () => useWindowDimensions().width >= TABLET_WIDTH;

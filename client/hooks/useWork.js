@@ -1,0 +1,28 @@
+// Reading the working set from a screen.
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { hasRole } from "../../rules/roles";
+import { meIn } from "../services/workingSet/view";
+import { useWorkStore } from "../src/stores/workStore";
+
+/** Part of the view: a table or a row. `pick` must give the same object while nothing changes. */
+export const useView = (pick = (view) => view) => useWorkStore(({ view }) => pick(view));
+
+export const useMe = () => useView(meIn);
+
+export const useHasRole = (role) => useView((view) => hasRole(meIn(view)?.roles ?? [], role));
+
+/** False until this user's first fetch on this device. */
+export const useHasData = () => useWorkStore(({ snapshot }) => Boolean(snapshot?.fetchedAt));
+
+/** While this screen is in front, changes to these topics arrive at once instead of by polling. */
+export function useLiveTopics(...topics) {
+	const focused = useIsFocused();
+	const hints = useWorkStore((work) => work.hints);
+	const wanted = topics.join(" ");
+	useEffect(() => {
+		if (!focused || !hints) return;
+		hints.watch(["catalogue", ...wanted.split(" ")]);
+		useWorkStore.getState().sync.refresh();
+	}, [focused, hints, wanted]);
+}

@@ -1,0 +1,5 @@
+// The app's entry point.
+import { registerRootComponent } from "expo";
+import App from "./app/App";
+
+registerRootComponent(App);

@@ -1,0 +1,3 @@
+// Actions of this feature.
+
+export const putawayActions = {};

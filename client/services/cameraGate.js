@@ -1,0 +1,26 @@
+// A camera reports a code in every frame. It counts again only after it has left view.
+
+const OUT_OF_VIEW_MS = 900;
+
+export function cameraGate() {
+	const lastSeen = new Map();
+	let pausedAt = null;
+	return {
+		/** Whether this sighting is a new scan. */
+		admits(code, now) {
+			for (const [seen, at] of lastSeen) if (now - at > OUT_OF_VIEW_MS) lastSeen.delete(seen);
+			const isNew = !lastSeen.has(code);
+			lastSeen.set(code, now);
+			return isNew;
+		},
+		/** While the camera restarts on another screen, no code has left view. */
+		pause(now) {
+			pausedAt ??= now;
+		},
+		resume(now) {
+			if (pausedAt === null) return;
+			for (const [code, at] of lastSeen) lastSeen.set(code, at + now - pausedAt);
+			pausedAt = null;
+		},
+	};
+}

@@ -1,0 +1,2 @@
+// Where a phone keeps its working set.
+export { default as bulkStore } from "@react-native-async-storage/async-storage";

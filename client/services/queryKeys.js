@@ -1,0 +1,9 @@
+// Every react-query key. Each starts with its owner, so no user sees another's cache.
+
+/** Names what one user of one company on one server keeps on this device. */
+export const ownerOf = ({ address, company, user }) => `${address}|${company.id}|${user.id}`;
+
+export const queryKeys = {
+	workingSet: (owner) => [owner, "workingSet"],
+	server: (owner, ...parts) => [owner, "server", ...parts],
+};

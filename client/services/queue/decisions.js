@@ -1,0 +1,52 @@
+// The queue's decisions, as pure functions.
+//
+// An action's status is "pending" (to be sent), "booked" (until a saved snapshot includes it),
+// "failed" (refused: Retry or Discard) or "aside" (its outcome is unknown, and it waits for Retry).
+// A booked bulk action keeps its `skipped` list until the user has seen it.
+
+const FIRST_DELAY_MS = 500;
+const LONGEST_DELAY_MS = 15_000;
+const WORTH_RESENDING = [401, 408, 429];
+
+export const retryDelay = (failures) =>
+	Math.min(FIRST_DELAY_MS * 2 ** (failures - 1), LONGEST_DELAY_MS);
+
+export const isRefusedForGood = ({ status }) => status < 500 && !WORTH_RESENDING.includes(status);
+
+export const isStuck = ({ status }) => status === "failed" || status === "aside";
+
+/** Sent at least once, with no answer that says whether it was booked. */
+export const isUnsure = ({ status, attempts }) =>
+	status === "aside" || (status === "pending" && attempts > 0);
+
+/** What the badge counts. */
+export const isOpen = (action) => action.status !== "booked" || Boolean(action.skipped);
+
+/** Walks the queue, and yields each pending action with whether a `blocks` action holds it back. */
+function* withHolds(actions, blocks) {
+	const blocked = new Set();
+	for (const action of actions) {
+		if (action.status === "booked") continue;
+		const held = action.touches.some((thing) => blocked.has(thing));
+		if (held || blocks(action)) for (const thing of action.touches) blocked.add(thing);
+		if (action.status === "pending") yield { action, held };
+	}
+}
+
+/** The first pending action that shares nothing with an earlier stuck or held one. */
+export function nextToSend(actions) {
+	for (const { action, held } of withHolds(actions, isStuck)) if (!held) return action;
+	return null;
+}
+
+/** The pending actions that wait for a stuck one, or for the one given. */
+export function heldBack(actions, by) {
+	const holds = [...withHolds(actions, by ? (action) => action.key === by.key : isStuck)];
+	return holds.filter(({ held }) => held).map(({ action }) => action);
+}
+
+/** When an action is taken, on the server's clock, after all that the device has seen or done. */
+export function momentOf(now, { clockOffset, serverNow }, lastAction) {
+	const last = lastAction ? Date.parse(lastAction.at) : 0;
+	return new Date(Math.max(now + clockOffset, serverNow + 1, last + 1)).toISOString();
+}

@@ -1,0 +1,128 @@
+// One user's work on this device: the snapshot, the queued actions, and the view of both.
+// Each change is saved before it shows. Sending and fetching are in sync.js.
+import { deviceRefusals } from "../../../rules/refusals/device.js";
+import { generalRefusals } from "../../../rules/refusals/general.js";
+import { hasRole } from "../../../rules/roles.js";
+import { ACTIONS } from "../actions/index.js";
+import { oneAtATime } from "../oneAtATime.js";
+import { ownerOf } from "../queryKeys.js";
+import { savedSnapshot } from "../workingSet/savedSnapshot.js";
+import { changesIn, firstSnapshot } from "../workingSet/snapshot.js";
+import { draftOf, meIn } from "../workingSet/view.js";
+import { isOpen, momentOf } from "./decisions.js";
+import { applyAction, overlay } from "./overlay.js";
+import { savedQueue } from "./savedQueue.js";
+
+/** `device` is `{storage, bulkStore, newId, now}`. `onChange` gets `{snapshot, actions, view}`. */
+export async function openQueue(session, device, onChange) {
+	const stored = savedQueue(device.storage, ownerOf(session));
+	const cache = savedSnapshot(device.bulkStore, ownerOf(session));
+	const inTurn = oneAtATime();
+	const inSaveTurn = oneAtATime();
+	let state = {
+		snapshot: (await cache.load()) ?? firstSnapshot(session),
+		actions: await stored.load(),
+	};
+
+	function publish(changes) {
+		state = { ...state, ...changes };
+		if (!changes.view) state.view = overlay(state.snapshot, state.actions);
+		onChange(state);
+	}
+
+	/** The queue comes first: when the store is full, the caches give way. */
+	async function save(action) {
+		await stored.save(action).catch(async () => {
+			try {
+				await cache.dropAll();
+				await stored.save(action);
+			} catch {
+				throw deviceRefusals.storeFull();
+			}
+		});
+	}
+
+	async function remove(actions, changes) {
+		await stored.remove(actions);
+		const gone = new Set(actions.map(({ key }) => key));
+		publish({ ...changes, actions: state.actions.filter(({ key }) => !gone.has(key)) });
+	}
+
+	async function perform(kind, input) {
+		const { role, create } = ACTIONS[kind];
+		if (!hasRole(meIn(state.view).roles, role)) throw generalRefusals.roleMissing(role);
+		const clientOpId = device.newId();
+		const last = state.actions.at(-1);
+		const action = {
+			key: clientOpId,
+			clientOpId,
+			kind,
+			position: (last?.position ?? 0) + 1,
+			at: momentOf(device.now(), state.snapshot, state.actions.findLast(isOpen)),
+			userName: session.user.name,
+			status: "pending",
+			attempts: 0,
+			lastError: null,
+			...create(state.view, input, clientOpId),
+		};
+		const view = draftOf(state.view);
+		const report = applyAction(view, action);
+		await save(action);
+		publish({ actions: [...state.actions, action], view });
+		return { ...action, report };
+	}
+
+	async function update(key, changesOf) {
+		const before = state.actions.find((action) => action.key === key);
+		const changes = before && changesOf(before);
+		if (!changes) return null;
+		const action = { ...before, ...changes };
+		// A full store must not stop the queue from draining, unless a new id would be forgotten.
+		await save(action).catch((error) => {
+			if (changes.clientOpId) throw error;
+		});
+		const showsAsBefore = (before.status === "failed") === (action.status === "failed");
+		const actions = state.actions.map((other) => (other === before ? action : other));
+		publish({ actions, view: showsAsBefore ? state.view : null });
+		return action;
+	}
+
+	/** A booked action leaves the device only once a saved snapshot shows it instead. */
+	async function saveSnapshot() {
+		const { snapshot } = state;
+		await cache.save(snapshot).catch(cache.drop);
+		await inTurn(async () => {
+			const included = new Set(snapshot.included);
+			const settled = state.actions.filter(
+				(action) => !isOpen(action) && included.has(action.clientOpId),
+			);
+			if (settled.length > 0) await remove(settled, { view: state.view });
+		});
+	}
+
+	publish({});
+	return {
+		state: () => state,
+
+		/** Judges an action, saves it, and only then shows it. A refusal is thrown, and leaves no trace. */
+		perform: (kind, input) => inTurn(() => perform(kind, input)),
+
+		/** Changes an action by `changesOf(action)`, unless that gives null. */
+		update: (key, changesOf) => inTurn(() => update(key, changesOf)),
+
+		/** Drops the actions that pass `test`. */
+		discard: (test) => inTurn(() => remove(state.actions.filter(test))),
+
+		takeSnapshot: (snapshot, answer) =>
+			inTurn(() => {
+				cache.noteChanges(changesIn(answer, state.snapshot), answer.whole);
+				const same = snapshot.view === state.snapshot.view && snapshot.included.length === 0;
+				publish({
+					snapshot,
+					view: same && state.snapshot.included.length === 0 ? state.view : null,
+				});
+			}),
+
+		saveSnapshot: () => inSaveTurn(saveSnapshot),
+	};
+}

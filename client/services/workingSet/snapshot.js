@@ -1,0 +1,44 @@
+// A snapshot is the server's state as a device last fetched it, with the facts of that fetch:
+// `{view, cursor, included, fetchedAt, loadedAt, serverNow, clockOffset}`. `included` lists the
+// queued actions whose effect the view already holds.
+import { meIn, mergeChanges, viewOf } from "./view.js";
+
+/** Starting over once a shift drops the finished work that changes alone would pile up. */
+const RELOAD_AFTER_MS = 12 * 3_600_000;
+
+export function firstSnapshot({ user, roles, company, clockOffset = 0 }) {
+	const me = { id: "me", userId: user.id, roles, timeZone: company.timeZone, workCenterId: null };
+	return {
+		view: viewOf({ me: [me] }),
+		cursor: null,
+		included: [],
+		fetchedAt: null,
+		serverNow: 0,
+		clockOffset,
+	};
+}
+
+export const cursorAt = ({ cursor, loadedAt }, now) =>
+	Math.abs(now - loadedAt) < RELOAD_AFTER_MS ? cursor : undefined;
+
+/** The rows that an answer of `GET /working-set` changes, by table. */
+export function changesIn(answer, snapshot) {
+	const sameMe = !answer.whole && JSON.stringify(answer.me) === JSON.stringify(meIn(snapshot.view));
+	return sameMe ? answer.changes : { ...answer.changes, me: [answer.me] };
+}
+
+/** `acknowledged` are the actions that the server had booked before the fetch began. */
+export function nextSnapshot(snapshot, answer, acknowledged, now) {
+	const changes = changesIn(answer, snapshot);
+	const merge = () =>
+		Object.keys(changes).length > 0 ? mergeChanges(snapshot.view, changes) : snapshot.view;
+	return {
+		view: answer.whole ? viewOf(changes) : merge(),
+		cursor: answer.cursor,
+		included: [...acknowledged, ...answer.booked],
+		fetchedAt: now,
+		loadedAt: answer.whole ? now : snapshot.loadedAt,
+		serverNow: Date.parse(answer.now),
+		clockOffset: Date.parse(answer.now) - now,
+	};
+}

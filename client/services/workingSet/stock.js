@@ -1,0 +1,56 @@
+// Stock as a device sees it, and the movements that queued actions make on it.
+import { familyOf } from "../../../rules/containers.js";
+import { minus, plus } from "../../../rules/quantities.js";
+import {
+	checkTracking,
+	holderKey,
+	placeKey,
+	placeOf,
+	shortfallRefusal,
+} from "../../../rules/stock.js";
+
+export const childrenIn = (view) => (id) => view.containers.by("parent", id);
+
+/** The lines of a container and its nested packages, or else the loose ones at a location. */
+export function linesAt(view, { containerId, locationId }) {
+	if (!containerId) return view.stockLines.by("holder", holderKey({ locationId }));
+	return familyOf({ id: containerId }, childrenIn(view)).flatMap(({ id }) =>
+		view.stockLines.by("holder", holderKey({ containerId: id })),
+	);
+}
+
+/** All stock at a location, loose and in containers. */
+export const linesAtLocation = (view, locationId) =>
+	[
+		{ locationId },
+		...view.containers.by("location", locationId).map(({ id }) => ({ containerId: id })),
+	].flatMap((holder) => view.stockLines.by("holder", holderKey(holder)));
+
+export const locationIdOf = (view, { containerId, locationId }) =>
+	containerId ? view.containers.get(containerId)?.locationId : locationId;
+
+/** "A-01", or "BIN-30 at A-01". */
+export function placeText(view, place) {
+	const container = view.containers.get(place.containerId)?.code;
+	const location = view.locations.get(locationIdOf(view, place))?.code;
+	return [container, location].filter(Boolean).join(" at ");
+}
+
+export const lineAt = (view, place) =>
+	view.stockLines.get(placeKey(place)) ?? { ...placeOf(place), expiry: null, qtyBase: 0 };
+
+/** Moves `qtyBase` out of `from` and into `to`, either of which may be left out. */
+export function moveStock(draft, { product, qtyBase, from, to, expiry, at }) {
+	const source = from && lineAt(draft, from);
+	if (source && source.qtyBase < qtyBase) throw shortfallRefusal(product, source, qtyBase);
+	checkTracking(product, to ?? from, qtyBase);
+	if (source) draft.put("stockLines", { ...source, qtyBase: minus(source.qtyBase, qtyBase) });
+	if (!to) return;
+	const target = lineAt(draft, to);
+	draft.put("stockLines", {
+		...target,
+		qtyBase: plus(target.qtyBase, qtyBase),
+		expiry: expiry ?? target.expiry ?? source?.expiry ?? null,
+		receivedAt: target.receivedAt ?? source?.receivedAt ?? at,
+	});
+}

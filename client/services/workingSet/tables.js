@@ -1,0 +1,41 @@
+// The tables of the working set. Their names and rows are those of `GET /working-set`.
+import { barcodeKey } from "../../../rules/gtin.js";
+import { holderKey, placeKey } from "../../../rules/stock.js";
+import { fold } from "../../../rules/text.js";
+
+const CHUNKS = 64;
+
+/** Which of a table's saved chunks holds the row with this key. */
+export function chunkOf(key) {
+	let hash = 0;
+	for (let i = 0; i < key.length; i++) hash = (hash * 31 + key.charCodeAt(i)) % 1_000_003;
+	return hash % CHUNKS;
+}
+
+function table(indexes = {}, { keyOf = (row) => row.id, keep = () => true } = {}) {
+	return { keyOf, keep, indexes: { ...indexes, chunk: (row) => chunkOf(keyOf(row)) } };
+}
+
+const code = (field) => (row) => fold(row[field]);
+const column = (field) => (row) => row[field];
+
+export const TABLES = {
+	me: table(),
+	people: table(),
+	workCenters: table({ code: code("code") }),
+	locations: table({ code: code("code") }),
+	products: table({ code: code("sku"), barcode: (row) => row.barcodes.map(barcodeKey) }),
+	containers: table({
+		code: code("code"),
+		parent: column("parentId"),
+		location: column("locationId"),
+	}),
+	stockLines: table(
+		{ product: column("productId"), holder: holderKey },
+		{ keyOf: placeKey, keep: (line) => line.qtyBase > 0 },
+	),
+	orders: table({ code: code("number"), workCenter: column("workCenterId") }),
+	counts: table({ code: code("code") }),
+	pickOrders: table({ code: code("number") }),
+	receipts: table({ code: code("number") }),
+};

@@ -1,0 +1,29 @@
+// The result of the last scan or tap. An error stays until the next action, and success fades.
+import { create } from "zustand";
+import { signal } from "../../services/device/signals";
+
+const FADE_MS = 3000;
+let fade;
+
+/** A notice is `{tone, text, detail?, link?}`, with the tone "good", "bad" or "info". */
+export const useNoticeStore = create(() => ({ notice: null }));
+
+export function showNotice(notice) {
+	clearTimeout(fade);
+	useNoticeStore.setState({ notice });
+	if (notice?.tone === "good") fade = setTimeout(showNotice, FADE_MS, null);
+}
+
+export function clearError() {
+	if (useNoticeStore.getState().notice?.tone === "bad") showNotice(null);
+}
+
+export function accept(text) {
+	signal("accept");
+	showNotice(text ? { tone: "good", text } : null);
+}
+
+export function reject(text, detail) {
+	signal("reject");
+	showNotice({ tone: "bad", text, detail });
+}

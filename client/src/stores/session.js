@@ -1,0 +1,150 @@
+// Starts and ends a user's work on this device.
+import { device } from "../../services/device";
+import { watchConnection } from "../../services/device/connection";
+import { listenForHints } from "../../services/hints";
+import { createHttp } from "../../services/http";
+import { oneAtATime } from "../../services/oneAtATime";
+import { queryClient } from "../../services/queryClient";
+import { ownerOf } from "../../services/queryKeys";
+import { nextToSend } from "../../services/queue/decisions";
+import { openQueue } from "../../services/queue/queue";
+import { startSync } from "../../services/queue/sync";
+import { plural } from "../../../rules/text";
+import { useAccountStore } from "./accountStore";
+import { reject, showNotice } from "./noticeStore";
+import { usePrefsStore } from "./prefsStore";
+import { setCameraOpen } from "./scanStore";
+import { NO_WORK, useWorkStore } from "./workStore";
+
+const SIGN_OUT_RETRY_MS = 15_000;
+const inTurn = oneAtATime();
+const departures = new Map();
+let stopWork = null;
+
+function tellNews({ label, lastError, skipped }) {
+	const detail = "Open the unsynced list to deal with it";
+	reject(
+		skipped ? `${label}: ${plural(skipped.length, "item")} skipped` : `${label}: ${lastError}`,
+		detail,
+	);
+}
+
+async function startWork(session) {
+	let current = true;
+	const set = (changes) => current && useWorkStore.setState(changes);
+	const http = createHttp({ ...session, onUnauthorized: () => current && expire(session) });
+	const queue = await openQueue(session, device, set);
+	const sync = startSync({
+		session,
+		queue,
+		http,
+		device,
+		queryClient,
+		onOnline: (online) => set({ online }),
+		onNews: tellNews,
+	});
+	const hints = listenForHints(session, {
+		onHint: sync.refresh,
+		onLive(live) {
+			set({ live });
+			sync.wake();
+		},
+	});
+	const stopWatching = watchConnection(sync.wake);
+	set({ sync, http, hints });
+	sync.wake();
+
+	stopWork = () => {
+		current = false;
+		stopWork = null;
+		stopWatching();
+		hints.close();
+		queryClient.removeQueries({ queryKey: [ownerOf(session)] });
+		return sync.stop();
+	};
+}
+
+/** Leaves the screens at once. Gives the end of the last request, which may take a while. */
+function leave(departed) {
+	const stopped = stopWork?.();
+	useAccountStore.setState((account) => ({
+		session: null,
+		departed: [...account.departed, ...departed],
+	}));
+	useWorkStore.setState(NO_WORK);
+	setCameraOpen(false);
+	showNotice(null);
+	return stopped;
+}
+
+/** After a 401 the queue stays on the device, and waits for its user. */
+function expire(session) {
+	if (useAccountStore.getState().session?.token !== session.token) return;
+	leave([]);
+	showNotice({ tone: "bad", text: "You were signed out. Sign in again to send what is waiting" });
+}
+
+/** Sends a signed-out user's queue with their own token, and then revokes that token. */
+function seeOff(session, after) {
+	let [sync, timer, ended] = [null, null, false];
+	function forget() {
+		ended = true;
+		clearTimeout(timer);
+		departures.delete(ownerOf(session));
+		useAccountStore.setState(({ departed }) => ({
+			departed: departed.filter(({ token }) => token !== session.token),
+		}));
+		sync?.stop();
+	}
+	const http = createHttp({ ...session, onUnauthorized: forget });
+	const revoke = () => http.post("/auth/sign-out", {});
+
+	async function tryToFinish(queue) {
+		await sync.wake();
+		if (!ended && !nextToSend(queue.state().actions)) await revoke().then(forget, () => {});
+		if (!ended) timer = setTimeout(tryToFinish, SIGN_OUT_RETRY_MS, queue);
+	}
+
+	departures.set(ownerOf(session), () => {
+		forget();
+		revoke().catch(() => {});
+	});
+	Promise.resolve(after).then(async () => {
+		const queue = await openQueue(session, device, () => {});
+		if (ended) return;
+		sync = startSync({ session, queue, http, device, onOnline() {}, onNews() {}, fetches: false });
+		await tryToFinish(queue);
+	});
+}
+
+/** Loads what the device remembers, and carries on where it stopped. */
+export const resume = () =>
+	inTurn(async () => {
+		await Promise.all([useAccountStore, usePrefsStore].map((store) => store.persist.rehydrate()));
+		const { session, departed } = useAccountStore.getState();
+		for (const gone of departed) if (!departures.has(ownerOf(gone))) seeOff(gone);
+		if (session && !stopWork) await startWork(session);
+	});
+
+export const beginSession = (session) =>
+	inTurn(async () => {
+		if (stopWork) signOut();
+		departures.get(ownerOf(session))?.();
+		await startWork(session);
+		const { address, company } = session;
+		useAccountStore.setState({
+			session,
+			address,
+			serverName: company.serverName,
+			companyName: company.name,
+		});
+		showNotice(null);
+	});
+
+export function signOut() {
+	const { session } = useAccountStore.getState();
+	seeOff(session, leave([session]));
+}
+
+/** Stops all background work, as closing the app does. */
+export const suspend = () => inTurn(() => stopWork?.());

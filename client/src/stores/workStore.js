@@ -1,0 +1,24 @@
+// The signed-in user's working set, active registration and queue, as the screens read them.
+import { create } from "zustand";
+import { viewOf } from "../../services/workingSet/view";
+
+export const NO_WORK = {
+	view: viewOf(),
+	actions: [],
+	snapshot: null,
+	online: true,
+	live: false,
+	sync: null,
+	http: null,
+	hints: null,
+};
+
+export const useWorkStore = create(() => NO_WORK);
+
+export const currentView = () => useWorkStore.getState().view;
+
+/** Judges, saves and queues an action. See services/actions. */
+export const perform = (kind, input) => useWorkStore.getState().sync.perform(kind, input);
+
+/** The server's clock, as well as this device knows it. */
+export const serverNow = () => Date.now() + (useWorkStore.getState().snapshot?.clockOffset ?? 0);
