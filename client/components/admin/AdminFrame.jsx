@@ -1,0 +1,23 @@
+// The frame of a supervisor's screen: a Screen, beside the sidebar where there is room for one.
+import { useRoute } from "@react-navigation/native";
+import { sectionOf } from "../../constants/adminSections";
+import { useIsTablet } from "../../hooks/useLook";
+import { useHasRole } from "../../hooks/useWork";
+import { Screen } from "../layout";
+import { Stack } from "../ui";
+import Sidebar from "./Sidebar";
+
+/** Takes Screen's props. The title and the icon default to those of the route's section. */
+export default function AdminFrame(screen) {
+	const { name, params } = useRoute();
+	const section = sectionOf(name) ?? sectionOf(params?.kind);
+	const [roomy, supervises] = [useIsTablet(), useHasRole("supervisor")];
+	return (
+		<Stack row grow gap="none" align="stretch">
+			{roomy && supervises && <Sidebar activeId={section?.id} />}
+			<Stack grow>
+				<Screen icon={section?.icon} title={section?.title} {...screen} />
+			</Stack>
+		</Stack>
+	);
+}

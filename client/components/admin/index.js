@@ -1,0 +1,2 @@
+// The parts of the supervisor's screens.
+export { default as AdminFrame } from "./AdminFrame";
