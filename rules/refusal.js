@@ -38,13 +38,14 @@ export function catalogue(situations) {
 	);
 }
 
-/** Runs a rule and gives its refusal, or null when it passes. Other errors are thrown on. */
-export function refusalOf(rule) {
+/** Runs a rule, and gives its `{value, refusal}`, one of them null. Other errors are thrown on. */
+export function outcomeOf(rule) {
 	try {
-		rule();
-		return null;
+		return { value: rule(), refusal: null };
 	} catch (error) {
-		if (error instanceof Refusal) return error;
+		if (error instanceof Refusal) return { value: null, refusal: error };
 		throw error;
 	}
 }
+
+export const refusalOf = (rule) => outcomeOf(rule).refusal;

@@ -1,6 +1,8 @@
 // Finds the records that a scan can mean, among those that a device holds.
 import { parseCode } from "./codes.js";
+import { readGs1 } from "./gs1.js";
 import { barcodeKey } from "./gtin.js";
+import { matchingLines } from "./stock.js";
 import { fold } from "./text.js";
 
 /** `byId` kinds carry the record's id after their prefix; the others carry its code. */
@@ -24,16 +26,44 @@ function recordsByCode(view, kind, code) {
 	return view[RECORD_KINDS[kind].table].by("code", fold(code)).filter(inUse);
 }
 
+const productsByBarcode = (view, text) =>
+	view.products.by("barcode", barcodeKey(text)).filter(inUse);
+
+/** A supplier's label may carry a lot or a serial by which this product is not tracked. */
+const asTracked = ({ tracking }, { gtin, lot, serial, expiry, ...facts }) => ({
+	...facts,
+	...(tracking === "batch" && { lot, expiry }),
+	...(tracking === "serial" && { serial }),
+});
+
+/** Of several readings, one with a known lot or serial wins. Otherwise the label is `unclear`. */
+function gs1Matches(view, text) {
+	const labels = readGs1(text);
+	const [product] = labels.length > 0 ? productsByBarcode(view, labels[0].gtin) : [];
+	if (!product) return [];
+	const stock = view.stockLines.by("product", product.id);
+	const readings = labels.map((label) => asTracked(product, label));
+	const known = readings.filter(
+		({ lot, serial }) =>
+			(lot || serial) && matchingLines(stock, { productId: product.id, lot, serial }).length > 0,
+	);
+	const fitting = readings.length === 1 || product.tracking === "none" ? [readings[0]] : known;
+	if (fitting.length !== 1) return [{ kind: "product", product, unclear: true }];
+	const [facts] = fitting;
+	return [{ kind: "product", product, ...facts, ...(facts.weightKg && { scaleCode: text }) }];
+}
+
 function bareMatches(view, text) {
 	const byCode = Object.keys(RECORD_KINDS).flatMap((kind) =>
 		recordsByCode(view, kind, text).map((record) => ({ kind, [kind]: record })),
 	);
-	const byBarcode = view.products.by("barcode", barcodeKey(text)).filter(inUse);
-	return [...byCode, ...byBarcode.map((product) => ({ kind: "product", product }))];
+	const byBarcode = productsByBarcode(view, text).map((product) => ({ kind: "product", product }));
+	return byCode.length + byBarcode.length > 0 ? [...byCode, ...byBarcode] : gs1Matches(view, text);
 }
 
 /**
  * Every meaning of a scan, as `{kind, [kind]: record, lot?, serial?}`, a scale reading or a badge.
+ * A GS1 label may add `expiry`, `count`, and a net `weightKg` with its text as `scaleCode`.
  * A `KB:` code of an order that the device does not hold gives `{kind: "order", order: null}`.
  */
 export function resolveScan(view, text) {

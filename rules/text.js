@@ -14,3 +14,8 @@ export const searchable = (text) =>
 export const searchWords = (query) => searchable(query).split(/\s+/).filter(Boolean);
 
 export const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+
+/** The form in which codes sort: MO-9 comes before MO-10. */
+export const sortable = (text) => fold(text).replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+
+export const ascending = (a, b) => (a < b ? -1 : a > b ? 1 : 0);

@@ -1,5 +1,6 @@
 // Scale codes, and how a weight becomes a quantity. Weights are kg, kept to the milligram.
 import Big from "big.js";
+import { readGs1 } from "./gs1.js";
 import { LIMITS } from "./limits.js";
 import { checkAboveZero, roundQty, toBaseQty } from "./quantities.js";
 import { codeRefusals } from "./refusals/codes.js";
@@ -14,6 +15,9 @@ const KG_PER_UNIT = new Map([
 const PLAIN_NUMBER = /^(\d+(\.\d*)?|\.\d+)$/;
 
 export const roundKg = (value) => new Big(value).round(6, Big.roundHalfUp).toNumber();
+
+export const toKg = (number, unitCode) =>
+	roundKg(new Big(number).times(KG_PER_UNIT.get(fold(unitCode))));
 
 function checkWeight(value) {
 	if (new Big(value).gt(LIMITS.quantity)) throw codeRefusals.weightTooLarge();
@@ -50,6 +54,12 @@ export function readScaleCode(code) {
 
 export const scaleCodeFor = (scaleId, number, unit) => `SC:${scaleId};W:${number};U:${unit}`;
 
+/** A GS1 label's net weight counts as a reading too. */
+function readingOf(code) {
+	const label = readGs1(cleanScan(code)).find(({ weightKg }) => weightKg);
+	return label ? { scaleId: null, weightKg: checkWeight(label.weightKg) } : readScaleCode(code);
+}
+
 /** The weighing that a body's `scaleCode`, `weightKg` and `tareKg` describe, or null. */
 export function weighingOf({ scaleCode, weightKg, tareKg }) {
 	const typed = weightKg != null;
@@ -58,9 +68,7 @@ export function weighingOf({ scaleCode, weightKg, tareKg }) {
 		if (tareKg) throw codeRefusals.tareWithoutWeight();
 		return null;
 	}
-	const reading = typed
-		? { scaleId: null, weightKg: checkWeight(weightKg) }
-		: readScaleCode(scaleCode);
+	const reading = typed ? { scaleId: null, weightKg: checkWeight(weightKg) } : readingOf(scaleCode);
 	const weights = { grossKg: reading.weightKg, tareKg: roundKg(tareKg ?? 0) };
 	const netKg = roundKg(new Big(weights.grossKg).minus(weights.tareKg));
 	if (netKg <= 0) throw codeRefusals.tareTooHeavy(weights);

@@ -3,6 +3,8 @@
 /** "12.5 kg". There is no thousands separator: "1,500" reads as 1.5 in half the world. */
 export const qtyText = (qty, unit) => `${qty} ${unit}`;
 
+export const kgText = (kg) => qtyText(kg, "kg");
+
 export const amountText = (product, qtyBase) => qtyText(qtyBase, product.baseUnit);
 
 /** "Flour, lot L1" or "Motor, serial S7". */

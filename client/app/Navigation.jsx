@@ -4,9 +4,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Platform } from "react-native";
 import { hasRole } from "../../rules/roles";
 import { useLook } from "../hooks/useLook";
-import { useMe } from "../hooks/useWork";
+import { meIn } from "../services/workingSet/view";
 import { useAccountStore } from "../src/stores/accountStore";
 import { clearError } from "../src/stores/noticeStore";
+import { useWorkStore } from "../src/stores/workStore";
 import { ENTRY_ROUTES, SET_UP_ROUTE, WORK_ROUTES } from "./routes";
 
 const Stack = createNativeStackNavigator();
@@ -26,7 +27,7 @@ export default function Navigation({ restarted }) {
 	const { dark, colors } = useLook();
 	const signedIn = useAccountStore(({ session }) => Boolean(session));
 	const knowsCompany = useAccountStore(({ companyName }) => Boolean(companyName));
-	const roles = useMe()?.roles ?? [];
+	const roles = useWorkStore(({ view }) => meIn(view)?.roles) ?? [];
 	const base = dark ? DarkTheme : DefaultTheme;
 
 	// A shared handheld that knows its company starts at Sign-in.

@@ -11,12 +11,12 @@ import { topLayer, useScanStore } from "../src/stores/scanStore";
 const SHOWN_CHARACTERS = 80;
 
 /** The first of the layer's handlers that the scan has a meaning for gets it. */
-function dispatch(scan, text, view) {
+function dispatch(scan, { text, at }, view) {
 	if (!scan) throw deviceRefusals.noScanHere();
 	const matches = text.length > LIMITS.code ? [] : resolveScan(view, text);
 	for (const [kind, handle] of Object.entries(scan.on)) {
 		const ofKind = matches.filter((match) => match.kind === kind);
-		if (handle && ofKind.length > 0) return handle(ofKind[0], view, ofKind);
+		if (handle && ofKind.length > 0) return handle({ ...ofKind[0], scannedAt: at }, view, ofKind);
 	}
 	if (scan.on.text) return scan.on.text(cleanScan(text), view);
 	if (matches.length > 0)
@@ -39,6 +39,6 @@ export function useScanPump() {
 		if (started.current === next) return;
 		started.current = next;
 		const scanInFront = () => topLayer(useScanStore.getState())?.scan.current;
-		attempt((view) => dispatch(scanInFront(), next.text, view)).then(() => setHandled(next));
+		attempt((view) => dispatch(scanInFront(), next, view)).then(() => setHandled(next));
 	}, [next, hasLayer, handled]);
 }

@@ -1,12 +1,28 @@
 // Reading the working set from a screen.
-import { useIsFocused } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { hasRole } from "../../rules/roles";
 import { meIn } from "../services/workingSet/view";
-import { useWorkStore } from "../src/stores/workStore";
+import { currentView, useWorkStore } from "../src/stores/workStore";
 
-/** Part of the view: a table or a row. `pick` must give the same object while nothing changes. */
-export const useView = (pick = (view) => view) => useWorkStore(({ view }) => pick(view));
+/**
+ * Part of the view: a table or a row. `pick` must give the same object while nothing changes.
+ * A screen behind another catches up only when it comes to the front, so it never slows a scan.
+ */
+export function useView(pick = (view) => view) {
+	const navigation = useNavigation();
+	const subscribe = useCallback(
+		(notify) => {
+			const stops = [
+				useWorkStore.subscribe(() => navigation.isFocused() && notify()),
+				navigation.addListener("focus", notify),
+			];
+			return () => stops.forEach((stop) => stop());
+		},
+		[navigation],
+	);
+	return useSyncExternalStore(subscribe, () => pick(currentView()));
+}
 
 export const useMe = () => useView(meIn);
 

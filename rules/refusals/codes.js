@@ -19,6 +19,11 @@ export const codeRefusals = catalogue({
 	tareTooHeavy: {
 		text: ({ grossKg, tareKg }) => `The tare of ${tareKg} kg leaves nothing of ${grossKg} kg`,
 	},
+	notAVessel: {
+		stale: true,
+		text: ({ code, tareKg }) =>
+			tareKg > 0 ? `${code} is not empty` : `${code} has no tare on record. Put it on the scale`,
+	},
 	weightNeedsQuantity: {
 		text: (product) => `${product.name} has no unit weight, so enter its quantity too`,
 	},

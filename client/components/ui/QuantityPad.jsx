@@ -1,6 +1,6 @@
 // A quantity in large figures, its unit, and the keypad. `entry` comes from `useTypedQty`.
 import { toBaseQty, unitsOf } from "../../../rules/quantities";
-import { refusalOf } from "../../../rules/refusal";
+import { outcomeOf } from "../../../rules/refusal";
 import { amountText } from "../../../rules/wording";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/useLook";
@@ -11,11 +11,8 @@ import Txt from "./Txt";
 
 function inBaseUnit(product, { qty, unitCode }) {
 	if (qty === null || unitCode === product.baseUnit) return null;
-	let text;
-	return (
-		refusalOf(() => (text = `= ${amountText(product, toBaseQty(product, qty, unitCode))}`))
-			?.message ?? text
-	);
+	const { value, refusal } = outcomeOf(() => toBaseQty(product, qty, unitCode));
+	return refusal?.message ?? `= ${amountText(product, value)}`;
 }
 
 /** `product` needs only `{baseUnit, units}`. */

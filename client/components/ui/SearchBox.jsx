@@ -1,6 +1,6 @@
 // A search box. A code that a scanner types into it is taken as a scan.
 import { resolveScan } from "../../../rules/resolveScan";
-import { refusalOf } from "../../../rules/refusal";
+import { outcomeOf } from "../../../rules/refusal";
 import { deliverScan } from "../../src/stores/scanStore";
 import { currentView } from "../../src/stores/workStore";
 import IconButton from "./IconButton";
@@ -10,8 +10,7 @@ import Stack from "./Stack";
 const GROW = { flex: 1 };
 
 function isCode(text) {
-	let matches = [];
-	const malformed = refusalOf(() => (matches = resolveScan(currentView(), text)));
+	const { value: matches, refusal: malformed } = outcomeOf(() => resolveScan(currentView(), text));
 	return Boolean(malformed) || matches.length > 0;
 }
 

@@ -15,6 +15,6 @@ export function addLayer(layer) {
 
 /** Where the camera, the wedge and typed text all deliver. */
 export const deliverScan = (text) =>
-	useScanStore.setState(({ waiting }) => ({ waiting: [...waiting, { text }] }));
+	useScanStore.setState(({ waiting }) => ({ waiting: [...waiting, { text, at: Date.now() }] }));
 
 export const setCameraOpen = (cameraOpen) => useScanStore.setState({ cameraOpen });
