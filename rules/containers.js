@@ -1,6 +1,11 @@
-// Nesting of containers and packages.
+// Containers and packages: their nesting, and stock that goes into or out of one.
+import { planDraws } from "./draws.js";
 import { LIMITS } from "./limits.js";
+import { checkAboveZero, toBaseQty } from "./quantities.js";
+import { generalRefusals } from "./refusals/general.js";
 import { stockRefusals } from "./refusals/stock.js";
+import { warehouseRefusals } from "./refusals/warehouse.js";
+import { placeOf } from "./stock.js";
 
 /** A container and all that it holds, outermost first. `childrenOf(id)` gives one level. */
 export function familyOf(container, childrenOf) {
@@ -21,4 +26,28 @@ export function checkNesting(containerId, parents, childrenOf) {
 	if (parents.length + heightOf(containerId, childrenOf) > LIMITS.containerDepth) {
 		throw stockRefusals.containerTooDeep();
 	}
+}
+
+/** The holders that an "add" or a "remove" moves stock between: the container, and its location. */
+export function transferEnds(type, { id, code, locationId, archived }) {
+	if (!locationId) throw warehouseRefusals.containerNowhere(code);
+	if (archived && type === "add") throw generalRefusals.archived(code);
+	const [inside, loose] = [{ containerId: id }, { locationId }];
+	return type === "add" ? { from: loose, to: inside } : { from: inside, to: loose };
+}
+
+/**
+ * Judges a transfer between those ends, where `lines` are the stock at `from`.
+ * Gives `moves` as `{product, qtyBase, from, to}`, and the `shortfall` for the ledger.
+ */
+export function planTransfer(product, lines, { from, to }, body) {
+	const qtyBase = checkAboveZero(toBaseQty(product, body.qty, body.unitCode));
+	const { draws, shortfall } = planDraws(product, lines, { ...body, ...from }, qtyBase);
+	const moves = draws.map(({ line, ...draw }) => ({
+		...draw,
+		product,
+		from: placeOf(line),
+		to: placeOf({ productId: product.id, lot: line.lot, serial: line.serial, ...to }),
+	}));
+	return { moves, shortfall };
 }

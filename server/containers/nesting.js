@@ -24,6 +24,18 @@ export async function loadNesting(db, ids) {
 export const familyIds = async (db, id) =>
 	familyOf({ id }, await loadNesting(db, [id])).map((member) => member.id);
 
+/** The container with the `locationId` that it had at the moment `at`, for work that syncs late. */
+export async function asItStood({ db, at }, container) {
+	const moves = db
+		.selectFrom("containerMoves")
+		.select("locationId")
+		.where("containerId", "=", container.id)
+		.limit(1);
+	if (!(await moves.where("at", ">", at).executeTakeFirst())) return container;
+	const until = moves.where("at", "<=", at).orderBy("at", "desc").orderBy("rev", "desc");
+	return { ...container, ...(await until.executeTakeFirst()) };
+}
+
 async function parentsFrom(db, parentId) {
 	const parents = [];
 	for (let id = parentId; id; id = parents.at(-1).parentId) {

@@ -1,3 +1,10 @@
-// What a device keeps of this feature for work without Wi-Fi.
+// The picking orders that a device keeps. It plans their routes itself, from its own stock.
+import { recordCollection } from "../sync/collection.js";
+import { pickOrders } from "./pickOrders.js";
 
-export const pickingCollections = {};
+const current = (query) =>
+	query.where("status", "in", ["open", "in_progress"]).where("archived", "=", 0);
+
+export const pickingCollections = {
+	pickOrders: recordCollection(pickOrders, { role: "picker", current }),
+};

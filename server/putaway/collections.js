@@ -1,3 +1,9 @@
-// What a device keeps of this feature for work without Wi-Fi.
+// The receipts that a device keeps.
+import { recordCollection } from "../sync/collection.js";
+import { receipts } from "./receipts.js";
 
-export const putawayCollections = {};
+const current = (query) => query.where("status", "=", "pending").where("archived", "=", 0);
+
+export const putawayCollections = {
+	receipts: recordCollection(receipts, { role: "handler", current }),
+};

@@ -1,0 +1,86 @@
+// Picking part or all of a line, and closing one short.
+import { lineOf } from "../documents.js";
+import { planDraws } from "../draws.js";
+import { checkAboveZero, plus, roundQty } from "../quantities.js";
+import { warehouseRefusals } from "../refusals/warehouse.js";
+import { checkUsable } from "../stock.js";
+import { sameText } from "../text.js";
+import { leftToPick, pickStatus } from "./order.js";
+
+function withLine(order, changed) {
+	const lines = order.lines.map((line) => (line.id === changed.id ? changed : line));
+	return { ...order, lines, status: pickStatus(lines) };
+}
+
+/** What taking `stock` would replace, as "lot L1" or "serial S1". Null if it is what was suggested. */
+export function replacedBy(stock, { suggestedLot, suggestedSerial }) {
+	const [kind, suggested] = stock.serial ? ["serial", suggestedSerial] : ["lot", suggestedLot];
+	return suggested && !sameText(stock[kind], suggested) ? `${kind} ${suggested}` : null;
+}
+
+export function checkNotPicked(order, { productId, serial }) {
+	const holdsIt = (line) =>
+		line.productId === productId && line.picks.some((pick) => sameText(pick.serial, serial));
+	if (serial && order.lines.some(holdsIt)) throw warehouseRefusals.serialPicked(serial);
+}
+
+/** A line that names its location, `planned`, is picked nowhere else. */
+export function checkPickLocation(location, planned) {
+	if (!planned || planned.id === location.id) return;
+	throw warehouseRefusals.wrongLocation({ given: location.code, wanted: planned.code });
+}
+
+export function checkStandsAt(container, location) {
+	if (container.locationId === location.id) return;
+	throw warehouseRefusals.notThere({ what: container.code, where: location.code });
+}
+
+/**
+ * Judges a pick. `context` adds the line's `product`, `locationOf(id)`, the body's `container` as
+ * it stood, and the stock `lines` at the body's place.
+ * Gives the order with its new `pick`, and the `draws` and `shortfall` for the ledger.
+ */
+export function pickLine(order, lineId, body, context) {
+	const { product, locationOf, container, lines, userId, at } = context;
+	const line = lineOf(order, lineId);
+	const wanted = { ...body, productId: product.id };
+	checkNotPicked(order, wanted);
+	const left = leftToPick(line);
+	if (left === 0) throw warehouseRefusals.linePicked(product);
+	// Goods that were taken before someone else closed the line have left the shelf all the same.
+	if (line.closedAt && at >= line.closedAt) throw warehouseRefusals.lineClosed(product);
+	const location = locationOf(body.locationId);
+	checkPickLocation(location, locationOf(line.locationId));
+	if (container) checkStandsAt(container, location);
+	const qtyBase = checkAboveZero(roundQty(body.qty));
+	if (qtyBase > left) throw warehouseRefusals.beyondLine({ product, left });
+	const { line: stock, draws, shortfall } = planDraws(product, lines, wanted, qtyBase);
+	checkUsable(stock, context);
+
+	const pick = {
+		locationId: location.id,
+		containerId: stock.containerId,
+		lot: stock.lot,
+		serial: stock.serial,
+		qtyBase,
+		suggestedLot: body.suggestedLot || null,
+		suggestedSerial: body.suggestedSerial || null,
+		substituted: replacedBy(stock, body) !== null,
+		userId,
+		at,
+	};
+	const picked = {
+		...line,
+		pickedQty: plus(line.pickedQty, qtyBase),
+		picks: [...line.picks, pick],
+	};
+	return { order: withLine(order, picked), pick, draws, shortfall };
+}
+
+/** Ends a line with less than its quantity. No stock moves. */
+export function closeShort(order, lineId, { product, userId, at }) {
+	const line = lineOf(order, lineId);
+	if (leftToPick(line) === 0) throw warehouseRefusals.linePicked(product);
+	if (line.closedAt) throw warehouseRefusals.lineClosed(product);
+	return withLine(order, { ...line, closedAt: at, closedBy: userId });
+}

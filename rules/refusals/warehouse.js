@@ -1,0 +1,42 @@
+// Refusals about picking, containers and put-away.
+import { catalogue } from "../refusal.js";
+import { amountText, itemText } from "../wording.js";
+
+export const warehouseRefusals = catalogue({
+	wrongLocation: { text: ({ given, wanted }) => `Wrong location: ${given}. Go to ${wanted}` },
+	wrongProduct: { text: ({ given, wanted }) => `Wrong product: ${given}. Pick ${wanted}` },
+	locationFirst: { text: "Scan the location first" },
+	notThere: { stale: true, text: ({ what, where }) => `${what} is not at ${where}` },
+	notInside: { stale: true, text: ({ what, where }) => `${what} is not in ${where}` },
+	serialPicked: { text: (serial) => `Serial ${serial} is already picked` },
+	linePicked: { stale: true, text: (product) => `${product.name} is already picked in full` },
+	lineClosed: { stale: true, text: (product) => `The line of ${product.name} was closed short` },
+	beyondLine: {
+		stale: true,
+		text: ({ product, left }) =>
+			`Only ${amountText(product, left)} of ${product.name} left to pick`,
+	},
+	pickedLineFixed: {
+		text: ({ product, line }) =>
+			`${amountText(product, line.pickedQty)} of ${product.name} already picked, ` +
+			"so its line must stay, with at least that quantity",
+	},
+
+	containerNowhere: {
+		stale: true,
+		text: (code) => `${code} is at no location. Move it to one first`,
+	},
+	notLoose: { stale: true, text: ({ what, where }) => `${what} is not loose at ${where}` },
+
+	itemFirst: { text: "Scan the item first, then its destination" },
+	notOnReceipt: { stale: true, text: ({ what, number }) => `${what} is not on ${number}` },
+	alreadyStored: { text: ({ product, line }) => `${itemText(product, line)} is already stored` },
+	offTarget: {
+		status: 403,
+		text: ({ given, wanted }) => `The target is ${wanted}. Only a supervisor can store at ${given}`,
+	},
+	storedLineFixed: {
+		text: ({ product, line }) =>
+			`${itemText(product, line)} is already stored, so its line cannot be changed or removed`,
+	},
+});

@@ -1,0 +1,53 @@
+// The kinds of record that are a number and lines: picking orders and receipts.
+import * as z from "zod";
+import * as field from "../../rules/schemas/fields.js";
+import { newId } from "../db/ids.js";
+import { locations } from "./locations.js";
+import { products } from "./products.js";
+import { requireInUse } from "./store.js";
+
+/**
+ * `revise(before, edited, {productOf, newId})` gives the lines after a supervisor's edit, and
+ * `statusOf(lines)` the document's state. `locationField` names a line's location.
+ */
+export function documentKind({ locationField, revise, statusOf, ...kind }) {
+	async function editedLines(write, edited, before = []) {
+		const named = (recordKind, name) => {
+			const kept = before.map((line) => line[name]);
+			return requireInUse(write, recordKind, [...kept, ...edited.map((line) => line[name])], kept);
+		};
+		await named(locations, locationField);
+		const found = await named(products, "productId");
+		return revise(before, edited, { productOf: ({ productId }) => found.get(productId), newId });
+	}
+
+	return {
+		keyField: "number",
+		topics: () => [kind.table],
+		fromRow: ({ number, status, lines }) => ({ number, status, lines: JSON.parse(lines) }),
+		async toRow(write, { number, lines: given }, before) {
+			const lines =
+				given === before?.lines ? given : await editedLines(write, given, before?.lines);
+			return { number, status: statusOf(lines), lines: JSON.stringify(lines) };
+		},
+		...kind,
+	};
+}
+
+/** Saves what work on the floor did to a document's lines. */
+export async function saveProgress({ db, rev, now, topics }, { table }, { id, status, lines }) {
+	const progress = { status, lines: JSON.stringify(lines), rev, updatedAt: now };
+	await db.updateTable(table).set(progress).where("id", "=", id).execute();
+	topics.add(table);
+}
+
+/** The options of `recordRoutes` that filter a list by a comma-separated `status`. */
+export const statusFilter = (statuses) => ({
+	filters: {
+		status: field.name
+			.transform((text) => text.split(","))
+			.pipe(z.array(z.enum(statuses)))
+			.optional(),
+	},
+	filter: (query, { status }) => (status ? query.where("status", "in", status) : query),
+});
