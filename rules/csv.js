@@ -1,8 +1,34 @@
-// Writes CSV that a spreadsheet opens as text and numbers, never as formulas.
+// Writes CSV that a spreadsheet opens as text and numbers, never as formulas, and reads it back.
 import Papa from "papaparse";
 
 const BYTE_ORDER_MARK = "\uFEFF";
 
-/** `rows` are objects with the keys in `columns`. The mark makes Excel read UTF-8. */
-export const toCsv = (columns, rows) =>
-	`${BYTE_ORDER_MARK}${Papa.unparse({ fields: columns, data: rows }, { escapeFormulae: /^['=+\-@\t\r]/ })}\r\n`;
+/** What a spreadsheet makes of a long code that it takes for a number: 7.11E+11. */
+export const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+
+/** Text that is written behind an apostrophe, the spreadsheets' own mark for "this is text". */
+const GUARDED = new RegExp(`^['=+\\-@\\t\\r]|${SHORTENED_NUMBER.source}`, "i");
+
+const WRITING = {
+	header: false,
+	escapeFormulae: GUARDED,
+	// Some spreadsheets also split at these.
+	quotes: (value) => /[;\t]/.test(value),
+};
+
+const linesOf = (table) => (table.length > 0 ? `${Papa.unparse(table, WRITING)}\r\n` : "");
+
+/** The start of a file. The mark makes Excel read UTF-8. */
+export const csvHeader = (columns) => BYTE_ORDER_MARK + linesOf([columns]);
+
+/** `rows` are objects with the keys in `columns`. */
+export const csvRows = (columns, rows) =>
+	linesOf(rows.map((row) => columns.map((column) => row[column])));
+
+export const toCsv = (columns, rows) => csvHeader(columns) + csvRows(columns, rows);
+
+/** A cell's text without its guard: our apostrophe, or the `="00123"` that other programs write. */
+export function unguarded(cell) {
+	if (cell[0] === "'" && GUARDED.test(cell.slice(1))) return cell.slice(1);
+	return cell[0] === "=" ? cell.replace(/^="([^"]*)"$/, "$1") : cell;
+}

@@ -46,13 +46,12 @@ const NO_PROGRESS = {
 function checkPlanChange(order, before) {
 	const changed = (name) => JSON.stringify(order[name]) !== JSON.stringify(before[name]);
 	if (order.archived && !isFinished(before)) throw orderRefusals.archiveUnfinished();
-	const fixedOnceFinished = ["plannedQty", "components", "outputLocationId", "number"];
-	if (isFinished(before) && fixedOnceFinished.some(changed)) {
-		throw orderRefusals.alreadyThere(before.status);
-	}
+	const field = ["plannedQty", "components", "outputLocationId", "number"].find(changed);
+	if (field && isFinished(before)) throw orderRefusals.alreadyThere(before.status, { field });
 	if (before.status === "released") return;
-	if (changed("productId")) throw orderRefusals.planFixed("product");
-	if (changed("workCenterId")) throw orderRefusals.planFixed("work center");
+	if (changed("productId")) throw orderRefusals.planFixed("product", { field: "productId" });
+	if (changed("workCenterId"))
+		throw orderRefusals.planFixed("work center", { field: "workCenterId" });
 }
 
 /** Components that came from the recipe follow a new plan. Those typed by hand stay. */

@@ -1,8 +1,7 @@
 // Products, with their units, barcodes and recipe.
-import { barcodeKey } from "../../rules/gtin.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { fold } from "../../rules/text.js";
-import { insertAll, selectIn } from "../db/batches.js";
+import { barcodeClashes, dropBarcodes, indexBarcodes } from "./barcodes.js";
 import { requireInUse } from "./store.js";
 
 export function checkListedOnce(values, describe) {
@@ -20,29 +19,9 @@ export async function checkComponents(write, components, kept = []) {
 	checkListedOnce(idsOf(components), (id) => found.get(id).sku);
 }
 
-async function checkStillChangeable({ db }, { id, sku }) {
+async function checkStillChangeable({ db }, { id, sku }, field) {
 	const moved = db.selectFrom("movements").select("id").where("productId", "=", id).limit(1);
-	if (await moved.executeTakeFirst()) throw generalRefusals.fixedByHistory(sku);
-}
-
-async function saveBarcodes({ db, companyId }, { id, barcodes }, before) {
-	if (before) await db.deleteFrom("barcodes").where("productId", "=", id).execute();
-	const keys = [...new Set(barcodes.map(barcodeKey))];
-	const owners = db
-		.selectFrom("barcodes")
-		.innerJoin("products", "products.id", "barcodes.productId")
-		.select(["barcodes.key", "sku"])
-		.where("barcodes.companyId", "=", companyId);
-	const [taken] = await selectIn(owners, "barcodes.key", keys);
-	if (taken) {
-		const barcode = barcodes.find((text) => barcodeKey(text) === taken.key);
-		throw generalRefusals.barcodeTaken({ barcode, sku: taken.sku }, { field: "barcodes" });
-	}
-	await insertAll(
-		db,
-		"barcodes",
-		keys.map((key) => ({ companyId, key, productId: id })),
-	);
+	if (await moved.executeTakeFirst()) throw generalRefusals.fixedByHistory(sku, { field });
 }
 
 export const products = {
@@ -69,9 +48,10 @@ export const products = {
 		);
 		checkListedOnce([baseUnit, ...units.map(({ code }) => code)], (code) => `Unit ${code}`);
 		if (recipe) await checkComponents(write, recipe.components, before?.recipe?.components);
-		if (before && (before.baseUnit !== baseUnit || before.tracking !== tracking)) {
-			await checkStillChangeable(write, before);
-		}
+		if (before && before.baseUnit !== baseUnit)
+			await checkStillChangeable(write, before, "baseUnit");
+		if (before && before.tracking !== tracking)
+			await checkStillChangeable(write, before, "tracking");
 		return {
 			sku,
 			name,
@@ -84,5 +64,10 @@ export const products = {
 			recipe: recipe && JSON.stringify(recipe),
 		};
 	},
-	afterSave: saveBarcodes,
+	async afterSave(write, product, before) {
+		const [clash] = await barcodeClashes(write, [product]);
+		if (clash) throw clash.refusal;
+		if (before) await dropBarcodes(write, [product]);
+		await indexBarcodes(write, [product]);
+	},
 };

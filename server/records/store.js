@@ -3,10 +3,15 @@
 // A kind is `{table, noun, keyField, fromRow(row), toRow(write, record, before)}`. It may add
 // `searchText(record)`, `topics(record)`, `afterSave(write, record, before, fields)`, and
 // `withDetails(scope, records, query)` for what lives in other tables.
+//
+// One record is saved by `saveRecord`. Many are each judged by `draftRow`, which runs the same
+// `toRow`, and then written together by `saveRows`.
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { fold, searchable } from "../../rules/text.js";
-import { byId, selectIn } from "../db/batches.js";
+import { byId, selectIn, upsertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
+
+const FIXED_COLUMNS = ["id", "companyId"];
 
 const capitalised = (noun) => noun[0].toUpperCase() + noun.slice(1);
 
@@ -19,12 +24,38 @@ export function toRecord(kind, row) {
 	return { id: row.id, ...kind.fromRow(row), archived: row.archived === 1 };
 }
 
-/** The records with these ids that exist in the company, by id. */
-export async function findRecords(scope, kind, ids) {
+async function loadRecords(scope, kind, ids) {
 	// By id alone, or SQLite may walk the company's index instead. The company is checked after.
 	const rows = await selectIn(scope.db.selectFrom(kind.table).selectAll(), "id", ids);
 	const own = rows.filter((row) => row.companyId === scope.companyId);
 	return byId(own.map((row) => toRecord(kind, row)));
+}
+
+/** A scope for judging many records, in which each record that they refer to is read once. */
+export const remembering = (scope) => ({ ...scope, remembered: new Map() });
+
+function rememberedOf({ remembered }, kind) {
+	if (remembered && !remembered.has(kind)) remembered.set(kind, new Map());
+	return remembered?.get(kind);
+}
+
+/** The records with these ids that exist in the company, by id. */
+export async function findRecords(scope, kind, ids) {
+	const known = rememberedOf(scope, kind);
+	if (!known) return loadRecords(scope, kind, ids);
+	const unread = [...ids].filter((id) => !known.has(id));
+	if (unread.length > 0) {
+		for (const [id, record] of await loadRecords(scope, kind, unread)) known.set(id, record);
+	}
+	return byId([...ids].flatMap((id) => known.get(id) ?? []));
+}
+
+/** The company's records with these codes, SKUs or numbers, by their folded form. */
+export async function findByKeys(scope, kind, values) {
+	const rows = await selectIn(rowsOf(scope, kind), "key", values.map(fold));
+	const records = new Map(rows.map((row) => [row.key, toRecord(kind, row)]));
+	for (const record of records.values()) rememberedOf(scope, kind)?.set(record.id, record);
+	return records;
 }
 
 /** The records with these ids, by id. Null ids are passed over, and an unknown one is a 404. */
@@ -43,7 +74,7 @@ export async function requireInUse(scope, kind, ids, kept = []) {
 	const records = await requireRecords(scope, kind, ids);
 	for (const record of records.values()) {
 		if (record.archived && !kept.includes(record.id)) {
-			throw generalRefusals.archived(record[kind.keyField]);
+			throw generalRefusals.archived(record[kind.keyField], { id: record.id });
 		}
 	}
 	return records;
@@ -82,19 +113,41 @@ export function commonColumns(write, kind, record) {
 	};
 }
 
+/** What `fields` make of `before`, or a new record of them. */
+export const changedRecord = (fields, before) => ({
+	...before,
+	...fields,
+	id: before?.id ?? newId(),
+});
+
+/** Judges a record by the rules of its kind, and gives its row. */
+export async function draftRow(write, kind, record, before) {
+	const own = await kind.toRow(write, record, before);
+	return Object.assign(commonColumns(write, kind, record), own);
+}
+
+/** Who should hear that a record has changed. */
+export const topicsOfChange = (kind, record, before) =>
+	[record, before].filter(Boolean).flatMap((version) => kind.topics?.(version) ?? "catalogue");
+
+/** Writes drafted rows, new and changed alike. Their keys must be known to be free or their own. */
+export async function saveRows({ db, rev, now }, kind, rows) {
+	if (rows.length === 0) return;
+	const changeable = Object.keys(rows[0]).filter((name) => !FIXED_COLUMNS.includes(name));
+	const stamped = rows.map((row) => ({ ...row, rev, updatedAt: now, createdAt: now }));
+	await upsertAll(db, kind.table, stamped, changeable);
+}
+
 /** Creates a record, or changes `before` by `fields`. Gives the record as saved. */
 export async function saveRecord(write, kind, fields, before = null) {
-	const record = { ...before, ...fields, id: before?.id ?? newId() };
-	const own = await kind.toRow(write, record, before);
+	const record = changedRecord(fields, before);
+	const row = await draftRow(write, kind, record, before);
 	await checkKeyIsFree(write, kind, record);
-	const row = { ...commonColumns(write, kind, record), ...own };
 	const query = before
 		? write.db.updateTable(kind.table).set(row).where("id", "=", row.id)
 		: write.db.insertInto(kind.table).values({ ...row, createdAt: write.now });
 	const saved = toRecord(kind, await query.returningAll().executeTakeFirst());
 	await kind.afterSave?.(write, saved, before, fields);
-	for (const version of [saved, before].filter(Boolean)) {
-		for (const topic of kind.topics?.(version) ?? ["catalogue"]) write.topics.add(topic);
-	}
+	for (const topic of topicsOfChange(kind, saved, before)) write.topics.add(topic);
 	return saved;
 }

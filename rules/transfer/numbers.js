@@ -1,0 +1,26 @@
+// The ways in which a written number can be read.
+
+const PLAIN = /^[+-]?\d+$/;
+
+/** Thousands come in threes, or in twos and a last three as in India. */
+function spelling(decimalMark, groupMark) {
+	const group = `[${groupMark}\\s'’]`;
+	const whole = `\\d*|[1-9]\\d{0,2}(?:${group}\\d{3})+|[1-9]\\d?(?:,\\d{2})+,\\d{3}`;
+	return new RegExp(`^([+-]?)(${whole})(?:[${decimalMark}](\\d*))?(e[+-]?\\d+)?$`, "i");
+}
+
+const SPELLINGS = { point: spelling(".", ","), comma: spelling(",", ".") };
+
+export const DECIMAL_MARKS = Object.keys(SPELLINGS);
+
+function numberBy(pattern, text) {
+	const [, sign, whole, fraction, exponent = ""] = pattern.exec(text) ?? [];
+	if (!whole && !fraction) return undefined;
+	return Number(`${sign}0${whole.replace(/\D/g, "")}.${fraction ?? ""}${exponent}`);
+}
+
+/** `{point, comma}`: the number with each as the decimal mark, where the text can be read so. */
+export function numberReadings(text) {
+	if (PLAIN.test(text)) return { point: Number(text), comma: Number(text) };
+	return { point: numberBy(SPELLINGS.point, text), comma: numberBy(SPELLINGS.comma, text) };
+}
