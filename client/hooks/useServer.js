@@ -1,12 +1,14 @@
 // Reads and writes that need a connection, unlike the queued work on the floor.
-import { useQuery } from "@tanstack/react-query";
-import { useCallback, useRef } from "react";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useCallback, useMemo, useRef } from "react";
 import { device } from "../services/device";
 import { queryClient } from "../services/queryClient";
 import { queryKeys } from "../services/queryKeys";
 import { isRefusedForGood } from "../services/queue/decisions";
 import { useWorkStore } from "../src/stores/workStore";
 import { useOwner } from "./usePersonalPref";
+
+const PAGE_SIZE = 50;
 
 /** A react-query read of one path. */
 export function useServerData(path, params, options) {
@@ -18,6 +20,32 @@ export function useServerData(path, params, options) {
 		enabled: Boolean(http && path),
 		...options,
 	});
+}
+
+/**
+ * A list that is read page by page: `{items, hasMore, more(), error, retry()}`. `items` is
+ * undefined at first, and while `isStale` they are still those of the last `params`.
+ */
+export function useServerPages(path, params) {
+	const http = useWorkStore((work) => work.http);
+	const query = useInfiniteQuery({
+		queryKey: queryKeys.server(useOwner(), path, params, "pages"),
+		queryFn: ({ pageParam: cursor }) =>
+			http.get(path, { params: { limit: PAGE_SIZE, ...params, cursor } }),
+		initialPageParam: null,
+		getNextPageParam: ({ nextCursor }) => nextCursor,
+		placeholderData: keepPreviousData,
+		enabled: Boolean(http),
+	});
+	const { data, error, hasNextPage, isFetching } = query;
+	return {
+		items: useMemo(() => data?.pages.flatMap(({ items }) => items), [data]),
+		isStale: query.isPlaceholderData,
+		hasMore: hasNextPage,
+		more: () => hasNextPage && !isFetching && query.fetchNextPage(),
+		error,
+		retry: query.refetch,
+	};
 }
 
 /**

@@ -19,7 +19,7 @@ export default function Field({ form, name, label, icon, hint, ...input }) {
 				invalid={Boolean(error)}
 				value={getIn(form.values, name) ?? ""}
 				onChangeText={(text) => form.setFieldValue(name, text)}
-				onSubmitEditing={() => form.submitForm()}
+				onSubmitEditing={() => form.isSubmitting || form.submitForm()}
 				{...input}
 			/>
 		</Labelled>
