@@ -1,0 +1,28 @@
+// Inventory counts and their entries, as forms and routes take them.
+import * as z from "zod";
+import * as field from "./fields.js";
+
+/** With no locations, the count covers its products wherever they lie. It needs one or the other. */
+export const countSchema = z.object({
+	code: field.label,
+	locationIds: field.listOf(field.id).nullish(),
+	productIds: field.listOf(field.id).nullish(),
+	archived: z.boolean().optional(),
+});
+
+export const countEntrySchema = z.object({
+	id: field.entryId.optional(),
+	...field.place,
+	mode: z.enum(["set", "add"], "must be set or add"),
+	qty: field.quantity.nullish(),
+	unitCode: field.name.nullish(),
+	...field.weight,
+	unitWeightKg: field.positive.nullish(),
+	expiry: field.day.nullish(),
+	unmarked: z.boolean().nullish(),
+	note: field.note.nullish(),
+	tallyId: field.id.nullish().describe("The line's tallyId as the counter saw it when adding"),
+	carrierId: field.id.nullish().describe("The outer container that was found with this package"),
+});
+
+export const countNoteSchema = z.object({ note: field.note.min(1, "is required") });
