@@ -6,6 +6,7 @@ export const generalRefusals = catalogue({
 	notSignedIn: { status: 401, text: "Sign in to continue" },
 	wrongCredentials: { status: 401, text: "Wrong e-mail or password" },
 	noAccess: { status: 403, text: "No access to this company" },
+	wrongPassword: { status: 403, text: "The current password is wrong" },
 	roleMissing: { status: 403, text: (role) => `This needs the ${role} role` },
 	companyNotFound: { status: 404, text: "Company not found" },
 	notFound: { status: 404, stale: true, text: (noun) => `${noun} not found` },

@@ -1,4 +1,4 @@
-// What setting up a company and signing in take.
+// What setting up a company, signing in and changing a password take.
 import * as z from "zod";
 import { isTimeZone } from "../time.js";
 import * as field from "./fields.js";
@@ -7,6 +7,11 @@ export const signInSchema = z.object({
 	serverName: field.name.toLowerCase(),
 	email: field.name.toLowerCase(),
 	password: z.string("is required").min(1, "is required").max(200, "is too long"),
+});
+
+export const passwordChangeSchema = z.object({
+	currentPassword: signInSchema.shape.password,
+	newPassword: field.password,
 });
 
 export const companySchema = z.object({

@@ -1,6 +1,7 @@
-// Signing in and out.
-import { signInSchema } from "../../rules/schemas/access.js";
-import { openRoute, readRoute } from "../http/routes.js";
+// Signing in and out, and changing one's password.
+import { passwordChangeSchema, signInSchema } from "../../rules/schemas/access.js";
+import { openRoute, readRoute, writeRoute } from "../http/routes.js";
+import { changePassword, prepareChange } from "./changePassword.js";
 import { signIn } from "./signIn.js";
 import { bearerToken, revokeToken } from "./tokens.js";
 
@@ -21,5 +22,13 @@ export function authRoutes(app) {
 			await revokeToken(db, bearerToken(request));
 			return {};
 		},
+	});
+
+	writeRoute(app, {
+		path: "/auth/password",
+		summary: "Change one's own password, and revoke one's other tokens",
+		body: passwordChangeSchema.shape,
+		prepare: (request) => prepareChange(app.db, request),
+		run: changePassword,
 	});
 }

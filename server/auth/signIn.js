@@ -3,6 +3,7 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { isoTime } from "../../rules/time.js";
 import { findCompany } from "../companies/companies.js";
 import { hashPassword, passwordMatches } from "./passwords.js";
+import { throttled } from "./throttle.js";
 import { issueToken } from "./tokens.js";
 
 const MOST_OTHER_ACCOUNTS = 5;
@@ -21,10 +22,8 @@ export async function signIn(db, { serverName, email, password }) {
 	if (!company) throw generalRefusals.wrongCredentials();
 	const accounts = await db.selectFrom("members").selectAll().where("email", "=", email).execute();
 	const own = accounts.find(({ companyId }) => companyId === company.id);
-	const member = await matchingAccount(
-		own ? [own] : accounts.slice(0, MOST_OTHER_ACCOUNTS),
-		password,
-	);
+	const candidates = own ? [own] : accounts.slice(0, MOST_OTHER_ACCOUNTS);
+	const member = await throttled(db, email, () => matchingAccount(candidates, password));
 	if (!member) throw generalRefusals.wrongCredentials();
 	if (member !== own || !member.active) throw generalRefusals.noAccess();
 

@@ -2,6 +2,11 @@
 import { createHash, randomBytes } from "node:crypto";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { isoTime } from "../../rules/time.js";
+import { selectIn } from "../db/batches.js";
+
+const IDLE_LIMIT_MS = 30 * 86_400_000;
+// Noting each use would cost every request a write to disk.
+const TOUCH_EVERY_MS = 3_600_000;
 
 export const randomToken = () => randomBytes(32).toString("base64url");
 export const hashToken = (token) => createHash("sha256").update(token).digest("base64url");
@@ -21,21 +26,61 @@ export async function issueToken(db, { id, companyId }) {
 export const revokeToken = (db, token) =>
 	db.deleteFrom("tokens").where("hash", "=", hashToken(token)).execute();
 
-export const revokeTokensOf = (db, memberId) =>
-	db.deleteFrom("tokens").where("memberId", "=", memberId).execute();
+export const revokeTokensOf = (db, memberId, { except } = {}) =>
+	db
+		.deleteFrom("tokens")
+		.where("memberId", "=", memberId)
+		.$if(Boolean(except), (others) => others.where("hash", "!=", hashToken(except)))
+		.execute();
+
+export const purgeIdleTokens = (db) =>
+	db
+		.deleteFrom("tokens")
+		.where("lastUsedAt", "<", isoTime(Date.now() - IDLE_LIMIT_MS))
+		.execute();
+
+const withHolders = (db) =>
+	db
+		.selectFrom("tokens")
+		.innerJoin("members", "members.id", "tokens.memberId")
+		.innerJoin("companies", "companies.id", "members.companyId")
+		.select([
+			"hash",
+			"lastUsedAt",
+			"memberId",
+			"members.companyId",
+			"roles",
+			"active",
+			"timeZone",
+			"expiresAt",
+		]);
+
+const idleMs = ({ lastUsedAt }) => Date.now() - Date.parse(lastUsedAt);
+
+const isValid = (found) =>
+	found?.active &&
+	idleMs(found) < IDLE_LIMIT_MS &&
+	!(found.expiresAt && found.expiresAt < isoTime());
+
+/** Those of the hashes whose tokens would be accepted now. */
+export async function validAmong(db, hashes) {
+	const found = await selectIn(withHolders(db), "hash", hashes);
+	return new Set(found.filter(isValid).map(({ hash }) => hash));
+}
 
 /** Who a token speaks for, read afresh so that a change of roles holds from the next request. */
 export async function actorOfToken(db, token) {
 	if (typeof token !== "string") throw generalRefusals.notSignedIn();
-	const found = await db
-		.selectFrom("tokens")
-		.innerJoin("members", "members.id", "tokens.memberId")
-		.innerJoin("companies", "companies.id", "members.companyId")
-		.select(["members.id", "members.companyId", "roles", "active", "timeZone", "expiresAt"])
-		.where("hash", "=", hashToken(token))
-		.executeTakeFirst();
-	if (!found?.active || (found.expiresAt && found.expiresAt < isoTime()))
-		throw generalRefusals.notSignedIn();
-	const { id, companyId, roles, timeZone } = found;
-	return { userId: id, companyId, roles: JSON.parse(roles), timeZone };
+	const hash = hashToken(token);
+	const found = await withHolders(db).where("hash", "=", hash).executeTakeFirst();
+	if (!isValid(found)) throw generalRefusals.notSignedIn();
+	if (idleMs(found) > TOUCH_EVERY_MS) {
+		await db
+			.updateTable("tokens")
+			.set({ lastUsedAt: isoTime() })
+			.where("hash", "=", hash)
+			.execute();
+	}
+	const { memberId, companyId, roles, timeZone } = found;
+	return { userId: memberId, companyId, roles: JSON.parse(roles), timeZone };
 }

@@ -31,6 +31,11 @@ export async function up(db) {
 	);
 	await createIndex(db, "tokens", ["memberId"]);
 
+	await createTable(db, "failedTries", { key: "text", failures: "integer", expiresAt: "text" }, [
+		"key",
+	]);
+	await createTable(db, "setUpTokens", { hash: "text", expiresAt: "text" }, ["hash"]);
+
 	await createTable(
 		db,
 		"operations",
