@@ -64,6 +64,7 @@ export function readRoute(app, { method = "GET", ...route }) {
  *
  * - `body`: the zod fields of the body. A route whose body is a file gives `query` instead.
  * - `prepare(request)`: slow work before the transaction; its result is `request.prepared`.
+ * - `preview(request)`: the answer to `?dryRun=true`, which leaves its `clientOpId` unused.
  * - `run(write, request)`: judges and books, and gives the answer.
  * - `answer(write, result)`: turns the result into a record. A client that sends
  *   `Prefer: return=minimal` gets `{}` instead.
@@ -75,6 +76,7 @@ export function writeRoute(app, { method = "POST", status = 200, ...route }) {
 	signedInRoute(app, { ...route, method, ...input }, async (request, reply) => {
 		const allowed = permits(request.actor, route.role);
 		if (allowed) request.prepared = await route.prepare?.(request);
+		if (allowed && route.preview && request.query.dryRun) return route.preview(request);
 		const outcome = await runOnce(app, request, async (write) => {
 			if (!allowed) throw generalRefusals.roleMissing(route.role);
 			const result = await route.run(write, request);

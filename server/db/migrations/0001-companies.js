@@ -52,5 +52,6 @@ export async function up(db) {
 		},
 		["companyId", "clientOpId"],
 	);
+	await createIndex(db, "operations", ["userId", "at"]);
 	await createIndex(db, "operations", ["companyId", "at"], { whereSet: "refusedRequest" });
 }

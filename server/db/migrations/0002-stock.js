@@ -63,6 +63,7 @@ async function createLedger(db) {
 		rev: "bigint",
 	});
 	await createIndex(db, "stockLines", ["key"], { unique: true });
+	await createIndex(db, "stockLines", ["companyId", "id"]);
 	await createIndex(db, "stockLines", ["companyId", "rev"]);
 	await createIndex(db, "stockLines", ["productId", "lotKey"]);
 	await createIndex(db, "stockLines", ["serialKey"], { whereSet: "serialKey" });
