@@ -5,6 +5,9 @@ import { fold } from "../text.js";
 import { conventionsOf } from "./conventions.js";
 
 const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+const SHIFTED = Symbol("shifted");
+
+const isFilled = (cell) => cell.trim() !== "";
 
 function readCode(cell) {
 	if (SHORTENED_NUMBER.test(cell)) throw transferRefusals.digitsLost(cell);
@@ -24,13 +27,14 @@ function isShifted(cells, { cells: titles, columns, delimiter }) {
 	const isCutNumber = ({ type, position }) =>
 		type === "number" && /^\d+$/.test(cells[position + 1]);
 	return (
-		cells.slice(titles.length).some(Boolean) || (delimiter === "," && columns.some(isCutNumber))
+		cells.slice(titles.length).some(isFilled) || (delimiter === "," && columns.some(isCutNumber))
 	);
 }
 
-/** A reader for the rows under `header`: `learn` from all of them, then `read` each. */
+/** A reader for the rows under `header`: `take` all of them, then `read` what it gave for each. */
 export function rowReader(header, options, faults) {
-	const conventions = conventionsOf({ ...options, delimiter: header.delimiter });
+	const { columns, delimiter } = header;
+	const conventions = conventionsOf({ ...options, delimiter });
 	const readers = {
 		code: readCode,
 		codes: readCodes,
@@ -39,34 +43,37 @@ export function rowReader(header, options, faults) {
 		number: conventions.number.read,
 		date: conventions.date.read,
 	};
-	const positions = Object.fromEntries(
-		header.columns.map(({ name, position }) => [name, position]),
-	);
+	const indexOf = Object.fromEntries(columns.map(({ name }, index) => [name, index]));
+	const isTitle = (cell, index) => cell === header.cells[columns[index].position];
 
-	function valueOf({ name, type, rule, required, unless, position }, cells) {
-		const cell = cells[position];
-		if (!cell && (!required || cells[positions[unless]])) return undefined;
+	function valueOf({ name, type, rule, required, unless }, cells) {
+		const cell = cells[indexOf[name]];
+		if (!cell && (!required || cells[indexOf[unless]])) return undefined;
 		const { data, error } = rule.safeParse(cell ? readers[type](cell) : undefined);
 		if (error) throw transferRefusals.cellInvalid({ name, cause: error.issues[0].message });
 		return data;
 	}
 
 	return {
-		learn(cells) {
-			for (const { type, position } of header.columns) {
-				if (cells[position]) conventions[type]?.learn(cells[position]);
-			}
+		/** The cells that matter, or null for an empty row or a repeat of the header. */
+		take(all) {
+			if (!all.some(isFilled)) return null;
+			if (isShifted(all, header)) return SHIFTED;
+			const cells = columns.map(({ position }) => all[position]?.trim() ?? "");
+			if (cells.every(isTitle)) return null;
+			columns.forEach(({ type }, index) => cells[index] && conventions[type]?.learn(cells[index]));
+			return cells;
 		},
 
 		/** The row's values by column, without the blank ones, or null if any is at fault. */
 		read(row, cells) {
-			if (isShifted(cells, header)) {
-				faults.add(row, null, transferRefusals.tooManyCells(header.delimiter));
+			if (cells === SHIFTED) {
+				faults.add(row, null, transferRefusals.tooManyCells(delimiter));
 				return null;
 			}
 			const values = {};
 			let sound = true;
-			for (const column of header.columns) {
+			for (const column of columns) {
 				try {
 					const value = valueOf(column, cells);
 					if (value !== undefined) values[column.name] = value;

@@ -1,0 +1,14 @@
+// A supervisor's setting of one balance, from a form or from a row of a file.
+import { roundQty } from "./quantities.js";
+import { stockRefusals } from "./refusals/stock.js";
+import { checkTracking, chooseLine, holderKey, placeOf } from "./stock.js";
+
+/** Gives the observation for the ledger. `lines` are the product's non-empty lines at that place. */
+export function judgeAdjustment(product, lines, { qtyBase: given, expiry, note, ...named }) {
+	const own = lines.filter((line) => holderKey(line) === holderKey(named));
+	const place = placeOf(chooseLine(product, own, named));
+	const qtyBase = roundQty(given);
+	checkTracking(product, place, qtyBase);
+	if (expiry && !place.lot) throw stockRefusals.expiryNeedsLot(product);
+	return { product, place, qtyBase, expiry, note };
+}

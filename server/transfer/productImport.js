@@ -1,0 +1,53 @@
+// Imports products, whose barcodes and history reach beyond their own rows.
+import { barcodeClashes, dropBarcodes, indexBarcodes } from "../records/barcodes.js";
+import { products } from "../records/products.js";
+import { inParts } from "./inParts.js";
+import { productLayout } from "./layouts.js";
+import { recordImport } from "./recordImport.js";
+
+const asRecords = recordImport(productLayout);
+
+const changing = (entries) => entries.filter(({ changes }) => changes);
+const ownerOf = ({ row, id, draft }) => ({
+	row,
+	id,
+	sku: draft.sku,
+	barcodes: JSON.parse(draft.barcodes),
+});
+
+export const productImport = {
+	...asRecords,
+	dependsOn: [products],
+
+	async judgeTogether(scope, entries, faults) {
+		await asRecords.judgeTogether(scope, entries, faults);
+		const changed = changing(entries);
+		const batch = { claimed: new Map(), replaced: new Set(changed.map(({ id }) => id)) };
+		for await (const part of inParts(changed)) {
+			for (const { product, refusal } of await barcodeClashes(scope, part.map(ownerOf), batch)) {
+				faults.add(product.row, "barcode", refusal);
+			}
+			if (faults.isFull()) return;
+		}
+	},
+
+	/** A product's first movement fixes its base unit and tracking. */
+	async touchedSince({ db, companyId }, rev) {
+		const lines = await db
+			.selectFrom("stockLines")
+			.select("productId")
+			.where("companyId", "=", companyId)
+			.where("rev", ">", rev)
+			.execute();
+		const moved = new Set(lines.map(({ productId }) => productId));
+		return ({ id }) => moved.has(id);
+	},
+
+	async save(write, entries) {
+		await asRecords.save(write, entries);
+		const changed = changing(entries);
+		const old = changed.filter(({ isNew }) => !isNew);
+		for await (const part of inParts(old)) await dropBarcodes(write, part);
+		for await (const part of inParts(changed)) await indexBarcodes(write, part.map(ownerOf));
+	},
+};
