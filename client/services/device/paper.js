@@ -1,12 +1,16 @@
-// Printing a page and handing over a file, on a phone.
+// Printing a page, and handing over or reading a file, on a phone.
 import { File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 export const printPage = (html) => printAsync({ html });
 
-export async function saveCsv(name, text) {
+/** `content` is text or a Uint8Array. */
+export async function saveCsv(name, content) {
 	const file = new File(Paths.cache, name.replace(/[^\w.-]/g, "_"));
-	file.write(text);
+	file.write(content);
 	await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
 }
+
+/** The ArrayBuffer of a file from the document picker. */
+export const readPicked = ({ uri }) => new File(uri).arrayBuffer();

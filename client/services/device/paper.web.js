@@ -1,4 +1,4 @@
-// Printing a page and handing over a file, in a browser, where expo-print ignores its HTML.
+// Printing a page, and handing over or reading a file, in a browser. Here expo-print ignores HTML.
 
 const FRAME_ID = "print-frame";
 
@@ -22,8 +22,10 @@ export function printPage(html) {
 	});
 }
 
-export async function saveCsv(name, text) {
-	const href = URL.createObjectURL(new Blob([text], { type: "text/csv" }));
+export async function saveCsv(name, content) {
+	const href = URL.createObjectURL(new Blob([content], { type: "text/csv" }));
 	Object.assign(document.createElement("a"), { href, download: name }).click();
 	setTimeout(() => URL.revokeObjectURL(href), 60_000);
 }
+
+export const readPicked = ({ file }) => file.arrayBuffer();

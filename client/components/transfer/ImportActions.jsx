@@ -1,0 +1,20 @@
+// The next step of an import.
+import { plural } from "../../../rules/text";
+import { isRefusedForGood } from "../../services/queue/decisions";
+import { Button } from "../ui";
+
+export default function ImportActions({ job }) {
+	const { step, preview, error } = job;
+	if (step === "checking") return <Button main busy title="Checking" />;
+	if (step === "importing") return <Button main busy title="Importing" />;
+	if (step === "refused" && !isRefusedForGood(error)) {
+		return <Button main title="Check again" icon="refresh" onPress={job.checkAgain} />;
+	}
+	const rows = step === "checked" ? preview.created + preview.updated : 0;
+	if (rows > 0) {
+		const title = `Import ${plural(rows, "row")}`;
+		return <Button main fill="emerald" title={title} icon="checkmark" onPress={job.confirm} />;
+	}
+	const title = job.file ? "Choose the corrected file" : "Choose a file to import";
+	return <Button main title={title} icon="folder-open-outline" onPress={job.choose} />;
+}
