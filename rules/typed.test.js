@@ -75,8 +75,8 @@ test("a date with two meanings, or with none, is refused with the cause", () => 
 	assert.throws(() => readTypedDay("03/04/2027"), {
 		message: "could mean 2027-04-03 or 2027-03-04. Type one of those",
 	});
-	assert.throws(() => readTypedDay("2027-02-29"), { code: "no_such_day" });
-	for (const text of ["27-04-03", "tomorrow", "2027-04", "2027-04-2027"]) {
+	assert.throws(() => readTypedDay("27-04-03"), { code: "two_meanings" });
+	for (const text of ["2027-02-29", "tomorrow", "2027-04", "2027-04-2027"]) {
 		assert.throws(() => readTypedDay(text), { code: "not_a_day" }, text);
 	}
 });

@@ -1,3 +1,14 @@
-// Lot tracing.
+// What a supervisor looks up about past work.
+import { pageQuery } from "../http/pages.js";
+import { readRoute } from "../http/routes.js";
+import { listRefusedActions } from "./refusedActions.js";
 
-export function reportRoutes() {}
+export function reportRoutes(app) {
+	readRoute(app, {
+		path: "/refused-actions",
+		role: "supervisor",
+		summary: "List work on the floor that was refused, newest first. `q` searches the reasons",
+		query: pageQuery(),
+		run: listRefusedActions,
+	});
+}

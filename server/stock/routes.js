@@ -8,11 +8,12 @@ import { chooseLine, holderKey, placeOf } from "../../rules/stock.js";
 import { fold } from "../../rules/text.js";
 import { containers } from "../containers/containers.js";
 import { familyIds } from "../containers/nesting.js";
-import { pageQuery, readPage, whereEqual, whereWords } from "../http/pages.js";
+import { flag, pageQuery, readPage, whereEqual, whereWords } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
 import { requireRecord } from "../records/store.js";
+import { namesOf } from "../reports/names.js";
 import { bookObservations } from "./ledger.js";
 import { toLine } from "./lines.js";
 import { storedLines } from "./openLines.js";
@@ -76,16 +77,39 @@ async function listStock(scope, { query }) {
 	});
 }
 
-function listMovements(scope, { query }) {
+/** Keeps the movements into or out of a container, or else of a location's loose stock. */
+function whereHolder({ db }, query, { containerId, locationId }) {
+	if (!containerId && !locationId) return query;
+	const lines = whereEqual(
+		db.selectFrom("stockLines").select("id"),
+		containerId ? { containerId } : { locationId },
+	);
+	const onSide = (side) => db.selectFrom("movements").select("id").where(side, "in", lines);
+	return query.where("id", "in", onSide("fromLineId").unionAll(onSide("toLineId")));
+}
+
+async function listMovements(scope, { query }) {
 	const { type, productId, orderId, countId, lot } = query;
 	const filters = { companyId: scope.companyId, type, productId, orderId, countId };
-	const all = scope.db.selectFrom("movements").selectAll();
+	const all = whereHolder(scope, scope.db.selectFrom("movements").selectAll(), query);
 	const matching = whereEqual(all, { ...filters, lotKey: lot && fold(lot) });
-	return readPage(whereProduct(scope, matching, query.q), query, {
+	const { items, nextCursor } = await readPage(whereProduct(scope, matching, query.q), query, {
 		by: "id",
-		descending: query.newestFirst === "true",
+		descending: query.newestFirst,
 		toItem: toMovement,
 	});
+	if (!query.named) return { items, nextCursor };
+	const names = await namesOf(
+		scope,
+		items.flatMap((item) => [item.fromRef, item.toRef, item.countId]),
+	);
+	const named = (item) => ({
+		...item,
+		fromName: names.get(item.fromRef) ?? null,
+		toName: names.get(item.toRef) ?? null,
+		countCode: names.get(item.countId) ?? null,
+	});
+	return { items: items.map(named), nextCursor };
 }
 
 async function adjustStock(write, { body }) {
@@ -122,7 +146,10 @@ export function stockRoutes(app) {
 			orderId: anyId,
 			countId: anyId,
 			lot: field.name.optional(),
-			newestFirst: z.enum(["true", "false"]).optional(),
+			locationId: anyId,
+			containerId: anyId,
+			newestFirst: flag.optional(),
+			named: flag.optional().describe("Adds fromName, toName and countCode"),
 		}),
 		run: listMovements,
 	});
