@@ -33,3 +33,8 @@ export function checkInScope(count, { location, product }) {
 	}
 	if (product && !coversProduct(count, product.id)) throw countRefusals.productNotInCount(product);
 }
+
+export const withLocationFinished = (count, locationId) => ({
+	...count,
+	finishedLocationIds: [...new Set([...count.finishedLocationIds, locationId])],
+});

@@ -21,7 +21,7 @@ export const countEntrySchema = z.object({
 	expiry: field.day.nullish(),
 	unmarked: z.boolean().nullish(),
 	note: field.note.nullish(),
-	tallyId: field.id.nullish().describe("The line's tallyId as the counter saw it when adding"),
+	tallyId: field.id.nullish().describe("The line's tally.id, as the counter who adds saw it"),
 	carrierId: field.id.nullish().describe("The outer container that was found with this package"),
 });
 

@@ -1,9 +1,17 @@
 // Counts as records.
-import { coversLocation, coversProduct, overlapOf } from "../../rules/counts/scope.js";
+import {
+	checkCountOpen,
+	coversLocation,
+	coversProduct,
+	overlapOf,
+} from "../../rules/counts/scope.js";
+import { isCounted } from "../../rules/counts/tally.js";
 import { countRefusals } from "../../rules/refusals/counts.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
 import { requireInUse, requireRecord, rowsOf, toRecord } from "../records/store.js";
+import { withLines } from "./details.js";
+import { savedLines } from "./lines.js";
 
 async function checkNoOverlap(write, count) {
 	const open = rowsOf(write, counts).where("status", "=", "open").where("archived", "=", 0);
@@ -22,7 +30,8 @@ async function checkChange(write, count, before) {
 	if (before.status === "posted") throw countRefusals.countPosted(before);
 	const stays = (line) =>
 		coversLocation(count, line.locationId) && coversProduct(count, line.productId);
-	if (![].every(stays)) throw countRefusals.countedOutsideScope();
+	if (!(await savedLines(write, count)).filter(isCounted).every(stays))
+		throw countRefusals.countedOutsideScope();
 }
 
 async function toRow(write, given, before) {
@@ -44,6 +53,14 @@ async function toRow(write, given, before) {
 	};
 }
 
+/** Devices do not keep the work of an archived count, so it is sent again with the count. */
+async function resendIfRestored({ db, rev }, count, before) {
+	if (!before?.archived || count.archived) return;
+	for (const table of ["countLines", "countNotes"]) {
+		await db.updateTable(table).set({ rev }).where("countId", "=", count.id).execute();
+	}
+}
+
 export const counts = {
 	table: "counts",
 	noun: "count",
@@ -60,4 +77,19 @@ export const counts = {
 		postedBy: row.postedBy,
 	}),
 	toRow,
+	afterSave: resendIfRestored,
+	withDetails: async (scope, [count], query) => [await withLines(scope, count, query)],
 };
+
+/** The count that a floor action names, whose watchers will hear of the action. */
+export async function openCount(write, id) {
+	write.topics.add("counts");
+	return checkCountOpen(await requireRecord(write, counts, id));
+}
+
+export const updateCount = ({ db, rev, now }, { id }, columns) =>
+	db
+		.updateTable("counts")
+		.set({ ...columns, rev, updatedAt: now })
+		.where("id", "=", id)
+		.execute();

@@ -1,48 +1,59 @@
-// What moved on stock lines after a given moment.
+// What happened on stock lines after a given moment.
+import { isAfter } from "../../rules/counts/moments.js";
 import { fromThousandths } from "../../rules/quantities.js";
 import { placeKey } from "../../rules/stock.js";
 import { groupBy, selectIn } from "../db/batches.js";
 import { storedLines } from "./openLines.js";
 
-/** Moments go by `at`, and within one millisecond by the order of arrival. */
-export const isAfter = (a, b) => a.at > b.at || (a.at === b.at && a.rev > b.rev);
+const byLine = (rows) => groupBy(rows, ({ lineId }) => lineId);
 
-/** Each line's changes from `since` on, as `{at, rev, qty}` in signed thousandths, by line id. */
-export async function changesSince(db, lineIds, since) {
+/** Each line's changes from `since` on, as `{type, at, rev, qty}` in signed thousandths. */
+async function changesSince(db, lineIds, since) {
 	const onSide = (side) => {
-		const columns = [`${side} as lineId`, "at", "rev", "qty"];
-		return selectIn(
-			db.selectFrom("movements").select(columns).where("at", ">=", since),
-			side,
-			lineIds,
-		);
+		const movements = db.selectFrom("movements").where("at", ">=", since);
+		const columns = [`${side} as lineId`, "type", "at", "rev", "qty"];
+		return selectIn(movements.select(columns), side, lineIds);
 	};
 	const out = (await onSide("fromLineId")).map((change) => ({ ...change, qty: -change.qty }));
-	return groupBy([...out, ...(await onSide("toLineId"))], ({ lineId }) => lineId);
+	return byLine([...out, ...(await onSide("toLineId"))]);
 }
 
-/** Gives `balanceAt(row, moment)` in thousandths, for these rows and moments `{at, rev}`. */
-export async function loadBalances(db, rows, moments) {
-	const since = moments.reduce((first, { at }) => (at < first ? at : first), moments[0]?.at);
-	const changes = await changesSince(
-		db,
-		rows.map(({ id }) => id),
-		since,
-	);
-	return (row, moment) =>
-		(changes.get(row.id) ?? []).reduce(
-			(balance, change) => (isAfter(change, moment) ? balance - change.qty : balance),
-			row.qty,
-		);
+/** A line's `observedAt` cannot order two moments of one millisecond, but its observations can. */
+async function observationsAmong(db, rows, moments, since) {
+	const times = new Set(moments.map(({ at }) => at));
+	const tied = rows.filter((row) => times.has(row.observedAt)).map(({ id }) => id);
+	const observations = db.selectFrom("observations").select(["lineId", "at", "rev"]);
+	return byLine(await selectIn(observations.where("at", ">=", since), "lineId", tied));
+}
+
+/** Answers questions about these stock rows at these moments `{at, rev}`. */
+export async function loadHistory(db, rows, moments) {
+	const since = moments.reduce((first, { at }) => (at < first ? at : first), moments[0]?.at ?? "");
+	const ids = rows.map(({ id }) => id);
+	const changes = await changesSince(db, ids, since);
+	const observations = await observationsAmong(db, rows, moments, since);
+	const changesAfter = (row, moment) =>
+		(changes.get(row.id) ?? []).filter((change) => isAfter(change, moment));
+
+	return {
+		changesAfter,
+
+		/** In thousandths. */
+		balanceAt: (row, moment) =>
+			changesAfter(row, moment).reduce((balance, { qty }) => balance - qty, row.qty),
+
+		isObservedAfter: (row, moment) =>
+			row.observedAt === moment.at
+				? (observations.get(row.id) ?? []).some((other) => isAfter(other, moment))
+				: row.observedAt !== null && row.observedAt > moment.at,
+	};
 }
 
 /** The book balance of each `{place, at, rev}` at its moment, in the order given. */
 export async function balancesAt({ db }, moments) {
-	const rows = await storedLines(
-		db,
-		moments.map(({ place }) => place),
-	);
-	const balanceAt = await loadBalances(db, rows, moments);
+	const places = moments.map(({ place }) => place);
+	const rows = await storedLines(db, places);
+	const { balanceAt } = await loadHistory(db, rows, moments);
 	const byKey = new Map(rows.map((row) => [row.key, row]));
 	return moments.map((moment) => {
 		const row = byKey.get(placeKey(moment.place));

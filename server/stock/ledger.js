@@ -3,7 +3,7 @@ import { checkLargest, fromThousandths, toThousandths } from "../../rules/quanti
 import { checkTracking, shortfallRefusal } from "../../rules/stock.js";
 import { insertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
-import { loadBalances } from "./history.js";
+import { loadHistory } from "./history.js";
 import { toLine } from "./lines.js";
 import { openLines } from "./openLines.js";
 
@@ -48,19 +48,28 @@ function changeBalance(row, change, { product, seenQty, shortfall, at }) {
 	checkLargest(fromThousandths(row.qty));
 }
 
-/** The adjust that cancels a change which an observation had already seen. */
-async function offsetRow(write, row, change, at) {
-	const { id, countId, ...moment } = await write.db
+/** A reversal takes the whole moment of its original, whose `at` alone may tie with another. */
+async function revisionOf(write, { qty, orderId, entryId }) {
+	if (qty >= 0 || !orderId || !entryId) return write.rev;
+	const ofOrder = write.db.selectFrom("movements").select("rev").where("orderId", "=", orderId);
+	return (await ofOrder.where("entryId", "=", entryId).executeTakeFirst())?.rev ?? write.rev;
+}
+
+/** The first observation of a line after a movement's moment, if there is one. */
+async function observationAfter(write, row, movement) {
+	const { at } = movement;
+	if (row.observedAt === null || row.observedAt < at) return null;
+	const rev = await revisionOf(write, movement);
+	return write.db
 		.selectFrom("observations")
-		.select(["id", "countId", "at", "rev"])
+		.select(["id as observationId", "countId", "at", "rev"])
 		.where("lineId", "=", row.id)
-		.where("at", ">", at)
+		.where("at", ">=", at)
+		.where((eb) => eb("at", ">", at).or("rev", ">", rev))
 		.orderBy("at")
 		.orderBy("rev")
 		.limit(1)
-		.executeTakeFirstOrThrow();
-	const offset = { type: "adjust", qty: -change, observationId: id, countId, ...moment };
-	return movementRow(write, offset, null, row);
+		.executeTakeFirst();
 }
 
 /**
@@ -89,8 +98,9 @@ export async function bookMovements(write, movements) {
 			[to, movement.qty],
 		]) {
 			if (!row) continue;
-			const seen = row.observedAt !== null && movement.at < row.observedAt;
-			if (seen) rows.push(await offsetRow(write, row, change, movement.at));
+			const seenBy = await observationAfter(write, row, movement);
+			if (seenBy)
+				rows.push(movementRow(write, { ...seenBy, type: "adjust", qty: -change }, null, row));
 			else changeBalance(row, change, movement);
 		}
 		checkTracking(movement.product, to ?? from, Math.abs(movement.qtyBase));
@@ -103,7 +113,8 @@ export async function bookMovements(write, movements) {
 /**
  * Books observations `{product, place, qtyBase}`: each fixes the balance of one line at one moment,
  * and what moved since stays on top. One may add `at` and `rev` (its moment), `expiry`, `note`,
- * `countId` and `shortfall()`. One that a later observation covers books nothing.
+ * `countId` and `shortfall()`. One that a later observation covers books nothing, so several of
+ * one line come oldest first.
  */
 export async function bookObservations(write, given) {
 	if (given.length === 0) return;
@@ -116,27 +127,26 @@ export async function bookObservations(write, given) {
 		write,
 		observations.map(({ place }) => place),
 	);
-	const observed = observations.map(({ place }) => lines.at(place));
-	const balanceAt = await loadBalances(write.db, observed, observations);
+	const history = await loadHistory(write.db, lines.stored, observations);
 	const [rows, adjusts] = [[], []];
 
-	observations.forEach((observation, index) => {
+	for (const observation of observations) {
 		const { product, qtyBase, at, rev, countId = null } = observation;
-		const row = observed[index];
+		const row = lines.at(observation.place);
 		checkTracking(product, row, qtyBase);
 		lines.setExpiry(row, observation.expiry);
-		if (row.observedAt !== null && row.observedAt > at) return;
+		if (history.isObservedAfter(row, observation)) continue;
 
 		const id = newId();
 		rows.push({ id, companyId: write.companyId, lineId: row.id, countId, at, rev });
 		row.observedAt = at;
-		const qty = toThousandths(qtyBase) - balanceAt(row, observation);
-		if (qty === 0) return;
+		const qty = toThousandths(qtyBase) - history.balanceAt(row, observation);
+		if (qty === 0) continue;
 		changeBalance(row, qty, { seenQty: Infinity, ...observation });
 		adjusts.push(
 			movementRow(write, { ...observation, type: "adjust", qty, observationId: id }, null, row),
 		);
-	});
+	}
 	await lines.save();
 	await insertAll(write.db, "observations", rows);
 	await insertAll(write.db, "movements", adjusts);

@@ -65,7 +65,8 @@ async function checkSerials(db, rows) {
 /** Loads the lines of `places`. A place with no line yet gets an empty one. */
 export async function openLines(write, places) {
 	const { db, rev } = write;
-	const rows = new Map((await storedLines(db, places)).map((row) => [row.key, row]));
+	const stored = await storedLines(db, places);
+	const rows = new Map(stored.map((row) => [row.key, row]));
 	const fresh = [];
 	for (const place of places) {
 		if (rows.has(placeKey(place))) continue;
@@ -76,6 +77,8 @@ export async function openLines(write, places) {
 	const expiries = new Map();
 
 	return {
+		stored,
+
 		at: (place) => rows.get(placeKey(place)),
 
 		setExpiry(row, expiry) {

@@ -19,6 +19,10 @@ function table(indexes = {}, { keyOf = (row) => row.id, keep = () => true } = {}
 const code = (field) => (row) => fold(row[field]);
 const column = (field) => (row) => row[field];
 
+/** The ids of lines and notes are unique only within their count. */
+export const keyInCount = (countId, id) => `${countId};${id}`;
+const OF_A_COUNT = { keyOf: (row) => keyInCount(row.countId, row.id) };
+
 export const TABLES = {
 	me: table(),
 	people: table(),
@@ -31,11 +35,20 @@ export const TABLES = {
 		location: column("locationId"),
 	}),
 	stockLines: table(
-		{ product: column("productId"), holder: holderKey },
+		{
+			product: column("productId"),
+			holder: holderKey,
+			serial: ({ serial }) => (serial ? fold(serial) : []),
+		},
 		{ keyOf: placeKey, keep: (line) => line.qtyBase > 0 },
 	),
 	orders: table({ code: code("number"), workCenter: column("workCenterId") }),
 	counts: table({ code: code("code") }),
+	countLines: table(
+		{ count: column("countId"), shelf: (line) => keyInCount(line.countId, line.locationId) },
+		OF_A_COUNT,
+	),
+	countNotes: table({ count: column("countId") }, OF_A_COUNT),
 	pickOrders: table({ code: code("number") }),
 	receipts: table({ code: code("number") }),
 };

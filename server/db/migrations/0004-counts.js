@@ -33,6 +33,6 @@ export async function up(db) {
 		["countId", "id"],
 	);
 
-	// All lines of a count as they stood when it was posted.
-	await createTable(db, "countResults", { id: "text", companyId: "text", lines: "text" });
+	// The lines and container moves of a count, as they stood when it was posted.
+	await createTable(db, "countResults", { id: "text", companyId: "text", result: "text" });
 }

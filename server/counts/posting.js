@@ -1,0 +1,69 @@
+// Posting a count: each counted line becomes an observation of the books at its own moment.
+import { oldestFirst } from "../../rules/counts/moments.js";
+import { lastEntry } from "../../rules/counts/tally.js";
+import { countRefusals } from "../../rules/refusals/counts.js";
+import { placeOf } from "../../rules/stock.js";
+import { itemText } from "../../rules/wording.js";
+import { moveContainer } from "../containers/nesting.js";
+import { locations } from "../records/locations.js";
+import { products } from "../records/products.js";
+import { findRecords } from "../records/store.js";
+import { bookObservations } from "../stock/ledger.js";
+import { openCount, updateCount } from "./counts.js";
+import { notesOf, writeLines } from "./lines.js";
+import { reviewCount, withUncounted } from "./review.js";
+
+async function checkNoRecount(write, lines, productsById) {
+	const blocked = lines.filter(({ recount }) => recount);
+	if (blocked.length === 0) return;
+	const locationIds = blocked.map(({ locationId }) => locationId);
+	const places = await findRecords(write, locations, locationIds);
+	const names = blocked.map((line) => {
+		const product = productsById.get(line.productId);
+		return `${itemText(product, line)} (${product.sku}) at ${places.get(line.locationId).code}, as ${line.recount}`;
+	});
+	const named = (line) => ({
+		id: line.id,
+		...placeOf(line),
+		locationId: line.locationId,
+		recount: line.recount,
+	});
+	throw countRefusals.recountNeeded(names, { lines: blocked.map(named) });
+}
+
+function observationsOf(line, product, source) {
+	const { at, rev } = lastEntry(line);
+	const { countId, note, countedQty } = line;
+	const expiry = line.entries.findLast((entry) => entry.expiry)?.expiry;
+	const own = { product, place: line, qtyBase: countedQty, at, rev, countId, note, expiry };
+	return source ? [{ ...own, place: source, qtyBase: 0 }, own] : own;
+}
+
+export async function postCount(write, { params }) {
+	const count = await openCount(write, params.id);
+	const { saved, judged, containerMoves, serialSources } = await reviewCount(write, count);
+	const productIds = judged.map(({ productId }) => productId);
+	const productsById = await findRecords(write, products, productIds);
+	await checkNoRecount(write, judged, productsById);
+
+	const observations = judged
+		.filter(({ skipped }) => !skipped)
+		.flatMap((line) =>
+			observationsOf(line, productsById.get(line.productId), serialSources.get(line.id)),
+		);
+	await bookObservations(write, observations.sort(oldestFirst));
+	for (const { containerId, locationId, at } of containerMoves) {
+		await moveContainer(write, containerId, { locationId }, at);
+	}
+
+	const result = { lines: await withUncounted(write, count, judged), containerMoves };
+	await write.db
+		.insertInto("countResults")
+		.values({ id: count.id, companyId: write.companyId, result: JSON.stringify(result) })
+		.execute();
+	const reworked = judged.filter((line, index) => line.expectedQty !== saved[index].expectedQty);
+	await writeLines(write, reworked);
+	const posted = { status: "posted", postedAt: write.at, postedBy: write.userId };
+	await updateCount(write, count, posted);
+	return { ...count, ...posted, ...result, notes: await notesOf(write, count) };
+}

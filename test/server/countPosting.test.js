@@ -1,0 +1,250 @@
+// What a count posts while work goes on around it.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { isoTime } from "../../rules/time.js";
+import { openCount } from "../support/counting.js";
+import { createPlant } from "../support/plant.js";
+import { serverForSuite } from "../support/suite.js";
+
+const server = await serverForSuite();
+const START = Date.now() - 3_600_000;
+const minute = (n) => ({ at: isoTime(START + n * 60_000) });
+
+/** Ten bolts, loose or in a bin, an open count of their shelf, and an order that draws on them. */
+async function busyShelf({ inBin } = {}) {
+	const plant = await createPlant(server);
+	const bolt = await plant.product({ name: "Bolt", sku: "BOLT" });
+	const bin = inBin && (await plant.container());
+	const place = bin ? { containerId: bin.id } : { locationId: plant.shelf.id };
+	await plant.stock(bolt, 10, { ...place, ...minute(0) });
+	await plant.post("/registrations", { workCenterId: plant.workCenter.id });
+	const order = await plant.runningOrder(plant);
+	const uses = `${order.path}/component-uses`;
+	const far = await plant.location();
+	return {
+		plant,
+		bolt,
+		place,
+		far,
+		count: await openCount(plant, minute(1)),
+		farCount: await openCount(plant, { locationIds: [far.id], ...minute(1) }),
+		consume: async (qty, more) =>
+			(await plant.post(uses, { productId: bolt.id, ...place, qty, ...more })).uses.at(-1),
+		undo: (use) => plant.post(`${uses}/${use.id}/reverse`),
+		moveBin: (more) => plant.post(`/containers/${bin.id}/move`, { locationId: far.id, ...more }),
+		binIsAt: async () => (await plant.get(`/containers/${bin.id}`)).locationId,
+		balance: () => plant.balance(bolt),
+	};
+}
+
+async function assertRecount(count, reason) {
+	const { status, body } = await count.tryPost();
+	assert.equal(status, 409);
+	assert.equal(
+		body.message,
+		`Nothing was posted. Recount or clear: Bolt (BOLT) at A-01, as ${reason}`,
+	);
+	assert.deepEqual(
+		body.lines.map(({ recount }) => recount),
+		[reason],
+	);
+	assert.deepEqual(await count.adjustments(), []);
+}
+
+test("what was consumed before or after a line was counted is no difference", async () => {
+	const { bolt, count, consume, balance } = await busyShelf();
+	await consume(1);
+	assert.equal((await count.lineOf(bolt)).expectedQty, 9);
+	await count.enter(bolt, 9);
+	await consume(1);
+	assert.equal((await count.lineOf(bolt)).expectedQty, 9);
+	await count.post();
+	assert.deepEqual([await balance(), await count.adjustments()], [8, []]);
+});
+
+test("a deduction that syncs before posting changes what the line expected", async () => {
+	const { bolt, count, consume, balance } = await busyShelf();
+	await count.enter(bolt, 7, minute(5));
+	await consume(3, minute(4));
+	assert.equal((await count.post()).lines[0].expectedQty, 7);
+	assert.deepEqual([await balance(), await count.adjustments()], [7, []]);
+});
+
+test("a deduction that syncs after posting is already in the counted balance", async () => {
+	const { bolt, count, consume, balance } = await busyShelf();
+	await count.enter(bolt, 2, minute(5));
+	await count.post();
+	await consume(8, minute(4));
+	assert.deepEqual([await balance(), await count.adjustments()], [2, [-8, 8]]);
+});
+
+for (const [name, moment] of [
+	["", {}],
+	[", also within one millisecond", minute(5)],
+]) {
+	test(`undoing a mistaken deduction that a count has corrected adds nothing${name}`, async () => {
+		const { bolt, count, consume, undo, balance } = await busyShelf();
+		const mistake = await consume(4, moment);
+		await count.enter(bolt, 10, moment);
+		await count.post();
+		await undo(mistake);
+		assert.equal(await balance(), 10);
+	});
+
+	test(`a line that a later adjustment covers posts nothing${name}`, async () => {
+		const { plant, bolt, count, balance } = await busyShelf();
+		await count.enter(bolt, 8, moment);
+		await plant.stock(bolt, 8, moment);
+		assert.equal((await count.post()).lines[0].skipped, "a later count or adjustment covers it");
+		assert.equal(await balance(), 8);
+	});
+}
+
+test("an entry is never dated before its count", async () => {
+	const { bolt, count } = await busyShelf();
+	const { entries, expectedQty } = await count.enter(bolt, 10, minute(-60));
+	assert.deepEqual([entries[0].at, expectedQty], [minute(1).at, 10]);
+});
+
+for (const order of [
+	[0, 1],
+	[1, 0],
+]) {
+	const postBoth = async (...counts) => {
+		for (const index of order) await counts[index].post();
+	};
+
+	test(`a bin counted at A, moved and counted at B loses its difference once (${order})`, async () => {
+		const { bolt, place, count, farCount, far, moveBin, binIsAt, balance } = await busyShelf({
+			inBin: true,
+		});
+		await count.enter(bolt, 8, place);
+		await moveBin();
+		await farCount.enter(bolt, 8, place);
+		await postBoth(count, farCount);
+		assert.deepEqual([await balance(), await binIsAt()], [8, far.id]);
+	});
+
+	test(`a bin found at B and then missed at A moves to B with its stock (${order})`, async () => {
+		const { bolt, place, count, farCount, far, binIsAt, balance } = await busyShelf({
+			inBin: true,
+		});
+		await farCount.enter(bolt, 9, place);
+		await count.missing(bolt, place);
+		await postBoth(count, farCount);
+		assert.deepEqual([await balance(), await binIsAt()], [9, far.id]);
+	});
+}
+
+test("a bin that had left before it was marked missing keeps its stock", async () => {
+	const { bolt, place, count, far, moveBin, binIsAt, balance } = await busyShelf({ inBin: true });
+	await count.missing(bolt, { ...place, locationId: null, ...minute(5) });
+	await moveBin(minute(4));
+	assert.equal(
+		(await count.post()).lines[0].skipped,
+		"its container had already left this location",
+	);
+	assert.deepEqual([await balance(), await binIsAt()], [10, far.id]);
+});
+
+test("a pallet found elsewhere moves with its packages, except one that was found apart", async () => {
+	const plant = await createPlant(server);
+	const [bolt, far, pallet] = [
+		await plant.product(),
+		await plant.location(),
+		await plant.container(),
+	];
+	const packed = { kind: "package", locationId: null, parentId: pallet.id };
+	const [carried, apart] = [await plant.container(packed), await plant.container(packed)];
+	const count = await openCount(plant, { locationIds: [plant.shelf.id, far.id] });
+	await count.enter(bolt, 1, { containerId: apart.id });
+	await count.enter(bolt, 1, { containerId: carried.id, carrierId: pallet.id, locationId: far.id });
+	await count.post();
+	const places = (await plant.list("/containers")).map(({ id, locationId, parentId }) => [
+		id,
+		[locationId, parentId],
+	]);
+	assert.deepEqual(Object.fromEntries(places), {
+		[pallet.id]: [far.id, null],
+		[carried.id]: [far.id, pallet.id],
+		[apart.id]: [plant.shelf.id, null],
+	});
+});
+
+test("a serial found elsewhere moves there with its lot, unless it has been used since", async () => {
+	const { plant, far, farCount, count, consume } = await busyShelf();
+	const motor = await plant.product({ tracking: "serial" });
+	for (const serial of ["S1", "S2", "S3"]) {
+		await plant.stock(motor, 1, { serial, lot: "MO-7", ...minute(0) });
+		await farCount.enter(motor, null, { serial, ...minute(2) });
+	}
+	assert.deepEqual(await farCount.refusal(motor, 1, { serial: "s1", mode: "add" }), [
+		422,
+		"Serial S1 is already counted",
+	]);
+	assert.deepEqual(await farCount.refusal(motor, 2, { serial: "S1" }), [
+		422,
+		"A serial always has quantity 1",
+	]);
+	await consume(1, { productId: motor.id, serial: "S2" });
+	await count.missing(motor, { serial: "S3" });
+	await count.post();
+	await farCount.post();
+	const stock = await plant.list(`/stock-lines?productId=${motor.id}`);
+	assert.deepEqual(
+		stock.map(({ serial, lot, locationId }) => [serial, lot, locationId]),
+		[
+			["S1", "MO-7", far.id],
+			["S3", "MO-7", far.id],
+		],
+	);
+});
+
+test("a line that would make stock negative blocks the whole posting until it is recounted", async () => {
+	const { plant, bolt, count, consume, balance } = await busyShelf();
+	await count.enter(await plant.product(), 1);
+	await count.enter(bolt, 2);
+	await consume(5);
+	await assertRecount(count, "more has left since than was counted");
+	await count.enter(bolt, 4);
+	await count.post();
+	assert.equal(await balance(), 4);
+});
+
+test("a tally whose stock moved between its entries is recounted, unless the move was undone", async () => {
+	const { bolt, count, consume, undo, balance } = await busyShelf();
+	await count.enter(bolt, 6, minute(2));
+	await count.add(bolt, 3, minute(4));
+	const use = await consume(1, minute(3));
+	await assertRecount(count, "its stock moved between the entries of its tally");
+	await undo(use);
+	await count.post();
+	assert.equal(await balance(), 9);
+});
+
+test("two tallies that crossed without Wi-Fi are recounted, not added up", async () => {
+	const { bolt, count } = await busyShelf();
+	const { tally } = await count.enter(bolt, 5, minute(2));
+	await count.add(bolt, 5, { tallyId: tally.id, ...minute(4) });
+	await count.enter(bolt, 10, minute(3));
+	await assertRecount(count, "two people counted it without seeing each other's entries");
+});
+
+test("a surplus that may be an order's unbooked output is recounted, also once it is booked", async () => {
+	const { plant, bolt, count, farCount, balance } = await busyShelf();
+	const order = await plant.runningOrder(plant, {
+		productId: bolt.id,
+		outputLocationId: plant.shelf.id,
+	});
+	await plant.post(`${order.path}/output`, { producedQty: 5, ...minute(2) });
+	await count.enter(bolt, 15, minute(3));
+	await farCount.enter(bolt, 1);
+	await farCount.post();
+	const reason = `the surplus may be output of ${order.number} that was not booked yet`;
+	await assertRecount(count, reason);
+	await plant.post(`${order.path}/complete`);
+	await assertRecount(count, reason);
+	await count.enter(bolt, 15);
+	await count.post();
+	assert.equal(await balance(), 16);
+});
