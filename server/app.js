@@ -6,13 +6,18 @@ import Fastify from "fastify";
 import { LIMITS } from "../rules/limits.js";
 import { generalRefusals } from "../rules/refusals/general.js";
 import { FEATURES } from "./features.js";
+import { keepHouse } from "./housekeeping.js";
 import { answerError } from "./http/errors.js";
+import { loggingOptions } from "./http/logging.js";
 import { serveOpenApi } from "./http/openApi.js";
+import { drainOnClose } from "./http/shutdown.js";
 import { validatorCompiler } from "./http/validation.js";
 import { serveWebClient } from "./http/webClient.js";
 import { startHints } from "./sync/hints.js";
 
 export const { version } = createRequire(import.meta.url)("../package.json");
+
+const RECEIVE_WITHIN_MS = 5 * 60_000;
 
 const SECURITY_HEADERS = {
 	contentSecurityPolicy: {
@@ -25,16 +30,36 @@ const SECURITY_HEADERS = {
 	},
 };
 
-export async function buildApp({ db, demo = false, logger = false, https }) {
+/** Clients that name JSON on every request also do so when they sign out, with no body. */
+function acceptEmptyJson(app) {
+	const parse = app.getDefaultJsonParser("error", "error");
+	app.addContentTypeParser("application/json", { parseAs: "string" }, (request, text, done) =>
+		text === "" ? done(null, {}) : parse(request, text, done),
+	);
+}
+
+/** With `databaseUrl`, devices also hear of what other processes on that database book. */
+export async function buildApp({
+	db,
+	databaseUrl,
+	demo = false,
+	logger = false,
+	https,
+	trustProxy,
+}) {
 	const app = Fastify({
-		logger,
+		...loggingOptions(logger),
 		https,
+		trustProxy,
 		bodyLimit: LIMITS.jsonBytes,
-		forceCloseConnections: "idle",
+		requestTimeout: RECEIVE_WITHIN_MS,
+		// Housekeeping at the start may take a while on a large database.
+		pluginTimeout: 0,
+		frameworkErrors: answerError,
 	});
 	app.decorate("db", db);
 	app.decorate("settings", { demo });
-	app.decorate("hints", startHints(app));
+	app.decorate("hints", startHints(app, databaseUrl));
 	app.decorateRequest("actor", null);
 	app.decorateRequest("prepared", null);
 	app.setValidatorCompiler(validatorCompiler);
@@ -42,9 +67,13 @@ export async function buildApp({ db, demo = false, logger = false, https }) {
 	app.setNotFoundHandler(() => {
 		throw generalRefusals.notFound("Route");
 	});
+	acceptEmptyJson(app);
+	drainOnClose(app);
+	keepHouse(app);
 
 	await app.register(helmet, SECURITY_HEADERS);
 	await app.register(compress, {
+		globalDecompression: false,
 		threshold: 16_384,
 		encodings: ["gzip"],
 		zlibOptions: { level: 1 },

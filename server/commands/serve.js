@@ -1,16 +1,46 @@
-// The `serve` command.
+// The `serve` command. Messages for a person go to standard output, and the log to standard error.
+import { readFileSync } from "node:fs";
+import { createSecureContext } from "node:tls";
 import { buildApp } from "../app.js";
-import { hasRealCompany } from "../companies/companies.js";
-import { openDatabase } from "../db/open.js";
+import { renewEpochs } from "../companies/companies.js";
+import { openDatabase, withDatabase } from "../db/open.js";
 
-export async function serve({ port, host, demo, ...database }) {
-	const db = await openDatabase(database);
-	const app = await buildApp({ db, demo, logger: { level: "warn" } });
-	app.addHook("onClose", () => db.destroy());
-	const address = await app.listen({ port, host });
-	console.log(`Warehouse Scanning is at ${address}`);
-	if (!(await hasRealCompany(db))) {
-		console.log(`Set up your company, once: ${address}/app/set-up?token=${app.setUpToken}`);
+function readTls({ tlsCert, tlsKey }) {
+	if (!tlsCert && !tlsKey) return undefined;
+	if (!tlsCert || !tlsKey) throw new Error("Give both --tls-cert and --tls-key");
+	try {
+		const https = { cert: readFileSync(tlsCert), key: readFileSync(tlsKey) };
+		createSecureContext(https);
+		return https;
+	} catch (cause) {
+		throw new Error(`Cannot use the TLS certificate and key: ${cause.message}`, { cause });
 	}
-	for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => app.close());
+}
+
+// The listeners stay, since npm passes on a Ctrl-C that the terminal has already delivered.
+const stopSignal = () =>
+	new Promise((resolve) => {
+		for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, resolve);
+	});
+
+export async function serve({ port, host, demo, trustProxy, logLevel, ...options }) {
+	const https = readTls(options);
+	const { databaseUrl } = options;
+	await withDatabase(openDatabase(options), async (db) => {
+		// PostgreSQL is restored with its own tools, so any start may follow a restore.
+		if (databaseUrl) await renewEpochs(db);
+		const logger = { level: logLevel, stream: process.stderr };
+		const app = await buildApp({ db, databaseUrl, demo, https, trustProxy, logger });
+		try {
+			const address = await app.listen({ port, host });
+			const stopping = stopSignal();
+			console.log(`Warehouse Scanning is at ${address}`);
+			if (app.setUpToken) {
+				console.log(`Set up your company, once: ${address}/app/set-up?token=${app.setUpToken}`);
+			}
+			app.log.info({ signal: await stopping }, "shutting down");
+		} finally {
+			await app.close();
+		}
+	});
 }

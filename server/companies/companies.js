@@ -1,11 +1,15 @@
 // Finding and creating companies.
+import { sql } from "kysely";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { fold } from "../../rules/text.js";
 import { isoTime } from "../../rules/time.js";
 import { hashPassword } from "../auth/passwords.js";
 import { newId } from "../db/ids.js";
+import { isPostgres } from "../db/postgres.js";
 import { memberships } from "../records/memberships.js";
 import { saveRecord } from "../records/store.js";
+
+const COMPANIES_LOCK = 20_270_001;
 
 const named = (db, serverName) =>
 	db.selectFrom("companies").selectAll().where("serverName", "=", fold(serverName));
@@ -21,15 +25,30 @@ export async function hasRealCompany(db) {
 	return Boolean(await real.executeTakeFirst());
 }
 
-/** Creates an empty company and its first supervisor. `check(db)` may refuse, in the transaction. */
+/** A transaction of which one runs at a time, across processes. SQLite's all do. */
+const withCompaniesLocked = (db, work) =>
+	db.transaction().execute(async (trx) => {
+		if (isPostgres(trx)) await sql`select pg_advisory_xact_lock(${COMPANIES_LOCK})`.execute(trx);
+		return work(trx);
+	});
+
+/** Makes every device fetch afresh. After a restore, its cursor points into a history that is gone. */
+export const renewEpochs = (db) =>
+	withCompaniesLocked(db, (trx) => trx.updateTable("companies").set({ epoch: newId() }).execute());
+
+/**
+ * Creates an empty company and its first supervisor. `check(db)` may refuse: it runs before the
+ * costly hashing, and again under the lock.
+ */
 export async function createCompany(db, details, { expiresAt = null, check } = {}) {
 	const { serverName, name, email, supervisorName = email.split("@")[0] } = details;
 	const { timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone } = details;
+	await check?.(db);
 	const passwordHash = await hashPassword(details.password);
 	const now = isoTime();
 	const company = { id: newId(), serverName, name, timeZone };
 
-	return db.transaction().execute(async (trx) => {
+	return withCompaniesLocked(db, async (trx) => {
 		await check?.(trx);
 		if (await named(trx, serverName).executeTakeFirst()) {
 			throw generalRefusals.duplicate({ noun: "company", field: "server name", value: serverName });

@@ -3,12 +3,12 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { companySchema } from "../../rules/schemas/access.js";
 import * as field from "../../rules/schemas/fields.js";
 import { isoTime } from "../../rules/time.js";
-import { hashToken, randomToken } from "../auth/tokens.js";
 import { openRoute } from "../http/routes.js";
-import { createCompany, findCompany, hasRealCompany } from "./companies.js";
+import { findCompany, hasRealCompany } from "./companies.js";
+import { issueSetUpToken, setUpFirstCompany } from "./setUp.js";
 
-export function companyRoutes(app) {
-	app.decorate("setUpToken", randomToken());
+export async function companyRoutes(app) {
+	app.decorate("setUpToken", await issueSetUpToken(app.db));
 
 	openRoute(app, {
 		path: "/health",
@@ -34,14 +34,6 @@ export function companyRoutes(app) {
 		path: "/set-up",
 		summary: "Create the first company, with the token of the printed set-up link",
 		body: companySchema.extend({ token: field.name }),
-		async run({ body }, reply) {
-			if (hashToken(body.token) !== hashToken(app.setUpToken)) throw generalRefusals.setUpClosed();
-			const { company } = await createCompany(app.db, body, {
-				async check(db) {
-					if (await hasRealCompany(db)) throw generalRefusals.setUpClosed();
-				},
-			});
-			return reply.code(201).send(company);
-		},
+		run: async ({ body }, reply) => reply.code(201).send(await setUpFirstCompany(app.db, body)),
 	});
 }

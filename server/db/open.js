@@ -1,28 +1,52 @@
-// Opens the database and brings its tables up to date.
-import { mkdirSync } from "node:fs";
-import { readdir } from "node:fs/promises";
+// Opens the database: PostgreSQL at `databaseUrl`, or else the embedded one in the folder `data`.
+import { existsSync, mkdirSync } from "node:fs";
 import path from "node:path";
-import { Kysely, Migrator } from "kysely";
+import { Kysely } from "kysely";
+import { appliedMigrations, isUpToDate, loadMigrations, migrate } from "./migrate.js";
+import { postgresDialect } from "./postgres.js";
 import { EmbeddedDialect } from "./sqlite.js";
-
-const MIGRATIONS = new URL("./migrations/", import.meta.url);
 
 export const databaseFile = (data) => path.join(data, "warehouse.sqlite");
 
-async function getMigrations() {
-	const files = (await readdir(MIGRATIONS)).filter((file) => file.endsWith(".js"));
-	const load = async (file) => [path.parse(file).name, await import(new URL(file, MIGRATIONS))];
-	return Object.fromEntries(await Promise.all(files.map(load)));
-}
-
-/** Opens the database in the folder `data`, or one in memory when there is no folder. */
-export async function openDatabase({ data } = {}) {
-	if (data) mkdirSync(data, { recursive: true, mode: 0o700 });
-	const db = new Kysely({ dialect: new EmbeddedDialect(data ? databaseFile(data) : ":memory:") });
-	const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-	if (error) {
+async function connect({ data, databaseUrl }, prepare) {
+	const dialect = databaseUrl
+		? postgresDialect(databaseUrl)
+		: new EmbeddedDialect(data ? databaseFile(data) : ":memory:");
+	const db = new Kysely({ dialect });
+	try {
+		await prepare(db, await loadMigrations());
+		return db;
+	} catch (error) {
 		await db.destroy();
 		throw error;
 	}
-	return db;
+}
+
+/** Creates or migrates the database as needed. With neither folder nor URL it is in memory. */
+export async function openDatabase({ data, databaseUrl } = {}) {
+	if (data && !databaseUrl) mkdirSync(data, { recursive: true, mode: 0o700 });
+	return connect({ data, databaseUrl }, migrate);
+}
+
+/** Opens a database without creating or migrating it, since an older server may be running on it. */
+export async function openExisting({ data, databaseUrl }, { anyRelease = false } = {}) {
+	const where = databaseUrl ? "at that database URL" : `in ${path.resolve(data)}`;
+	const missing = new Error(`There is no Warehouse Scanning database ${where}`);
+	if (!databaseUrl && !existsSync(databaseFile(data))) throw missing;
+	return connect({ data, databaseUrl }, async (db, migrations) => {
+		if ((await appliedMigrations(db)).length === 0) throw missing;
+		if (!anyRelease && !(await isUpToDate(db, migrations))) {
+			throw new Error("This database is from an older release. Run `serve` once to migrate it");
+		}
+	});
+}
+
+/** Gives the result of `work(db)`, and closes the database whatever happens. */
+export async function withDatabase(opening, work) {
+	const db = await opening;
+	try {
+		return await work(db);
+	} finally {
+		await db.destroy();
+	}
 }

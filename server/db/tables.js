@@ -1,5 +1,9 @@
 // Short forms for the tables and indexes that migrations create.
 import { sql } from "kysely";
+import { isPostgres } from "./postgres.js";
+
+/** Text sorts by its bytes in both databases, whatever the locale of a PostgreSQL installation. */
+const columnType = (db, type) => (type === "text" && isPostgres(db) ? sql`text collate "C"` : type);
 
 /**
  * Creates a table from `{column: type}`. A type that ends in `?` may be null.
@@ -9,7 +13,9 @@ export function createTable(db, name, columns, primaryKey = ["id"]) {
 	let table = db.schema.createTable(name);
 	for (const [column, type] of Object.entries(columns)) {
 		const nullable = type.endsWith("?");
-		table = table.addColumn(column, type.replace("?", ""), (c) => (nullable ? c : c.notNull()));
+		table = table.addColumn(column, columnType(db, type.replace("?", "")), (c) =>
+			nullable ? c : c.notNull(),
+		);
 	}
 	return table.addPrimaryKeyConstraint(`${name}_key`, primaryKey).execute();
 }

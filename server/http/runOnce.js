@@ -4,6 +4,8 @@ import { Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { hasRole } from "../../rules/roles.js";
 import { isoTime } from "../../rules/time.js";
+import { memberships } from "../records/memberships.js";
+import { requireRecord } from "../records/store.js";
 
 const REPLAYED_REFUSALS = [409, 422];
 
@@ -100,7 +102,10 @@ function commit(app, request, sent, work) {
 export async function runOnce(app, request, work) {
 	const sent = describeRequest(request);
 	try {
-		const outcome = await commit(app, request, sent, work);
+		const outcome = await commit(app, request, sent, async (write) => {
+			if (sent.originalUserId) await requireRecord(write, memberships, sent.originalUserId);
+			return work(write);
+		});
 		if (outcome.topics) app.hints.send(request.actor.companyId, outcome.topics);
 		return outcome;
 	} catch (error) {

@@ -1,27 +1,40 @@
 // Checks that every balance equals the sum of its movements.
+import { sql } from "kysely";
 import { fromThousandths } from "../../rules/quantities.js";
 
-const sumOn = (eb, side) =>
-	eb
+const movedOn = (db, side, sign) =>
+	db
 		.selectFrom("movements")
-		.select((inner) => inner.fn.coalesce(inner.fn.sum("movements.qty"), inner.lit(0)).as("sum"))
-		.whereRef(side, "=", "stockLines.id");
+		.select([
+			`${side} as id`,
+			"productId",
+			sql`0`.as("held"),
+			sql`${sql.lit(sign)} * qty`.as("moved"),
+		])
+		.where(side, "is not", null);
 
-/** The stock lines whose balance is negative, or differs from their movements. */
+/** The stock lines whose balance is negative or differs from their movements, lost lines included. */
 export async function findImbalances(db) {
-	const sums = db
+	const parts = db
 		.selectFrom("stockLines")
-		.select(["id", "productId", "lot", "qty"])
-		.select((eb) => eb(sumOn(eb, "toLineId"), "-", sumOn(eb, "fromLineId")).as("moved"));
+		.select(["id", "productId", "qty as held", sql`0`.as("moved")])
+		.unionAll(movedOn(db, "toLineId", 1))
+		.unionAll(movedOn(db, "fromLineId", -1));
+	const [held, moved] = [db.fn.sum("held"), db.fn.sum("moved")];
+	const faulty = db
+		.selectFrom(parts.as("parts"))
+		.select(["id", "productId", held.as("held"), moved.as("moved")])
+		.groupBy(["id", "productId"])
+		.having((eb) => eb(held, "!=", moved).or(held, "<", 0));
 	const rows = await db
-		.selectFrom(sums.as("line"))
-		.innerJoin("products", "products.id", "line.productId")
-		.select(["line.id", "sku", "lot", "qty", "moved"])
-		.where((eb) => eb.or([eb("qty", "!=", eb.ref("moved")), eb("qty", "<", 0)]))
+		.selectFrom(faulty.as("line"))
+		.leftJoin("products", "products.id", "line.productId")
+		.select(["line.id", "sku", "held", "moved"])
 		.execute();
-	return rows.map(({ qty, moved, ...line }) => ({
-		...line,
-		balance: fromThousandths(qty),
-		movements: fromThousandths(moved),
+	return rows.map((row) => ({
+		id: row.id,
+		sku: row.sku,
+		balance: fromThousandths(row.held),
+		movements: fromThousandths(row.moved),
 	}));
 }

@@ -1,36 +1,59 @@
 // Tells devices that something changed, so that they fetch it. The socket carries no data.
+import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import * as z from "zod";
-import { actorOfToken } from "../auth/tokens.js";
+import { Refusal } from "../../rules/refusal.js";
+import { actorOfToken, hashToken, validAmong } from "../auth/tokens.js";
+import { connectionPool } from "../db/postgres.js";
 
 const COALESCE_MS = 200;
 const topicsSchema = z.array(z.string().max(100)).max(20);
 
-export function startHints(app) {
+/** Passes hints between the processes that share a database. */
+function relayThroughPostgres(app, io, databaseUrl) {
+	// The adapter never gives back a connection that dropped. So its pool is its own, has no limit,
+	// and is not waited for at the end.
+	const pool = connectionPool(databaseUrl, { max: Infinity });
+	const errorHandler = (err) => app.log.warn({ err }, "hints were not relayed");
+	io.adapter(createAdapter(pool, { errorHandler }));
+	app.addHook("onClose", async () => {
+		io.of("/").adapter.close();
+		pool.end();
+	});
+}
+
+async function admit(app, socket, next) {
+	const { token } = socket.handshake.auth;
+	try {
+		const { companyId } = await actorOfToken(app.db, token);
+		socket.data = { companyId, tokenHash: hashToken(token) };
+		next();
+	} catch (error) {
+		// A device gives up after a refusal, and tries again after a closed connection.
+		if (error instanceof Refusal) next(error);
+		else socket.conn.close();
+	}
+}
+
+function watch(socket, topics) {
+	for (const room of socket.rooms) if (room !== socket.id) socket.leave(room);
+	const wanted = topicsSchema.safeParse(topics).data ?? [];
+	socket.join(wanted.map((topic) => `${socket.data.companyId}/${topic}`));
+}
+
+export function startHints(app, databaseUrl) {
 	const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 10_000 });
 	const rooms = new Set();
 	let timer = null;
 
-	io.use((socket, next) => {
-		actorOfToken(app.db, socket.handshake.auth.token).then((actor) => {
-			socket.data.companyId = actor.companyId;
-			next();
-		}, next);
-	});
-
-	io.on("connection", (socket) => {
-		socket.on("watch", (topics) => {
-			for (const room of socket.rooms) if (room !== socket.id) socket.leave(room);
-			const wanted = topicsSchema.safeParse(topics).data ?? [];
-			socket.join(wanted.map((topic) => `${socket.data.companyId}/${topic}`));
-		});
-	});
+	if (databaseUrl) relayThroughPostgres(app, io, databaseUrl);
+	io.use((socket, next) => admit(app, socket, next));
+	io.on("connection", (socket) => socket.on("watch", (topics) => watch(socket, topics)));
 
 	app.addHook("preClose", async () => {
-		clearTimeout(timer);
-		io.local.disconnectSockets(true);
 		io.engine.close();
 	});
+	app.addHook("onClose", async () => clearTimeout(timer));
 
 	function flush() {
 		io.to([...rooms]).emit("changed");
@@ -42,6 +65,16 @@ export function startHints(app) {
 		send(companyId, topics) {
 			for (const topic of topics) rooms.add(`${companyId}/${topic}`);
 			if (rooms.size > 0) timer ??= setTimeout(flush, COALESCE_MS);
+		},
+
+		/** Ends this process's sockets whose tokens no longer hold. */
+		async dropRevoked() {
+			const sockets = await io.local.fetchSockets();
+			const valid = await validAmong(
+				app.db,
+				sockets.map(({ data }) => data.tokenHash),
+			);
+			for (const socket of sockets) if (!valid.has(socket.data.tokenHash)) socket.disconnect(true);
 		},
 	};
 }

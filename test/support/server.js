@@ -1,9 +1,10 @@
-// The real server on an in-memory database, behind a switch that makes its network misbehave.
+// The real server on a throwaway database, behind a switch that makes its network misbehave.
 import { once } from "node:events";
 import { createServer, request as forward } from "node:http";
 import { connect } from "node:net";
 import { buildApp } from "../../server/app.js";
 import { openDatabase } from "../../server/db/open.js";
+import { CLUSTER_URL, newStorage } from "./storage.js";
 
 const LOOPBACK = "127.0.0.1";
 const isPage = ({ url }) => /^\/($|\?|app\b|_expo\/|assets\/|favicon)/.test(url);
@@ -50,9 +51,12 @@ function faultyProxy(port, faults) {
 	return proxy;
 }
 
-/** `url` goes through the switch, as a device does. `directUrl` always reaches the server. */
-export async function startServer(options = {}) {
-	const db = await openDatabase();
+/**
+ * `url` goes through the switch, as a device does. `directUrl` always reaches the server.
+ * The database is `storage`, or else a new one: in the test cluster if there is one, or in memory.
+ */
+export async function startServer({ storage, ...options } = {}) {
+	const db = await openDatabase(storage ?? (CLUSTER_URL && (await newStorage())));
 	const app = await buildApp({ db, logger: { level: "error" }, ...options });
 	const directUrl = await app.listen({ host: LOOPBACK, port: 0 });
 	const faults = { mode: null, delayMs: 2000, sockets: new Set() };

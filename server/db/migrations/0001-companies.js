@@ -1,5 +1,16 @@
 // Companies, their people, and the log that makes each write happen once.
+import { sql } from "kysely";
+import { isPostgres } from "../postgres.js";
 import { createIndex, createRecordTable, createTable } from "../tables.js";
+
+/** Where socket.io's adapter puts a message between processes that is too long for NOTIFY. */
+const createAttachments = (db) =>
+	db.schema
+		.createTable("socket_io_attachments")
+		.addColumn("id", "bigserial", (column) => column.primaryKey())
+		.addColumn("created_at", "timestamptz", (column) => column.defaultTo(sql`now()`))
+		.addColumn("payload", "bytea")
+		.execute();
 
 export async function up(db) {
 	await createTable(db, "companies", {
@@ -34,7 +45,7 @@ export async function up(db) {
 	await createTable(db, "failedTries", { key: "text", failures: "integer", expiresAt: "text" }, [
 		"key",
 	]);
-	await createTable(db, "setUpTokens", { hash: "text", expiresAt: "text" }, ["hash"]);
+	await createTable(db, "setUpTokens", { hash: "text" }, ["hash"]);
 
 	await createTable(
 		db,
@@ -54,4 +65,6 @@ export async function up(db) {
 	);
 	await createIndex(db, "operations", ["userId", "at"]);
 	await createIndex(db, "operations", ["companyId", "at"], { whereSet: "refusedRequest" });
+
+	if (isPostgres(db)) await createAttachments(db);
 }

@@ -1,0 +1,27 @@
+// PostgreSQL, for plants that run several server processes.
+import { PostgresDialect, PostgresIntrospector } from "kysely";
+import pg from "pg";
+
+// pg gives these as text. Thousandths of the largest quantity are well within a double.
+const types = new pg.TypeOverrides();
+for (const type of ["INT8", "NUMERIC"]) types.setTypeParser(pg.types.builtins[type], Number);
+
+export function connectionPool(connectionString, settings) {
+	const pool = new pg.Pool({
+		connectionString,
+		types,
+		keepAlive: true,
+		keepAliveInitialDelayMillis: 10_000,
+		connectionTimeoutMillis: 30_000,
+		// A process that vanishes in a write must not hold its company's lock for good.
+		idle_in_transaction_session_timeout: 60_000,
+		...settings,
+	});
+	// A dropped connection fails its query, where it is reported. Unheard, it would end the process.
+	const leaveToQuery = () => {};
+	return pool.on("error", leaveToQuery).on("connect", (client) => client.on("error", leaveToQuery));
+}
+
+export const postgresDialect = (url) => new PostgresDialect({ pool: connectionPool(url) });
+
+export const isPostgres = (db) => db.introspection instanceof PostgresIntrospector;
