@@ -1,7 +1,8 @@
 // EAN, UPC and GTIN numbers, which differ only in their leading zeros.
 import { fold } from "./text.js";
 
-const GTIN = /^(\d{8}|\d{12,14})$/;
+/** 11 digits are a UPC whose leading zero a spreadsheet has dropped. */
+const GTIN = /^(\d{8}|\d{11,14})$/;
 
 export const looksLikeGtin = (text) => GTIN.test(text);
 

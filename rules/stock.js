@@ -1,7 +1,8 @@
 // Stock lines: which one a request means, and whether it may be drawn from.
+import { LIMITS } from "./limits.js";
 import { stockRefusals } from "./refusals/stock.js";
 import { hasRole } from "./roles.js";
-import { fold, sameText } from "./text.js";
+import { fold, LABEL_TEXT, sameText } from "./text.js";
 import { dayAt } from "./time.js";
 
 /** Where stock lies: in a container, or else loose at a location. */
@@ -24,12 +25,15 @@ export function placeOf({ productId, locationId, containerId, lot, serial }) {
 	};
 }
 
+const fitsLabel = (text) => !text || (text.length <= LIMITS.name && LABEL_TEXT.test(text));
+
 export function checkTracking(product, { lot, serial }, qtyBase) {
 	const bySerial = product.tracking === "serial";
 	if (product.tracking === "batch" && !lot) throw stockRefusals.lotNeeded(product);
 	if (product.tracking === "none" && lot) throw stockRefusals.lotNotTracked(product);
 	if (bySerial && !serial) throw stockRefusals.serialNeeded(product);
 	if (!bySerial && serial) throw stockRefusals.serialNotTracked(product);
+	if (![lot, serial].every(fitsLabel)) throw stockRefusals.unfitForLabel();
 	if (bySerial && qtyBase !== 0 && qtyBase !== 1) throw stockRefusals.serialQuantity();
 }
 

@@ -1,5 +1,8 @@
 // How codes, SKUs, lots and names are compared.
 
+/** Text that can go on a label, where `;` parts the fields. */
+export const LABEL_TEXT = /^[^;\x00-\x1f\x7f]*$/;
+
 /** The form in which two codes are equal: scanners and Caps Lock change case and add spaces. */
 export const fold = (text) => (text ?? "").trim().toLowerCase();
 

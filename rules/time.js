@@ -17,6 +17,8 @@ export function dayAt(at, timeZone) {
 
 export const addDays = (day, days) => isoTime(Date.parse(day) + days * DAY_MS).slice(0, 10);
 
+export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
 export function isTimeZone(name) {
 	try {
 		dayAt(0, name);

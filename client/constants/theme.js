@@ -53,6 +53,9 @@ const FIXED = {
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 };
 export const RADIUS = { sm: 6, md: 10, lg: 14, xl: 18, xxl: 24 };
 const TYPE = { small: 13, body: 15, strong: 17, title: 20, heading: 24, figure: 30, giant: 48 };
+export const LINE_HEIGHT = 1.3;
+/** How far the system's own text size is followed, on top of the app's. */
+export const LARGEST_FONT_SCALE = 1.4;
 
 /** A gloved thumb needs 48, and the one main action gets 56. */
 export const TOUCH = { least: 48, main: 56 };

@@ -1,11 +1,10 @@
 // Deducting components for an order, and undoing a deduction.
 import { planDraws } from "../draws.js";
 import { total } from "../quantities.js";
-import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { checkUsable, placeOf } from "../stock.js";
 import { measure } from "../weights.js";
-import { isFinished, isUnderWay, withEntry } from "./order.js";
+import { inEffect, isFinished, isUnderWay, reverseEntry, withEntry } from "./order.js";
 
 /** Material that was used before the order was finished is booked, however late it syncs. */
 export function checkTakesComponents(order, at) {
@@ -19,7 +18,7 @@ export const needsProduct = ({ components }, productId) =>
 	components.length === 0 || components.some((component) => component.productId === productId);
 
 export const usedQty = (order, productId) =>
-	total(order.uses.filter((use) => use.productId === productId && !use.reversed));
+	total(inEffect(order.uses).filter((use) => use.productId === productId));
 
 /**
  * Judges a deduction from `context.lines`, the stock at the body's place.
@@ -46,16 +45,6 @@ export function deductComponent(order, body, context) {
 		}),
 	};
 	return { order: withEntry(order, "uses", use, context), draws, shortfall };
-}
-
-/** Marks an entry of `list` as undone. Gives the order and the entry as it was. */
-export function reverseEntry(order, list, entryId, { userId, at }) {
-	const entry = order[list].find(({ id }) => id === entryId);
-	if (!entry) throw generalRefusals.notFound("Entry");
-	if (entry.reversed) throw orderRefusals.alreadyUndone();
-	const undone = { ...entry, reversed: true, reversedBy: userId, reversedAt: at };
-	const entries = order[list].map((other) => (other === entry ? undone : other));
-	return { order: { ...order, [list]: entries }, entry };
 }
 
 /** Undoes a deduction. Gives the order, the use, and the stock that goes back. */

@@ -2,15 +2,10 @@
 import Big from "big.js";
 import { roundQty } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
+import { orderRefusals } from "../refusals/orders.js";
 
-export const ORDER_STATUSES = [
-	"released",
-	"accepted",
-	"running",
-	"paused",
-	"completed",
-	"cancelled",
-];
+export const OPEN_STATUSES = ["released", "accepted", "running", "paused"];
+export const ORDER_STATUSES = [...OPEN_STATUSES, "completed", "cancelled"];
 
 /** The lists of an order that only grow: lifecycle steps, deductions, output and scrap. */
 export const ENTRY_LISTS = ["events", "uses", "outputs", "scraps"];
@@ -25,6 +20,18 @@ export function withEntry(order, list, entry, { userId, at }) {
 	if (entry.id && order[list].some(({ id }) => id === entry.id)) throw generalRefusals.idTaken();
 	return { ...order, [list]: [...order[list], { ...entry, userId, at }] };
 }
+
+/** Marks an entry of `list` as undone. Gives the order and the entry as it was. */
+export function reverseEntry(order, list, entryId, { userId, at }) {
+	const entry = order[list].find(({ id }) => id === entryId);
+	if (!entry) throw generalRefusals.notFound("Entry");
+	if (entry.reversed) throw orderRefusals.alreadyUndone();
+	const undone = { ...entry, reversed: true, reversedBy: userId, reversedAt: at };
+	const entries = order[list].map((other) => (other === entry ? undone : other));
+	return { order: { ...order, [list]: entries }, entry };
+}
+
+export const inEffect = (entries) => entries.filter(({ reversed }) => !reversed);
 
 /** The components that an order lists, or else its product's recipe scaled to the plan. */
 export function componentsFor(product, plannedQty, listed) {

@@ -1,8 +1,8 @@
 // What an order has produced so far. It enters stock only at Complete.
-import { checkAboveZero, checkLargest, plus, toBaseQty } from "../quantities.js";
+import { checkAboveZero, checkLargest, minus, plus, toBaseQty } from "../quantities.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { qtyFromWeight, weighingOf } from "../weights.js";
-import { isFinished, isUnderWay, withEntry } from "./order.js";
+import { isFinished, isUnderWay, reverseEntry, withEntry } from "./order.js";
 
 export function checkSeenQty({ producedQty }, seenQty, product) {
 	if (seenQty != null && seenQty !== producedQty) {
@@ -43,5 +43,15 @@ export function recordOutput(order, body, context) {
 	if (!sets) return placed;
 	checkSeenQty(order, body.seenQty, context.product);
 	const producedQty = toBaseQty(context.product, body.producedQty, body.unitCode);
-	return withEntry({ ...placed, producedQty }, "events", { step: "set", producedQty }, context);
+	const event = { step: "set", producedQty, replaces: order.outputs.length };
+	return withEntry({ ...placed, producedQty }, "events", event, context);
+}
+
+/** Undoes an output entry. One that a later set has replaced is no longer in the produced quantity. */
+export function undoOutput(order, entryId, context) {
+	checkTakesOutput(order);
+	const { order: next, entry } = reverseEntry(order, "outputs", entryId, context);
+	const position = order.outputs.indexOf(entry);
+	if (order.events.some(({ replaces }) => replaces > position)) return next;
+	return { ...next, producedQty: minus(order.producedQty, entry.qtyBase) };
 }

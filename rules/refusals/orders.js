@@ -27,6 +27,12 @@ export const orderRefusals = catalogue({
 	outputMissing: { status: 400, text: "Give a quantity, a weight or an output location" },
 	outputTwice: { status: 400, text: "Set the produced quantity or add to it, not both" },
 	notAComponent: { stale: true, text: (product) => `This order does not need ${product.name}` },
+	placeEmpty: { stale: true, text: (place) => `${place} is empty` },
+	noStockOf: {
+		stale: true,
+		text: ({ item, place }) => `There is no ${item} in ${place || "stock"}`,
+	},
+	reasonMissing: { text: "Choose a reason" },
 	alreadyUndone: { stale: true, text: "This entry is already undone" },
 	archiveUnfinished: { text: "Complete or cancel the order before archiving it" },
 	planFixed: { text: (what) => `The ${what} cannot change once work on the order has begun` },

@@ -22,6 +22,10 @@ export const stockRefusals = catalogue({
 	lotAmbiguous: {
 		text: ({ product, lots }) => `${product.name} is here in lots ${lots.join(", ")}. Choose one`,
 	},
+	labelWithoutLot: { text: "This label names no lot" },
+	unfitForLabel: {
+		text: `A lot or serial has at most ${LIMITS.name} characters, and no ; or control character`,
+	},
 	lotNotTracked: { text: (product) => `${product.name} is not tracked by lot` },
 	expiryNeedsLot: { text: (product) => `An expiry belongs to a lot, and ${product.name} has none` },
 	serialNeeded: { text: (product) => `${product.name} is tracked by serial and needs one` },

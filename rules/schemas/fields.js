@@ -1,6 +1,7 @@
 // The field rules that forms and routes share.
 import * as z from "zod";
 import { LIMITS } from "../limits.js";
+import { LABEL_TEXT } from "../text.js";
 
 const MESSAGES = { required: "is required", label: "cannot contain ; or control characters" };
 
@@ -19,8 +20,7 @@ export const text = (max) =>
 export const name = text(LIMITS.name).min(1, MESSAGES.required);
 export const note = text(LIMITS.note);
 
-/** A value that goes on a label, where `;` parts the fields. */
-export const label = name.regex(/^[^;\x00-\x1f\x7f]*$/, MESSAGES.label);
+export const label = name.regex(LABEL_TEXT, MESSAGES.label);
 
 export const id = name.toLowerCase();
 export const opId = string().regex(

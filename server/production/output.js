@@ -1,5 +1,6 @@
-// Recording what an order has produced so far.
-import { recordOutput } from "../../rules/production/output.js";
+// Recording what an order has produced or scrapped so far.
+import { recordOutput, undoOutput } from "../../rules/production/output.js";
+import { recordScrap, undoScrap } from "../../rules/production/scrap.js";
 import * as field from "../../rules/schemas/fields.js";
 import { orderRoute } from "./orderRoute.js";
 
@@ -18,4 +19,24 @@ export function outputRoutes(app) {
 		},
 		rule: (order, { body }, context) => recordOutput(order, body, context),
 	});
+
+	orderRoute(app, {
+		path: "/production-orders/:id/scrap",
+		summary: "Record scrap, which never enters stock",
+		body: {
+			id: field.entryId.optional(),
+			qty: field.quantity,
+			unitCode: field.name.nullish(),
+			reason: field.name,
+		},
+		rule: (order, { body }, context) => recordScrap(order, body, context),
+	});
+
+	for (const [route, undo] of Object.entries({ output: undoOutput, scrap: undoScrap })) {
+		orderRoute(app, {
+			path: `/production-orders/:id/${route}/:entryId/reverse`,
+			summary: `Undo one ${route} entry`,
+			rule: (order, { params }, context) => undo(order, params.entryId, context),
+		});
+	}
 }

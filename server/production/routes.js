@@ -6,6 +6,7 @@ import { productionOrderSchema } from "../../rules/schemas/records.js";
 import { whereEqual } from "../http/pages.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { componentRoutes } from "./components.js";
+import { lotTraceRoutes } from "./lotTrace.js";
 import { orders } from "./orders.js";
 import { outputRoutes } from "./output.js";
 import { registrationRoutes } from "./registrations.js";
@@ -28,4 +29,5 @@ export function productionRoutes(app) {
 	stepRoutes(app);
 	componentRoutes(app);
 	outputRoutes(app);
+	lotTraceRoutes(app);
 }

@@ -1,4 +1,5 @@
 // What a device keeps for work without Wi-Fi.
+import { OPEN_STATUSES } from "../../rules/production/order.js";
 import { containers } from "../containers/containers.js";
 import { countCollections } from "../counts/collections.js";
 import { pickingCollections } from "../picking/collections.js";
@@ -11,7 +12,6 @@ import { workCenters } from "../records/workCenters.js";
 import { toLine } from "../stock/lines.js";
 import { recently, recordCollection } from "./collection.js";
 
-const OPEN_STATUSES = ["released", "accepted", "running", "paused"];
 const MOST_FINISHED_ORDERS = 200;
 
 /** The open orders, and those that were finished last. */

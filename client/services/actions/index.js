@@ -9,12 +9,14 @@
 import { containerActions } from "./containers.js";
 import { countActions } from "./counts.js";
 import { orderActions } from "./orders.js";
+import { outputActions } from "./output.js";
 import { pickingActions } from "./picking.js";
 import { putawayActions } from "./putaway.js";
 import { weighingActions } from "./weighing.js";
 
 export const ACTIONS = {
 	...orderActions,
+	...outputActions,
 	...weighingActions,
 	...countActions,
 	...pickingActions,

@@ -1,16 +1,11 @@
-// Registering at a work center, and moving its orders along.
+// Registering at a work center, and moving its orders along, one or many at a time.
 import { producedStock, takeStep } from "../../../rules/production/lifecycle.js";
-import { recordOutput } from "../../../rules/production/output.js";
+import { refusalOf } from "../../../rules/refusal.js";
+import { stockRefusals } from "../../../rules/refusals/stock.js";
+import { fold, plural } from "../../../rules/text.js";
+import { STEP_LABELS } from "../../constants/orderStates.js";
 import { moveStock } from "../workingSet/stock.js";
 import { meIn, need } from "../workingSet/view.js";
-
-const STEP_LABELS = {
-	accept: "Accept",
-	start: "Start",
-	pause: "Pause",
-	complete: "Complete",
-	cancel: "Cancel",
-};
 
 export const orderIn = (view, orderId) => need(view.orders, orderId, "Order");
 
@@ -35,17 +30,37 @@ export function orderContext(view, order, context) {
 	};
 }
 
-function applyStep(draft, orderId, step, body, context) {
+export function checkSerialsAreNew(view, productId, serials) {
+	const held = new Set(view.stockLines.by("product", productId).map(({ serial }) => fold(serial)));
+	const twice = serials.find((serial) => held.has(fold(serial)));
+	if (twice) throw stockRefusals.serialInStock(twice);
+}
+
+function applyStep(draft, orderId, step, body, actor) {
 	const before = orderIn(draft, orderId);
-	const { product } = orderContext(draft, before, context);
-	const order = takeStep(before, step, body, orderContext(draft, before, context));
+	const context = orderContext(draft, before, actor);
+	const order = takeStep(before, step, body, context);
 	if (step === "complete") {
+		const { product, at } = context;
+		if (order.serials.length > 0) checkSerialsAreNew(draft, product.id, order.serials);
 		for (const { qtyBase, expiry, ...to } of producedStock(order, product)) {
-			moveStock(draft, { product, qtyBase, to, expiry, at: context.at });
+			moveStock(draft, { product, qtyBase, to, expiry, at });
 		}
 	}
 	draft.put("orders", order);
 }
+
+/** Takes a step on each order that allows it. Gives the others as `{id, refusal}`. */
+export function applyBulkStep(draft, { action, orderIds, outputs, reason }, actor) {
+	return orderIds.flatMap((id) => {
+		const refusal = refusalOf(() =>
+			applyStep(draft, id, action, outputs?.[id] ?? { reason }, actor),
+		);
+		return refusal ? { id, refusal } : [];
+	});
+}
+
+const needsRegistration = (step) => (step === "accept" ? ["registration"] : []);
 
 export const orderActions = {
 	register: {
@@ -68,23 +83,21 @@ export const orderActions = {
 				body,
 				params: { step },
 				label: ({ number }) => `${STEP_LABELS[step]} ${number}`,
-				touches: step === "accept" ? ["registration"] : [],
+				touches: needsRegistration(step),
 			}),
 		apply: (draft, { params, body }, context) =>
 			applyStep(draft, params.orderId, params.step, body, context),
 	},
 
-	output: {
+	bulkStep: {
 		role: "operator",
-		create: (view, { orderId, ...body }, id) =>
-			onOrder(view, orderId, {
-				route: "output",
-				body: { id, ...body },
-				label: ({ number }) => `Output of ${number}`,
-			}),
-		apply(draft, { params, body }, context) {
-			const order = orderIn(draft, params.orderId);
-			draft.put("orders", recordOutput(order, body, orderContext(draft, order, context)));
-		},
+		create: (view, body) => ({
+			path: "/production-orders/bulk",
+			body,
+			label: `${STEP_LABELS[body.action]} ${plural(body.orderIds.length, "order")}`,
+			names: Object.fromEntries(body.orderIds.map((id) => [id, orderIn(view, id).number])),
+			touches: [...body.orderIds, ...needsRegistration(body.action)],
+		}),
+		apply: (draft, { body }, context) => applyBulkStep(draft, body, context),
 	},
 };

@@ -38,19 +38,19 @@ export const weighingActions = {
 
 	undoDeduction: {
 		role: "operator",
-		create: (view, { orderId, useId }) =>
+		create: (view, { orderId, entryId }) =>
 			onOrder(view, orderId, {
-				route: `component-uses/${useId}/reverse`,
-				params: { useId },
+				route: `component-uses/${entryId}/reverse`,
+				params: { entryId },
 				label: ({ number }) => `Undo a deduction for ${number}`,
 				touches: orderIn(view, orderId)
-					.uses.filter(({ id }) => id === useId)
+					.uses.filter(({ id }) => id === entryId)
 					.map(placeKey),
 			}),
 		apply(draft, { params }, context) {
 			const { order, use, returns } = undoComponent(
 				orderIn(draft, params.orderId),
-				params.useId,
+				params.entryId,
 				context,
 			);
 			const product = productIn(draft, use);

@@ -1,3 +1,0 @@
-// The screens of this feature.
-
-export const WEIGHING_ROUTES = [];
