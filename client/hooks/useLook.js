@@ -1,6 +1,6 @@
 // The current theme and text size, and styles as a memoised function of them.
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { lookFor, TABLET_WIDTH } from "../constants/theme";
+import { LARGEST_FONT_SCALE, LINE_HEIGHT, lookFor, TABLET_WIDTH } from "../constants/theme";
 import { usePrefsStore } from "../src/stores/prefsStore";
 
 /** Gives `{dark, colors, type}`. */
@@ -17,3 +17,10 @@ export function themedStyles(describe) {
 }
 
 export const useIsTablet = () => useWindowDimensions().width >= TABLET_WIDTH;
+
+/** Gives the height of one line of text by its size's name. */
+export function useLineHeights() {
+	const { type } = useLook();
+	const scale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
+	return (size) => Math.ceil(type[size] * LINE_HEIGHT * scale);
+}

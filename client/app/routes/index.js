@@ -9,7 +9,6 @@ import { ADMIN_ROUTES } from "./admin";
 import { COUNTING_ROUTES } from "./counting";
 import { PRODUCTION_ROUTES } from "./production";
 import { WAREHOUSE_ROUTES } from "./warehouse";
-import { WEIGHING_ROUTES } from "./weighing";
 
 export const SET_UP_ROUTE = { name: "SetUp", path: "set-up", component: SetUpScreen };
 
@@ -23,7 +22,6 @@ export const WORK_ROUTES = [
 	{ name: "Settings", path: "settings", component: SettingsScreen },
 	{ name: "Unsynced", path: "unsynced", component: UnsyncedScreen },
 	...PRODUCTION_ROUTES,
-	...WEIGHING_ROUTES,
 	...COUNTING_ROUTES,
 	...WAREHOUSE_ROUTES,
 	...ADMIN_ROUTES,

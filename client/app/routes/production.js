@@ -1,5 +1,7 @@
 // The screens of production.
-import OrderScreen from "../../components/screens/OrderScreen";
+import LotTraceScreen from "../../components/screens/admin/LotTraceScreen";
+import TestScaleScreen from "../../components/screens/admin/TestScaleScreen";
+import BoardScreen from "../../components/screens/BoardScreen";
 import OrdersScreen from "../../components/screens/OrdersScreen";
 import WorkCentersScreen from "../../components/screens/WorkCentersScreen";
 
@@ -8,5 +10,8 @@ const role = "operator";
 export const PRODUCTION_ROUTES = [
 	{ name: "WorkCenters", path: "work-centers", component: WorkCentersScreen, role },
 	{ name: "Orders", path: "orders", component: OrdersScreen, role },
-	{ name: "Order", path: "orders/:id", component: OrderScreen, role },
+	{ name: "Order", path: "orders/:id", component: OrdersScreen, role },
+	{ name: "Board", path: "board", component: BoardScreen, role },
+	{ name: "LotTrace", path: "lots", component: LotTraceScreen, role: "supervisor" },
+	{ name: "TestScale", path: "test-scale", component: TestScaleScreen, role: "supervisor" },
 ];

@@ -1,12 +1,11 @@
 // Scans or picks a location.
 import { useMemo } from "react";
+import { inWalkingOrder } from "../../../rules/picking/route";
 import { useView } from "../../hooks/useWork";
 import { attempt } from "../../src/stores/attempt";
 import Chooser from "./Chooser";
 
 const describe = ({ code, zone }) => ({ icon: "location-outline", title: code, detail: zone });
-
-export const alongRoute = (a, b) => a.sequence - b.sequence || (a.code < b.code ? -1 : 1);
 
 /** `onChoose(location, view)` runs inside `attempt`, and the dialog closes once it is accepted. */
 export default function LocationChooser({ title = "Location", onChoose, onClose }) {
@@ -16,7 +15,7 @@ export default function LocationChooser({ title = "Location", onChoose, onClose 
 			table
 				.all()
 				.filter(({ archived }) => !archived)
-				.sort(alongRoute),
+				.sort(inWalkingOrder),
 		[table],
 	);
 	async function choose({ location }, view) {

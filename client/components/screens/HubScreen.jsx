@@ -89,6 +89,7 @@ export default function HubScreen({ navigation }) {
 	const scannerMode = usePrefsStore((prefs) => prefs.scannerMode);
 	const { roles = [], workCenterId } = useMe() ?? {};
 	const workCenter = useView((view) => view.workCenters.get(workCenterId));
+	const productionScans = useProductionScans();
 	useLiveTopics();
 
 	const opens = (role, route, name) =>
@@ -98,7 +99,7 @@ export default function HubScreen({ navigation }) {
 		pickOrder: opens("picker", "Pick", "pickOrder"),
 		receipt: opens("handler", "Receipt", "receipt"),
 		container: opens("handler", "Container", "container"),
-		...useProductionScans(hasRole(roles, "operator")),
+		...(hasRole(roles, "operator") && productionScans),
 	};
 	const production = {
 		route: workCenter ? "Orders" : "WorkCenters",

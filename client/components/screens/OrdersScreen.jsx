@@ -1,46 +1,134 @@
-// The orders of the active work center.
-import { FlatList } from "react-native";
-import { ORDER_STATES } from "../../constants/orderStates";
-import { useProductionScans } from "../../hooks/useProductionScans";
+// A work center's orders and the open one: side by side on a tablet, one at a time on a phone.
+import { StyleSheet } from "react-native";
+import { useIsTablet } from "../../hooks/useLook";
+import { useOrder } from "../../hooks/useOrder";
+import { useOrderList } from "../../hooks/useOrderList";
+import { useOrderScans } from "../../hooks/useOrderScans";
+import { useOrderSelection } from "../../hooks/useOrderSelection";
+import { useWeighing } from "../../hooks/useWeighing";
 import { useLiveTopics, useMe, useView } from "../../hooks/useWork";
-import { Screen } from "../layout";
-import { Empty, IconButton, Pill, Row } from "../ui";
+import { Screen, SkippedDialog } from "../layout";
+import { BulkBar, OrderCards, OrderFilterBar, OrderPane, StepButtons } from "../production";
+import { Button, Empty, IconButton, Skeletons, Stack } from "../ui";
+import { WeighingTask } from "../weighing";
 
-export default function OrdersScreen({ navigation }) {
-	const view = useView();
-	const workCenterId = useMe()?.workCenterId;
-	useLiveTopics(`workCenter:${workCenterId}`);
-	const orders = view.orders
-		.by("workCenter", workCenterId)
-		.sort((a, b) => (a.number < b.number ? -1 : 1));
-	return (
-		<Screen
-			list
-			title={view.workCenters.get(workCenterId)?.name ?? "Orders"}
-			actions={
-				<IconButton
-					icon="swap-horizontal"
-					label="Change work center"
-					onPress={() => navigation.navigate("WorkCenters")}
-				/>
-			}
-			scan={{ prompt: "Scan a Kanban card", on: useProductionScans() }}
-		>
-			<FlatList
-				data={orders}
-				ListEmptyComponent={
-					<Empty icon="file-tray-outline" title="No orders at this work center" />
-				}
-				renderItem={({ item }) => (
-					<Row
-						title={item.number}
-						detail={view.products.get(item.productId).name}
-						onPress={() => navigation.navigate("Order", { id: item.id })}
-					>
-						<Pill tone={ORDER_STATES[item.status].tone} text={ORDER_STATES[item.status].label} />
-					</Row>
-				)}
+function selectingHeader(list, selection) {
+	const hasAll = list.rows.length > 0 && list.rows.every(({ id }) => selection.ids.has(id));
+	const selectAll = () =>
+		selection.mark(
+			list.rows.map(({ id }) => id),
+			true,
+		);
+	return {
+		title: `${selection.orders.length} selected`,
+		onBack: selection.end,
+		actions: (
+			<Button
+				title={hasAll ? "None" : "All shown"}
+				onPress={hasAll ? selection.begin : selectAll}
 			/>
+		),
+	};
+}
+
+function NoOrder({ id, error }) {
+	if (!id)
+		return (
+			<Empty
+				icon="qr-code-outline"
+				title="No order is open"
+				hint="Tap one, or scan its Kanban card."
+			/>
+		);
+	return error ? <Empty icon="help-circle-outline" title={error.message} /> : <Skeletons />;
+}
+
+export default function OrdersScreen({ navigation, route }) {
+	const id = route.params?.id;
+	const { order, error } = useOrder(id);
+	const workCenterId = useMe()?.workCenterId;
+	const workCenter = useView((view) => view.workCenters.get(workCenterId));
+	const product = useView((view) => view.products.get(order?.productId));
+	const isSplit = useIsTablet() && (!order || order.workCenterId === workCenterId);
+	const [showsList, showsOrder] = [isSplit || !id, isSplit || Boolean(id)];
+
+	const list = useOrderList(showsList ? workCenterId : null);
+	const selection = useOrderSelection(list.settle);
+	const weighing = useWeighing(order);
+	const scan = useOrderScans({ order, selection, weighing });
+	useLiveTopics(`workCenter:${order?.workCenterId ?? workCenterId}`);
+
+	function toList() {
+		list.settle();
+		navigation.popTo("Orders", { id: undefined });
+	}
+
+	const listHeader = {
+		title: workCenter?.name ?? "Orders",
+		actions: (
+			<>
+				{isSplit && (
+					<IconButton
+						icon="albums-outline"
+						label="Kanban board"
+						onPress={() => navigation.navigate("Board", { workCenterId })}
+					/>
+				)}
+				<IconButton icon="checkbox-outline" label="Select orders" onPress={selection.begin} />
+			</>
+		),
+	};
+	const orderHeader = {
+		title: order?.number ?? "Order",
+		subtitle: product?.name,
+		onBack: route.name === "Orders" ? toList : undefined,
+	};
+	const header = selection.isOn
+		? selectingHeader(list, selection)
+		: showsList
+			? listHeader
+			: orderHeader;
+	const footer = selection.isOn ? (
+		<BulkBar selection={selection} />
+	) : (
+		product && <StepButtons key={id} order={order} onLeave={toList} />
+	);
+
+	return (
+		<Screen list icon="construct-outline" {...header} scan={scan} footer={footer}>
+			<Stack row grow gap="none" align="stretch">
+				{showsList && (
+					<Stack gap="none" style={isSplit ? styles.beside : styles.whole}>
+						<OrderFilterBar
+							list={list}
+							onChangeWorkCenter={() => navigation.navigate("WorkCenters")}
+						/>
+						<OrderCards list={list} selection={selection} openId={id} />
+					</Stack>
+				)}
+				{showsOrder && product && (
+					<OrderPane
+						key={id}
+						order={order}
+						titled={isSplit}
+						onChooseComponent={weighing.chooseProduct}
+						onWeighOutput={weighing.weighOutput}
+					/>
+				)}
+				{showsOrder && !product && (
+					<Stack grow style={styles.centered}>
+						<NoOrder id={id} error={error} />
+					</Stack>
+				)}
+			</Stack>
+			<WeighingTask order={order} weighing={weighing} />
+			{selection.report && <SkippedDialog {...selection.report} onClose={selection.closeReport} />}
 		</Screen>
 	);
 }
+
+const styles = StyleSheet.create({
+	whole: { flex: 1, minWidth: 0 },
+	beside: { width: 400 },
+	centered: { justifyContent: "center" },
+});

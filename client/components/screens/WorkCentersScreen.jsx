@@ -1,16 +1,13 @@
 // Registers the operator at a work center, by scan or by tap.
 import { useProductionScans } from "../../hooks/useProductionScans";
 import { useMe, useView } from "../../hooks/useWork";
+import { workCentersInUse } from "../../services/orderList";
 import { attempt } from "../../src/stores/attempt";
 import { Screen } from "../layout";
 import { Card, Empty, Pill, Row } from "../ui";
 
 export default function WorkCentersScreen() {
-	const table = useView((view) => view.workCenters);
-	const centers = table
-		.all()
-		.filter(({ archived }) => !archived)
-		.sort((a, b) => a.name.localeCompare(b.name));
+	const centers = workCentersInUse(useView((view) => view.workCenters));
 	const current = useMe()?.workCenterId;
 	const on = useProductionScans();
 	return (

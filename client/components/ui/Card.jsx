@@ -4,14 +4,23 @@ import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
 import Touch from "./Touch";
 
-/** `flush` leaves out the padding, for a card of rows. `selected` gives the green border. */
-export default function Card({ tone, selected, flush, style, children, ...press }) {
+/**
+ * `flush` leaves out the padding, for a card of rows. `selected` gives the green border, and
+ * `current` marks the card whose detail shows beside it.
+ */
+export default function Card({ tone, selected, current, flush, style, children, ...press }) {
 	const styles = useStyles();
 	const { colors } = useLook();
 	const Frame = press.onPress ? Touch : View;
 	return (
 		<Frame
-			style={[styles.card, !flush && styles.padded, selected && styles.selected, style]}
+			style={[
+				styles.card,
+				!flush && styles.padded,
+				current && styles.current,
+				selected && styles.selected,
+				style,
+			]}
 			{...press}
 		>
 			{tone && <View style={[styles.strip, { backgroundColor: colors.tones[tone].ink }]} />}
@@ -29,6 +38,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		overflow: "hidden",
 	},
 	padded: { padding: SPACE.lg, gap: SPACE.sm },
+	current: { borderColor: colors.accent, backgroundColor: colors.raised },
 	selected: { borderColor: colors.tones.emerald.ink, backgroundColor: colors.tones.emerald.tint },
 	strip: { position: "absolute", top: 0, left: 0, right: 0, height: 3 },
 }));

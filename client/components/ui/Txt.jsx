@@ -1,5 +1,6 @@
 // Text in the theme's sizes and colours.
 import { Text } from "react-native";
+import { LARGEST_FONT_SCALE, LINE_HEIGHT } from "../../constants/theme";
 import { useLook } from "../../hooks/useLook";
 
 /** `tone` is "text", "soft", "accent", "onFill", or a state's tone such as "emerald". */
@@ -10,10 +11,17 @@ export default function Txt({ size = "body", tone = "text", bold, center, lines,
 	const own = {
 		color: inkOf(colors, tone),
 		fontSize: type[size],
-		lineHeight: Math.round(type[size] * 1.3),
+		lineHeight: Math.round(type[size] * LINE_HEIGHT),
 		fontWeight: bold ? "700" : "400",
 		fontVariant: ["tabular-nums"],
 		...(center && { textAlign: "center" }),
 	};
-	return <Text numberOfLines={lines} maxFontSizeMultiplier={1.4} style={[own, style]} {...rest} />;
+	return (
+		<Text
+			numberOfLines={lines}
+			maxFontSizeMultiplier={LARGEST_FONT_SCALE}
+			style={[own, style]}
+			{...rest}
+		/>
+	);
 }

@@ -7,7 +7,7 @@ import { themedStyles } from "../../hooks/useLook";
 import { QuantityDialog } from "../layout";
 import { Banner, Button, Stack, Touch, Txt } from "../ui";
 
-const WEIGHT = { baseUnit: "kg", units: [{ code: "g", factor: 0.001 }] };
+export const WEIGHT_UNITS = { baseUnit: "kg", units: [{ code: "g", factor: 0.001 }] };
 
 function Figure({ name, kg, hint, tone, onPress }) {
 	const styles = useStyles();
@@ -42,7 +42,7 @@ function TareDialog({ scale, onClose }) {
 		<QuantityDialog
 			title="Tare"
 			action="Set tare"
-			product={WEIGHT}
+			product={WEIGHT_UNITS}
 			scan={{ prompt: "Scan the scale or the empty vessel", on }}
 			onConfirm={({ qty, unitCode }) => scale.setTare(toKg(qty, unitCode))}
 			onClose={onClose}
@@ -85,7 +85,7 @@ export default function ScalePanel({ scale }) {
 					title="Gross weight"
 					subtitle="It is recorded as typed."
 					action="Use weight"
-					product={WEIGHT}
+					product={WEIGHT_UNITS}
 					onConfirm={({ qty, unitCode }) => scale.type(toKg(qty, unitCode))}
 					onClose={close}
 				/>

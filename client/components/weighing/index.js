@@ -1,3 +1,8 @@
 // Components and weights of an order.
-export { default as WeighingSections } from "./WeighingSections";
-export { default as ScalePanel } from "./ScalePanel";
+export { default as ComponentsSection } from "./ComponentsSection";
+export { default as EntryList } from "./EntryList";
+export { default as LotLinks } from "./LotLinks";
+export { default as MassFigures } from "./MassFigures";
+export { default as ScalePanel, WEIGHT_UNITS } from "./ScalePanel";
+export { default as WeighingTask } from "./WeighingTask";
+export { default as WeightSection } from "./WeightSection";

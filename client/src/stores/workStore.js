@@ -1,6 +1,7 @@
 // The signed-in user's working set, active registration and queue, as the screens read them.
 import { create } from "zustand";
-import { viewOf } from "../../services/workingSet/view";
+import { isoTime } from "../../../rules/time";
+import { meIn, viewOf } from "../../services/workingSet/view";
 
 export const NO_WORK = {
 	view: viewOf(),
@@ -22,3 +23,6 @@ export const perform = (kind, input) => useWorkStore.getState().sync.perform(kin
 
 /** The server's clock, as well as this device knows it. */
 export const serverNow = () => Date.now() + (useWorkStore.getState().snapshot?.clockOffset ?? 0);
+
+/** The signed-in user at this moment, as the rules take an actor. */
+export const actorNow = () => ({ ...meIn(currentView()), at: isoTime(serverNow()) });

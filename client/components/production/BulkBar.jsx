@@ -1,0 +1,60 @@
+// The bulk actions, each saying beforehand how many of the selected orders it will change.
+import { useState } from "react";
+import { LIMITS } from "../../../rules/limits";
+import { STEPS } from "../../../rules/production/lifecycle";
+import { plural } from "../../../rules/text";
+import { STEP_ICONS, STEP_LABELS } from "../../constants/orderStates";
+import { useIsTablet } from "../../hooks/useLook";
+import { useOnce } from "../../hooks/useOnce";
+import { bulkTitle, countByStatus } from "../../services/orderList";
+import { Button, Stack } from "../ui";
+import BulkCompleteDialog from "./BulkCompleteDialog";
+import ReasonDialog from "./ReasonDialog";
+
+const FILLS = { accept: "sky", start: "emerald", pause: null, complete: "amber" };
+
+function whyNot(count, selected) {
+	if (selected === 0) return "Select orders";
+	if (count === 0) return "None of these can";
+	return count > LIMITS.bulkRecords && `At most ${LIMITS.bulkRecords} at once`;
+}
+
+export default function BulkBar({ selection }) {
+	const [asking, setAsking] = useState(null);
+	const once = useOnce();
+	const share = { flexBasis: useIsTablet() ? "20%" : "45%", flexGrow: 1 };
+	const selected = selection.orders.length;
+	const counts = countByStatus(selection.orders);
+	const countFor = (step) => STEPS[step].from.reduce((sum, status) => sum + counts[status], 0);
+	const close = () => setAsking(null);
+
+	function take(step) {
+		if (step === "pause" || step === "complete") setAsking(step);
+		else once((view) => selection.act(view, step));
+	}
+
+	return (
+		<Stack row wrap align="stretch">
+			{Object.keys(STEP_ICONS).map((step) => (
+				<Button
+					key={step}
+					main
+					fill={FILLS[step]}
+					title={countFor(step) > 0 ? bulkTitle(step, countFor(step), selected) : STEP_LABELS[step]}
+					why={whyNot(countFor(step), selected)}
+					onPress={() => take(step)}
+					style={share}
+				/>
+			))}
+			{asking === "pause" && (
+				<ReasonDialog
+					step="pause"
+					title={`Pause ${plural(countFor("pause"), "order")}`}
+					onTake={(reason, view) => selection.act(view, "pause", { reason })}
+					onClose={close}
+				/>
+			)}
+			{asking === "complete" && <BulkCompleteDialog selection={selection} onClose={close} />}
+		</Stack>
+	);
+}

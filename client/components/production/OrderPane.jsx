@@ -1,0 +1,88 @@
+// All the sections of one order.
+import { memo, useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { isFinished, isUnderWay } from "../../../rules/production/order";
+import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
+import { useHasRole, useView } from "../../hooks/useWork";
+import { printPage } from "../../services/device/paper";
+import { batchRecordPage } from "../../services/printing/batchRecord";
+import { placeOutput, stepOrder } from "../../src/stores/orderSteps";
+import { currentView } from "../../src/stores/workStore";
+import { Button, Card, Section, Txt } from "../ui";
+import { ComponentsSection, WeightSection } from "../weighing";
+import OrderSummary from "./OrderSummary";
+import OutputLocationRow from "./OutputLocationRow";
+import QuantitySection from "./QuantitySection";
+import ReasonDialog from "./ReasonDialog";
+import Timeline from "./Timeline";
+
+function CancelButton({ order }) {
+	const [asking, setAsking] = useState(false);
+	const why = !useHasRole("supervisor") && "Only a supervisor can";
+	return (
+		<>
+			<Button
+				title="Cancel order"
+				icon="close-circle-outline"
+				tone="rose"
+				why={why}
+				onPress={() => setAsking(true)}
+			/>
+			{asking && (
+				<ReasonDialog
+					step="cancel"
+					title={`Cancel ${order.number}?`}
+					subtitle="This is final. What it consumed stays consumed."
+					onTake={(reason) => stepOrder(order, "cancel", { reason })}
+					onClose={() => setAsking(false)}
+				/>
+			)}
+		</>
+	);
+}
+
+/** `titled` adds the number, where the header does not show it. */
+function OrderPane({ order, titled, onChooseComponent, onWeighOutput }) {
+	const product = useView((view) => view.products.get(order.productId));
+	return (
+		<ScrollView
+			keyboardShouldPersistTaps="handled"
+			style={styles.pane}
+			contentContainerStyle={styles.column}
+		>
+			{titled && <Txt role="heading" bold size="title">{`${order.number} · ${product.name}`}</Txt>}
+			<OrderSummary order={order} product={product} />
+			<ComponentsSection order={order} onChoose={onChooseComponent} />
+			<WeightSection order={order} product={product} onWeigh={onWeighOutput} />
+			<QuantitySection order={order} product={product} />
+			<Section title="Output location">
+				<Card flush>
+					<OutputLocationRow
+						order={order}
+						onChoose={isUnderWay(order) ? (location) => placeOutput(order, location) : undefined}
+					/>
+				</Card>
+			</Section>
+			<Timeline order={order} />
+			<Button
+				title="Print batch record"
+				icon="print-outline"
+				onPress={() => printPage(batchRecordPage(currentView(), order))}
+			/>
+			{!isFinished(order) && <CancelButton order={order} />}
+		</ScrollView>
+	);
+}
+
+export default memo(OrderPane);
+
+const styles = StyleSheet.create({
+	pane: { flex: 1 },
+	column: {
+		width: "100%",
+		maxWidth: COLUMN_WIDTH,
+		alignSelf: "center",
+		padding: SPACE.md,
+		gap: SPACE.lg,
+	},
+});

@@ -1,0 +1,39 @@
+// Shows a weight that was scanned with nothing selected, and asks what it belongs to.
+import { componentProgress } from "../../../rules/production/targets";
+import { kgText } from "../../../rules/wording";
+import { useView } from "../../hooks/useWork";
+import { attempt } from "../../src/stores/attempt";
+import { Dialog } from "../layout";
+import { Card, Row, Txt } from "../ui";
+
+export default function AssignDialog({ order, weighing }) {
+	const products = useView((view) => view.products);
+	return (
+		<Dialog
+			title="What did you weigh?"
+			onClose={weighing.close}
+			scan={{ prompt: "Scan its container, or tap it", on: weighing.on }}
+		>
+			<Txt bold center size="giant" tone="amber">
+				{kgText(weighing.scale.reading.weightKg)}
+			</Txt>
+			<Card flush>
+				{componentProgress(order).map(({ productId }) => (
+					<Row
+						key={productId}
+						icon="enter-outline"
+						title={products.get(productId).name}
+						detail="Component"
+						onPress={() => attempt((view) => weighing.chooseProduct(view, productId))}
+					/>
+				))}
+				<Row
+					icon="exit-outline"
+					title={products.get(order.productId).name}
+					detail="Output"
+					onPress={weighing.weighOutput}
+				/>
+			</Card>
+		</Dialog>
+	);
+}

@@ -1,0 +1,63 @@
+// Deducts one component from the selected stock line.
+import { usedQty } from "../../../rules/production/components";
+import { remainingOf, standing } from "../../../rules/production/targets";
+import { minus } from "../../../rules/quantities";
+import { isExpired, placeOf } from "../../../rules/stock";
+import { isKeptByWeight } from "../../../rules/weights";
+import { amountText, itemText } from "../../../rules/wording";
+import { useView } from "../../hooks/useWork";
+import { availableAt } from "../../services/componentSources";
+import { placeText } from "../../services/workingSet/stock";
+import { actorNow, perform } from "../../src/stores/workStore";
+import { Banner, Button } from "../ui";
+import { attempt } from "../../src/stores/attempt";
+import AmountDialog from "./AmountDialog";
+
+const ASKS_WHEN = ["over", "implausible"];
+
+export default function DeductDialog({ order, weighing }) {
+	const view = useView();
+	const { source } = weighing.task;
+	const product = view.products.get(source.productId);
+	const target = order.components.find(({ productId }) => productId === product.id);
+	const booked = usedQty(order, product.id);
+	const available = availableAt(view, source);
+	const wanted = source.serial ? 1 : target ? remainingOf(target, booked) : 0;
+
+	async function deduct(amount, sum, fresh) {
+		const seenQty = availableAt(fresh, source);
+		await perform("deduct", { orderId: order.id, ...placeOf(source), ...amount, seenQty });
+		const weighsOn = amount.qty == null && target && standing(target, sum) === "under";
+		if (!weighsOn) weighing.close();
+		return `Deducted ${amountText(product, minus(sum, booked))} ${product.name}`;
+	}
+
+	return (
+		<AmountDialog
+			title={itemText(product, source)}
+			subtitle={`${amountText(product, available)} in ${placeText(view, source)}`}
+			product={product}
+			target={target}
+			booked={booked}
+			offered={Math.min(wanted, available) || null}
+			by={isKeptByWeight(product) ? "scale" : "keypad"}
+			asksWhen={ASKS_WHEN}
+			scale={weighing.scale}
+			on={weighing.on}
+			onBook={deduct}
+			onClose={weighing.close}
+		>
+			{isExpired(source, actorNow().at, actorNow().timeZone) && (
+				<Banner tone="warn" text={`This lot expired on ${source.expiry}`} />
+			)}
+			{available === 0 && (
+				<Banner tone="info" text="Used up here. Scan the next lot or container">
+					<Button
+						title="Choose"
+						onPress={() => attempt((fresh) => weighing.chooseProduct(fresh, product.id))}
+					/>
+				</Banner>
+			)}
+		</AmountDialog>
+	);
+}

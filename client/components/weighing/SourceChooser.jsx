@@ -1,0 +1,38 @@
+// Chooses among the stock lines that fit a scan. A further scan narrows them.
+import { isExpired } from "../../../rules/stock";
+import { amountText, itemText } from "../../../rules/wording";
+import { useView } from "../../hooks/useWork";
+import { sourcesFor } from "../../services/componentSources";
+import { placeText } from "../../services/workingSet/stock";
+import { attempt } from "../../src/stores/attempt";
+import { actorNow } from "../../src/stores/workStore";
+import { Chooser } from "../layout";
+
+export default function SourceChooser({ order, weighing: { task, on, select, close } }) {
+	const view = useView();
+	const { at, timeZone } = actorNow();
+
+	function describe(line) {
+		const product = view.products.get(line.productId);
+		const expired = isExpired(line, at, timeZone);
+		const expiry = line.expiry && `${expired ? "expired" : "expires"} ${line.expiry}`;
+		return {
+			icon: expired ? "alert-circle" : "cube-outline",
+			tone: expired ? "rose" : "accent",
+			title: itemText(product, line),
+			detail: [placeText(view, line), expiry].filter(Boolean).join(" · "),
+			value: amountText(product, line.qtyBase),
+		};
+	}
+
+	return (
+		<Chooser
+			title="Which one are you using?"
+			items={sourcesFor(view, order, task.clues)}
+			describe={describe}
+			onChoose={(source) => attempt(() => select(source))}
+			onClose={close}
+			scan={{ prompt: "Scan its label, or tap it", on }}
+		/>
+	);
+}

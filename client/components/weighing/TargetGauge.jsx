@@ -1,0 +1,56 @@
+// The target, the sum and what remains, over a bar with the tolerance band.
+import { View } from "react-native";
+import { remainingOf, standing, toleranceBand } from "../../../rules/production/targets";
+import { minus, plus } from "../../../rules/quantities";
+import { STANDINGS } from "../../constants/standings";
+import { RADIUS } from "../../constants/theme";
+import { themedStyles, useLook } from "../../hooks/useLook";
+import { Figures, Stack, Txt } from "../ui";
+
+/** The bar goes on past the band, so that an excess shows. */
+const BAR_REACH = 1.15;
+
+/** `pending` is the amount that waits for Confirm. The figures already count it. */
+export default function TargetGauge({ target, unit, booked, pending }) {
+	const styles = useStyles();
+	const { tones } = useLook().colors;
+	const sum = plus(booked, pending);
+	const { label, tone } = STANDINGS[standing(target, sum)];
+	const { least, most } = toleranceBand(target);
+	const share = (qty) => `${Math.min(100, (100 * qty) / (most * BAR_REACH || 1))}%`;
+	const fill = (qty, opacity) => ({ width: share(qty), opacity, backgroundColor: tones[tone].ink });
+	const rest =
+		sum > target.qtyBase
+			? { name: `Over, ${unit}`, text: minus(sum, target.qtyBase) }
+			: { name: `Remaining, ${unit}`, text: remainingOf(target, sum) };
+	const figures = [
+		{ name: `Target, ${unit}`, text: target.qtyBase },
+		{ name: `${pending > 0 ? "With this" : "So far"}, ${unit}`, text: sum },
+		{ ...rest, tone },
+	];
+	return (
+		<Stack gap="xs">
+			<Figures large figures={figures} />
+			<View style={styles.track}>
+				<View style={[styles.part, fill(sum, 0.45)]} />
+				<View style={[styles.part, fill(booked, 1)]} />
+				<View
+					style={[styles.part, styles.band, { left: share(least), width: share(most - least) }]}
+				/>
+			</View>
+			<Stack row wrap style={styles.legend}>
+				<Txt bold size="small" tone={tone}>
+					{label}
+				</Txt>
+				<Txt size="small" tone="soft">{`Tolerance ${least} to ${most} ${unit}`}</Txt>
+			</Stack>
+		</Stack>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	track: { height: 28, borderRadius: RADIUS.sm, backgroundColor: colors.line, overflow: "hidden" },
+	part: { position: "absolute", top: 0, bottom: 0, left: 0 },
+	band: { minWidth: 4, borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.text },
+	legend: { justifyContent: "space-between" },
+}));

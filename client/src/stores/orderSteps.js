@@ -1,0 +1,19 @@
+// Steps on one order, as a tap or a scan takes them. Each gives the message to show.
+import { STEPS_TAKEN } from "../../../rules/production/wording";
+import { perform } from "./workStore";
+
+export async function stepOrder(order, step, body) {
+	await perform("step", { orderId: order.id, step, ...body });
+	return `${STEPS_TAKEN[step]} ${order.number}`;
+}
+
+/** A released order is accepted on the way, and both steps are recorded. */
+export async function acceptAndStart(order) {
+	if (order.status === "released") await stepOrder(order, "accept");
+	return stepOrder(order, "start");
+}
+
+export async function placeOutput(order, location) {
+	await perform("output", { orderId: order.id, outputLocationId: location.id });
+	return `The output goes to ${location.code}`;
+}
