@@ -6,8 +6,14 @@ const BYTE_ORDER_MARK = "\uFEFF";
 /** What a spreadsheet makes of a long code that it takes for a number: 7.11E+11. */
 export const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 
+/** What it saves in place of a formula that failed. */
+export const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+
 /** Text that is written behind an apostrophe, the spreadsheets' own mark for "this is text". */
-const GUARDED = new RegExp(`^['=+\\-@\\t\\r]|${SHORTENED_NUMBER.source}`, "i");
+const GUARDED = new RegExp(
+	`^['=+\\-@\\t\\r]|${SHORTENED_NUMBER.source}|${FORMULA_ERROR.source}`,
+	"i",
+);
 
 const WRITING = {
 	header: false,

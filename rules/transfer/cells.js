@@ -1,18 +1,21 @@
 // Turns the cells of a row into checked values.
-import { SHORTENED_NUMBER, unguarded } from "../csv.js";
+import { FORMULA_ERROR, SHORTENED_NUMBER, unguarded } from "../csv.js";
 import { transferRefusals } from "../refusals/transfer.js";
 import { fold } from "../text.js";
 import { conventionsOf } from "./conventions.js";
 
-const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
 const SHIFTED = Symbol("shifted");
 
 const isFilled = (cell) => cell.trim() !== "";
 
+function readText(cell) {
+	if (FORMULA_ERROR.test(cell)) throw transferRefusals.formulaFailed(cell);
+	return unguarded(cell);
+}
+
 function readCode(cell) {
 	if (SHORTENED_NUMBER.test(cell)) throw transferRefusals.digitsLost(cell);
-	if (SPREADSHEET_ERROR.test(cell)) throw transferRefusals.formulaFailed(cell);
-	return unguarded(cell);
+	return readText(cell);
 }
 
 /** A code cannot hold a semicolon, so that parts a list of them. */
@@ -38,7 +41,7 @@ export function rowReader(header, options, faults) {
 	const readers = {
 		code: readCode,
 		codes: readCodes,
-		text: unguarded,
+		text: readText,
 		choice: fold,
 		number: conventions.number.read,
 		date: conventions.date.read,

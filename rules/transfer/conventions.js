@@ -48,7 +48,7 @@ export const conventionsOf = ({ delimiter, decimalMark, dateOrder }) => ({
 		readingsOf: numberReadings,
 		chosen: decimalMark,
 		// A spreadsheet with decimal commas cannot part its cells with commas too.
-		usual: () => delimiter === "," && "point",
+		usual: (text) => delimiter === "," && !text.includes(",") && "point",
 		unreadable: transferRefusals.notANumber,
 		ambiguous: transferRefusals.numberAmbiguous,
 	}),
