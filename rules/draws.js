@@ -2,6 +2,19 @@
 import { minus, total } from "./quantities.js";
 import { checkTracking, chooseLine, matchingLines, shortfallRefusal } from "./stock.js";
 
+/** Takes up to `qtyBase` from the lines in turn. Gives `[{line, qtyBase}]`. */
+export function spreadOver(lines, qtyBase) {
+	const draws = [];
+	let left = qtyBase;
+	for (const line of lines) {
+		if (left === 0) break;
+		if (line.qtyBase === 0) continue;
+		draws.push({ line, qtyBase: Math.min(left, line.qtyBase) });
+		left = minus(left, draws.at(-1).qtyBase);
+	}
+	return draws;
+}
+
 /**
  * Splits `qtyBase` of one lot over the lines that hold it, the named place's own line first.
  * Gives `{line, draws: [{line, qtyBase}]}`. What the lines cannot cover is left on the first draw,
@@ -15,13 +28,5 @@ export function planDraws(product, lines, wanted, qtyBase) {
 	const shortfall = () =>
 		shortfallRefusal(product, { ...line, qtyBase: available }, qtyBase, wanted.seenQty);
 	if (available < qtyBase) return { line, draws: [{ line, qtyBase }], shortfall };
-
-	const draws = [];
-	let left = qtyBase;
-	for (const source of [line, ...others]) {
-		if (left === 0) break;
-		draws.push({ line: source, qtyBase: Math.min(left, source.qtyBase) });
-		left = minus(left, draws.at(-1).qtyBase);
-	}
-	return { line, draws, shortfall: null };
+	return { line, draws: spreadOver([line, ...others], qtyBase), shortfall: null };
 }

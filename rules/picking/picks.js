@@ -35,13 +35,9 @@ export function checkStandsAt(container, location) {
 	throw warehouseRefusals.notThere({ what: container.code, where: location.code });
 }
 
-/**
- * Judges a pick. `context` adds the line's `product`, `locationOf(id)`, the body's `container` as
- * it stood, and the stock `lines` at the body's place.
- * Gives the order with its new `pick`, and the `draws` and `shortfall` for the ledger.
- */
-export function pickLine(order, lineId, body, context) {
-	const { product, locationOf, container, lines, userId, at } = context;
+function pickPart(order, lineId, body, context) {
+	const { product, locationOf, holderOf, userId, at } = context;
+	const { container, lines } = holderOf(body);
 	const line = lineOf(order, lineId);
 	const wanted = { ...body, productId: product.id };
 	checkNotPicked(order, wanted);
@@ -75,6 +71,21 @@ export function pickLine(order, lineId, body, context) {
 		picks: [...line.picks, pick],
 	};
 	return { order: withLine(order, picked), pick, draws, shortfall };
+}
+
+/**
+ * Judges a pick in `parts`, each of one lot or serial. `context` adds the line's `product`,
+ * `locationOf(id)`, and `holderOf(part)`: its `container` as it stood, and the stock `lines` there.
+ * Gives the order, and for each part its `pick` with the `draws` and `shortfall` for the ledger.
+ */
+export function pickLine(before, lineId, parts, context) {
+	let order = before;
+	const taken = parts.map((part) => {
+		const { order: next, ...outcome } = pickPart(order, lineId, part, context);
+		order = next;
+		return outcome;
+	});
+	return { order, taken };
 }
 
 /** Ends a line with less than its quantity. No stock moves. */

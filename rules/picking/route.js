@@ -69,6 +69,7 @@ function routedLine(line, position, suggested) {
 		containerId: shown?.containerId ?? null,
 		suggestedLot: shown?.lot ?? null,
 		suggestedSerial: shown?.serial ?? null,
+		inStock: Boolean(suggested),
 		expiry: shown?.expiry ?? null,
 		pickedLot: last?.lot ?? null,
 		pickedSerial: last?.serial ?? null,

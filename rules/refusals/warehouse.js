@@ -26,6 +26,7 @@ export const warehouseRefusals = catalogue({
 		stale: true,
 		text: (code) => `${code} is at no location. Move it to one first`,
 	},
+	chooseFirst: { text: (what) => `Choose the ${what} first` },
 	notLoose: { stale: true, text: ({ what, where }) => `${what} is not loose at ${where}` },
 
 	itemFirst: { text: "Scan the item first, then its destination" },

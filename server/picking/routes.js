@@ -6,8 +6,10 @@ import { closeShort, pickLine, replacedBy } from "../../rules/picking/picks.js";
 import { suggestStock } from "../../rules/picking/route.js";
 import * as field from "../../rules/schemas/fields.js";
 import { pickOrderSchema } from "../../rules/schemas/warehouse.js";
-import { placeOf } from "../../rules/stock.js";
+import { holderKey, placeOf } from "../../rules/stock.js";
+import { containers } from "../containers/containers.js";
 import { asItStood } from "../containers/nesting.js";
+import { groupBy } from "../db/batches.js";
 import { writeRoute } from "../http/routes.js";
 import { saveProgress, statusFilter } from "../records/documents.js";
 import { locations } from "../records/locations.js";
@@ -15,43 +17,72 @@ import { products } from "../records/products.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { readRecord, requireRecord, requireRecords } from "../records/store.js";
 import { bookMovements } from "../stock/ledger.js";
-import { loadPlace } from "../stock/places.js";
+import { linesAt } from "../stock/lines.js";
 import { pickOrders, routeFacts } from "./pickOrders.js";
 
-/** What the picker was shown. A client that does not say is taken to have followed FEFO. */
-async function suggestionFor(write, order, line, { suggestedLot, suggestedSerial }) {
-	if (suggestedLot !== undefined || suggestedSerial !== undefined) return {};
+const partFields = {
+	locationId: field.id,
+	containerId: field.id.nullish(),
+	lot: field.optionalLabel,
+	serial: field.optionalLabel,
+	qty: field.quantity,
+	suggestedLot: field.optionalLabel,
+	suggestedSerial: field.optionalLabel,
+	seenQty: field.quantity.nullish(),
+};
+
+/** A client that does not say what its picker was shown is taken to have shown the FEFO choice. */
+async function withSuggestions(write, order, line, parts) {
+	const says = (part) => "suggestedLot" in part || "suggestedSerial" in part;
+	if (parts.every(says)) return parts;
 	const alike = order.lines.filter(({ productId }) => productId === line.productId);
 	const stock = suggestStock(alike, await routeFacts(write, alike)).get(line.id);
-	return { suggestedLot: stock?.lot, suggestedSerial: stock?.serial };
+	return parts.map((part) => ({
+		suggestedLot: stock?.lot,
+		suggestedSerial: stock?.serial,
+		...part,
+	}));
 }
 
-async function takePick(write, { params, body }) {
+/** Loads what the rules need to know about these parts of a line. */
+async function pickingFacts(write, { productId, locationId }, parts) {
+	const named = parts.map((part) => part.locationId);
+	const places = await requireRecords(write, locations, [locationId, ...named]);
+	const holders = new Map();
+	for (const [key, [part]] of groupBy(parts, holderKey)) {
+		const container = await requireRecord(write, containers, part.containerId);
+		holders.set(key, {
+			container: container && (await asItStood(write, container)),
+			lines: await linesAt(write, { ...part, productId }),
+		});
+	}
+	return {
+		...write,
+		product: await requireRecord(write, products, productId),
+		locationOf: (id) => places.get(id),
+		holderOf: (part) => holders.get(holderKey(part)),
+	};
+}
+
+async function takePick(write, params, given) {
 	const before = await requireRecord(write, pickOrders, params.id);
 	const line = lineOf(before, params.lineId);
-	const { product, container, lines } = await loadPlace(write, {
-		...body,
-		productId: line.productId,
-	});
-	const places = await requireRecords(write, locations, [body.locationId, line.locationId]);
-	const { order, pick, draws, shortfall } = pickLine(
-		before,
-		line.id,
-		{ ...body, ...(await suggestionFor(write, before, line, body)) },
-		{
-			...write,
-			product,
-			lines,
-			container: container && (await asItStood(write, container)),
-			locationOf: (id) => places.get(id),
-		},
+	const facts = await pickingFacts(write, line, given);
+	const parts = await withSuggestions(write, before, line, given);
+	const { order, taken } = pickLine(before, line.id, parts, facts);
+	const movements = taken.flatMap(({ pick, draws, shortfall }) =>
+		draws.map((draw) => ({
+			type: "pick",
+			product: facts.product,
+			qtyBase: draw.qtyBase,
+			from: placeOf(draw.line),
+			ref: order.id,
+			orderId: order.id,
+			note: pick.substituted ? `Replaces ${replacedBy(pick, pick)}` : null,
+			shortfall,
+		})),
 	);
-	const note = pick.substituted ? `Replaces ${replacedBy(pick, pick)}` : null;
-	const movement = { type: "pick", product, ref: order.id, orderId: order.id, note, shortfall };
-	await bookMovements(
-		write,
-		draws.map((draw) => ({ ...movement, qtyBase: draw.qtyBase, from: placeOf(draw.line) })),
-	);
+	await bookMovements(write, movements);
 	await saveProgress(write, pickOrders, order);
 	return order;
 }
@@ -80,17 +111,16 @@ export function pickingRoutes(app) {
 		...onLine,
 		path: "/pick-orders/:id/lines/:lineId/pick",
 		summary: "Pick part or all of a line. Another lot than the suggested one is a substitution",
-		body: {
-			locationId: field.id,
-			containerId: field.id.nullish(),
-			lot: field.optionalLabel,
-			serial: field.optionalLabel,
-			qty: field.quantity,
-			suggestedLot: field.optionalLabel,
-			suggestedSerial: field.optionalLabel,
-			seenQty: field.quantity.nullish(),
-		},
-		run: takePick,
+		body: partFields,
+		run: (write, { params, body }) => takePick(write, params, [body]),
+	});
+
+	writeRoute(app, {
+		...onLine,
+		path: "/pick-orders/:id/lines/:lineId/pick-parts",
+		summary: "Pick several lots or serials for a line: all of them, or none",
+		body: { parts: field.listOf(z.object(partFields)).min(1, "needs at least one") },
+		run: (write, { params, body }) => takePick(write, params, body.parts),
 	});
 
 	writeRoute(app, {

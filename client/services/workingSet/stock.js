@@ -8,6 +8,7 @@ import {
 	placeOf,
 	shortfallRefusal,
 } from "../../../rules/stock.js";
+import { sameText } from "../../../rules/text.js";
 
 export const childrenIn = (view) => (id) => view.containers.by("parent", id);
 
@@ -39,6 +40,14 @@ export function placeText(view, place) {
 export const lineAt = (view, place) =>
 	view.stockLines.get(placeKey(place)) ?? { ...placeOf(place), expiry: null, qtyBase: 0 };
 
+/** A lot's spelling, expiry and age are the same wherever it lies. */
+function lotFacts(view, { productId, lot }, source) {
+	if (!lot) return null;
+	const known =
+		source ?? view.stockLines.by("product", productId).find((line) => sameText(line.lot, lot));
+	return known && { lot: known.lot, expiry: known.expiry, receivedAt: known.receivedAt };
+}
+
 /** Moves `qtyBase` out of `from` and into `to`, either of which may be left out. */
 export function moveStock(draft, { product, qtyBase, from, to, expiry, at }) {
 	const source = from && lineAt(draft, from);
@@ -46,11 +55,10 @@ export function moveStock(draft, { product, qtyBase, from, to, expiry, at }) {
 	checkTracking(product, to ?? from, qtyBase);
 	if (source) draft.put("stockLines", { ...source, qtyBase: minus(source.qtyBase, qtyBase) });
 	if (!to) return;
-	const target = lineAt(draft, to);
+	const target = { receivedAt: at, ...lineAt(draft, to), ...lotFacts(draft, to, source) };
 	draft.put("stockLines", {
 		...target,
 		qtyBase: plus(target.qtyBase, qtyBase),
-		expiry: expiry ?? target.expiry ?? source?.expiry ?? null,
-		receivedAt: target.receivedAt ?? source?.receivedAt ?? at,
+		expiry: expiry ?? target.expiry,
 	});
 }

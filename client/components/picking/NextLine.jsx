@@ -1,0 +1,52 @@
+// The line in hand: where to go, what to take and how much.
+import { leftToPick } from "../../../rules/picking/order";
+import { amountText } from "../../../rules/wording";
+import { Banner, Button, Card, Icon, Pill, Stack, Txt } from "../ui";
+import { dotted, expiryText, insideText, trackingText } from "../warehouse";
+
+export default function NextLine({ view, walk, product, onSkip, onCloseShort }) {
+	const { line, locationId } = walk;
+	const location = view.locations.get(locationId ?? line.locationId);
+	const elsewhere = location?.id !== line.locationId && view.locations.get(line.locationId);
+	const suggestion = dotted(
+		trackingText({ lot: line.suggestedLot, serial: line.suggestedSerial }),
+		insideText(view, line),
+		elsewhere && `suggested at ${elsewhere.code}`,
+	);
+	const tone = locationId ? "emerald" : "amber";
+	return (
+		<Card role="region" aria-label="Next line" tone={tone}>
+			<Stack row>
+				<Icon name="location" size={28} tone={tone} />
+				<Stack grow>
+					<Txt bold size="figure">
+						{location?.code ?? "No location"}
+					</Txt>
+				</Stack>
+				{location && <Pill tone={tone} text={locationId ? "Here" : "Go to"} />}
+			</Stack>
+			<Stack gap="none">
+				<Txt bold size="title">
+					{product.name}
+				</Txt>
+				{Boolean(suggestion) && <Txt size="strong">{suggestion}</Txt>}
+				<Txt size="small" tone="soft">
+					{dotted(product.sku, expiryText(line))}
+				</Txt>
+			</Stack>
+			<Stack row wrap align="baseline">
+				<Txt bold size="figure" tone="amber">
+					{amountText(product, leftToPick(line))}
+				</Txt>
+				<Txt tone="soft">{line.pickedQty > 0 ? `left of ${line.qtyBase}` : "to pick"}</Txt>
+			</Stack>
+			{!line.inStock && (
+				<Banner tone="warn" text="No stock to suggest" detail="Skip the line, or close it short." />
+			)}
+			<Stack row align="stretch">
+				<Button grow title="Skip" why={walk.linesLeft === 1 && "Last line"} onPress={onSkip} />
+				<Button grow title="Close short" onPress={onCloseShort} />
+			</Stack>
+		</Card>
+	);
+}

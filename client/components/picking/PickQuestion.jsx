@@ -1,0 +1,128 @@
+// The dialogs of a line: which item, how much of it, whether to replace a lot, and closing short.
+import { spreadOver } from "../../../rules/draws";
+import { isSuggested, offeredQty } from "../../../rules/picking/offers";
+import { leftToPick } from "../../../rules/picking/order";
+import { replacedBy } from "../../../rules/picking/picks";
+import { toBaseQty, total } from "../../../rules/quantities";
+import { isExpired } from "../../../rules/stock";
+import { amountText, itemText } from "../../../rules/wording";
+import { useOnce } from "../../hooks/useOnce";
+import { judgedNow } from "../../hooks/usePickRoute";
+import { attempt } from "../../src/stores/attempt";
+import { Chooser, Confirm, QuantityDialog } from "../layout";
+import { Banner, Txt } from "../ui";
+import { dotted, expiryText, insideText, trackingText } from "../warehouse";
+
+function hasExpired(view, stock) {
+	const { at, timeZone } = judgedNow(view);
+	return isExpired(stock, at, timeZone);
+}
+
+/** A Confirm whose `job(view)` runs once, and which closes when that is accepted. */
+function ConfirmOnce({ job, onClose, ...confirm }) {
+	const once = useOnce();
+	return (
+		<Confirm
+			{...confirm}
+			onClose={onClose}
+			onConfirm={async () => (await once(job)) && onClose()}
+		/>
+	);
+}
+
+function WhichItem({ view, question, actions }) {
+	const { line, product, offer } = question;
+	const describe = (stock) => ({
+		title: trackingText(stock) ?? product.name,
+		detail: dotted(
+			hasExpired(view, stock) ? "Expired" : isSuggested(line, stock) && "Suggested",
+			insideText(view, stock) ?? "loose",
+			expiryText(stock),
+		),
+		value: amountText(product, stock.qtyBase),
+	});
+	return (
+		<Chooser
+			title="Which one?"
+			subtitle={product.name}
+			items={offer}
+			describe={describe}
+			onChoose={(stock) =>
+				attempt((fresh) => actions.askQuantity(fresh, { ...question, offer: [stock] }))
+			}
+			onClose={actions.dismiss}
+		/>
+	);
+}
+
+function HowMuch({ view, question, actions }) {
+	const { line, product, offer } = question;
+	const [first] = offer;
+	const replaced = replacedBy(first, line);
+	const item = itemText(product, offer.length === 1 ? first : {});
+	const dialog = {
+		title: replaced ? "Replace lot?" : item,
+		action: replaced ? "Replace and pick" : "Confirm pick",
+		onClose: actions.dismiss,
+	};
+	const warnings = [
+		replaced && `${trackingText(first)} instead of ${replaced}`,
+		hasExpired(view, first) && `Lot ${first.lot} expired on ${first.expiry}`,
+	].map((text) => text && <Banner key={text} tone="warn" text={text} />);
+
+	if (first.serial && offer.length === 1) {
+		return (
+			<ConfirmOnce
+				{...dialog}
+				text={replaced && product.name}
+				job={(fresh) => actions.take(fresh, question, 1)}
+			>
+				{warnings}
+			</ConfirmOnce>
+		);
+	}
+	const shares = spreadOver(offer, leftToPick(line)).map(({ line: stock, qtyBase }) =>
+		dotted(trackingText(stock), amountText(product, qtyBase), insideText(view, stock)),
+	);
+	return (
+		<QuantityDialog
+			{...dialog}
+			subtitle={dotted(
+				replaced && product.name,
+				`${amountText(product, leftToPick(line))} to pick`,
+				`${amountText(product, total(offer))} here`,
+			)}
+			product={product}
+			offered={offeredQty(line, offer)}
+			decimals={first.serial ? 0 : undefined}
+			onConfirm={({ qty, unitCode }, fresh) =>
+				actions.take(fresh, question, toBaseQty(product, qty, unitCode))
+			}
+		>
+			{warnings}
+			{offer.length > 1 && <Txt bold>{shares.join("\n")}</Txt>}
+		</QuantityDialog>
+	);
+}
+
+function WhetherToClose({ question, actions }) {
+	const { line, product } = question;
+	return (
+		<ConfirmOnce
+			danger
+			title="Close this line short?"
+			text={`${amountText(product, leftToPick(line))} of ${product.name} will not be picked.`}
+			action="Close short"
+			job={() => actions.close(question)}
+			onClose={actions.dismiss}
+		/>
+	);
+}
+
+const DIALOGS = { item: WhichItem, quantity: HowMuch, close: WhetherToClose };
+
+/** `actions` come from `usePickActions`. */
+export default function PickQuestion({ view, actions }) {
+	const Asked = DIALOGS[actions.question?.ask];
+	return Asked ? <Asked view={view} question={actions.question} actions={actions} /> : null;
+}

@@ -1,0 +1,2 @@
+// The parts of put-away.
+export { default as ReceiptWork } from "./ReceiptWork";
