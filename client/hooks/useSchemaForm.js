@@ -27,7 +27,7 @@ export function useSchemaForm({ schema, initialValues, submit, toInput = (values
 				await submit(schema.parse(toInput(values)), form);
 			} catch (error) {
 				if (!(error instanceof Refusal)) console.error(error);
-				const field = error.status === 422 && error.details.field;
+				const field = error.status !== 400 && error.details?.field;
 				if (field && field in values) form.setFieldError(field, error.message);
 				else form.setStatus(error.message);
 			}

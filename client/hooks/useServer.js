@@ -1,6 +1,6 @@
 // Reads and writes that need a connection, unlike the queued work on the floor.
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
-import { useCallback, useMemo, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 import { device } from "../services/device";
 import { queryClient } from "../services/queryClient";
 import { queryKeys } from "../services/queryKeys";
@@ -23,10 +23,10 @@ export function useServerData(path, params, options) {
 }
 
 /**
- * A list that is read page by page: `{items, hasMore, more(), error, retry()}`. `items` is
- * undefined at first, and while `isStale` they are still those of the last `params`.
+ * A list that is read page by page: `{items, more(), error, retry()}`, with no `items` at first.
+ * It is read again whenever `sign` changes, such as the working set's table of the same records.
  */
-export function useServerPages(path, params) {
+export function useServerPages(path, params, sign) {
 	const http = useWorkStore((work) => work.http);
 	const query = useInfiniteQuery({
 		queryKey: queryKeys.server(useOwner(), path, params, "pages"),
@@ -37,36 +37,38 @@ export function useServerPages(path, params) {
 		placeholderData: keepPreviousData,
 		enabled: Boolean(http),
 	});
-	const { data, error, hasNextPage, isFetching } = query;
+	const { data, error, hasNextPage, isFetchingNextPage, refetch } = query;
+	const seen = useRef(sign);
+	useEffect(() => {
+		if (seen.current !== sign) refetch();
+		seen.current = sign;
+	}, [sign, refetch]);
 	return {
 		items: useMemo(() => data?.pages.flatMap(({ items }) => items), [data]),
-		isStale: query.isPlaceholderData,
-		hasMore: hasNextPage,
-		more: () => hasNextPage && !isFetching && query.fetchNextPage(),
+		more: () => hasNextPage && !isFetchingNextPage && query.fetchNextPage(),
 		error,
-		retry: query.refetch,
+		retry: refetch,
 	};
 }
 
 /**
- * Gives `write(path, body, method)`, which throws a Refusal. Sending the same again after a lost
- * answer keeps its clientOpId, so it is never booked twice.
+ * Gives `write(path, body, method, upload)`, which throws a Refusal. Sending the same again after
+ * a lost answer keeps its clientOpId, so it is never booked twice. With an `upload`, `{id, request}`,
+ * the file is the body and the fields go in the query.
  */
 export function useServerWrite() {
 	const owner = useOwner();
 	const unanswered = useRef(null);
 	return useCallback(
-		async (url, body = {}, method = "POST") => {
+		async (url, body = {}, method = "POST", upload) => {
 			const { http, sync } = useWorkStore.getState();
-			const request = JSON.stringify([method, url, body]);
+			const request = JSON.stringify([method, url, body, upload?.id]);
 			if (unanswered.current?.request !== request)
 				unanswered.current = { request, clientOpId: device.newId() };
+			const fields = { ...body, clientOpId: unanswered.current.clientOpId };
+			const payload = upload ? { ...upload.request, params: fields } : { data: fields };
 			try {
-				const answer = await http.request({
-					method,
-					url,
-					data: { ...body, clientOpId: unanswered.current.clientOpId },
-				});
+				const answer = await http.request({ method, url, ...payload });
 				unanswered.current = null;
 				await Promise.all([
 					sync.refresh(),

@@ -68,6 +68,8 @@ const WORDINGS = {
 		words("Store", plural(p.body.lineIds.length, "line"), "of", p.subject, p.placed("at")),
 	"/counts/:id/entries": (p) => words("Count", p.goods, p.placed("at"), "in", p.subject),
 	"/counts/:id/entries/:entryId/remove": "Remove an entry from",
+	"/counts/:id/notes": (p) => words(`Note "${p.body.note}"`, p.placed("at"), "in", p.subject),
+	"/counts/:id/finish-location": (p) => words("Finish counting", p.placed("at"), "in", p.subject),
 	"/counts/:id/missing": (p) =>
 		`Mark ${plural(p.body.lines.length, "line")} missing in ${p.subject}`,
 };

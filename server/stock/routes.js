@@ -1,10 +1,9 @@
 // Balances, their history, and a supervisor's corrections.
 import * as z from "zod";
-import { fromThousandths, roundQty } from "../../rules/quantities.js";
-import { stockRefusals } from "../../rules/refusals/stock.js";
+import { judgeAdjustment } from "../../rules/adjustment.js";
+import { fromThousandths } from "../../rules/quantities.js";
 import * as field from "../../rules/schemas/fields.js";
 import { stockAdjustmentSchema } from "../../rules/schemas/records.js";
-import { chooseLine, holderKey, placeOf } from "../../rules/stock.js";
 import { fold } from "../../rules/text.js";
 import { containers } from "../containers/containers.js";
 import { familyIds } from "../containers/nesting.js";
@@ -113,17 +112,10 @@ async function listMovements(scope, { query }) {
 }
 
 async function adjustStock(write, { body }) {
-	const { product, place: named, lines } = await loadPlace(write, body);
-	const own = lines.filter((line) => holderKey(line) === holderKey(named));
-	const place = placeOf(chooseLine(product, own, named));
-	if (body.expiry && !place.lot && product.tracking !== "batch") {
-		throw stockRefusals.expiryNeedsLot(product);
-	}
-	const { expiry, note } = body;
-	await bookObservations(write, [
-		{ product, place, qtyBase: roundQty(body.qtyBase), expiry, note },
-	]);
-	return toLine((await storedLines(write.db, [place]))[0]);
+	const { product, lines } = await loadPlace(write, body);
+	const observation = judgeAdjustment(product, lines, body);
+	await bookObservations(write, [observation]);
+	return toLine((await storedLines(write.db, [observation.place]))[0]);
 }
 
 export function stockRoutes(app) {

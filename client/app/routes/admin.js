@@ -1,3 +1,26 @@
-// The screens of this feature.
+// The supervisor's screens, and the password screen that every member has.
+import AdminScreen from "../../components/screens/admin/AdminScreen";
+import BalancesScreen from "../../components/screens/admin/BalancesScreen";
+import CorrectionScreen from "../../components/screens/admin/CorrectionScreen";
+import MovementsScreen from "../../components/screens/admin/MovementsScreen";
+import PasswordScreen from "../../components/screens/admin/PasswordScreen";
+import RecordScreen from "../../components/screens/admin/RecordScreen";
+import RecordsScreen from "../../components/screens/admin/RecordsScreen";
+import RefusedScreen from "../../components/screens/admin/RefusedScreen";
+import SetStockScreen from "../../components/screens/admin/SetStockScreen";
+import TransferScreen from "../../components/screens/admin/TransferScreen";
 
-export const ADMIN_ROUTES = [];
+const role = "supervisor";
+
+export const ADMIN_ROUTES = [
+	{ name: "Admin", path: "admin", component: AdminScreen, role },
+	{ name: "Records", path: "admin/records/:kind", component: RecordsScreen, role },
+	{ name: "Record", path: "admin/records/:kind/:id", component: RecordScreen, role },
+	{ name: "Balances", path: "admin/stock", component: BalancesScreen, role },
+	{ name: "SetStock", path: "admin/stock/set", component: SetStockScreen, role },
+	{ name: "Correction", path: "admin/stock/correct", component: CorrectionScreen, role },
+	{ name: "Movements", path: "admin/movements", component: MovementsScreen, role },
+	{ name: "Refused", path: "admin/refused", component: RefusedScreen, role },
+	{ name: "Transfer", path: "admin/transfer", component: TransferScreen, role },
+	{ name: "Password", path: "password", component: PasswordScreen },
+];

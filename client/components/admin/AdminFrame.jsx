@@ -7,10 +7,10 @@ import { Screen } from "../layout";
 import { Stack } from "../ui";
 import Sidebar from "./Sidebar";
 
-/** Takes Screen's props. The title and the icon default to those of the route's section. */
-export default function AdminFrame(screen) {
+/** Takes Screen's props. Title and icon default to those of the `section`, by default the route's. */
+export default function AdminFrame({ section: sectionId, ...screen }) {
 	const { name, params } = useRoute();
-	const section = sectionOf(name) ?? sectionOf(params?.kind);
+	const section = sectionOf(sectionId ?? name) ?? sectionOf(params?.kind);
 	const [roomy, supervises] = [useIsTablet(), useHasRole("supervisor")];
 	return (
 		<Stack row grow gap="none" align="stretch">

@@ -1,0 +1,48 @@
+// Archives or deactivates a record after a question, or brings it back.
+import { useState } from "react";
+import { useOnce } from "../../hooks/useOnce";
+import { useServerWrite } from "../../hooks/useServer";
+import { linesMatching } from "../../services/admin/balances";
+import { currentView } from "../../src/stores/workStore";
+import { Confirm } from "../layout";
+import { Banner, Button } from "../ui";
+
+const holdsStock = ({ stockFilter }, { id }) =>
+	Boolean(stockFilter) && linesMatching(currentView(), { [stockFilter]: id }).length > 0;
+
+export default function Retirement({ kind, record, editor }) {
+	const [asking, setAsking] = useState(false);
+	const [write, once] = [useServerWrite(), useOnce()];
+	const { action, done, change, question } = kind.retirement(record);
+	const name = record[kind.keyField];
+	async function retire() {
+		if (!(await once(() => write(`${kind.path}/${record.id}`, change, "PATCH")))) return;
+		setAsking(false);
+		editor.close(`${done} ${name}`);
+	}
+	return (
+		<>
+			<Button
+				icon={question ? "archive-outline" : "arrow-undo-outline"}
+				tone={question ? "rose" : "accent"}
+				title={action}
+				why={editor.form.dirty && "Save your changes first"}
+				onPress={question ? () => setAsking(true) : retire}
+			/>
+			{asking && question && (
+				<Confirm
+					danger
+					title={`${action} ${name}?`}
+					text={question}
+					action={action}
+					onConfirm={retire}
+					onClose={() => setAsking(false)}
+				>
+					{holdsStock(kind, record) && (
+						<Banner tone="warn" text="It still has stock" detail="That stays on the books." />
+					)}
+				</Confirm>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,106 @@
+// Stock by product, location or container. With one of those in its route, that one's lines.
+import { useIsFocused } from "@react-navigation/native";
+import { useMemo, useState } from "react";
+import { total } from "../../../../rules/quantities";
+import { isExpired, placeOf } from "../../../../rules/stock";
+import { amountText } from "../../../../rules/wording";
+import { useLiveTopics, useMe, useView } from "../../../hooks/useWork";
+import {
+	describeGroup,
+	STOCK_FILTERS,
+	stockEntries,
+	stockGroups,
+	withWords,
+} from "../../../services/admin/balances";
+import { nameIn } from "../../../services/admin/names";
+import { serverNow } from "../../../src/stores/workStore";
+import { ListFrame } from "../../admin";
+import { Button, IconButton, Pill, Row } from "../../ui";
+
+const GROUPINGS = [
+	{ value: "productId", label: "By product" },
+	{ value: "locationId", label: "By location" },
+	{ value: "containerId", label: "By container" },
+];
+const NO_STOCK = {
+	icon: "layers-outline",
+	title: "No stock here",
+	hint: "Enter opening stock with Set stock, or import it from a CSV file.",
+};
+const NO_FILTER = {};
+
+const withoutBlanks = (place) => Object.fromEntries(Object.entries(place).filter(([, set]) => set));
+
+export default function BalancesScreen({ navigation, route: { params: filter = NO_FILTER } }) {
+	const [view, me, inFront] = [useView(), useMe(), useIsFocused()];
+	const [by, setBy] = useState("productId");
+	const [query, setQuery] = useState("");
+	// Sorting all stock is not worth doing behind another screen.
+	const [shown, setShown] = useState(view);
+	if (inFront && shown !== view) setShown(view);
+	useLiveTopics("stock");
+
+	const only = Object.keys(STOCK_FILTERS).find((name) => filter[name]);
+	const all = useMemo(
+		() => (only ? stockEntries(shown, filter) : stockGroups(shown, by)),
+		[shown, only, filter, by],
+	);
+	const items = useMemo(() => withWords(all, query), [all, query]);
+	const narrow = (name, { id }) =>
+		navigation[only ? "replace" : "push"]("Balances", { [name]: id });
+
+	const groupRow = (group) => (
+		<Row {...describeGroup(group)} onPress={() => narrow(by, group.record)} />
+	);
+	const lineRow = ({ line, words }) => (
+		<Row {...words} onPress={() => navigation.push("Correction", withoutBlanks(placeOf(line)))}>
+			{isExpired(line, serverNow(), me?.timeZone) && <Pill text="Expired" tone="rose" />}
+		</Row>
+	);
+	const product = view.products.get(filter.productId);
+	const narrowed = only && {
+		title: nameIn(view, STOCK_FILTERS[only], filter[only]) ?? "Balances",
+		subtitle: product
+			? `${amountText(
+					product,
+					total(all, ({ line }) => line.qtyBase),
+				)} in stock`
+			: "Stock, with that in containers",
+		row: lineRow,
+		tabs: null,
+		actions: (
+			<IconButton
+				icon="swap-horizontal-outline"
+				label="History"
+				onPress={() => navigation.push("Movements", filter)}
+			/>
+		),
+	};
+
+	return (
+		<ListFrame
+			pages={{ items }}
+			row={groupRow}
+			tabs={{ label: "Group", options: GROUPINGS, value: by, onChange: setBy }}
+			search={{ value: query, onChange: setQuery }}
+			empty={NO_STOCK}
+			scan={{
+				prompt: "Scan a product, location or container",
+				on: {
+					container: (match) => narrow("containerId", match.container),
+					location: (match) => narrow("locationId", match.location),
+					product: (match) => narrow("productId", match.product),
+				},
+			}}
+			footer={
+				<Button
+					main
+					icon="add"
+					title="Set stock"
+					onPress={() => navigation.push("SetStock", filter)}
+				/>
+			}
+			{...narrowed}
+		/>
+	);
+}

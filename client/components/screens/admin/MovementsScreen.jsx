@@ -1,0 +1,90 @@
+// The history of stock, newest first. Its route may narrow it to a product, lot, place or order.
+import { useState } from "react";
+import { amountText, itemText } from "../../../../rules/wording";
+import { useServerPages } from "../../../hooks/useServer";
+import { useSettled } from "../../../hooks/useSettled";
+import { useView } from "../../../hooks/useWork";
+import { STOCK_FILTERS } from "../../../services/admin/balances";
+import { joined, nameIn } from "../../../services/admin/names";
+import { momentText } from "../../../services/times";
+import { ListFrame } from "../../admin";
+import { IconButton, Row } from "../../ui";
+
+const MOVEMENT_TYPES = {
+	consume: { label: "Consumed", icon: "remove-circle-outline" },
+	produce: { label: "Produced", icon: "construct-outline" },
+	pick: { label: "Picked", icon: "cart-outline" },
+	putaway: { label: "Put away", icon: "download-outline" },
+	add: { label: "Packed", icon: "enter-outline" },
+	remove: { label: "Unpacked", icon: "exit-outline" },
+	adjust: { label: "Adjusted", icon: "create-outline" },
+};
+const TYPE_TABS = [
+	{ value: undefined, label: "All" },
+	...Object.entries(MOVEMENT_TYPES).map(([value, { label }]) => ({ value, label })),
+];
+const NO_MOVEMENTS = {
+	icon: "swap-horizontal-outline",
+	title: "No movements",
+	hint: "Every change of stock shows here, and is never edited.",
+};
+/** Stands in until this device's next fetch brings a product that is seconds old. */
+const NEW_PRODUCT = { name: "A new product", baseUnit: "" };
+
+function MovementRow({ movement }) {
+	const { type, qtyBase, fromName, toName, countCode, note } = movement;
+	const product = useView((view) => view.products.get(movement.productId)) ?? NEW_PRODUCT;
+	const user = useView((view) => view.people.get(movement.userId));
+	const { label, icon } = MOVEMENT_TYPES[type];
+	const adjusts = type === "adjust";
+	const what = joined(
+		!adjusts && qtyBase < 0 ? `${label}, undone` : label,
+		[fromName, toName].filter(Boolean).join(" → "),
+		countCode && `count ${countCode}`,
+	);
+	return (
+		<Row
+			icon={icon}
+			title={itemText(product, movement)}
+			detail={`${what}\n${joined(user?.name, momentText(movement.at), note)}`}
+			value={(adjusts && qtyBase > 0 ? "+" : "") + amountText(product, qtyBase)}
+			valueTone={qtyBase < 0 ? "rose" : "text"}
+		/>
+	);
+}
+
+export default function MovementsScreen({ navigation, route: { params: filter = {} } }) {
+	const view = useView();
+	const [type, setType] = useState();
+	const [query, setQuery] = useState("");
+	const q = useSettled(query.trim()) || undefined;
+	const params = { ...filter, type, q, newestFirst: true, named: true };
+	const narrowedTo = Object.entries(STOCK_FILTERS).map(([name, table]) =>
+		nameIn(view, table, filter[name]),
+	);
+	return (
+		<ListFrame
+			subtitle={joined(
+				...narrowedTo,
+				filter.locationId && "loose stock",
+				filter.lot && `lot ${filter.lot}`,
+			)}
+			pages={useServerPages("/movements", params, view.stockLines)}
+			row={(movement) => <MovementRow movement={movement} />}
+			tabs={{ label: "Type", options: TYPE_TABS, value: type, onChange: setType }}
+			search={
+				filter.productId
+					? undefined
+					: { label: "Search by product", value: query, onChange: setQuery }
+			}
+			empty={NO_MOVEMENTS}
+			actions={
+				<IconButton
+					icon="document-text-outline"
+					label="Export CSV"
+					onPress={() => navigation.navigate("Transfer", { kind: "movements" })}
+				/>
+			}
+		/>
+	);
+}

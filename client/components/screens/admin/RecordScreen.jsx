@@ -1,0 +1,91 @@
+// The form of any kind of record: a new one, a copy, or a saved one.
+import { useAdminForm } from "../../../hooks/useAdminForm";
+import { useServerData, useServerWrite } from "../../../hooks/useServer";
+import { useHasData, useView } from "../../../hooks/useWork";
+import { stockLinks } from "../../../services/admin/balances";
+import { keyAfter } from "../../../services/admin/kinds";
+import { editedFields } from "../../../services/forms/values";
+import { currentView } from "../../../src/stores/workStore";
+import {
+	AdminFrame,
+	FormFrame,
+	LoadFailure,
+	RecordSummary,
+	Retirement,
+	screenOfKind,
+} from "../../admin";
+import { Skeletons } from "../../ui";
+
+const ARCHIVED = { label: "Archived", tone: "slate" };
+/** A form starts from what the server has now, never from an earlier visit. */
+const FRESH = { gcTime: 0 };
+
+function NewRecord({ kind, original, navigation }) {
+	const write = useServerWrite();
+	const following = (record, pick) => ({
+		...pick(record, currentView()),
+		...keyAfter(kind, record, currentView()),
+	});
+	const editor = useAdminForm({
+		...kind,
+		record: original && following(original, kind.copy),
+		startAgain: (input) => following(input, kind.carried),
+		exit: original && (() => navigation.popTo("Records", { kind: kind.id })),
+		save: async (input) => `Created ${(await write(kind.path, input))[kind.keyField]}`,
+	});
+	const subtitle = original && `A copy of ${original[kind.keyField]}`;
+	return <FormFrame editor={editor} title={`New ${kind.noun}`} subtitle={subtitle} />;
+}
+
+function SavedRecord({ kind, record, session }) {
+	const view = useView();
+	const write = useServerWrite();
+	const editor = useAdminForm({
+		...kind,
+		schema: kind.schema.partial(),
+		fields: kind.fieldsOf(record, session),
+		record: kind.toForm(record),
+		async save(input, before, after) {
+			await write(`${kind.path}/${record.id}`, editedFields(input, before, after), "PATCH");
+			return `Saved ${input[kind.keyField]}`;
+		},
+	});
+	const copy = ["Record", { kind: kind.id, id: "new", copyOf: record.id }];
+	const links = [
+		...kind.links(record, session, view),
+		...(kind.copy ? [{ title: "Duplicate", icon: "copy-outline", to: copy }] : []),
+		...(kind.stockFilter ? stockLinks({ [kind.stockFilter]: record.id }) : []),
+	];
+	const summary = (
+		<RecordSummary
+			label={kind.label(record, view, session)}
+			noun={kind.labelNoun}
+			state={record.archived ? ARCHIVED : kind.describe(record, view).state}
+			links={links}
+		/>
+	);
+	return (
+		<FormFrame editor={editor} title={record[kind.keyField]} above={summary}>
+			<Retirement kind={kind} record={record} editor={editor} />
+		</FormFrame>
+	);
+}
+
+function RecordScreen({ kind, session, route, navigation }) {
+	const { id, copyOf } = route.params;
+	const wanted = id === "new" ? copyOf : id;
+	const path = wanted && `${kind.path}/${encodeURIComponent(wanted)}`;
+	const { data, error, refetch } = useServerData(path, kind.readParams, FRESH);
+	// Which fields apply depends on the catalogue, so a form waits for it.
+	const ready = useHasData() && (data || !wanted);
+	if (ready && id === "new")
+		return <NewRecord kind={kind} original={data} navigation={navigation} />;
+	if (ready) return <SavedRecord kind={kind} record={data} session={session} />;
+	return (
+		<AdminFrame>
+			{error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeletons />}
+		</AdminFrame>
+	);
+}
+
+export default screenOfKind(RecordScreen);

@@ -1,0 +1,54 @@
+// A form that fills a screen, saves on the server, and then goes back.
+import { useNavigation } from "@react-navigation/native";
+import { useRef, useState } from "react";
+import { formInput, formValues } from "../services/forms/values";
+import { showNotice } from "../src/stores/noticeStore";
+import { currentView } from "../src/stores/workStore";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useSchemaForm } from "./useSchemaForm";
+
+/**
+ * `save(input, before, after)` also gets the form's first and last values, and gives the words
+ * that confirm it. `finish` is a last step from the fields to the schema. `startAgain(input)` gives
+ * what "Save and add another" carries over, and `exit` replaces going back.
+ */
+export function useAdminForm({
+	schema,
+	fields,
+	record,
+	finish = (input) => input,
+	save,
+	startAgain,
+	exit,
+}) {
+	const navigation = useNavigation();
+	const [initialValues] = useState(() => formValues(fields, record));
+	const another = useRef(false);
+	const form = useSchemaForm({
+		schema,
+		initialValues,
+		toInput: (values) => finish(formInput(fields, values, currentView())),
+		async submit(input, { resetForm }) {
+			const text = await save(input, initialValues, form.values);
+			if (!another.current) return close(text);
+			resetForm({ values: formValues(fields, startAgain(input)) });
+			showNotice({ tone: "good", text });
+		},
+	});
+	const guard = useLeaveGuard(form.dirty);
+
+	function close(text) {
+		showNotice({ tone: "good", text });
+		if (!navigation.isFocused()) return form.resetForm({ values: form.values });
+		const back = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace("Hub"));
+		guard.done(exit ?? back);
+	}
+
+	async function saveAndAdd() {
+		another.current = true;
+		await form.submitForm();
+		another.current = false;
+	}
+
+	return { form, fields, guard, close, saveAndAdd: startAgain && saveAndAdd };
+}

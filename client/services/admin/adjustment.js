@@ -1,0 +1,64 @@
+// The fields of opening stock and of a correction. Both set a balance.
+import { amountText } from "../../../rules/wording.js";
+import {
+	locationField,
+	PRODUCT_FIELD,
+	productOf,
+	quantityField,
+	TRACKING_FIELDS,
+} from "../forms/fields.js";
+import { formInput } from "../forms/values.js";
+import { lineAt } from "../workingSet/stock.js";
+
+const PLACE_FIELDS = [
+	PRODUCT_FIELD,
+	locationField("locationId", "Location", {
+		required: true,
+		when: ({ containerId }) => !containerId,
+	}),
+	{
+		name: "containerId",
+		label: "Container",
+		type: "ref",
+		table: "containers",
+		optional: true,
+		hint: "Without one, the stock lies loose at the location.",
+	},
+	...TRACKING_FIELDS,
+];
+
+function bookedHint(place, view) {
+	const product = productOf(place, view);
+	const named = Object.values(place).every((value) => value === null || typeof value === "string");
+	if (!product || !named) return "What is there now, not the difference.";
+	return `Replaces the ${amountText(product, lineAt(view, place).qtyBase)} on the books.`;
+}
+
+/** `placeIn(values, view)` gives the stock line that the form is about. */
+const balanceFields = (placeIn) => [
+	{
+		...quantityField("qtyBase", "Quantity in stock"),
+		unit: (values, view) => productOf(placeIn(values, view), view)?.baseUnit,
+		hint: (values, view) => bookedHint({ ...placeIn(values, view), expiry: null }, view),
+	},
+	{ name: "note", label: "Note", optional: true, input: { autoCapitalize: "sentences" } },
+];
+
+export const OPENING_FIELDS = [
+	...PLACE_FIELDS,
+	...balanceFields((values, view) => formInput(PLACE_FIELDS, values, view)),
+];
+
+export const correctionFields = (place) => [
+	...balanceFields(() => place),
+	...(place.lot
+		? [
+				{
+					name: "expiry",
+					label: "Expiry",
+					type: "day",
+					hint: "Holds for the whole lot. Blank keeps it.",
+				},
+			]
+		: []),
+];

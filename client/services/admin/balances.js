@@ -1,0 +1,91 @@
+// Stock by product, location or container, from the working set.
+import { total } from "../../../rules/quantities.js";
+import { fold, plural, searchable, searchWords } from "../../../rules/text.js";
+import { placeKey } from "../../../rules/stock.js";
+import { amountText, itemText } from "../../../rules/wording.js";
+import { linesAt, linesAtLocation, locationIdOf, placeText } from "../workingSet/stock.js";
+import { joined } from "./names.js";
+
+/** The table behind each filter that the stock screens take. */
+export const STOCK_FILTERS = {
+	productId: "products",
+	locationId: "locations",
+	containerId: "containers",
+};
+
+export const historyLink = (filter) => ({
+	title: "History",
+	icon: "swap-horizontal-outline",
+	to: ["Movements", filter],
+});
+
+export const stockLinks = (filter) => [
+	{ title: "Stock", icon: "layers-outline", to: ["Balances", filter] },
+	historyLink(filter),
+];
+
+export function linesMatching(view, { productId, locationId, containerId }) {
+	if (productId) return view.stockLines.by("product", productId);
+	return containerId ? linesAt(view, { containerId }) : linesAtLocation(view, locationId);
+}
+
+/** A container's stock includes its packages', so a line counts for each container around it. */
+function containersAround(view, { containerId }) {
+	const ids = [];
+	for (let id = containerId; id; id = view.containers.get(id)?.parentId) ids.push(id);
+	return ids;
+}
+
+const OWNERS = {
+	productId: (_view, { productId }) => [productId],
+	locationId: (view, line) => [locationIdOf(view, line)].filter(Boolean),
+	containerId: containersAround,
+};
+
+const inOrder = (entries) => entries.sort((a, b) => (a.text < b.text ? -1 : 1));
+
+/** Each product, location or container that has stock, as `{key, text, record, lines}`. */
+export function stockGroups(view, by) {
+	const groups = new Map();
+	for (const line of view.stockLines.all()) {
+		for (const key of OWNERS[by](view, line)) {
+			if (!groups.has(key)) {
+				const record = view[STOCK_FILTERS[by]].get(key);
+				const text = fold(record.code ?? `${record.name} ${record.sku}`);
+				groups.set(key, { key, text, record, lines: [] });
+			}
+			groups.get(key).lines.push(line);
+		}
+	}
+	return inOrder([...groups.values()]);
+}
+
+export function describeGroup({ record, lines }) {
+	if (record.sku) {
+		const value = amountText(record, total(lines));
+		return { title: record.name, detail: joined(record.sku, plural(lines.length, "line")), value };
+	}
+	const products = new Set(lines.map(({ productId }) => productId));
+	return { title: record.code, value: plural(products.size, "product") };
+}
+
+/** The lines of one product, location or container, as `{key, text, line, words}`. */
+export function stockEntries(view, filter) {
+	const entries = linesMatching(view, filter).map((line) => {
+		const product = view.products.get(line.productId);
+		const words = {
+			title: itemText(product, line),
+			detail: joined(product.sku, placeText(view, line), line.expiry && `expiry ${line.expiry}`),
+			value: amountText(product, line.qtyBase),
+		};
+		return { key: placeKey(line), text: fold(`${words.title} ${words.detail}`), line, words };
+	});
+	return inOrder(entries);
+}
+
+/** The entries or groups whose text holds every word. Each keeps its searchable form for the next key. */
+export function withWords(entries, query) {
+	const words = searchWords(query);
+	const holds = (entry) => (word) => (entry.searched ??= searchable(entry.text)).includes(word);
+	return words.length === 0 ? entries : entries.filter((entry) => words.every(holds(entry)));
+}

@@ -1,0 +1,265 @@
+// The records that describe a company. kinds.js says what a kind is.
+import { codeFor } from "../../../rules/codes.js";
+import { ROLES } from "../../../rules/roles.js";
+import {
+	containerSchema,
+	locationSchema,
+	membershipSchema,
+	productSchema,
+	workCenterSchema,
+} from "../../../rules/schemas/records.js";
+import { componentsField, locationField, optionsOf } from "../forms/fields.js";
+import { productLabel } from "../printing/labels.js";
+import { joined, nameIn } from "./names.js";
+
+const CODE_FIELD = { name: "code", label: "Code", input: { autoCapitalize: "characters" } };
+const NAME_FIELD = { name: "name", label: "Name", input: { autoCapitalize: "sentences" } };
+const DEACTIVATED = { label: "Deactivated", tone: "slate" };
+
+const products = {
+	noun: "product",
+	keyField: "sku",
+	table: "products",
+	scanned: "product",
+	stockFilter: "productId",
+	importable: true,
+	purpose: "Add what you make, and what it is made from.",
+	schema: productSchema,
+	fields: [
+		{ ...CODE_FIELD, name: "sku", label: "SKU" },
+		NAME_FIELD,
+		{
+			name: "baseUnit",
+			label: "Base unit",
+			hint: "Such as pcs or kg. With kg or g, a scale gives the quantity.",
+		},
+		{
+			name: "tracking",
+			label: "Tracking",
+			type: "choice",
+			options: optionsOf(["none", "batch", "serial"]),
+			initial: "none",
+			hint: "Unit and tracking are fixed once stock has moved.",
+		},
+		{
+			name: "unitWeightKg",
+			label: "Unit weight",
+			type: "number",
+			unit: () => "kg",
+			optional: true,
+			hint: "Lets a scale count pieces.",
+		},
+		{
+			name: "shelfLifeDays",
+			label: "Shelf life",
+			type: "number",
+			unit: () => "days",
+			optional: true,
+			hint: "Gives each produced lot its expiry.",
+		},
+		{ name: "barcodes", label: "Barcodes", type: "texts", hint: "Scan or type them, one a line." },
+		{
+			name: "units",
+			label: "Other units",
+			type: "lines",
+			noun: "unit",
+			hint: ({ baseUnit }) => `A box of 12 ${baseUnit || "pcs"} has the factor 12.`,
+			fields: [
+				{ name: "code", label: "Unit" },
+				{ name: "factor", label: "Factor", type: "number" },
+			],
+		},
+		{
+			name: "recipe",
+			label: "Recipe",
+			type: "group",
+			fields: [
+				componentsField("An order takes these, scaled to its planned quantity."),
+				{
+					name: "perQty",
+					label: "Quantity that they make",
+					type: "number",
+					initial: 1,
+					when: ({ components }) => components.length > 0,
+				},
+			],
+		},
+	],
+	finish: (input) => (input.recipe.components.length > 0 ? input : { ...input, recipe: null }),
+	carried: ({ baseUnit, tracking }) => ({ baseUnit, tracking }),
+	describe: ({ sku, name, baseUnit, tracking, recipe }) => ({
+		title: name,
+		detail: joined(sku, baseUnit, tracking !== "none" && `by ${tracking}`, recipe && "recipe"),
+	}),
+	label: (product) => ({ ...productLabel(product), product }),
+};
+
+const locations = {
+	noun: "location",
+	keyField: "code",
+	table: "locations",
+	scanned: "location",
+	stockFilter: "locationId",
+	importable: true,
+	purpose: "Add the shelves and floor spaces where stock lies.",
+	schema: locationSchema,
+	fields: [
+		{ ...CODE_FIELD, hint: "Such as A-01." },
+		{ name: "zone", label: "Zone", optional: true, hint: "A picker can keep to one zone." },
+		{
+			name: "sequence",
+			label: "Sequence",
+			type: "number",
+			optional: true,
+			hint: "A picking route goes from low to high.",
+		},
+	],
+	finish: (input) => ({ ...input, sequence: input.sequence ?? 0 }),
+	carried: ({ zone, sequence }) => ({ zone, sequence: sequence + 1 }),
+	describe: ({ code, zone, sequence }) => ({
+		title: code,
+		detail: joined(zone && `Zone ${zone}`, `Sequence ${sequence}`),
+	}),
+	label: ({ code, zone }) => ({
+		code: codeFor("location", code),
+		title: code,
+		detail: joined("Location", zone),
+	}),
+};
+
+const containers = {
+	noun: "container",
+	keyField: "code",
+	table: "containers",
+	scanned: "container",
+	stockFilter: "containerId",
+	purpose: "Add the bins, pallets and packages that people scan.",
+	schema: containerSchema,
+	fields: [
+		CODE_FIELD,
+		{
+			name: "kind",
+			label: "Kind",
+			type: "choice",
+			options: optionsOf(["container", "package"]),
+			initial: "container",
+		},
+		locationField("locationId", "Location", { optional: true, when: ({ parentId }) => !parentId }),
+		{
+			name: "parentId",
+			label: "Inside",
+			type: "ref",
+			table: "containers",
+			optional: true,
+			hint: "It then goes wherever that container goes.",
+		},
+		{ name: "tareKg", label: "Tare", type: "number", unit: () => "kg", optional: true },
+	],
+	carried: ({ code, ...rest }) => rest,
+	describe: ({ code, kind, parentId, locationId }, view) => ({
+		title: code,
+		detail: joined(
+			kind === "package" ? "Package" : "Container",
+			parentId && `in ${nameIn(view, "containers", parentId)}`,
+			locationId && `at ${nameIn(view, "locations", locationId)}`,
+		),
+	}),
+	label: ({ id, code, kind }) => ({
+		code: codeFor("container", id),
+		title: code,
+		detail: kind === "package" ? "Package" : "Container",
+	}),
+};
+
+const workCenters = {
+	noun: "work center",
+	keyField: "code",
+	table: "workCenters",
+	scanned: "workCenter",
+	purpose: "Add the lines and machines where operators register.",
+	schema: workCenterSchema,
+	fields: [
+		CODE_FIELD,
+		NAME_FIELD,
+		locationField("outputLocationId", "Output location", {
+			optional: true,
+			hint: "Finished goods go here, unless their order says otherwise.",
+		}),
+	],
+	describe: ({ code, name, outputLocationId: output }, view) => ({
+		title: name,
+		detail: joined(code, output && `output to ${nameIn(view, "locations", output)}`),
+	}),
+	label: ({ code, name }) => ({ code: codeFor("workCenter", code), title: code, detail: name }),
+};
+
+const PERSON_FIELDS = [
+	{ ...NAME_FIELD, input: { autoCapitalize: "words" } },
+	{ name: "email", label: "E-mail", input: { inputMode: "email", autoComplete: "off" } },
+	{
+		name: "roles",
+		label: "Roles",
+		type: "choices",
+		options: optionsOf(ROLES),
+		initial: ["operator"],
+		hint: "A handler has containers and put-away. A supervisor has everything.",
+	},
+];
+
+const PASSWORD_FIELD = {
+	name: "password",
+	label: "Password",
+	type: "password",
+	hint: "8 characters or more. They can change it under Settings.",
+};
+
+const RESET_FIELD = {
+	...PASSWORD_FIELD,
+	label: "New password",
+	optional: true,
+	hint: "A new password signs them out on every device.",
+};
+
+const memberships = {
+	noun: "member",
+	keyField: "email",
+	table: "people",
+	purpose: "Give your people access.",
+	schema: membershipSchema,
+	fields: [...PERSON_FIELDS, PASSWORD_FIELD],
+	// One's own password is changed with the current one in hand.
+	fieldsOf: ({ id }, { user }) =>
+		id === user.id ? PERSON_FIELDS : [...PERSON_FIELDS, RESET_FIELD],
+	links: ({ id }, { user }) =>
+		id === user.id ? [{ title: "Change password", icon: "key-outline", to: ["Password"] }] : [],
+	carried: ({ roles }) => ({ roles }),
+	tabs: [{ label: "All", params: {} }],
+	retirement: ({ active }) =>
+		active
+			? {
+					action: "Deactivate",
+					done: "Deactivated",
+					change: { active: false },
+					question: "They are signed out at once. Their past work stays on record.",
+				}
+			: { action: "Reactivate", done: "Reactivated", change: { active: true } },
+	describe: ({ name, email, roles, active }) => ({
+		title: name,
+		detail: joined(email, roles.join(", ")),
+		state: active ? null : DEACTIVATED,
+	}),
+	labelNoun: "badge",
+	label: ({ name, email }, _view, { company }) => ({
+		code: codeFor("badge", company.serverName, { email }),
+		title: name,
+		detail: email,
+	}),
+};
+
+export const COMPANY_KINDS = {
+	products,
+	locations,
+	containers,
+	"work-centers": workCenters,
+	memberships,
+};

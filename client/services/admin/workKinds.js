@@ -1,0 +1,220 @@
+// The records that give people work. kinds.js says what a kind is.
+import { codeFor } from "../../../rules/codes.js";
+import { LIMITS } from "../../../rules/limits.js";
+import { componentsFor } from "../../../rules/production/order.js";
+import { countSchema } from "../../../rules/schemas/counts.js";
+import { productionOrderSchema } from "../../../rules/schemas/records.js";
+import { pickOrderSchema, receiptSchema } from "../../../rules/schemas/warehouse.js";
+import { plural } from "../../../rules/text.js";
+import { amountText } from "../../../rules/wording.js";
+import { ORDER_STATES } from "../../constants/orderStates.js";
+import { PICK_STATES, RECEIPT_STATES } from "../../constants/warehouseStates.js";
+import {
+	componentsField,
+	locationField,
+	PRODUCT_FIELD,
+	productOf,
+	quantityField,
+	TRACKING_FIELDS,
+} from "../forms/fields.js";
+import { joined } from "./names.js";
+
+export const ARCHIVED_TAB = { label: "Archived", params: { archived: true } };
+
+const NUMBER_FIELD = { name: "number", label: "Number", input: { autoCapitalize: "characters" } };
+const MOST_ZONES_OFFERED = 12;
+const COUNT_STATES = {
+	open: { label: "Open", tone: "amber" },
+	posted: { label: "Posted", tone: "slate" },
+};
+
+const statusTabs = (open, finished) => [
+	{ label: "Open", params: { status: open } },
+	{ label: "Finished", params: { status: finished } },
+	ARCHIVED_TAB,
+];
+
+const linesField = (...own) => ({
+	name: "lines",
+	label: "Lines",
+	type: "lines",
+	noun: "line",
+	initial: [{}],
+	fields: [PRODUCT_FIELD, quantityField(), ...own],
+});
+
+/** The screen on which the floor works on it, while this device holds it. */
+const floorLink = (route, table, title) => (record, _session, view) =>
+	!record.archived && view[table].get(record.id)
+		? [{ title, icon: "open-outline", to: [route, { id: record.id }] }]
+		: [];
+
+function planText(order, view) {
+	const product = productOf(order, view);
+	return product && `${amountText(product, order.plannedQty)} ${product.name}`;
+}
+
+function componentsHint(order, view) {
+	const product = productOf(order, view);
+	if (order.components.length > 0)
+		return "For the whole order. The tolerance is 2% unless you set one.";
+	if (!product) return "With none listed, they come from the product's recipe.";
+	if (!product.recipe)
+		return `${product.name} has no recipe. With none listed, the order takes any.`;
+	const names = product.recipe.components.map((component) => productOf(component, view)?.name);
+	return `From the recipe, unless you list others: ${names.join(", ")}.`;
+}
+
+/** Components that came from the recipe are left out, so that they follow the copy's quantity. */
+function copyOfOrder({ dueDate, components, ...order }, view) {
+	const fromRecipe = componentsFor(productOf(order, view) ?? {}, order.plannedQty);
+	return JSON.stringify(fromRecipe) === JSON.stringify(components)
+		? order
+		: { ...order, components };
+}
+
+const productionOrders = {
+	noun: "production order",
+	keyField: "number",
+	table: "orders",
+	scanned: "order",
+	importable: true,
+	purpose: "A new order is released to its work center at once.",
+	tabs: statusTabs("released,accepted,running,paused", "completed,cancelled"),
+	schema: productionOrderSchema,
+	fields: [
+		NUMBER_FIELD,
+		{ name: "workCenterId", label: "Work center", type: "ref", table: "workCenters" },
+		PRODUCT_FIELD,
+		quantityField("plannedQty", "Planned quantity"),
+		{ name: "dueDate", label: "Due date", type: "day", optional: true, hint: "Optional." },
+		locationField("outputLocationId", "Output location", {
+			optional: true,
+			hint: "The work center's, unless you choose one.",
+		}),
+		componentsField(componentsHint),
+	],
+	finish: (input) => (input.components.length > 0 ? input : { ...input, components: null }),
+	copy: copyOfOrder,
+	carried: ({ workCenterId, dueDate }) => ({ workCenterId, dueDate }),
+	links: ({ id }) => [{ title: "Open order", icon: "open-outline", to: ["Order", { id }] }],
+	describe: (order, view) => ({
+		title: order.number,
+		detail: joined(
+			planText(order, view),
+			view.workCenters.get(order.workCenterId)?.name,
+			order.dueDate && `due ${order.dueDate}`,
+		),
+		state: ORDER_STATES[order.status],
+	}),
+	label: (order, view) => ({
+		code: order.kanbanCode,
+		title: order.number,
+		detail: planText(order, view),
+	}),
+};
+
+const documentKind = ({ name, states, ...kind }) => ({
+	noun: name.toLowerCase(),
+	keyField: "number",
+	describe: ({ number, lines, status }) => ({
+		title: number,
+		detail: plural(lines.length, "line"),
+		state: states[status],
+	}),
+	label: ({ id, number }) => ({ code: codeFor(kind.scanned, id), title: number, detail: name }),
+	...kind,
+});
+
+/** The server sends the lines along the route, each at its suggested location. */
+const asPlanned = (order) => ({
+	...order,
+	lines: [...order.lines]
+		.sort((a, b) => a.position - b.position)
+		.map((line) => ({ ...line, locationId: line.plannedLocationId })),
+});
+
+const pickOrders = documentKind({
+	name: "Pick order",
+	table: "pickOrders",
+	scanned: "pickOrder",
+	states: PICK_STATES,
+	purpose: "List what a picker should fetch.",
+	tabs: statusTabs("open,in_progress", "done"),
+	schema: pickOrderSchema,
+	fields: [NUMBER_FIELD, linesField(locationField("locationId", "Only from", { optional: true }))],
+	toForm: asPlanned,
+	links: floorLink("Pick", "pickOrders", "Open picking"),
+});
+
+const receipts = documentKind({
+	name: "Receipt",
+	table: "receipts",
+	scanned: "receipt",
+	states: RECEIPT_STATES,
+	purpose: "List what has arrived. It enters stock when a handler stores it.",
+	tabs: statusTabs("pending", "stored"),
+	schema: receiptSchema,
+	fields: [
+		NUMBER_FIELD,
+		linesField(locationField("targetLocationId", "Target location"), ...TRACKING_FIELDS),
+	],
+	links: floorLink("Receipt", "receipts", "Open put-away"),
+});
+
+/** Whole zones, and all locations, to add to a count at once. */
+function locationSets(view) {
+	const inUse = view.locations.all().filter(({ archived }) => !archived);
+	const setOf = (title, locations) => ({ title, ids: locations.map(({ id }) => id) });
+	const zones = [...new Set(inUse.map(({ zone }) => zone))].filter(Boolean).sort();
+	const ofZone = (name) =>
+		setOf(
+			`Zone ${name}`,
+			inUse.filter(({ zone }) => zone === name),
+		);
+	const sets = [...zones.slice(0, MOST_ZONES_OFFERED).map(ofZone), setOf("All locations", inUse)];
+	return sets.filter(({ ids }) => ids.length > 1 && ids.length <= LIMITS.bulkRecords);
+}
+
+const covered = (ids, noun) => (ids.length > 0 ? plural(ids.length, noun) : `all ${noun}s`);
+
+const counts = {
+	noun: "count",
+	keyField: "code",
+	table: "counts",
+	scanned: "count",
+	purpose: "Choose locations or products to count. Work goes on meanwhile.",
+	tabs: statusTabs("open", "posted"),
+	schema: countSchema,
+	fields: [
+		{ ...NUMBER_FIELD, name: "code", label: "Code" },
+		locationField("locationIds", "Locations", {
+			type: "refs",
+			sets: locationSets,
+			hint: "With none, the products below are counted wherever they lie.",
+		}),
+		{
+			name: "productIds",
+			label: "Products",
+			type: "refs",
+			table: "products",
+			hint: "With none, everything at the locations is counted.",
+		},
+	],
+	copy: ({ locationIds, productIds }) => ({ locationIds, productIds }),
+	readParams: { lines: "review" },
+	links: ({ id }) => [{ title: "Review", icon: "open-outline", to: ["CountReview", { id }] }],
+	describe: ({ code, locationIds, productIds, status }) => ({
+		title: code,
+		detail: joined(covered(locationIds, "location"), covered(productIds, "product")),
+		state: COUNT_STATES[status],
+	}),
+	label: ({ id, code }) => ({ code: codeFor("count", id), title: code, detail: "Inventory count" }),
+};
+
+export const WORK_KINDS = {
+	"production-orders": productionOrders,
+	"pick-orders": pickOrders,
+	receipts,
+	counts,
+};

@@ -1,0 +1,3 @@
+// A phone closes an app without asking it.
+
+export const askBeforeClosing = () => undefined;
