@@ -12,3 +12,14 @@ export function itemText(product, { lot, serial } = {}) {
 	if (serial) return `${product.name}, serial ${serial}`;
 	return lot ? `${product.name}, lot ${lot}` : product.name;
 }
+
+/** Who made an entry: a name, or for a queue that a supervisor handed in, both names. */
+export const authorText = (people, { userId, originalUserId }) =>
+	[originalUserId, userId]
+		.filter(Boolean)
+		.map((id) => people.get(id)?.name)
+		.join(", sent by ");
+
+/** "Lot L1" or "Serial S7", and null for untracked stock. */
+export const trackingText = ({ lot, serial }) =>
+	serial ? `Serial ${serial}` : lot ? `Lot ${lot}` : null;

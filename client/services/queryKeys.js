@@ -5,5 +5,6 @@ export const ownerOf = ({ address, company, user }) => `${address}|${company.id}
 
 export const queryKeys = {
 	workingSet: (owner) => [owner, "workingSet"],
+	leftBehind: (owner, stillSending) => [owner, "leftBehind", stillSending],
 	server: (owner, ...parts) => [owner, "server", ...parts],
 };

@@ -16,9 +16,10 @@ export const isFinished = ({ status }) => status === "completed" || status === "
 export const isUnderWay = ({ status }) => status === "running" || status === "paused";
 
 /** The order with one more entry, stamped with who acted and when. */
-export function withEntry(order, list, entry, { userId, at }) {
+export function withEntry(order, list, entry, { userId, originalUserId, at }) {
 	if (entry.id && order[list].some(({ id }) => id === entry.id)) throw generalRefusals.idTaken();
-	return { ...order, [list]: [...order[list], { ...entry, userId, at }] };
+	const stamped = { ...entry, userId, at, ...(originalUserId && { originalUserId }) };
+	return { ...order, [list]: [...order[list], stamped] };
 }
 
 /** Marks an entry of `list` as undone. Gives the order and the entry as it was. */

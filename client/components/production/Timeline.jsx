@@ -1,6 +1,7 @@
 // Who did what on an order and when, newest first, for the next shift.
 import { useState } from "react";
 import { timelineOf } from "../../../rules/production/wording";
+import { authorText } from "../../../rules/wording";
 import { useView } from "../../hooks/useWork";
 import { momentText } from "../../services/times";
 import { Card, Row, Section } from "../ui";
@@ -17,11 +18,11 @@ export default function Timeline({ order }) {
 	return (
 		<Section title="Timeline">
 			<Card flush>
-				{shown.map(({ text, userId, at }, index) => (
+				{shown.map((entry, index) => (
 					<Row
 						key={all.length - index}
-						title={text}
-						detail={`${people.get(userId)?.name}, ${momentText(at)}`}
+						title={entry.text}
+						detail={`${authorText(people, entry)} · ${momentText(entry.at)}`}
 					/>
 				))}
 				{shown.length < all.length && (

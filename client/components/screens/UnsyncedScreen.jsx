@@ -4,10 +4,8 @@ import { heldBack, isOpen } from "../../services/queue/decisions";
 import { momentText } from "../../services/times";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Confirm, Screen } from "../layout";
-import { QueuedAction } from "../queue";
+import { ActionNames, LeftBehind, QueuedAction } from "../queue";
 import { Button, Empty, List, Txt } from "../ui";
-
-const MOST_NAMED = 10;
 
 export default function UnsyncedScreen() {
 	const { actions, online, snapshot, sync } = useWorkStore();
@@ -34,10 +32,11 @@ export default function UnsyncedScreen() {
 				renderItem={({ item }) => (
 					<QueuedAction action={item} held={held.has(item)} sync={sync} onDiscard={setDiscarding} />
 				)}
+				ListHeaderComponent={LeftBehind}
 				ListEmptyComponent={
 					<Empty
 						icon="cloud-done-outline"
-						title="Everything is sent"
+						title="All your work is sent"
 						hint="Work done without Wi-Fi waits here."
 					/>
 				}
@@ -55,14 +54,7 @@ export default function UnsyncedScreen() {
 					{dependents.length > 0 && (
 						<Txt tone="amber">These wait for it, and will be sent without it:</Txt>
 					)}
-					{dependents.slice(0, MOST_NAMED).map(({ key, label }) => (
-						<Txt key={key} tone="soft">
-							{label}
-						</Txt>
-					))}
-					{dependents.length > MOST_NAMED && (
-						<Txt tone="soft">{`and ${dependents.length - MOST_NAMED} more`}</Txt>
-					)}
+					<ActionNames actions={dependents} />
 				</Confirm>
 			)}
 		</Screen>

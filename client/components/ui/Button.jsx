@@ -7,6 +7,9 @@ import Icon from "./Icon";
 import Touch from "./Touch";
 import Txt from "./Txt";
 
+/** "skip 2" never breaks before its number. */
+const keptTogether = (title) => title.replace(/ (?=\d)/g, "\u00a0");
+
 /**
  * `main` is a screen's one main action, amber unless `fill` says otherwise. `why` disables the
  * button and says why. `label` is its accessible name where the title is not enough.
@@ -44,7 +47,7 @@ export default function Button({
 					icon && <Icon name={icon} size={20} tone={ink} />
 				)}
 				<Txt bold center size={main ? "strong" : "body"} tone={ink} style={styles.title}>
-					{title}
+					{keptTogether(title)}
 				</Txt>
 			</View>
 			{Boolean(why) && (

@@ -4,13 +4,13 @@ import { remainingOf, standing } from "../../../rules/production/targets";
 import { minus } from "../../../rules/quantities";
 import { isExpired, placeOf } from "../../../rules/stock";
 import { isKeptByWeight } from "../../../rules/weights";
-import { amountText, itemText } from "../../../rules/wording";
+import { amountText, trackingText } from "../../../rules/wording";
 import { useView } from "../../hooks/useWork";
 import { availableAt } from "../../services/componentSources";
 import { placeText } from "../../services/workingSet/stock";
+import { attempt } from "../../src/stores/attempt";
 import { actorNow, perform } from "../../src/stores/workStore";
 import { Banner, Button } from "../ui";
-import { attempt } from "../../src/stores/attempt";
 import AmountDialog from "./AmountDialog";
 
 const ASKS_WHEN = ["over", "implausible"];
@@ -23,6 +23,7 @@ export default function DeductDialog({ order, weighing }) {
 	const booked = usedQty(order, product.id);
 	const available = availableAt(view, source);
 	const wanted = source.serial ? 1 : target ? remainingOf(target, booked) : 0;
+	const stock = `${amountText(product, available)} in ${placeText(view, source)}`;
 
 	async function deduct(amount, sum, fresh) {
 		const seenQty = availableAt(fresh, source);
@@ -34,8 +35,8 @@ export default function DeductDialog({ order, weighing }) {
 
 	return (
 		<AmountDialog
-			title={itemText(product, source)}
-			subtitle={`${amountText(product, available)} in ${placeText(view, source)}`}
+			title={product.name}
+			subtitle={[trackingText(source), stock].filter(Boolean).join(" · ")}
 			product={product}
 			target={target}
 			booked={booked}

@@ -2,6 +2,7 @@
 import { memo, useState } from "react";
 import { inEffect, isUnderWay } from "../../../rules/production/order";
 import { entryText, weightsText } from "../../../rules/production/wording";
+import { authorText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/useOnce";
 import { useView } from "../../hooks/useWork";
 import { momentText } from "../../services/times";
@@ -12,7 +13,7 @@ import { IconButton, Row } from "../ui";
 const SHOWN_AT_FIRST = 3;
 
 const Entry = memo(function Entry({ entry, product, onUndo }) {
-	const who = useView((view) => view.people.get(entry.userId)?.name);
+	const who = useView((view) => authorText(view.people, entry));
 	const text = entryText(product, entry);
 	const detail = [weightsText(entry), who, momentText(entry.at)].filter(Boolean).join(" · ");
 	return (

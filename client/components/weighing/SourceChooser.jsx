@@ -1,6 +1,6 @@
 // Chooses among the stock lines that fit a scan. A further scan narrows them.
 import { isExpired } from "../../../rules/stock";
-import { amountText, itemText } from "../../../rules/wording";
+import { amountText, trackingText } from "../../../rules/wording";
 import { useView } from "../../hooks/useWork";
 import { sourcesFor } from "../../services/componentSources";
 import { placeText } from "../../services/workingSet/stock";
@@ -15,19 +15,21 @@ export default function SourceChooser({ order, weighing: { task, on, select, clo
 	function describe(line) {
 		const product = view.products.get(line.productId);
 		const expired = isExpired(line, at, timeZone);
-		const expiry = line.expiry && `${expired ? "expired" : "expires"} ${line.expiry}`;
+		const expiry = line.expiry && `${expired ? "Expired" : "Expires"} ${line.expiry}`;
 		return {
 			icon: expired ? "alert-circle" : "cube-outline",
 			tone: expired ? "rose" : "accent",
-			title: itemText(product, line),
-			detail: [placeText(view, line), expiry].filter(Boolean).join(" · "),
+			title: trackingText(line) ?? product.name,
+			detail: [trackingText(line) && product.name, placeText(view, line), expiry]
+				.filter(Boolean)
+				.join("\n"),
 			value: amountText(product, line.qtyBase),
 		};
 	}
 
 	return (
 		<Chooser
-			title="Which one are you using?"
+			title="Which one?"
 			items={sourcesFor(view, order, task.clues)}
 			describe={describe}
 			onChoose={(source) => attempt(() => select(source))}

@@ -71,8 +71,9 @@ export const orderActions = {
 			label: `Register at ${need(view.workCenters, workCenterId, "Work center").name}`,
 			touches: ["registration"],
 		}),
-		apply: (draft, { body }) =>
-			draft.put("me", { ...meIn(draft), workCenterId: body.workCenterId }),
+		apply(draft, { body, originalUserId }) {
+			if (!originalUserId) draft.put("me", { ...meIn(draft), workCenterId: body.workCenterId });
+		},
 	},
 
 	step: {

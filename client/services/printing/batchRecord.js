@@ -3,7 +3,7 @@ import { massBalance } from "../../../rules/production/massBalance.js";
 import { componentProgress, percentOf } from "../../../rules/production/targets.js";
 import { eventText, massFigures } from "../../../rules/production/wording.js";
 import { minus } from "../../../rules/quantities.js";
-import { amountText } from "../../../rules/wording.js";
+import { amountText, authorText } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { STANDINGS } from "../../constants/standings.js";
 import { meIn } from "../workingSet/view.js";
@@ -54,7 +54,7 @@ export function batchRecordPage(view, order) {
 		const rows = entries.map((entry) => {
 			const undone =
 				entry.reversed && `Undone by ${who(entry.reversedBy)}, ${when(entry.reversedAt)}`;
-			const cells = [...cellsOf(entry), who(entry.userId), when(entry.at), undone];
+			const cells = [...cellsOf(entry), authorText(view.people, entry), when(entry.at), undone];
 			return markup`<tr class="${undone && "undone"}">${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
 		});
 		const head = [...columns, "User", "Time", ""].map((name) => markup`<th>${name}</th>`);

@@ -45,6 +45,16 @@ export function heldBack(actions, by) {
 	return holds.filter(({ held }) => held).map(({ action }) => action);
 }
 
+/**
+ * A refused action gets a new id, and one whose outcome is unknown keeps its own. The id is counted
+ * up, not drawn, so the same Retry in two browser tabs is one request.
+ */
+export function retried({ status, key, retries = 0 }) {
+	if (status !== "failed") return { status: "pending" };
+	const clientOpId = `${key}-${retries + 1}`;
+	return { status: "pending", clientOpId, retries: retries + 1, attempts: 0, lastError: null };
+}
+
 /** When an action is taken, on the server's clock, after all that the device has seen or done. */
 export function momentOf(now, { clockOffset, serverNow }, lastAction) {
 	const last = lastAction ? Date.parse(lastAction.at) : 0;

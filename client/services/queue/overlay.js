@@ -5,7 +5,8 @@ import { draftOf, meIn } from "../workingSet/view.js";
 
 /** Judges one action and puts its effect into the draft. Gives what the action reports. */
 export function applyAction(draft, action) {
-	const context = { ...meIn(draft), at: action.at, entryId: action.body.id };
+	const { at, originalUserId, body } = action;
+	const context = { ...meIn(draft), at, originalUserId, entryId: body.id };
 	return ACTIONS[action.kind].apply(draft, action, context);
 }
 

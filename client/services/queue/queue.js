@@ -48,16 +48,17 @@ export async function openQueue(session, device, onChange) {
 		publish({ ...changes, actions: state.actions.filter(({ key }) => !gone.has(key)) });
 	}
 
+	const nextPosition = () => (state.actions.at(-1)?.position ?? 0) + 1;
+
 	async function perform(kind, input) {
 		const { role, create } = ACTIONS[kind];
 		if (!hasRole(meIn(state.view).roles, role)) throw generalRefusals.roleMissing(role);
 		const clientOpId = device.newId();
-		const last = state.actions.at(-1);
 		const action = {
 			key: clientOpId,
 			clientOpId,
 			kind,
-			position: (last?.position ?? 0) + 1,
+			position: nextPosition(),
 			at: momentOf(device.now(), state.snapshot, state.actions.findLast(isOpen)),
 			userName: session.user.name,
 			status: "pending",
@@ -70,6 +71,16 @@ export async function openQueue(session, device, onChange) {
 		await save(action);
 		publish({ actions: [...state.actions, action], view });
 		return { ...action, report };
+	}
+
+	async function adopt(given) {
+		const own = new Set(state.actions.map(({ key }) => key));
+		const first = nextPosition();
+		const adopted = given
+			.filter(({ key }) => !own.has(key))
+			.map((action, index) => ({ ...action, position: first + index }));
+		for (const action of adopted) await save(action);
+		publish({ actions: [...state.actions, ...adopted] });
 	}
 
 	async function update(key, changesOf) {
@@ -106,6 +117,9 @@ export async function openQueue(session, device, onChange) {
 
 		/** Judges an action, saves it, and only then shows it. A refusal is thrown, and leaves no trace. */
 		perform: (kind, input) => inTurn(() => perform(kind, input)),
+
+		/** Takes on another user's actions, behind this user's own. */
+		adopt: (actions) => inTurn(() => adopt(actions)),
 
 		/** Changes an action by `changesOf(action)`, unless that gives null. */
 		update: (key, changesOf) => inTurn(() => update(key, changesOf)),

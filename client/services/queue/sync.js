@@ -4,7 +4,14 @@ import { Refusal } from "../../../rules/refusal.js";
 import { oneAtATime } from "../oneAtATime.js";
 import { ownerOf, queryKeys } from "../queryKeys.js";
 import { cursorAt, nextSnapshot } from "../workingSet/snapshot.js";
-import { isRefusedForGood, isStuck, isUnsure, nextToSend, retryDelay } from "./decisions.js";
+import {
+	isRefusedForGood,
+	isStuck,
+	isUnsure,
+	nextToSend,
+	retried,
+	retryDelay,
+} from "./decisions.js";
 
 const POLL_MS = 15_000;
 const FETCH_AFTER_SEND_MS = 300;
@@ -26,8 +33,8 @@ export function startSync({
 	http,
 	device,
 	queryClient,
-	onOnline,
-	onNews,
+	onOnline = () => {},
+	onNews = () => {},
 	fetches = true,
 }) {
 	const onTheLine = oneAtATime();
@@ -66,12 +73,12 @@ export function startSync({
 			status === "pending" ? { attempts: attempts + 1 } : null;
 		const action = !stopped && (await queue.update(key, countTry));
 		if (!action) return;
-		const { path, body, clientOpId, at } = action;
+		const { path, body, clientOpId, at, originalUserId } = action;
 		let outcome;
 		try {
 			const answer = await http.post(
 				path,
-				{ ...body, clientOpId, at },
+				{ ...body, clientOpId, at, originalUserId },
 				{ headers: { prefer: "return=minimal" } },
 			);
 			outcome = { status: "booked", lastError: null, skipped: skippedIn(answer) };
@@ -159,14 +166,11 @@ export function startSync({
 		wake,
 		perform: (kind, input) => thenDrain(queue.perform(kind, input)),
 
-		/** A refused action gets a new id. One whose outcome is unknown keeps its own. */
+		adopt: (actions) => thenDrain(queue.adopt(actions)),
+
 		retry(key) {
 			cancel("resend");
-			const again = ({ status }) => ({
-				status: "pending",
-				...(status === "failed" && { clientOpId: device.newId(), attempts: 0, lastError: null }),
-			});
-			return thenDrain(queue.update(key, (action) => (isStuck(action) ? again(action) : null)));
+			return thenDrain(queue.update(key, (action) => (isStuck(action) ? retried(action) : null)));
 		},
 
 		discard: (key) => thenDrain(queue.discard((action) => action.key === key && isStuck(action))),

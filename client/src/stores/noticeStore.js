@@ -1,6 +1,7 @@
 // The result of the last scan or tap. An error stays until the next action, and success fades.
 import { create } from "zustand";
 import { signal } from "../../services/device/signals";
+import { topLayer, useScanStore } from "./scanStore";
 
 const FADE_MS = 3000;
 let fade;
@@ -11,7 +12,13 @@ export const useNoticeStore = create(() => ({ notice: null }));
 export function showNotice(notice) {
 	clearTimeout(fade);
 	useNoticeStore.setState({ notice });
-	if (notice?.tone === "good") fade = setTimeout(showNotice, FADE_MS, null);
+	if (notice?.tone === "good") fade = setTimeout(fadeAway, FADE_MS);
+}
+
+/** Not in a dialog, whose keys would shift under a thumb. */
+function fadeAway() {
+	const inDialog = topLayer(useScanStore.getState())?.depth > 1;
+	showNotice(inDialog ? useNoticeStore.getState().notice : null);
 }
 
 export function clearError() {

@@ -6,7 +6,7 @@ import { createHttp } from "../../services/http";
 import { oneAtATime } from "../../services/oneAtATime";
 import { queryClient } from "../../services/queryClient";
 import { ownerOf } from "../../services/queryKeys";
-import { nextToSend } from "../../services/queue/decisions";
+import { seeOff } from "../../services/queue/departure";
 import { openQueue } from "../../services/queue/queue";
 import { startSync } from "../../services/queue/sync";
 import { plural } from "../../../rules/text";
@@ -16,7 +16,6 @@ import { usePrefsStore } from "./prefsStore";
 import { setCameraOpen } from "./scanStore";
 import { NO_WORK, useWorkStore } from "./workStore";
 
-const SIGN_OUT_RETRY_MS = 15_000;
 const inTurn = oneAtATime();
 const departures = new Map();
 let stopWork = null;
@@ -84,37 +83,14 @@ function expire(session) {
 	showNotice({ tone: "bad", text: "You were signed out. Sign in again to send what is waiting" });
 }
 
-/** Sends a signed-out user's queue with their own token, and then revokes that token. */
-function seeOff(session, after) {
-	let [sync, timer, ended] = [null, null, false];
-	function forget() {
-		ended = true;
-		clearTimeout(timer);
-		departures.delete(ownerOf(session));
+function depart(session, after) {
+	function onGone() {
+		departures.delete(session.token);
 		useAccountStore.setState(({ departed }) => ({
 			departed: departed.filter(({ token }) => token !== session.token),
 		}));
-		sync?.stop();
 	}
-	const http = createHttp({ ...session, onUnauthorized: forget });
-	const revoke = () => http.post("/auth/sign-out", {});
-
-	async function tryToFinish(queue) {
-		await sync.wake();
-		if (!ended && !nextToSend(queue.state().actions)) await revoke().then(forget, () => {});
-		if (!ended) timer = setTimeout(tryToFinish, SIGN_OUT_RETRY_MS, queue);
-	}
-
-	departures.set(ownerOf(session), () => {
-		forget();
-		revoke().catch(() => {});
-	});
-	Promise.resolve(after).then(async () => {
-		const queue = await openQueue(session, device, () => {});
-		if (ended) return;
-		sync = startSync({ session, queue, http, device, onOnline() {}, onNews() {}, fetches: false });
-		await tryToFinish(queue);
-	});
+	departures.set(session.token, seeOff({ session, device, after, onGone }));
 }
 
 /** Loads what the device remembers, and carries on where it stopped. */
@@ -122,14 +98,16 @@ export const resume = () =>
 	inTurn(async () => {
 		await Promise.all([useAccountStore, usePrefsStore].map((store) => store.persist.rehydrate()));
 		const { session, departed } = useAccountStore.getState();
-		for (const gone of departed) if (!departures.has(ownerOf(gone))) seeOff(gone);
+		for (const gone of departed) if (!departures.has(gone.token)) depart(gone);
 		if (session && !stopWork) await startWork(session);
 	});
 
 export const beginSession = (session) =>
 	inTurn(async () => {
 		if (stopWork) signOut();
-		departures.get(ownerOf(session))?.();
+		for (const gone of useAccountStore.getState().departed) {
+			if (ownerOf(gone) === ownerOf(session)) departures.get(gone.token)();
+		}
 		await startWork(session);
 		const { address, company } = session;
 		useAccountStore.setState({
@@ -143,7 +121,7 @@ export const beginSession = (session) =>
 
 export function signOut() {
 	const { session } = useAccountStore.getState();
-	seeOff(session, leave([session]));
+	depart(session, leave([session]));
 }
 
 /** Stops all background work, as closing the app does. */

@@ -1,0 +1,29 @@
+// Queues whose users can no longer send them, as a supervisor on that device deals with them.
+import { ownerOf } from "../queryKeys.js";
+import { queueOwners, savedQueue } from "./savedQueue.js";
+
+/**
+ * The unsent work of the session's colleagues as `{userId, userName, actions, discard()}`. The
+ * `departed` sessions are passed over, since their own tokens are still sending.
+ */
+export async function findLeftBehind(storage, session, departed) {
+	const company = ownerOf({ ...session, user: { id: "" } });
+	const attended = [session, ...departed].map(ownerOf);
+	const found = [];
+	for (const owner of await queueOwners(storage)) {
+		if (!owner.startsWith(company) || attended.includes(owner)) continue;
+		const stored = savedQueue(storage, owner);
+		const all = await stored.load();
+		const actions = all.filter(({ status }) => status !== "booked");
+		if (actions.length === 0) continue;
+		const [userId, { userName }] = [owner.slice(company.length), actions[0]];
+		found.push({ userId, userName, actions, discard: () => stored.remove(all) });
+	}
+	return found;
+}
+
+/** Each action keeps its id, so one that is in both queues after a crash is still booked once. */
+export async function takeOver(sync, { userId, actions, discard }) {
+	await sync.adopt(actions.map((action) => ({ originalUserId: userId, ...action })));
+	await discard();
+}
