@@ -11,7 +11,7 @@ import { fold, searchable } from "../../rules/text.js";
 import { byId, selectIn, upsertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 
-const FIXED_COLUMNS = ["id", "companyId"];
+const FIXED_COLUMNS = ["id", "companyId", "createdAt"];
 
 const capitalised = (noun) => noun[0].toUpperCase() + noun.slice(1);
 
@@ -130,12 +130,13 @@ export async function draftRow(write, kind, record, before) {
 export const topicsOfChange = (kind, record, before) =>
 	[record, before].filter(Boolean).flatMap((version) => kind.topics?.(version) ?? "catalogue");
 
-/** Writes drafted rows, new and changed alike. Their keys must be known to be free or their own. */
+/** Stamps and writes drafted rows, new and changed alike. Each key must be free or its own. */
 export async function saveRows({ db, rev, now }, kind, rows) {
 	if (rows.length === 0) return;
 	const changeable = Object.keys(rows[0]).filter((name) => !FIXED_COLUMNS.includes(name));
-	const stamped = rows.map((row) => ({ ...row, rev, updatedAt: now, createdAt: now }));
-	await upsertAll(db, kind.table, stamped, changeable);
+	const stamp = { rev, updatedAt: now, createdAt: now };
+	for (const row of rows) Object.assign(row, stamp);
+	await upsertAll(db, kind.table, rows, changeable);
 }
 
 /** Creates a record, or changes `before` by `fields`. Gives the record as saved. */

@@ -26,6 +26,8 @@ export async function loadNamed(scope, kinds, rows, faults) {
 	};
 }
 
+export const changing = (entries) => entries.filter(({ changes }) => changes);
+
 /** The `{column, from, to}` in which a row's `values` differ from the `current` ones, if any. */
 export const differences = (values, current) =>
 	Object.keys(values)

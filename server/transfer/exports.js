@@ -3,18 +3,12 @@ import { setImmediate as otherRequests } from "node:timers/promises";
 import { csvHeader, csvRows } from "../../rules/csv.js";
 import { fromThousandths } from "../../rules/quantities.js";
 import { columnNames } from "../../rules/transfer/columns.js";
-import { containers } from "../containers/containers.js";
-import { selectIn } from "../db/batches.js";
 import { readPage } from "../http/pages.js";
-import { orders } from "../production/orders.js";
-import { locations } from "../records/locations.js";
 import { rowsOf, toRecord } from "../records/store.js";
+import { namesOf } from "../reports/names.js";
 import { PART_ROWS } from "./inParts.js";
 import { locationLayout, orderLayout, productLayout } from "./layouts.js";
 import { loadValues } from "./recordImport.js";
-
-/** What a movement can come from, go to, or belong to. */
-const REFERRED_KINDS = [locations, containers, orders];
 
 const recordExport = (name, layout) => ({
 	columns: columnNames(name),
@@ -45,17 +39,6 @@ const stockExport = {
 			.where("qty", ">", 0),
 	toValues: (_scope, rows) => rows.map((row) => ({ ...row, qty: fromThousandths(row.qty) })),
 };
-
-/** The code or number of each of these ids, whatever kind of record it is. */
-async function namesOf({ db }, ids) {
-	const names = new Map();
-	for (const { table, keyField } of REFERRED_KINDS) {
-		const unnamed = ids.filter((id) => id && !names.has(id));
-		const query = db.selectFrom(table).select(["id", `${keyField} as name`]);
-		for (const { id, name } of await selectIn(query, "id", unnamed)) names.set(id, name);
-	}
-	return names;
-}
 
 const movementExport = {
 	columns: "at type sku lot serial qty unit from to order count user note clientOpId".split(" "),

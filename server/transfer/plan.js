@@ -11,6 +11,7 @@ import { isoTime } from "../../rules/time.js";
 import { IMPORT_COLUMNS } from "../../rules/transfer/columns.js";
 import { gatherFaults } from "../../rules/transfer/faults.js";
 import { remembering, rowsOf } from "../records/store.js";
+import { changing } from "./checks.js";
 import { inParts } from "./inParts.js";
 import { locationLayout, orderLayout } from "./layouts.js";
 import { productImport } from "./productImport.js";
@@ -63,12 +64,12 @@ function tally(entries) {
 
 /** What a plan would do. Changes to what exists come first, as they are the ones to look at. */
 export async function previewImport(scope, { importer, entries, ignoredColumns, readAs }) {
-	const changing = entries.filter(({ changes }) => changes);
-	const shown = changing.toSorted((a, b) => a.isNew - b.isNew).slice(0, MOST_PREVIEWED);
+	const changed = changing(entries);
+	const shown = changed.toSorted((a, b) => a.isNew - b.isNew).slice(0, MOST_PREVIEWED);
 	const described = await importer.describe(scope, shown);
 	return {
 		...tally(entries),
-		unchanged: entries.length - changing.length,
+		unchanged: entries.length - changed.length,
 		archived: entries.filter(({ archived }) => archived).length,
 		changes: shown.map(({ row, isNew }, index) => ({ row, isNew, ...described[index] })),
 		ignoredColumns,

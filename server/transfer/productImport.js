@@ -1,13 +1,13 @@
 // Imports products, whose barcodes and history reach beyond their own rows.
 import { barcodeClashes, dropBarcodes, indexBarcodes } from "../records/barcodes.js";
 import { products } from "../records/products.js";
-import { inParts } from "./inParts.js";
+import { changing } from "./checks.js";
+import { inParts, SAVED_ROWS } from "./inParts.js";
 import { productLayout } from "./layouts.js";
 import { recordImport } from "./recordImport.js";
 
 const asRecords = recordImport(productLayout);
 
-const changing = (entries) => entries.filter(({ changes }) => changes);
 const ownerOf = ({ row, id, draft }) => ({
 	row,
 	id,
@@ -47,7 +47,9 @@ export const productImport = {
 		await asRecords.save(write, entries);
 		const changed = changing(entries);
 		const old = changed.filter(({ isNew }) => !isNew);
-		for await (const part of inParts(old)) await dropBarcodes(write, part);
-		for await (const part of inParts(changed)) await indexBarcodes(write, part.map(ownerOf));
+		for await (const part of inParts(old, SAVED_ROWS)) await dropBarcodes(write, part);
+		for await (const part of inParts(changed, SAVED_ROWS)) {
+			await indexBarcodes(write, part.map(ownerOf));
+		}
 	},
 };

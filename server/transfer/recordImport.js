@@ -9,8 +9,8 @@ import {
 	saveRows,
 	topicsOfChange,
 } from "../records/store.js";
-import { checkKeysOnce, differences, loadNamed, withoutZeros } from "./checks.js";
-import { inParts } from "./inParts.js";
+import { changing, checkKeysOnce, differences, loadNamed, withoutZeros } from "./checks.js";
+import { inParts, SAVED_ROWS } from "./inParts.js";
 
 /**
  * Gives a function from one of `records` to its values by column. `named` is `{column: [field,
@@ -137,7 +137,7 @@ export function recordImport(layout) {
 		},
 
 		async save(write, entries) {
-			for await (const part of inParts(entries.filter(({ changes }) => changes))) {
+			for await (const part of inParts(changing(entries), SAVED_ROWS)) {
 				await saveRows(
 					write,
 					kind,

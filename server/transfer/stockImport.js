@@ -11,7 +11,7 @@ import { bookObservations } from "../stock/ledger.js";
 import { linesAt, serialKey, toLine } from "../stock/lines.js";
 import { storedLines } from "../stock/openLines.js";
 import { checkKeysOnce, differences, loadNamed } from "./checks.js";
-import { inParts } from "./inParts.js";
+import { inParts, SAVED_ROWS } from "./inParts.js";
 import { checkExpiries, checkSerials, checkZerosKept, linesOfSerials } from "./stockChecks.js";
 
 const NOTE = "CSV import";
@@ -116,6 +116,6 @@ export const stockImport = {
 		const observations = entries.map(({ observation }) => observation);
 		// Emptied lines go first, so that a serial can leave one place and turn up in another.
 		observations.sort((a, b) => Math.sign(a.qtyBase) - Math.sign(b.qtyBase));
-		for await (const part of inParts(observations)) await bookObservations(write, part);
+		for await (const part of inParts(observations, SAVED_ROWS)) await bookObservations(write, part);
 	},
 };

@@ -3,7 +3,8 @@ import { File, Paths } from "expo-file-system";
 import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-export const printPage = (html) => printAsync({ html });
+/** `size` is the page's `{width, height}` in points, which iOS needs for a label roll. */
+export const printPage = (html, size) => printAsync({ html, ...size });
 
 /** `content` is text or a Uint8Array. */
 export async function saveCsv(name, content) {
