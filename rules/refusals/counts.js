@@ -23,7 +23,6 @@ export const countRefusals = catalogue({
 		stale: true,
 		text: ({ code }) => `${code} is not expected in this count. Choose where you found it first`,
 	},
-	chooseLocationFirst: { text: "Scan or choose the location first" },
 	serialCounted: { stale: true, text: (serial) => `Serial ${serial} is already counted` },
 	entryGone: { stale: true, text: "This entry is already removed or replaced" },
 	tallyFull: {

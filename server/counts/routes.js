@@ -4,9 +4,9 @@ import { checkInScope, withLocationFinished } from "../../rules/counts/scope.js"
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { countEntrySchema, countNoteSchema, countSchema } from "../../rules/schemas/counts.js";
 import * as field from "../../rules/schemas/fields.js";
-import { whereEqual } from "../http/pages.js";
 import { writeRoute } from "../http/routes.js";
 import { floorUserId } from "../production/registrations.js";
+import { statusFilter } from "../records/documents.js";
 import { locations } from "../records/locations.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { readRecord, requireRecord } from "../records/store.js";
@@ -47,8 +47,7 @@ export function countRoutes(app) {
 		path: "/counts",
 		schema: countSchema,
 		readRole: "counter",
-		filters: { status: z.enum(["open", "posted"]).optional() },
-		filter: (query, { status }) => whereEqual(query, { status }),
+		...statusFilter(["open", "posted"]),
 		detailQuery: { lines: z.enum(["all", "review"]).optional() },
 	});
 	const givesItsResult = { role: "counter", answer: (_write, result) => result };

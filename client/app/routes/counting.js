@@ -1,3 +1,14 @@
-// The screens of this feature.
+// The screens of inventory counts.
+import CountReviewScreen from "../../components/screens/CountReviewScreen";
+import CountScreen from "../../components/screens/CountScreen";
+import CountsScreen from "../../components/screens/CountsScreen";
+import ShelfScreen from "../../components/screens/ShelfScreen";
 
-export const COUNTING_ROUTES = [];
+const role = "counter";
+
+export const COUNTING_ROUTES = [
+	{ name: "Counts", path: "counts", component: CountsScreen, role },
+	{ name: "Count", path: "counts/:id", component: CountScreen, role },
+	{ name: "Shelf", path: "counts/:id/locations/:locationId", component: ShelfScreen, role },
+	{ name: "CountReview", path: "counts/:id/review", component: CountReviewScreen, role },
+];

@@ -1,13 +1,94 @@
-// Finds a product by its name or SKU.
-import { useMemo } from "react";
-import { useView } from "../../hooks/useWork";
-import Chooser from "./Chooser";
+// Finds a product by any words of its name or SKU, forgiving a typo.
+import { memo, useCallback, useState } from "react";
+import { FlatList } from "react-native";
+import { SPACE } from "../../constants/theme";
+import { useLatest } from "../../hooks/useLatest";
+import { useProductSearch } from "../../hooks/useProductSearch";
+import { MOST_RESULTS } from "../../services/search/productIndex";
+import { Empty, Row, SearchBox, Txt } from "../ui";
+import Dialog from "./Dialog";
 
-const describe = ({ name, sku }) => ({ icon: "pricetag-outline", title: name, detail: sku });
+const SEARCH_BOX = { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
+const REMARK = { padding: SPACE.lg };
 
-/** `onChoose(product)` is called on a tap. The other props are a Dialog's, `scan` among them. */
-export default function ProductChooser({ title = "Product", ...chooser }) {
-	const table = useView((view) => view.products);
-	const items = useMemo(() => table.all().filter(({ archived }) => !archived), [table]);
-	return <Chooser title={title} items={items} describe={describe} {...chooser} />;
+/** By position, so that a key changes the rows' text instead of building them anew. */
+const positionOf = (_, index) => String(index);
+
+const ProductRow = memo(function ProductRow({ product, onChoose }) {
+	return (
+		<Row
+			icon="pricetag-outline"
+			title={product.name}
+			detail={product.sku}
+			onPress={() => onChoose(product)}
+		/>
+	);
+});
+
+function Remark({ query, found, isReady }) {
+	if (isReady && found === 0) {
+		return query.trim() === "" ? (
+			<Empty
+				icon="pricetag-outline"
+				title="No products yet"
+				hint="A supervisor adds them in Admin."
+			/>
+		) : (
+			<Empty icon="search-outline" title="No match" hint="Try fewer words, or part of the SKU." />
+		);
+	}
+	if (isReady && found < MOST_RESULTS) return null;
+	return (
+		<Txt center tone="soft" style={REMARK}>
+			{isReady ? "Type more to find the others." : "Still reading the catalogue…"}
+		</Txt>
+	);
+}
+
+function Matches({ firstIds, onlyIds, scans, onChoose }) {
+	const [query, setQuery] = useState("");
+	const { products, isReady, remember } = useProductSearch(query, firstIds, onlyIds);
+	const choose = useLatest((product) => {
+		onChoose(product);
+		remember(product);
+	});
+	const row = useCallback(({ item }) => <ProductRow product={item} onChoose={choose} />, [choose]);
+	return (
+		<>
+			<SearchBox autoFocus value={query} onChange={setQuery} scans={scans} style={SEARCH_BOX} />
+			<FlatList
+				data={products}
+				keyExtractor={positionOf}
+				renderItem={row}
+				windowSize={2}
+				keyboardShouldPersistTaps="handled"
+				ListFooterComponent={<Remark query={query} found={products.length} isReady={isReady} />}
+			/>
+		</>
+	);
+}
+
+/**
+ * `onChoose(product)` is called on a tap. The products of `firstIds` lead, and `onlyIds` narrows
+ * the choice; keep both arrays between renders. The other props are a Dialog's, `scan` among them.
+ */
+export default function ProductChooser({
+	title = "Product",
+	firstIds,
+	onlyIds,
+	onChoose,
+	children,
+	...dialog
+}) {
+	return (
+		<Dialog list title={title} {...dialog}>
+			<Matches
+				firstIds={firstIds}
+				onlyIds={onlyIds}
+				scans={Boolean(dialog.scan)}
+				onChoose={onChoose}
+			/>
+			{children}
+		</Dialog>
+	);
 }

@@ -1,0 +1,52 @@
+// One line of a review: what was expected, what was counted, and what posting makes of it.
+import { isLarge, LARGE_PCT } from "../../../rules/counts/review";
+import { amountText, itemText } from "../../../rules/wording";
+import { useView } from "../../hooks/useWork";
+import {
+	countersText,
+	joined,
+	pctText,
+	remarkText,
+	signed,
+	whereText,
+} from "../../services/counting/words";
+import { Card, Pill, Stack, Txt } from "../ui";
+
+export default function DifferenceCard({ line, onPress }) {
+	const view = useView();
+	const product = view.products.get(line.productId);
+	const tone = line.recount ? "rose" : isLarge(line) ? "amber" : "slate";
+	return (
+		<Card tone={tone} onPress={onPress}>
+			<Stack row align="flex-start">
+				<Stack grow gap="none">
+					<Txt bold>{itemText(product, line)}</Txt>
+					<Txt size="small" tone="soft">
+						{joined(product.sku, whereText(view, line), countersText(view, line.entries))}
+					</Txt>
+				</Stack>
+				{!line.skipped && (
+					<Stack gap="none" align="flex-end">
+						<Txt bold size="strong" tone={tone === "slate" ? "text" : tone}>
+							{amountText(product, signed(line.differenceQty))}
+						</Txt>
+						<Txt size="small" tone="soft">
+							{pctText(line)}
+						</Txt>
+					</Stack>
+				)}
+			</Stack>
+			<Stack row wrap>
+				<Txt>{`Expected ${line.expectedQty}, counted ${line.countedQty}`}</Txt>
+				{isLarge(line) && <Pill text={`Over ${LARGE_PCT}%`} />}
+				{line.estimated && <Pill tone="sky" text="Estimated" />}
+			</Stack>
+			{Boolean(line.note) && <Txt size="small" tone="soft">{`Note: ${line.note}`}</Txt>}
+			{Boolean(remarkText(line)) && (
+				<Txt bold size="small" tone={tone}>
+					{remarkText(line)}
+				</Txt>
+			)}
+		</Card>
+	);
+}

@@ -1,0 +1,109 @@
+// Counts one line: by the keypad in any unit, part by part, or by weight.
+import { useState } from "react";
+import { isCounted } from "../../../rules/counts/tally";
+import { deviceRefusals } from "../../../rules/refusals/device";
+import { LIMITS } from "../../../rules/limits";
+import { amountText, itemText } from "../../../rules/wording";
+import { useLineEntry } from "../../hooks/useLineEntry";
+import { useView } from "../../hooks/useWork";
+import { countersText, joined, tallyText, whereText } from "../../services/counting/words";
+import { Dialog } from "../layout";
+import { Banner, Card, Chips, Field, QuantityPad, Row } from "../ui";
+import DiscardQuestion from "./DiscardQuestion";
+import LineButtons from "./LineButtons";
+import PlaceFields from "./PlaceFields";
+import TallyDialog from "./TallyDialog";
+import WeightCount from "./WeightCount";
+
+const WEIGH = { value: "weigh", label: "Weigh" };
+const MARKS = [
+	{ value: "unmarked", label: "Unmarked" },
+	{ value: "note", label: "Note" },
+];
+const MOVED = "Stock has moved since. Count it all again";
+
+/** While nothing is entered, the next product or shelf can be scanned straight away. */
+function scanFor(entry, nextScans) {
+	const { scale, byWeight, options, setOptions, product } = entry;
+	function keepEntry() {
+		throw deviceRefusals.noScanHere();
+	}
+	const on = Object.fromEntries(
+		Object.entries(nextScans).map(([kind, handle]) => [kind, entry.isUnsaved ? keepEntry : handle]),
+	);
+	if (product.tracking === "serial") return { prompt: "Scan its serial", on };
+	on.scale = (match) => {
+		scale.take(match);
+		if (!byWeight) setOptions([...options, "weigh"]);
+	};
+	return byWeight
+		? { prompt: "Scan the scale with all of it on", on: { ...on, container: scale.takeVessel } }
+		: { prompt: "Type it, or scan the scale", on };
+}
+
+/**
+ * `task` is as for `useLineEntry`. With `isNew` its lot and container can still be chosen.
+ * With `isRecount` the entry is meant to replace the tally, and a `warning` may say why.
+ */
+export default function LineDialog({ count, task, containers, nextScans = {}, onClose }) {
+	const view = useView();
+	const entry = useLineEntry(count, task, onClose);
+	const [asking, setAsking] = useState(null);
+	const { product, line, options } = entry;
+	const bySerial = product.tracking === "serial";
+	const counted = Boolean(line) && isCounted(line);
+	const warning = entry.mustChoose && (task.warning || (entry.hasMoved && MOVED));
+	const expected = line && `Expected ${amountText(product, line.expectedQty)}`;
+
+	return (
+		<Dialog
+			title={task.isNew ? product.name : itemText(product, task.place)}
+			subtitle={joined(whereText(view, entry.form.values), expected)}
+			scan={scanFor(entry, nextScans)}
+			footer={
+				<LineButtons
+					entry={entry}
+					prefersReplace={Boolean(warning || task.isRecount)}
+					onDone={onClose}
+				/>
+			}
+			onClose={() => (entry.isUnsaved ? setAsking("discard") : onClose())}
+		>
+			{Boolean(warning) && <Banner tone="warn" text={warning} />}
+			{task.isNew && <PlaceFields product={product} containers={containers} form={entry.form} />}
+			{counted && (
+				<Card flush>
+					<Row
+						title={tallyText(product, line)}
+						detail={`By ${countersText(view, line.entries)}`}
+						onPress={() => setAsking("tally")}
+					/>
+				</Card>
+			)}
+			<Chips
+				label="Options"
+				options={bySerial ? MARKS : [WEIGH, ...MARKS]}
+				value={options}
+				onChange={entry.setOptions}
+			/>
+			{options.includes("note") && (
+				<Field
+					autoFocus
+					form={entry.form}
+					name="note"
+					label="Note"
+					autoCapitalize="sentences"
+					maxLength={LIMITS.note}
+				/>
+			)}
+			{entry.byWeight && <WeightCount entry={entry} />}
+			{!entry.byWeight && !bySerial && <QuantityPad product={product} entry={entry.typed} />}
+			{asking === "tally" && (
+				<TallyDialog count={count} line={line} onClose={() => setAsking(null)} />
+			)}
+			{asking === "discard" && (
+				<DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(null)} />
+			)}
+		</Dialog>
+	);
+}

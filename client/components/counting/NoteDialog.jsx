@@ -1,0 +1,47 @@
+// Tells the supervisor of something that nobody can identify.
+import { useState } from "react";
+import { countNoteSchema } from "../../../rules/schemas/counts";
+import { SPACE, TOUCH } from "../../constants/theme";
+import { useOnce } from "../../hooks/useOnce";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { perform } from "../../src/stores/workStore";
+import { Dialog } from "../layout";
+import { Button, Field } from "../ui";
+import DiscardQuestion from "./DiscardQuestion";
+
+const TALL = { minHeight: 2 * TOUCH.least, paddingVertical: SPACE.sm, textAlignVertical: "top" };
+
+export default function NoteDialog({ shelf: { count, locationId }, actions: { close } }) {
+	const once = useOnce();
+	const [discarding, setDiscarding] = useState(false);
+	const send = ({ note }) =>
+		perform("countNote", { countId: count.id, locationId, note }).then(
+			() => "Noted for the supervisor",
+		);
+	const form = useSchemaForm({
+		schema: countNoteSchema,
+		initialValues: { note: "" },
+		submit: async (values) => (await once(() => send(values))) && close(),
+	});
+	return (
+		<Dialog
+			title="Note for the supervisor"
+			subtitle="It shows in the review. Stock does not change."
+			footer={<Button main title="Save note" onPress={form.submitForm} />}
+			onClose={() => (form.dirty ? setDiscarding(true) : close())}
+		>
+			<Field
+				autoFocus
+				multiline
+				form={form}
+				name="note"
+				label="Note"
+				hint="What does it look like, how many, and where exactly?"
+				autoCapitalize="sentences"
+				onSubmitEditing={undefined}
+				style={TALL}
+			/>
+			{discarding && <DiscardQuestion onDiscard={close} onKeep={() => setDiscarding(false)} />}
+		</Dialog>
+	);
+}

@@ -1,0 +1,31 @@
+// Where on the shelf an added item lies, and its lot or serial.
+import { ascending, sortable } from "../../../rules/text";
+import LotField from "../layout/LotField";
+import { Select } from "../ui";
+
+const LOOSE = { value: "", label: "Loose on the shelf" };
+
+export default function PlaceFields({ product, containers, form }) {
+	const name = product.tracking === "serial" ? "serial" : "lot";
+	const holders = containers
+		.map(({ id, code }) => ({ value: id, label: `In ${code}` }))
+		.sort((a, b) => ascending(sortable(a.label), sortable(b.label)));
+	return (
+		<>
+			{holders.length > 0 && (
+				<Select
+					label="Where"
+					options={[LOOSE, ...holders]}
+					value={form.values.containerId ?? ""}
+					onChange={(id) => form.setFieldValue("containerId", id)}
+				/>
+			)}
+			<LotField
+				product={product}
+				value={form.values[name] ?? ""}
+				error={form.errors[name] && `A ${name} cannot contain ; or control characters`}
+				onChange={(value) => form.setFieldValue(name, value)}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,59 @@
+// Posts a count after one question, or says why it cannot be posted yet.
+import { useState } from "react";
+import { plural } from "../../../rules/text";
+import { useOnce } from "../../hooks/useOnce";
+import { useServerWrite } from "../../hooks/useServer";
+import { Confirm } from "../layout";
+import { Button } from "../ui";
+
+function whyNot({ review, isLocal, unsent }) {
+	const recounts = review.lines.filter(({ recount }) => recount).length;
+	if (isLocal) return "Posting needs a connection";
+	if (unsent > 0) return `Waiting for ${plural(unsent, "unsynced action")}`;
+	if (review.progress.done === 0 && review.progress.of > 0) return "Count something first";
+	return recounts > 0 && `Recount or clear ${plural(recounts, "line")} first`;
+}
+
+function consequences({ lines, progress }) {
+	const blank = progress.of - progress.done;
+	const changes = lines.filter(({ differenceQty }) => differenceQty).length;
+	const untouched = blank > 0 ? `, and leaves ${plural(blank, "uncounted line")} unchanged` : "";
+	return `This books ${plural(changes, "difference")}${untouched}. The count becomes read-only, so every counter's device should have synced.`;
+}
+
+/** `state` comes from `useCountReview`. */
+export default function PostButton({ state }) {
+	const write = useServerWrite();
+	const once = useOnce();
+	const [step, setStep] = useState(null);
+	const { count } = state.review;
+
+	async function post() {
+		setStep("posting");
+		const posted = await once(() =>
+			write(`/counts/${count.id}/post`).then(() => `${count.code} posted`),
+		);
+		if (!posted) await state.retry();
+		setStep(null);
+	}
+	return (
+		<>
+			<Button
+				main
+				title="Post adjustments"
+				why={whyNot(state)}
+				busy={step === "posting"}
+				onPress={() => setStep("asking")}
+			/>
+			{step === "asking" && (
+				<Confirm
+					title={`Post ${count.code}?`}
+					text={consequences(state.review)}
+					action="Post"
+					onConfirm={post}
+					onClose={() => setStep(null)}
+				/>
+			)}
+		</>
+	);
+}

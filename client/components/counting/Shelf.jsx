@@ -1,0 +1,134 @@
+// Counting one location: its lines, and the ways to add what the books do not expect.
+import { useState } from "react";
+import { isCountOpen } from "../../../rules/counts/scope";
+import { isCounted } from "../../../rules/counts/tally";
+import { useCountScans } from "../../hooks/useCountScans";
+import { themedStyles, useIsTablet } from "../../hooks/useLook";
+import { useOnce } from "../../hooks/useOnce";
+import { useShelf } from "../../hooks/useShelf";
+import { markMissing, useShelfActions } from "../../hooks/useShelfActions";
+import { useTicks } from "../../hooks/useTicks";
+import { progressOf } from "../../services/counting/lines";
+import { joined, progressText } from "../../services/counting/words";
+import { Screen } from "../layout";
+import { Button, IconButton, Stack } from "../ui";
+import LocationList from "./LocationList";
+import ShelfLines from "./ShelfLines";
+import ShelfQuestion from "./ShelfQuestion";
+
+const isBlank = (line) => !isCounted(line);
+
+function WorkButtons({ shelf, actions }) {
+	const once = useOnce();
+	const complete = !shelf.lines.some(isBlank);
+	return (
+		<Stack>
+			<Stack row align="stretch">
+				<Button grow title="Add item" icon="add" onPress={() => actions.ask("product")} />
+				<Button
+					grow
+					title="Unmarked item"
+					icon="search"
+					onPress={() => actions.ask("product", { unmarked: true })}
+				/>
+			</Stack>
+			<Button
+				main
+				fill={complete ? "emerald" : null}
+				title="Finish location"
+				icon="checkmark-done"
+				onPress={() => (complete ? once(actions.finish) : actions.ask("finish"))}
+			/>
+		</Stack>
+	);
+}
+
+function SelectionButtons({ shelf, ticks, onDone }) {
+	const once = useOnce();
+	const mark = () => markMissing(shelf.count, shelf.locationId, ticks.ticked);
+	return (
+		<Stack row align="stretch">
+			<Button
+				grow
+				title="All uncounted"
+				onPress={() => ticks.tickOnly(shelf.shown.filter(isBlank))}
+			/>
+			<Button
+				grow
+				main
+				fill="rose"
+				title="Mark missing"
+				why={ticks.ticked.length === 0 && "Select lines"}
+				onPress={async () => (await once(mark)) && onDone()}
+			/>
+		</Stack>
+	);
+}
+
+export default function Shelf({ count, location, containerId }) {
+	const styles = useStyles();
+	const shelf = useShelf(count, location.id, containerId);
+	const actions = useShelfActions(shelf);
+	const moving = useCountScans(count);
+	const ticks = useTicks(shelf.lines);
+	const [selecting, setSelecting] = useState(false);
+	const open = isCountOpen(count);
+	const progress = progressOf(shelf.lines);
+
+	function toggleSelecting() {
+		ticks.tickOnly([]);
+		setSelecting(!selecting);
+	}
+	const on = {
+		...moving,
+		location(match) {
+			moving.location(match);
+			actions.close();
+			shelf.openContainer(null);
+		},
+	};
+	const scan = open
+		? { prompt: "Tap a product, or scan it", on: { product: null, ...on, ...actions.on } }
+		: { prompt: "Scan another location", on };
+	const buttons = selecting ? (
+		<SelectionButtons shelf={shelf} ticks={ticks} onDone={toggleSelecting} />
+	) : (
+		<WorkButtons shelf={shelf} actions={actions} />
+	);
+	const selectButton = (
+		<IconButton
+			icon="checkbox-outline"
+			label="Select lines"
+			active={selecting}
+			onPress={toggleSelecting}
+		/>
+	);
+
+	return (
+		<Screen
+			list
+			icon="location-outline"
+			title={selecting ? `${ticks.ticked.length} selected` : location.code}
+			subtitle={joined(open ? progressText(progress) : "Read-only", count.code)}
+			actions={open && selectButton}
+			onBack={selecting ? toggleSelecting : undefined}
+			scan={scan}
+			footer={open && buttons}
+		>
+			<Stack row grow gap="none" align="stretch" style={styles.panes}>
+				{useIsTablet() && (
+					<Stack style={styles.side}>
+						<LocationList count={count} currentId={location.id} />
+					</Stack>
+				)}
+				<ShelfLines shelf={shelf} actions={actions} ticks={selecting ? ticks : undefined} />
+			</Stack>
+			{actions.question && <ShelfQuestion shelf={shelf} actions={actions} scans={scan.on} />}
+		</Screen>
+	);
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+	panes: { minHeight: 0 },
+	side: { width: 340, borderRightWidth: 1, borderColor: colors.line },
+}));

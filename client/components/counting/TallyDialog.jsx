@@ -1,0 +1,88 @@
+// The entries of a line with who made each, and the earlier counts that they replaced.
+import { isCountOpen } from "../../../rules/counts/scope";
+import { amountText, itemText } from "../../../rules/wording";
+import { useOnce } from "../../hooks/useOnce";
+import { markMissing } from "../../hooks/useShelfActions";
+import { useView } from "../../hooks/useWork";
+import {
+	countedText,
+	entryText,
+	joined,
+	stampText,
+	workingText,
+} from "../../services/counting/words";
+import { perform } from "../../src/stores/workStore";
+import { Dialog } from "../layout";
+import { Button, Card, IconButton, List, Row, Stack } from "../ui";
+
+const MOST_WITHOUT_LIST = 20;
+
+export default function TallyDialog({ count, line, onClose }) {
+	const view = useView();
+	const once = useOnce();
+	const product = view.products.get(line.productId);
+	const open = isCountOpen(count);
+
+	async function remove(entries) {
+		const removal = { countId: count.id, lineId: line.id, entryIds: entries.map(({ id }) => id) };
+		const removed = await once(() => perform("countRemove", removal));
+		if (removed && entries.length === line.entries.length) onClose();
+	}
+	const miss = async () =>
+		(await once(() => markMissing(count, line.locationId, [line]))) && onClose();
+
+	const rowOf = (entry, index) =>
+		entry.id ? (
+			<Row
+				key={entry.id}
+				title={entryText(entry)}
+				detail={joined(workingText(product, entry), stampText(view, entry), entry.note)}
+			>
+				{open && (
+					<IconButton
+						raised
+						icon="trash-outline"
+						tone="rose"
+						label={`Remove ${entryText(entry)}`}
+						onPress={() => remove([entry])}
+					/>
+				)}
+			</Row>
+		) : (
+			<Row
+				key={index}
+				icon="time-outline"
+				tone="soft"
+				title={`Replaced: ${amountText(product, entry.qtyBase)}`}
+				detail={stampText(view, entry)}
+			/>
+		);
+	const rows = [...line.replaced, ...line.entries];
+	const long = rows.length > MOST_WITHOUT_LIST;
+	const footer = (
+		<Stack row align="stretch">
+			{!line.missing && <Button grow title="Mark missing" tone="rose" onPress={miss} />}
+			<Button
+				grow
+				title="Clear line"
+				why={line.entries.length === 0 && "It is blank"}
+				onPress={() => remove(line.entries)}
+			/>
+		</Stack>
+	);
+	return (
+		<Dialog
+			list={long}
+			title={countedText(product, line) ?? "Not counted"}
+			subtitle={itemText(product, line)}
+			footer={open && footer}
+			onClose={onClose}
+		>
+			{long ? (
+				<List rows data={rows} renderItem={({ item, index }) => rowOf(item, index)} />
+			) : (
+				<Card flush>{rows.map(rowOf)}</Card>
+			)}
+		</Dialog>
+	);
+}

@@ -1,0 +1,70 @@
+// The rows of a shelf: loose stock first and then each container, by name within each.
+import { minus } from "../../../rules/quantities.js";
+import { isCounted } from "../../../rules/counts/tally.js";
+import { ascending, sortable } from "../../../rules/text.js";
+import { amountText, itemText } from "../../../rules/wording.js";
+import { productText } from "../search/productIndex.js";
+import { misfitOf, searchText, typedWords } from "../search/words.js";
+import { countedText, joined, signed } from "./words.js";
+
+const STATES = {
+	blank: { icon: "radio-button-off-outline", tone: "soft" },
+	missing: { icon: "close-circle", tone: "rose" },
+	agrees: { icon: "checkmark-circle", tone: "emerald" },
+	differs: { icon: "alert-circle", tone: "amber" },
+};
+
+const ranks = new WeakMap();
+const containerCode = (view, { containerId }) => view.containers.get(containerId)?.code ?? "";
+
+function rankOf(view, line) {
+	if (!ranks.has(line)) {
+		const { name, sku } = view.products.get(line.productId);
+		ranks.set(
+			line,
+			sortable(["_", containerCode(view, line), name, sku, line.lot, line.serial].join("\x01")),
+		);
+	}
+	return ranks.get(line);
+}
+
+/** An order that counting a line never changes. */
+export const inShelfOrder = (view, lines) =>
+	lines
+		.map((line) => ({ line, rank: rankOf(view, line) }))
+		.sort((a, b) => ascending(a.rank, b.rank))
+		.map(({ line }) => line);
+
+export function linesMatching(view, lines, query) {
+	const words = typedWords(query);
+	if (words.length === 0) return lines;
+	return lines.filter((line) => {
+		const place = joined(line.lot, line.serial, containerCode(view, line));
+		const text = productText(view.products.get(line.productId)) + (place && searchText(place));
+		return misfitOf(text, words) < Infinity;
+	});
+}
+
+/** A line as a Row's plain props, for a counter who stands at `locationId`. */
+export function lineRow(view, line, locationId) {
+	const product = view.products.get(line.productId);
+	const difference = isCounted(line) && minus(line.countedQty, line.expectedQty);
+	const outcome = line.missing ? "missing" : difference ? "differs" : "agrees";
+	const state = STATES[isCounted(line) ? outcome : "blank"];
+	const expected =
+		line.expectedQty > 0 ? `Expected ${amountText(product, line.expectedQty)}` : "Not expected";
+	const facts = joined(
+		product.sku,
+		line.containerId && `in ${containerCode(view, line)}`,
+		line.unmarked && "unmarked",
+		line.locationId !== locationId && `counted at ${view.locations.get(line.locationId).code}`,
+	);
+	return {
+		id: line.id,
+		...state,
+		title: itemText(product, line),
+		detail: `${facts}\n${joined(expected, difference && signed(difference))}`,
+		value: countedText(product, line),
+		valueTone: state.tone,
+	};
+}

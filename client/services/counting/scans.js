@@ -1,0 +1,48 @@
+// What a product's code means on a shelf.
+import { isCounted, lastEntry } from "../../../rules/counts/tally.js";
+import { matchingLines } from "../../../rules/stock.js";
+import { fold } from "../../../rules/text.js";
+import { isKeptByWeight } from "../../../rules/weights.js";
+import { lineAt } from "../workingSet/stock.js";
+import { meIn } from "../workingSet/view.js";
+
+const PIECE_UNITS = ["pcs", "pc", "piece", "pieces", "ea", "each"];
+
+/** A line's place as an action names it: a container comes with the location where it was seen. */
+export const seenAt = ({ productId, containerId, lot, serial }, locationId) => ({
+	productId,
+	locationId,
+	containerId: containerId || null,
+	lot: lot || null,
+	serial: serial || null,
+});
+
+export const hasTally = (line) => isCounted(line) && !line.missing;
+
+/** An entry that goes on top of a line's tally, or starts one. */
+export const onTopOf = (line) =>
+	hasTally(line) ? { mode: "add", tallyId: line.tally?.id } : { mode: "set" };
+
+export const hasMovedSince = (view, line) =>
+	hasTally(line) && lineAt(view, line).qtyBase !== line.expectedQty;
+
+/** Adding to someone else's tally, or to one that stock has since left, is the counter's decision. */
+export const needsDecision = (view, line) =>
+	hasTally(line) &&
+	!line.serial &&
+	(lastEntry(line).userId !== meIn(view).userId || hasMovedSince(view, line));
+
+/** What one scan stands for, as fields of an entry, or null when the counter has to say. */
+export function scannedAmount({ product, serial, count, scaleCode, unclear }) {
+	if (unclear) return null;
+	if (product.tracking === "serial") return serial ? { qty: 1 } : null;
+	if (isKeptByWeight(product)) return scaleCode ? { scaleCode } : null;
+	return PIECE_UNITS.includes(fold(product.baseUnit)) ? { qty: count ?? 1 } : null;
+}
+
+/** The lines that a product may mean. Those in the open container, or else the loose ones, win. */
+export function linesMeant(lines, { product, lot, serial }, containerId) {
+	const matches = matchingLines(lines, { productId: product.id, lot, serial });
+	const inHand = matches.filter((line) => line.containerId === containerId);
+	return inHand.length > 0 ? inHand : matches;
+}

@@ -1,0 +1,303 @@
+// Counting through the screens.
+import { readFile } from "node:fs/promises";
+import Papa from "papaparse";
+import { openCount } from "../test/support/counting.js";
+import { expect, TABLET, test } from "./support/fixtures.js";
+
+const PACKS = [
+	{ code: "box", factor: 100 },
+	{ code: "bag", factor: 25 },
+];
+
+const box = (worker, name) => worker.page.getByRole("checkbox", { name }).last();
+const search = (worker, text) => worker.page.getByRole("searchbox").last().fill(text);
+
+function pick(worker, label, value) {
+	worker.steps.taps++;
+	return worker.page.getByRole("combobox", { name: label }).last().selectOption(value);
+}
+
+async function stocked(plant, name, qty, fields, place) {
+	const product = await plant.product({ name, ...fields });
+	await plant.stock(product, qty, place);
+	return product;
+}
+
+/** Opens a count, and takes a new counter to its first shelf by taps alone. */
+async function atShelf(worker, plant, fields) {
+	const count = await openCount(plant, fields);
+	await worker.signIn(await plant.member("counter"));
+	await worker.tap("Inventory");
+	await worker.tap(new RegExp(`^${count.code}`));
+	await worker.tap(/^A-01/);
+	await worker.sees("Finish location");
+	return count;
+}
+
+async function post(worker) {
+	await worker.tap("Post adjustments");
+	await worker.tap("Post");
+	await worker.sees("Posted and read-only");
+}
+
+async function finishAndPost(worker) {
+	await worker.tap("Finish location");
+	await worker.tap("Review and post");
+	await post(worker);
+}
+
+test("1 box of 12 on a line that expects 10 pcs posts +2", async ({ worker, plant }) => {
+	await stocked(plant, "Bolt", 10, { units: [{ code: "box", factor: 12 }] });
+	const count = await openCount(plant);
+	await worker.signIn(await plant.member("counter"));
+	await worker.scan(`IC:${count.id}`);
+	await worker.scan("LC:A-01");
+	await worker.tap(/^Bolt/);
+	await worker.keyIn(1);
+	await pick(worker, "Unit", "box");
+	await worker.tap("Save");
+	await finishAndPost(worker);
+	await worker.sees("+2 pcs");
+	expect(await count.adjustments()).toEqual([2]);
+
+	await worker.tap("Back");
+	await worker.tap(/^A-01/);
+	await worker.tap(/^Bolt/);
+	await worker.sees("1 box");
+	await expect(worker.button(/^(Remove|Save|Add item)/)).toHaveCount(0);
+});
+
+test("three selected lines are marked missing, and post as three losses", async ({
+	worker,
+	plant,
+}) => {
+	const names = ["Bolt", "Nut", "Washer"];
+	for (const [index, name] of [...names, "Pin"].entries()) await stocked(plant, name, index + 1);
+	const count = await atShelf(worker, plant);
+	await worker.tap("Select lines");
+	for (const name of names) await worker.tap(box(worker, name));
+	await worker.tap("Mark missing");
+	await worker.sees("3 lines marked missing");
+	await worker.tap("Finish location");
+	await worker.sees("1 line not counted");
+	await worker.tap("Leave uncounted and finish");
+	await worker.sees("Finished");
+	await worker.tap("Review and post");
+	await post(worker);
+	expect((await count.lines()).map(({ countedQty }) => countedQty)).toEqual([0, 0, 0, null]);
+	expect(await count.adjustments()).toEqual([-3, -2, -1]);
+});
+
+test("unlabelled goods are counted offline while production draws on them", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const nut = await stocked(plant, "Lock nut M8", 200);
+	const washer = await stocked(plant, "Washer M8", 360, { units: PACKS });
+	const bolt = await stocked(plant, "Hex bolt M8 × 50", 500);
+	const surprise = await plant.product({ name: "Hex bolt M8 × 30", sku: "HB-830" });
+	await plant.product({ name: "Hex bolt M10 × 30" });
+	const operator = await plant.operator();
+	const order = await plant.runningOrder(operator);
+	const consume = (product, qty) =>
+		operator.post(`${order.path}/component-uses`, {
+			productId: product.id,
+			locationId: plant.shelf.id,
+			qty,
+		});
+	await atShelf(worker, plant);
+	server.setNetwork("cut");
+
+	await consume(nut, 12);
+	worker.resetSteps();
+	await worker.tap(/^Lock nut/);
+	await worker.keyIn(185);
+	await worker.tap("Save");
+	await worker.sees("Lock nut M8: 185 pcs");
+	expect(worker.steps).toEqual({ scans: 0, taps: 2 });
+
+	worker.resetSteps();
+	await worker.tap("Unmarked item");
+	await search(worker, "30 m8 bolr");
+	await worker.tap(/^Hex bolt M8 × 30/);
+	await worker.keyIn(4);
+	await worker.tap("Save");
+	await worker.sees("Hex bolt M8 × 30: 4 pcs");
+	expect(worker.steps).toEqual({ scans: 0, taps: 3 });
+
+	await worker.tap(/^Washer/);
+	for (const [qty, unit] of [
+		[3, "box"],
+		[2, "bag"],
+	]) {
+		await worker.keyIn(qty);
+		await pick(worker, "Unit", unit);
+		await worker.tap("Add more");
+		await worker.sees("Done");
+	}
+	await worker.sees("3 box + 2 bag = 350 pcs");
+	await worker.keyIn(17);
+	await worker.tap("Save");
+	await worker.sees("Washer M8: 367 pcs");
+
+	await worker.tap(/^Hex bolt M8 × 50/);
+	await worker.tap(box(worker, "Weigh"));
+	for (const [pieces, grams] of [
+		[2, 24],
+		[20, 240],
+	]) {
+		await worker.tap(/^(Weigh a sample|12 g each)/);
+		await worker.scan(`SC:S1;W:${grams};U:g`);
+		await worker.keyIn(pieces);
+		await worker.tap("Use sample");
+		await worker.sees(`${pieces} pcs weighed ${grams} g`);
+		await expect(worker.page.getByText("too light to trust")).toHaveCount(pieces === 2 ? 1 : 0);
+	}
+	await worker.scan("SC:S1;W:6.26;U:kg");
+	await worker.tap(/^Tare/);
+	await worker.keyIn(0.5);
+	await worker.tap("Set tare");
+	await worker.sees("Estimated");
+	await worker.tap("Save");
+	await worker.sees("≈ 480 pcs");
+
+	await worker.tap("Something I can't identify");
+	await worker.fill("Note", "=Blue drum");
+	await worker.tap("Save note");
+	await worker.seesUnsynced(7);
+	await worker.page.reload();
+	await worker.tap("Finish location");
+	await consume(washer, 7);
+	await consume(bolt, 30);
+	await worker.tap("Review and post");
+	await worker.sees("Posting needs a connection");
+	server.setNetwork(null);
+	await worker.sees("Expected 188, counted 185");
+	await post(worker);
+	const books = await Promise.all(
+		[nut, surprise, washer, bolt].map((product) => plant.balance(product)),
+	);
+	expect(books).toEqual([185, 4, 360, 450]);
+
+	await worker.sees("=Blue drum");
+	const download = worker.page.waitForEvent("download");
+	await worker.tap("Export CSV");
+	const file = await readFile(await (await download).path(), "utf8");
+	const rows = Papa.parse(file, { header: true, skipEmptyLines: true }).data;
+	expect(rows.map((row) => [row.name, row.difference, row.over5Pct, row.note])).toEqual([
+		["Hex bolt M8 × 50", "-20", "", ""],
+		["Washer M8", "7", "", ""],
+		["Hex bolt M8 × 30", "4", "yes", ""],
+		["Lock nut M8", "-3", "", ""],
+		["", "", "", "'=Blue drum"],
+	]);
+	await worker.tap("Label 1 unmarked");
+	await worker.tap("Print");
+	await expect(worker.page.frameLocator("#print-frame").locator(".label")).toHaveText([/HB-830/]);
+});
+
+test("scans count pieces and serials, and a bin found here moves here", async ({
+	worker,
+	plant,
+}) => {
+	const far = await plant.location({ code: "Z-09" });
+	const bin = await plant.container({ code: "BIN-7", locationId: far.id });
+	const plate = await stocked(plant, "Plate", 2, { sku: "PLATE" });
+	await plant.stock(plate, 1, { containerId: bin.id });
+	await stocked(
+		plant,
+		"Motor",
+		1,
+		{ sku: "MOTOR", tracking: "serial" },
+		{ serial: "S1", locationId: far.id },
+	);
+	const count = await atShelf(worker, plant);
+
+	for (let i = 0; i < 3; i++) await worker.scan("PLATE");
+	await worker.sees("Plate: 3 pcs");
+	await worker.scan("PR:MOTOR;S:s1");
+	await worker.sees("Motor, serial S1: 1 pcs");
+	await worker.scan("PR:MOTOR;S:S1");
+	await worker.seesError("Serial S1 is already counted");
+	await worker.scan(`CT:${bin.id}`);
+	await worker.tap("Count it here");
+	await worker.sees("In BIN-7");
+	await worker.scan("PLATE");
+	await worker.sees("Plate: 1 pcs");
+	await finishAndPost(worker);
+	expect(await count.adjustments()).toEqual([-1, 1, 1]);
+	expect(await plant.list(`/stock-lines?locationId=${far.id}`)).toEqual([]);
+});
+
+test("a second counter sees the first one's entries, and adds, removes or replaces", async ({
+	newWorker,
+	plant,
+}) => {
+	const worker = await newWorker({ viewport: TABLET });
+	const washer = await stocked(plant, "Washer", 360, { sku: "WASHER", units: PACKS });
+	const count = await atShelf(worker, plant);
+	await count.enter(washer, 3, { unitCode: "box" });
+	await worker.sees("300 pcs");
+
+	await worker.scan("WASHER");
+	await worker.sees("3 box = 300 pcs");
+	await worker.keyIn(17);
+	await worker.tap("Close");
+	await worker.tap("Keep it");
+	await worker.tap("Add");
+	await worker.sees("Washer: 317 pcs");
+
+	await worker.tap(/^Washer/);
+	await worker.tap(/^3 box \+ 17 pcs = 317 pcs By supervisor.*, counter-/i);
+	await worker.tap("Remove 3 box");
+	await expect(worker.button("Remove 3 box")).toHaveCount(0);
+	await worker.tap("Close");
+	await worker.keyIn(355);
+	await worker.sees("Add = 372");
+	await worker.tap("Replace");
+	await finishAndPost(worker);
+	expect(await count.adjustments()).toEqual([-5]);
+});
+
+test("a lot is chosen among the known ones, or typed", async ({ worker, plant }) => {
+	const elsewhere = { lot: "L1", locationId: (await plant.location()).id };
+	const oats = await stocked(plant, "Oats", 5, { baseUnit: "kg", tracking: "batch" }, elsewhere);
+	await atShelf(worker, plant);
+	for (const [option, qty] of [
+		["L1", 2.5],
+		[{ label: "Type another lot" }, 4],
+	]) {
+		await worker.tap("Add item");
+		await worker.tap(/^Oats SKU/);
+		await pick(worker, "Lot", option);
+		if (option.label) await worker.fill("Lot", "L9");
+		await worker.keyIn(qty);
+		await worker.tap("Save");
+		await worker.sees(`${qty} kg`);
+	}
+	await finishAndPost(worker);
+	expect([await plant.balance(oats, "L1"), await plant.balance(oats, "L9")]).toEqual([7.5, 4]);
+});
+
+test("the review leads to a line that must be recounted", async ({ worker, plant }) => {
+	const bolt = await stocked(plant, "Bolt", 10);
+	const count = await openCount(plant);
+	await count.enter(bolt, 2);
+	const operator = await plant.operator();
+	const order = await plant.runningOrder(operator);
+	await operator.post(`${order.path}/component-uses`, {
+		productId: bolt.id,
+		locationId: plant.shelf.id,
+		qty: 5,
+	});
+	await worker.signIn(plant);
+	await worker.scan(count.code);
+	await worker.tap("Review and post");
+	await worker.sees("Recount or clear 1 line first");
+	await worker.tap(/^Bolt.*Recount: more has left since than was counted/);
+	await worker.keyIn(4);
+	await worker.tap("Replace");
+	await post(worker);
+	expect(await plant.balance(bolt)).toBe(4);
+});

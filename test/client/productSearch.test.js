@@ -1,0 +1,56 @@
+// Finding a product by what a counter types.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { MOST_RESULTS, ProductIndex } from "../../client/services/search/productIndex.js";
+
+const CATALOGUE = Object.entries({
+	"B-830": "Hex bolt M8 × 30",
+	"B-8300": "Hex bolt M8x300",
+	"B-1030": "Hex bolt M10 × 30",
+	"W-00123": "Washer M8",
+	"E-1": "Écrou à oreilles",
+	"S-1": "Sechskantschraube",
+	"K-1": "六角ボルト",
+}).map(([sku, name]) => ({ sku, name }));
+
+async function skusFor(query, options, products = CATALOGUE) {
+	const index = new ProductIndex(products);
+	await index.ready;
+	return index.search(query, options).map(({ sku }) => sku);
+}
+
+for (const [behaviour, queries, skus] of [
+	["words match in any order, whole ones first", ["m8 30", "30 M8", "m8x30"], ["B-830", "B-8300"]],
+	["case and accents do not matter", ["ECROU", "oreilles écrou"], ["E-1"]],
+	["a SKU matches with or without its punctuation", ["w-00123", "w00123", "123"], ["W-00123"]],
+	["a word is found inside a longer one", ["schraube"], ["S-1"]],
+	["a script without spaces is searched too", ["ボルト"], ["K-1"]],
+	["one typo is forgiven", ["wesher", "waser", "wassher", "wahser", "qasher m8"], ["W-00123"]],
+	["a typo is forgiven before the word is finished", ["wesh", "wsah"], ["W-00123"]],
+	["two typos and a wrong digit find nothing", ["wesjer", "bolt m9"], []],
+]) {
+	test(behaviour, async () => {
+		for (const query of queries) assert.deepEqual(await skusFor(query), skus, query);
+	});
+}
+
+test("preferred products lead, but only when they match", async () => {
+	const first = [CATALOGUE[3], CATALOGUE[1]];
+	assert.deepEqual(await skusFor("bolt", { first }), ["B-8300", "B-1030", "B-830"]);
+});
+
+test("archived products are not offered", async () => {
+	assert.deepEqual(await skusFor("washer", {}, [{ ...CATALOGUE[3], archived: true }]), []);
+});
+
+test("a large catalogue is taken in bit by bit, and its best matches are kept", async () => {
+	const products = Array.from({ length: 50_000 }, (_, n) => ({
+		sku: `P${50_000 - n}`,
+		name: "Pin",
+	}));
+	const index = new ProductIndex(products);
+	assert.equal(index.isReady, false);
+	await index.ready;
+	const found = index.search("pin 1");
+	assert.deepEqual([found.length, found[0].sku, found[1].sku], [MOST_RESULTS, "P1", "P10"]);
+});
