@@ -38,12 +38,12 @@ export const SECTION_GROUPS = [
 			screen("Balances", "Balances", "layers-outline"),
 			screen("Movements", "Movements", "swap-horizontal-outline"),
 			screen("Refused", "Refused actions", "alert-circle-outline"),
-			screen("LotTrace", "Lot trace", "git-network-outline"),
 		],
 	},
 	{
 		title: "Tools",
 		sections: [
+			screen("LotTrace", "Lot trace", "git-network-outline"),
 			screen("Transfer", "Import and export", "document-text-outline"),
 			screen("TestScale", "Test scale", "scale-outline"),
 		],

@@ -8,21 +8,23 @@ import { useLeaveGuard } from "./useLeaveGuard";
 import { useSchemaForm } from "./useSchemaForm";
 
 /**
- * `save(input, before, after)` also gets the form's first and last values, and gives the words
- * that confirm it. `finish` is a last step from the fields to the schema. `startAgain(input)` gives
- * what "Save and add another" carries over, and `exit` replaces going back.
+ * `start()` gives the record to start from, and `startAgain(input)` the one after "Save and add
+ * another". `finish` is a last step from the fields to the schema. `save(input, before, after)` also
+ * gets the form's first and last values, and gives the words that confirm it. `exit` replaces going
+ * back.
  */
 export function useAdminForm({
 	schema,
 	fields,
-	record,
+	start,
 	finish = (input) => input,
 	save,
 	startAgain,
 	exit,
 }) {
 	const navigation = useNavigation();
-	const [initialValues] = useState(() => formValues(fields, record));
+	const [initialValues] = useState(() => formValues(fields, start?.()));
+	const [round, setRound] = useState(0);
 	const another = useRef(false);
 	const form = useSchemaForm({
 		schema,
@@ -32,6 +34,7 @@ export function useAdminForm({
 			const text = await save(input, initialValues, form.values);
 			if (!another.current) return close(text);
 			resetForm({ values: formValues(fields, startAgain(input)) });
+			setRound(round + 1);
 			showNotice({ tone: "good", text });
 		},
 	});
@@ -50,5 +53,5 @@ export function useAdminForm({
 		another.current = false;
 	}
 
-	return { form, fields, guard, close, saveAndAdd: startAgain && saveAndAdd };
+	return { form, fields, guard, round, close, saveAndAdd: startAgain && saveAndAdd };
 }

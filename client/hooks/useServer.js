@@ -24,6 +24,7 @@ export function useServerData(path, params, options) {
 
 /**
  * A list that is read page by page: `{items, more(), error, retry()}`, with no `items` at first.
+ * While `isStale`, the items are still those of the last `params`.
  * It is read again whenever `sign` changes, such as the working set's table of the same records.
  */
 export function useServerPages(path, params, sign) {
@@ -46,6 +47,7 @@ export function useServerPages(path, params, sign) {
 	return {
 		items: useMemo(() => data?.pages.flatMap(({ items }) => items), [data]),
 		more: () => hasNextPage && !isFetchingNextPage && query.fetchNextPage(),
+		isStale: query.isPlaceholderData,
 		error,
 		retry: refetch,
 	};

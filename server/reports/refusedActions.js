@@ -1,6 +1,6 @@
 // Work on the floor that the server refused. Material may have been used all the same.
 import { sql } from "kysely";
-import { selectIn } from "../db/batches.js";
+import { groupBy, selectIn } from "../db/batches.js";
 import { readPage, whereWords } from "../http/pages.js";
 import { pickOrders } from "../picking/pickOrders.js";
 import { orders } from "../production/orders.js";
@@ -108,5 +108,7 @@ export async function listRefusedActions(scope, { query }) {
 			bookedLater: booked.has(actionKey({ userId, at })),
 		};
 	}
-	return { items: items.map(describe), nextCursor };
+	// Retries that failed again are one action, and its material was used once at most.
+	const tries = groupBy(items.map(describe), (item) => `${actionKey(item)} ${item.action}`);
+	return { items: [...tries.values()].map(([one]) => one), nextCursor };
 }

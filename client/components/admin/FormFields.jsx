@@ -22,12 +22,12 @@ import RefField from "./RefField";
 const LINES_AT_ONCE = 20;
 const WHOLE_ROW = { width: "100%" };
 const PART_OF_ROW = { flexGrow: 1, flexShrink: 1, flexBasis: 280 };
-const PART_OF_LINE = { ...PART_OF_ROW, flexBasis: 190 };
+const PART_OF_LINE = { ...PART_OF_ROW, flexBasis: 150 };
 const WIDE_TYPES = ["choices", "refs", "texts", "lines", "group"];
 
 const KEYBOARDS = {
 	number: { inputMode: "decimal" },
-	day: { placeholder: "YYYY-MM-DD" },
+	day: { placeholder: "Optional, YYYY-MM-DD" },
 	password: { secureTextEntry: true, autoComplete: "new-password" },
 };
 
@@ -123,7 +123,7 @@ export default function FormFields({ form, fields, path, inLine }) {
 	function draw(field) {
 		const Control = CONTROLS[field.type] ?? Typed;
 		const unit = field.unit?.(values, view);
-		const part = inLine ? PART_OF_LINE : PART_OF_ROW;
+		const part = inLine && field.table !== "products" ? PART_OF_LINE : PART_OF_ROW;
 		return (
 			<View
 				key={field.name}

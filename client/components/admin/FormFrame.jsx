@@ -6,7 +6,7 @@ import FormFields from "./FormFields";
 
 /** `editor` comes from `useAdminForm`. `above` goes before the fields, and children after. */
 export default function FormFrame({ editor, action = "Save", above, children, ...frame }) {
-	const { form, fields, guard, saveAndAdd } = editor;
+	const { form, fields, guard, round, saveAndAdd } = editor;
 	const faulty = form.submitCount > 0 && Object.keys(form.errors).length > 0;
 	const problem = faulty ? "Not saved. Check the marked fields" : form.status;
 	const footer = (
@@ -20,8 +20,9 @@ export default function FormFrame({ editor, action = "Save", above, children, ..
 			</Stack>
 		</Stack>
 	);
+	// Each further record starts at the top again.
 	return (
-		<AdminFrame {...frame} footer={footer}>
+		<AdminFrame key={round} {...frame} footer={footer}>
 			{above}
 			<FormFields form={form} fields={fields} />
 			{children}

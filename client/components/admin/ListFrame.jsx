@@ -14,7 +14,7 @@ const NO_MATCH = { icon: "search-outline", title: "No match", hint: "Try fewer o
  */
 export default function ListFrame({ pages, row, tabs, search, tools, empty, children, ...frame }) {
 	const styles = useStyles();
-	const { items, error, more, retry } = pages;
+	const { items, isStale, error, more, retry } = pages;
 	const nothing = items ? (
 		<Empty {...(search?.value.trim() ? NO_MATCH : empty)} />
 	) : (
@@ -33,6 +33,7 @@ export default function ListFrame({ pages, row, tabs, search, tools, empty, chil
 			<List
 				rows
 				data={items}
+				style={isStale && styles.stale}
 				renderItem={({ item }) => row(item)}
 				initialNumToRender={ROWS_ON_A_SCREEN}
 				onEndReached={more}
@@ -45,5 +46,6 @@ export default function ListFrame({ pages, row, tabs, search, tools, empty, chil
 
 const useStyles = themedStyles(() => ({
 	tools: { padding: SPACE.md, alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH },
+	stale: { opacity: 0.5 },
 	loading: { padding: SPACE.md },
 }));

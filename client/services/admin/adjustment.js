@@ -1,4 +1,5 @@
 // The fields of opening stock and of a correction. Both set a balance.
+import { Refusal } from "../../../rules/refusal.js";
 import { amountText } from "../../../rules/wording.js";
 import {
 	locationField,
@@ -29,8 +30,9 @@ const PLACE_FIELDS = [
 
 function bookedHint(place, view) {
 	const product = productOf(place, view);
-	const named = Object.values(place).every((value) => value === null || typeof value === "string");
-	if (!product || !named) return "What is there now, not the difference.";
+	const unread = Object.values(place).some((value) => value instanceof Refusal);
+	const named = product && (place.locationId || place.containerId) && !unread;
+	if (!named) return "What is there now, not the difference.";
 	return `Replaces the ${amountText(product, lineAt(view, place).qtyBase)} on the books.`;
 }
 

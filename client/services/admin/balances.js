@@ -1,9 +1,10 @@
 // Stock by product, location or container, from the working set.
 import { total } from "../../../rules/quantities.js";
 import { fold, plural, searchable, searchWords } from "../../../rules/text.js";
-import { placeKey } from "../../../rules/stock.js";
-import { amountText, itemText } from "../../../rules/wording.js";
+import { isExpired, placeKey } from "../../../rules/stock.js";
+import { amountText } from "../../../rules/wording.js";
 import { linesAt, linesAtLocation, locationIdOf, placeText } from "../workingSet/stock.js";
+import { meIn } from "../workingSet/view.js";
 import { joined } from "./names.js";
 
 /** The table behind each filter that the stock screens take. */
@@ -69,15 +70,28 @@ export function describeGroup({ record, lines }) {
 	return { title: record.code, value: plural(products.size, "product") };
 }
 
+/** A row names what its screen's title does not: the place in a product's list, and else the product. */
+function describeLine(view, line, byPlace, now) {
+	const product = view.products.get(line.productId);
+	const place = placeText(view, line);
+	const expired = isExpired(line, now, meIn(view).timeZone);
+	const tracked = joined(
+		line.lot && `lot ${line.lot}`,
+		line.serial && `serial ${line.serial}`,
+		line.expiry && `${expired ? "expired" : "expiry"} ${line.expiry}`,
+	);
+	return {
+		title: byPlace ? place : product.name,
+		detail: byPlace ? tracked : joined(product.sku, place, tracked),
+		value: amountText(product, line.qtyBase),
+		...(expired && { icon: "warning", tone: "rose", valueTone: "rose" }),
+	};
+}
+
 /** The lines of one product, location or container, as `{key, text, line, words}`. */
-export function stockEntries(view, filter) {
+export function stockEntries(view, filter, now) {
 	const entries = linesMatching(view, filter).map((line) => {
-		const product = view.products.get(line.productId);
-		const words = {
-			title: itemText(product, line),
-			detail: joined(product.sku, placeText(view, line), line.expiry && `expiry ${line.expiry}`),
-			value: amountText(product, line.qtyBase),
-		};
+		const words = describeLine(view, line, Boolean(filter.productId), now);
 		return { key: placeKey(line), text: fold(`${words.title} ${words.detail}`), line, words };
 	});
 	return inOrder(entries);

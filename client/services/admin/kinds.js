@@ -27,6 +27,8 @@ const withDefaults = (id, kind) => ({
 	fieldsOf: () => kind.fields,
 	/** A saved record as its form takes it. */
 	toForm: (record) => record,
+	/** What is sent for the edited fields, given all of them. */
+	toPatch: (edited) => edited,
 	/** What "Save and add another" carries over. */
 	carried: () => ({}),
 	/** Other screens about a record, as `{title, icon, to: [route, params]}`. */
@@ -49,6 +51,18 @@ export function keyAfter({ keyField, table }, record, view) {
 	if (keyField !== "code" && keyField !== "number") return {};
 	const isTaken = (code) => view[table].by("code", fold(code)).length > 0;
 	return { [keyField]: nextCode(record[keyField], isTaken) };
+}
+
+/** A new document is numbered after the newest that this device holds. Ids sort by age. */
+export function nextNumber(kind, view) {
+	const held = kind.keyField === "number" ? view[kind.table].all() : [];
+	return held.length > 0
+		? keyAfter(
+				kind,
+				held.reduce((a, b) => (a.id > b.id ? a : b)),
+				view,
+			)
+		: {};
 }
 
 /** How many records of a kind of work are under its Open tab. Other sections have none. */

@@ -2,6 +2,7 @@
 import { codeFor } from "../../../rules/codes.js";
 import { LIMITS } from "../../../rules/limits.js";
 import { componentsFor } from "../../../rules/production/order.js";
+import { refusalOf } from "../../../rules/refusal.js";
 import { countSchema } from "../../../rules/schemas/counts.js";
 import { productionOrderSchema } from "../../../rules/schemas/records.js";
 import { pickOrderSchema, receiptSchema } from "../../../rules/schemas/warehouse.js";
@@ -49,10 +50,12 @@ const floorLink = (route, table, title) => (record, _session, view) =>
 		? [{ title, icon: "open-outline", to: [route, { id: record.id }] }]
 		: [];
 
-function planText(order, view) {
-	const product = productOf(order, view);
-	return product && `${amountText(product, order.plannedQty)} ${product.name}`;
+function goodsText(item, qty, view) {
+	const product = productOf(item, view);
+	return product && `${amountText(product, qty)} ${product.name}`;
 }
+
+const planText = (order, view) => goodsText(order, order.plannedQty, view);
 
 function componentsHint(order, view) {
 	const product = productOf(order, view);
@@ -61,13 +64,15 @@ function componentsHint(order, view) {
 	if (!product) return "With none listed, they come from the product's recipe.";
 	if (!product.recipe)
 		return `${product.name} has no recipe. With none listed, the order takes any.`;
-	const names = product.recipe.components.map((component) => productOf(component, view)?.name);
-	return `From the recipe, unless you list others: ${names.join(", ")}.`;
+	const { perQty, components } = product.recipe;
+	const parts = components.map((component) => goodsText(component, component.qtyBase, view));
+	return `From the recipe, unless you list others. For ${amountText(product, perQty)}: ${parts.join("; ")}.`;
 }
 
-/** Components that came from the recipe are left out, so that they follow the copy's quantity. */
-function copyOfOrder({ dueDate, components, ...order }, view) {
-	const fromRecipe = componentsFor(productOf(order, view) ?? {}, order.plannedQty);
+/** Components that came from the recipe are left out, so that they follow a new quantity. */
+function withOwnComponents({ components, ...order }, view) {
+	let fromRecipe;
+	refusalOf(() => (fromRecipe = componentsFor(productOf(order, view) ?? {}, order.plannedQty)));
 	return JSON.stringify(fromRecipe) === JSON.stringify(components)
 		? order
 		: { ...order, components };
@@ -87,7 +92,7 @@ const productionOrders = {
 		{ name: "workCenterId", label: "Work center", type: "ref", table: "workCenters" },
 		PRODUCT_FIELD,
 		quantityField("plannedQty", "Planned quantity"),
-		{ name: "dueDate", label: "Due date", type: "day", optional: true, hint: "Optional." },
+		{ name: "dueDate", label: "Due date", type: "day", optional: true },
 		locationField("outputLocationId", "Output location", {
 			optional: true,
 			hint: "The work center's, unless you choose one.",
@@ -95,7 +100,10 @@ const productionOrders = {
 		componentsField(componentsHint),
 	],
 	finish: (input) => (input.components.length > 0 ? input : { ...input, components: null }),
-	copy: copyOfOrder,
+	toForm: withOwnComponents,
+	// With a new product, the server drops any components that are not sent again.
+	toPatch: (edited, { components }) => (edited.productId ? { ...edited, components } : edited),
+	copy: ({ dueDate, ...order }, view) => withOwnComponents(order, view),
 	carried: ({ workCenterId, dueDate }) => ({ workCenterId, dueDate }),
 	links: ({ id }) => [{ title: "Open order", icon: "open-outline", to: ["Order", { id }] }],
 	describe: (order, view) => ({

@@ -3,7 +3,8 @@
 // A field is `{name, label, type}`. Its type is "text" (the default), "password", "number", "day",
 // "choice" or "choices" (of `options`), "ref" or "refs" (to rows of a `table`), "texts", "lines"
 // (of `fields`) or "group" (of `fields`). It may add `initial`, `required`, and `when(values, view)`
-// if it applies only at times. Its `hint` may be a function of the same two.
+// if it applies only at times. Its `hint` may be a function of the same two, as its `unit` is.
+// `optional`, `wide` and `input` (a text box's props) only change how it is drawn.
 import { refusalOf } from "../../../rules/refusal.js";
 import { typedRefusals } from "../../../rules/refusals/typed.js";
 import { readTypedDay, readTypedNumber, typedNumberText } from "../../../rules/typed.js";

@@ -1,4 +1,5 @@
 // The supervisor's home: first steps, open work, the latest refusals, and on a phone the menu.
+import { useIsFocused } from "@react-navigation/native";
 import { SECTION_GROUPS } from "../../../constants/adminSections";
 import { useIsTablet } from "../../../hooks/useLook";
 import { useServerData, useServerPages } from "../../../hooks/useServer";
@@ -36,16 +37,19 @@ export default function AdminScreen({ navigation }) {
 	const session = useAccountStore((account) => account.session);
 	const online = useWorkStore((work) => work.online);
 	const [starting, hasSidebar] = [useHasNoOrderYet(), useIsTablet()];
-	const refused = useServerPages("/refused-actions", LATEST).items ?? [];
+	const refused = useServerPages("/refused-actions", LATEST, useIsFocused()).items ?? [];
 	useLiveTopics();
-	// Beside the sidebar, only the work is repeated, for its counts.
-	const groups = hasSidebar ? SECTION_GROUPS.slice(0, starting ? 0 : 1) : SECTION_GROUPS;
+	// Beside the sidebar, work is repeated for its counts, and tools since they lie below its fold.
+	const repeated = starting ? ["Tools"] : ["Work", "Tools"];
+	const groups = SECTION_GROUPS.filter(({ title }) => !hasSidebar || repeated.includes(title));
+	const connect = session && <ConnectCard session={session} />;
 	return (
 		<AdminFrame title="Admin" subtitle={session?.company.name}>
 			{!online && (
 				<Banner tone="warn" text="Offline" detail="Changes in Admin need a connection." />
 			)}
 			{starting && <FirstSteps />}
+			{starting && connect}
 			{groups.map(({ title, sections }) => (
 				<Section key={title} title={title}>
 					<Card flush>
@@ -64,7 +68,7 @@ export default function AdminScreen({ navigation }) {
 					</Card>
 				</Section>
 			)}
-			{session && <ConnectCard session={session} />}
+			{!starting && connect}
 		</AdminFrame>
 	);
 }

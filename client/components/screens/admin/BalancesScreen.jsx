@@ -2,9 +2,9 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { total } from "../../../../rules/quantities";
-import { isExpired, placeOf } from "../../../../rules/stock";
+import { placeOf } from "../../../../rules/stock";
 import { amountText } from "../../../../rules/wording";
-import { useLiveTopics, useMe, useView } from "../../../hooks/useWork";
+import { useLiveTopics, useView } from "../../../hooks/useWork";
 import {
 	describeGroup,
 	STOCK_FILTERS,
@@ -15,7 +15,7 @@ import {
 import { nameIn } from "../../../services/admin/names";
 import { serverNow } from "../../../src/stores/workStore";
 import { ListFrame } from "../../admin";
-import { Button, IconButton, Pill, Row } from "../../ui";
+import { Button, IconButton, Row } from "../../ui";
 
 const GROUPINGS = [
 	{ value: "productId", label: "By product" },
@@ -32,7 +32,7 @@ const NO_FILTER = {};
 const withoutBlanks = (place) => Object.fromEntries(Object.entries(place).filter(([, set]) => set));
 
 export default function BalancesScreen({ navigation, route: { params: filter = NO_FILTER } }) {
-	const [view, me, inFront] = [useView(), useMe(), useIsFocused()];
+	const [view, inFront] = [useView(), useIsFocused()];
 	const [by, setBy] = useState("productId");
 	const [query, setQuery] = useState("");
 	// Sorting all stock is not worth doing behind another screen.
@@ -42,7 +42,7 @@ export default function BalancesScreen({ navigation, route: { params: filter = N
 
 	const only = Object.keys(STOCK_FILTERS).find((name) => filter[name]);
 	const all = useMemo(
-		() => (only ? stockEntries(shown, filter) : stockGroups(shown, by)),
+		() => (only ? stockEntries(shown, filter, serverNow()) : stockGroups(shown, by)),
 		[shown, only, filter, by],
 	);
 	const items = useMemo(() => withWords(all, query), [all, query]);
@@ -53,9 +53,7 @@ export default function BalancesScreen({ navigation, route: { params: filter = N
 		<Row {...describeGroup(group)} onPress={() => narrow(by, group.record)} />
 	);
 	const lineRow = ({ line, words }) => (
-		<Row {...words} onPress={() => navigation.push("Correction", withoutBlanks(placeOf(line)))}>
-			{isExpired(line, serverNow(), me?.timeZone) && <Pill text="Expired" tone="rose" />}
-		</Row>
+		<Row {...words} onPress={() => navigation.push("Correction", withoutBlanks(placeOf(line)))} />
 	);
 	const product = view.products.get(filter.productId);
 	const narrowed = only && {

@@ -1,5 +1,4 @@
 // Corrects the balance of one stock line, and prints its label.
-import { placeOf } from "../../../../rules/stock";
 import { useStockForm } from "../../../hooks/useStockForm";
 import { useView } from "../../../hooks/useWork";
 import { correctionFields } from "../../../services/admin/adjustment";
@@ -8,9 +7,8 @@ import { productLabel } from "../../../services/printing/labels";
 import { placeText } from "../../../services/workingSet/stock";
 import { FormFrame, RecordSummary } from "../../admin";
 
-export default function CorrectionScreen({ route }) {
+export default function CorrectionScreen({ route: { params: place = {} } }) {
 	const view = useView();
-	const place = placeOf(route.params);
 	const { productId, lot } = place;
 	const product = view.products.get(productId);
 	// The quantity starts blank: saving an old balance again would undo the work done since.

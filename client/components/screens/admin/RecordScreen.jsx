@@ -3,7 +3,7 @@ import { useAdminForm } from "../../../hooks/useAdminForm";
 import { useServerData, useServerWrite } from "../../../hooks/useServer";
 import { useHasData, useView } from "../../../hooks/useWork";
 import { stockLinks } from "../../../services/admin/balances";
-import { keyAfter } from "../../../services/admin/kinds";
+import { keyAfter, nextNumber } from "../../../services/admin/kinds";
 import { editedFields } from "../../../services/forms/values";
 import { currentView } from "../../../src/stores/workStore";
 import {
@@ -28,7 +28,7 @@ function NewRecord({ kind, original, navigation }) {
 	});
 	const editor = useAdminForm({
 		...kind,
-		record: original && following(original, kind.copy),
+		start: () => (original ? following(original, kind.copy) : nextNumber(kind, currentView())),
 		startAgain: (input) => following(input, kind.carried),
 		exit: original && (() => navigation.popTo("Records", { kind: kind.id })),
 		save: async (input) => `Created ${(await write(kind.path, input))[kind.keyField]}`,
@@ -44,9 +44,10 @@ function SavedRecord({ kind, record, session }) {
 		...kind,
 		schema: kind.schema.partial(),
 		fields: kind.fieldsOf(record, session),
-		record: kind.toForm(record),
+		start: () => kind.toForm(record, view),
 		async save(input, before, after) {
-			await write(`${kind.path}/${record.id}`, editedFields(input, before, after), "PATCH");
+			const patch = kind.toPatch(editedFields(input, before, after), input);
+			await write(`${kind.path}/${record.id}`, patch, "PATCH");
 			return `Saved ${input[kind.keyField]}`;
 		},
 	});

@@ -38,7 +38,7 @@ function RecordsScreen({ kind, session, navigation }) {
 		onBack: selection.stop,
 		footer: (
 			<Stack row align="stretch">
-				<Button grow title="Select all" onPress={selection.selectAll} />
+				<Button title="Select all" onPress={selection.selectAll} />
 				<Button
 					grow
 					main

@@ -11,6 +11,6 @@ const startAgain = ({ locationId, containerId, productId, serial }) => ({
 });
 
 export default function SetStockScreen({ route }) {
-	const editor = useStockForm({ fields: OPENING_FIELDS, record: route.params, startAgain });
+	const editor = useStockForm({ fields: OPENING_FIELDS, start: () => route.params, startAgain });
 	return <FormFrame editor={editor} section="Balances" title="Set stock" />;
 }
