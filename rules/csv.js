@@ -3,15 +3,17 @@ import Papa from "papaparse";
 
 const BYTE_ORDER_MARK = "\uFEFF";
 
-/** What a spreadsheet makes of a long code that it takes for a number: 7.11E+11. */
-export const SHORTENED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
-
-/** What it saves in place of a formula that failed. */
-export const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+/** What spreadsheets leave where a code should be. An import refuses these, unless guarded. */
+export const LEFTOVERS = {
+	// 7.11E+11, 711719814153.00 and 711,719,814,153.
+	number: /^(\d([.,]\d+)?E\+\d+|\d{8,}[.,]0+|\d{1,3}(,\d{3}){3,})$/i,
+	error: /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/,
+	total: /^((grand |sub)?totals?|sum):?$/i,
+};
 
 /** Text that is written behind an apostrophe, the spreadsheets' own mark for "this is text". */
 const GUARDED = new RegExp(
-	`^['=+\\-@\\t\\r]|${SHORTENED_NUMBER.source}|${FORMULA_ERROR.source}`,
+	[/^['=+\-@\t\r]/, ...Object.values(LEFTOVERS)].map(({ source }) => source).join("|"),
 	"i",
 );
 

@@ -52,12 +52,17 @@ export const transferRefusals = catalogue({
 			"Choose the file's order of day and month, or write it as YYYY-MM-DD",
 	},
 	digitsLost: {
-		text: (text) => `A spreadsheet has shortened this code to ${quoted(text)}. ${AS_TEXT}`,
+		text: (text) =>
+			`A spreadsheet has turned this code into the number ${quoted(text)}. ${AS_TEXT}`,
 	},
 	zerosLost: {
 		text: ({ text, known }) => `${text} looks like ${known} without its leading zeros. ${AS_TEXT}`,
 	},
 	formulaFailed: { text: (text) => `${text} is the error of a spreadsheet's formula` },
+	totalRow: {
+		text: (text) =>
+			`This looks like a row of totals. Remove it, or write '${text} if that is a code`,
+	},
 	rowRepeated: { text: ({ what, row }) => `${what} is also in row ${row}` },
 	noSuchRecord: { text: ({ noun, value }) => `There is no ${noun} ${value}` },
 	containerElsewhere: {

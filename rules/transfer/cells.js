@@ -1,5 +1,5 @@
 // Turns the cells of a row into checked values.
-import { FORMULA_ERROR, SHORTENED_NUMBER, unguarded } from "../csv.js";
+import { LEFTOVERS, unguarded } from "../csv.js";
 import { transferRefusals } from "../refusals/transfer.js";
 import { fold } from "../text.js";
 import { conventionsOf } from "./conventions.js";
@@ -9,12 +9,12 @@ const SHIFTED = Symbol("shifted");
 const isFilled = (cell) => cell.trim() !== "";
 
 function readText(cell) {
-	if (FORMULA_ERROR.test(cell)) throw transferRefusals.formulaFailed(cell);
+	if (LEFTOVERS.error.test(cell)) throw transferRefusals.formulaFailed(cell);
 	return unguarded(cell);
 }
 
 function readCode(cell) {
-	if (SHORTENED_NUMBER.test(cell)) throw transferRefusals.digitsLost(cell);
+	if (LEFTOVERS.number.test(cell)) throw transferRefusals.digitsLost(cell);
 	return readText(cell);
 }
 
@@ -33,6 +33,10 @@ function isShifted(cells, { cells: titles, columns, delimiter }) {
 		cells.slice(titles.length).some(isFilled) || (delimiter === "," && columns.some(isCutNumber))
 	);
 }
+
+/** "Total" as the key, with nothing but numbers beside it. */
+const isTotal = ([key, ...others], columns) =>
+	LEFTOVERS.total.test(key) && others.every((cell, i) => !cell || columns[i + 1].type === "number");
 
 /** A reader for the rows under `header`: `take` all of them, then `read` what it gave for each. */
 export function rowReader(header, options, faults) {
@@ -72,6 +76,10 @@ export function rowReader(header, options, faults) {
 		read(row, cells) {
 			if (cells === SHIFTED) {
 				faults.add(row, null, transferRefusals.tooManyCells(delimiter));
+				return null;
+			}
+			if (isTotal(cells, columns)) {
+				faults.add(row, columns[0].name, transferRefusals.totalRow(cells[0]));
 				return null;
 			}
 			const values = {};

@@ -69,13 +69,20 @@ test("a code that a spreadsheet has mangled never becomes a record", async () =>
 	});
 	await plant.stock(cheese, 5, { lot: "0042" });
 	const products = (row) => ["products", ["sku;name;baseUnit;barcode", row]];
-	for (const code of ["7.11E+11", "7,1172E+11"]) {
-		await assertRefused(csv.errors(...products(`A;A;pcs;${code}`)), 2, "barcode", /shortened/);
+	for (const code of ["7.11E+11", "7,1172E+11", "711719814153.0"]) {
+		await assertRefused(
+			csv.errors(...products(`A;A;pcs;${code}`)),
+			2,
+			"barcode",
+			/into the number/,
+		);
 	}
 	await assertRefused(csv.errors(...products("#N/A;A;pcs;")), 2, "sku", /formula/);
 	await assertRefused(csv.errors(...products("123;A;pcs;")), 2, "sku", /00123 without its leading/);
 	const stock = "sku,location,lot,qty\n00123,A-01,42,5";
 	await assertRefused(csv.errors("stock", stock), 2, "lot", /0042 without its leading zeros/);
+	const summed = "code,zone,sequence\nB-01,B,2\nTotal,,2";
+	await assertRefused(csv.errors("locations", summed), 3, "code", /row of totals/);
 
 	await csv.imports(...products("00123;Cheese;pcs;36000291452"));
 	assert.deepEqual(await csv.exported("products"), ["00123,Cheese,pcs,batch,036000291452,"]);
@@ -147,7 +154,7 @@ test("whatever text the records hold, their export imports again unchanged", asy
 	const [source, copy] = [await emptyPlant(), await emptyPlant()];
 	const unit = fc.constantFrom(..."ab1 ,;\"'=+-@|\t\n\r.ü€", '="', "\r\n");
 	const drawn = fc.sample(fc.string({ unit, minLength: 1 }), { seed: 3, numRuns: 60 });
-	const texts = [...drawn, "1E+5", "#N/A", '="7"', "'", "007", "7", "sku", "code"];
+	const texts = [...drawn, "1E+5", "#N/A", '="7"', "'", "007", "7", "sku", "code", "Total"];
 	const codes = new Set();
 	for (const [index, name] of texts.entries()) {
 		const code = name.replace(/[;\t\n\r]/g, "").trim();
