@@ -17,6 +17,6 @@ function refusalFor(error, request) {
 export function answerError(error, request, reply) {
 	const refusal = refusalFor(error, request);
 	if (refusal) return reply.code(refusal.status).send(refusal.toJSON());
-	request.log.error({ err: error }, "request failed");
+	request.log.error({ req: request, err: error }, "request failed");
 	return reply.code(500).send({ code: "server_error", message: "The server failed. Try again" });
 }

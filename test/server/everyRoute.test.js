@@ -1,0 +1,167 @@
+// Tries every route of the OpenAPI document with no token, each role, and another company's ids.
+// A new route fails here until ROLE_RULES says who may use it and `furnishedPlant` has its records.
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { describe, test } from "node:test";
+import { ROLES } from "../../rules/roles.js";
+import { companyRows, putBack } from "../support/companyRows.js";
+import { furnishedPlant } from "../support/furnished.js";
+import { fieldsOf, isIdField, routesOf, sampleRequest } from "../support/openApi.js";
+import { serverForSuite } from "../support/suite.js";
+
+const OPEN_ROUTES = [
+	"GET /openapi.json",
+	"GET /health",
+	"GET /companies/by-server-name/{name}",
+	"POST /auth/sign-in",
+	"POST /set-up",
+	"POST /demo-requests",
+];
+
+/** The first rule that matches names the role. They are stated here, apart from the routes' own. */
+const ROLE_RULES = [
+	[/^POST \/auth\/(sign-out|password)$/, "any"],
+	[/^GET \/(products|locations|containers|work-centers|stock-lines|working-set)(\/{id})?$/, "any"],
+	[/^POST \/registrations$/, "operator"],
+	[/^(PATCH |POST \/[\w-]+$)|\/cancel$/, "supervisor"],
+	[/ \/(memberships|movements|lot-trace|refused-actions|imports|exports)\b/, "supervisor"],
+	[/ \/production-orders\b/, "operator"],
+	[/ \/pick-orders\b/, "picker"],
+	[/ \/(containers|receipts)\b/, "handler"],
+	[/ \/counts\b/, "counter"],
+];
+
+/** Fields that a schema leaves optional, but without which the route would not look at its ids. */
+const ALSO_SENT = {
+	"POST /stock-adjustments": ["locationId"],
+	"POST /containers/{id}/move": ["locationId"],
+	"POST /production-orders/{id}/component-uses": ["locationId", ["qty", 1]],
+	"POST /production-orders/{id}/output": [["addQty", 1]],
+	"POST /production-orders/bulk": [["action", "complete"]],
+	"POST /counts": ["locationIds"],
+	"POST /counts/{id}/entries": ["locationId", ["qty", 1]],
+	"POST /counts/{id}/missing": ["lines.locationId"],
+};
+/** These are only compared with the entries or lines of the document in the path. */
+const NEVER_LOOKED_UP = ["body.tallyId", "body.alsoIds", "body.lines.id"];
+const FILE_KINDS = ["products", "locations", "stock", "production-orders", "movements"];
+const FOREIGN_MARK = "foreign";
+
+const server = await serverForSuite();
+const home = await furnishedPlant(server, "home");
+const foreign = await furnishedPlant(server, FOREIGN_MARK);
+const workers = new Map();
+for (const role of ROLES.filter((name) => name !== "supervisor")) {
+	workers.set(role, await home.member(role));
+}
+const homeRows = await companyRows(server.db, home.company.id);
+const foreignRows = await companyRows(server.db, foreign.company.id);
+const routes = routesOf(await home.get("/openapi.json"));
+
+/** A line of a document is `id` in the document's body, and `lineId` elsewhere. */
+const idAt = (plant, route, trail) =>
+	plant.valueOf(route, trail === "body.lines.id" ? "lineId" : trail.split(".").at(-1));
+
+function alsoSent(route) {
+	const entry = ([name, value]) => [`body.${name}`, value ?? idAt(home, route, name)];
+	return Object.fromEntries((ALSO_SENT[route.name] ?? []).map((field) => entry([field].flat())));
+}
+
+/** Sends one request, and then undoes it, so that each one meets the same plant. */
+async function attempt(route, token, given = {}) {
+	const { method } = route;
+	const { url, body } = sampleRequest(route, {
+		given: { ...(!given["body.parentId"] && alsoSent(route)), ...given },
+		valueOf: (name) => home.valueOf(route, name),
+	});
+	const isUpload = method === "POST" && url.includes("clientOpId");
+	const response = await fetch(server.directUrl + url, {
+		method,
+		headers: {
+			"content-type": isUpload ? "text/csv" : "application/json",
+			...(token && { authorization: `Bearer ${token}` }),
+		},
+		body: isUpload ? "code\nNEW-1\n" : JSON.stringify(body),
+	});
+	const text = await response.text();
+	if (method !== "GET" && response.ok) await putBack(server.db, homeRows);
+	return { status: response.status, text };
+}
+
+function assertNothingForeign(text, sentId) {
+	const traces = [FOREIGN_MARK, foreign.serverName, foreign.company.id, ...foreign.ids];
+	const rest = text.replaceAll(sentId, "");
+	assert.deepEqual(
+		traces.filter((trace) => rest.includes(trace)),
+		[],
+	);
+}
+
+/** Success, or a rule's refusal, shows that the request was well formed and its ids were found. */
+function assertReached({ status, text }, what) {
+	assert.ok([200, 201, 409, 422].includes(status), `${what} was not reached: ${status} ${text}`);
+	assertNothingForeign(text);
+}
+
+/** A bulk action skips an id that it does not know, and a filter matches nothing by it. */
+function isNotFound({ status, text }, trail) {
+	if (status !== 200) return status === 404;
+	const { items, skipped, done } = JSON.parse(text);
+	if (trail.startsWith("query.")) return items?.length === 0;
+	return done?.length === 0 && skipped[0].code === "not_found";
+}
+
+test("the open routes are in the document", () => {
+	assert.deepEqual(
+		OPEN_ROUTES.filter((open) => !routes.some(({ name }) => name === open)),
+		[],
+	);
+});
+
+for (const route of routes.filter(({ name }) => !OPEN_ROUTES.includes(name))) {
+	describe(route.name, () => {
+		test("needs a token", async () => {
+			for (const token of [null, randomUUID()]) {
+				assert.equal((await attempt(route, token)).status, 401);
+			}
+		});
+
+		test("needs its role", async () => {
+			const [, needed] = ROLE_RULES.find(([pattern]) => pattern.test(route.name)) ?? [];
+			assert.ok(needed, "No rule says who may use this route");
+			assertReached(await attempt(route, home.token), "The route");
+			for (const [role, { token }] of workers) {
+				const answer = await attempt(route, token);
+				if ([role, "any"].includes(needed)) assertReached(answer, `As ${role}, the route`);
+				else assert.equal(answer.status, 403, `As ${role}: ${answer.text}`);
+			}
+		});
+
+		for (const trail of fieldsOf(route).filter(isIdField)) {
+			test(`does not find another company's ${trail}`, async () => {
+				const holding = (id) => attempt(route, home.token, { [trail]: id });
+				const [ownId, foreignId] = [home, foreign].map((plant) => idAt(plant, route, trail));
+				assert.ok(ownId, `No record is known for ${trail}`);
+				assertReached(await holding(ownId), trail);
+
+				const answer = await holding(foreignId);
+				assert.equal(answer.status, (await holding(randomUUID())).status);
+				assert.ok(NEVER_LOOKED_UP.includes(trail) || isNotFound(answer, trail), answer.text);
+				assertNothingForeign(answer.text, foreignId);
+			});
+		}
+	});
+}
+
+test("no export holds anything of another company", async () => {
+	const route = routes.find(({ name }) => name === "GET /exports/{kind}");
+	for (const kind of FILE_KINDS) {
+		const { text } = await attempt(route, home.token, { "path.kind": kind });
+		assert.match(text, /home-/);
+		assertNothingForeign(text);
+	}
+});
+
+test("after all that, the other company is as it was", async () => {
+	assert.deepEqual(await companyRows(server.db, foreign.company.id), foreignRows);
+});
