@@ -108,7 +108,8 @@ export function usePickActions(order, walk, product) {
 		},
 		askToClose: () => setQuestion({ ...task, ask: "close" }),
 		async close(about) {
-			await perform("closeShort", { orderId: order.id, lineId: about.line.id });
+			const { id: lineId, locationId } = about.line;
+			await perform("closeShort", { orderId: order.id, lineId, locationId });
 			return `${about.product.name} closed short`;
 		},
 	};

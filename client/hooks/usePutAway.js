@@ -19,27 +19,23 @@ const nameIn = (view, line) => itemText(view.products.get(line.productId), line)
  * the target; "skipped" reports what a bulk store left.
  */
 export function usePutAway(receipt, lines) {
-	const [bulk, setBulk] = useState(false);
+	const [selecting, setSelecting] = useState(false);
 	const [chosen, setChosen] = useState(NOTHING);
 	const [question, setQuestion] = useState(null);
 	const pending = useMemo(() => lines.filter(isPending), [lines]);
 	const inHand = pending.filter(({ id }) => chosen.has(id));
+	const bulk = selecting || inHand.length > 1;
 
-	const toggle = useCallback(
-		(id) => {
-			clearError();
-			setChosen((before) => {
-				const next = new Set(bulk ? before : []);
-				if (before.has(id)) next.delete(id);
-				else next.add(id);
-				return next;
-			});
-		},
-		[bulk],
-	);
+	const toggle = useCallback((id) => {
+		clearError();
+		setChosen((before) => {
+			const next = new Set(before);
+			return next.delete(id) ? next : next.add(id);
+		});
+	}, []);
 
 	function takeUp({ id }) {
-		if (!chosen.has(id)) toggle(id);
+		setChosen(new Set(bulk ? chosen : []).add(id));
 		setQuestion(null);
 	}
 
@@ -81,7 +77,7 @@ export function usePutAway(receipt, lines) {
 			.map((line) => ({ id: line.id, name: nameIn(view, line), message: reasons.get(line.id) }));
 		// What was skipped is still on the cart, so it stays selected.
 		setChosen(new Set(reasons.keys()));
-		setBulk(skipped.length > 0);
+		setSelecting(skipped.length > 0);
 		setQuestion(skipped.length > 0 ? { ask: "skipped", skipped, stored } : null);
 		const goods = stored.length === 1 ? nameIn(view, stored[0]) : plural(stored.length, "line");
 		return `Stored ${goods} at ${location.code}`;
@@ -103,7 +99,7 @@ export function usePutAway(receipt, lines) {
 				: { product: scanItem, location: scanLocation },
 		toggleBulk() {
 			if (bulk) setChosen(NOTHING);
-			setBulk(!bulk);
+			setSelecting(!bulk);
 		},
 		chooseAll: () => setChosen(new Set(pending.map(({ id }) => id))),
 		askLocation: () => setQuestion({ ask: "location" }),

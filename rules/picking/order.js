@@ -38,7 +38,7 @@ export function revisePickLines(before, edited, { productOf, newId }) {
 			productId: given.productId,
 			qtyBase,
 			locationId: given.locationId ?? null,
-			...(qtyBase !== old.qtyBase && { closedAt: null, closedBy: null }),
+			...(qtyBase !== old.qtyBase && { closedAt: null, closedBy: null, closedLocationId: null }),
 		};
 	});
 }

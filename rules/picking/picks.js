@@ -88,10 +88,10 @@ export function pickLine(before, lineId, parts, context) {
 	return { order, taken };
 }
 
-/** Ends a line with less than its quantity. No stock moves. */
-export function closeShort(order, lineId, { product, userId, at }) {
+/** Ends a line with less than its quantity. No stock moves. `locationId` is where it fell short. */
+export function closeShort(order, lineId, { locationId = null }, { product, userId, at }) {
 	const line = lineOf(order, lineId);
 	if (leftToPick(line) === 0) throw warehouseRefusals.linePicked(product);
 	if (line.closedAt) throw warehouseRefusals.lineClosed(product);
-	return withLine(order, { ...line, closedAt: at, closedBy: userId });
+	return withLine(order, { ...line, closedAt: at, closedBy: userId, closedLocationId: locationId });
 }

@@ -65,7 +65,7 @@ function routedLine(line, position, suggested) {
 		...line,
 		position,
 		plannedLocationId: line.locationId,
-		locationId: shown?.locationId ?? line.locationId,
+		locationId: shown?.locationId ?? line.closedLocationId ?? line.locationId,
 		containerId: shown?.containerId ?? null,
 		suggestedLot: shown?.lot ?? null,
 		suggestedSerial: shown?.serial ?? null,

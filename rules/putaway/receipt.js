@@ -50,6 +50,7 @@ function storedLine(line, locationId, context) {
 		const [given, wanted] = [locationId, line.targetLocationId].map((id) => locationOf(id).code);
 		throw warehouseRefusals.offTarget({ given, wanted });
 	}
+	checkTracking(productOf(line), line, line.qtyBase);
 	if (line.serial && serialInStock(line)) throw stockRefusals.serialInStock(line.serial);
 	return {
 		...line,

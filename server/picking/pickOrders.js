@@ -20,8 +20,11 @@ export async function routeFacts(scope, lines) {
 	const rows = await selectIn(inStock, "productId", productIds);
 	const stock = rows.map((row) => ({ ...toLine(row), locationId: row.locationId ?? row.standsAt }));
 	const located = [...stock, ...lines, ...lines.flatMap(({ picks }) => picks)];
-	const locationIds = located.map(({ locationId }) => locationId).filter(Boolean);
-	const places = await findRecords(scope, locations, locationIds);
+	const locationIds = [
+		...located.map(({ locationId }) => locationId),
+		...lines.map(({ closedLocationId }) => closedLocationId),
+	];
+	const places = await findRecords(scope, locations, locationIds.filter(Boolean));
 	const byProduct = groupBy(stock, ({ productId }) => productId);
 	return {
 		stockOf: (productId) => byProduct.get(productId) ?? [],

@@ -87,10 +87,12 @@ async function takePick(write, params, given) {
 	return order;
 }
 
-async function closeLine(write, { params }) {
+async function closeLine(write, { params, body }) {
 	const order = await requireRecord(write, pickOrders, params.id);
 	const product = await requireRecord(write, products, lineOf(order, params.lineId).productId);
-	await saveProgress(write, pickOrders, closeShort(order, params.lineId, { ...write, product }));
+	await requireRecord(write, locations, body.locationId);
+	const closed = closeShort(order, params.lineId, body, { ...write, product });
+	await saveProgress(write, pickOrders, closed);
 	return order;
 }
 
@@ -127,6 +129,7 @@ export function pickingRoutes(app) {
 		...onLine,
 		path: "/pick-orders/:id/lines/:lineId/close",
 		summary: "Close a line short of its quantity",
+		body: { locationId: field.id.nullish() },
 		run: closeLine,
 	});
 }

@@ -1,9 +1,11 @@
 // Picking orders and receipts for tests. Each has its URL as `path`, and so has each of its lines.
-import { addDays, dayAt } from "../../rules/time.js";
+import { addDays, dayAt, isoTime } from "../../rules/time.js";
 
 let serial = 0;
 
-export const inDays = (days, timeZone = "UTC") => addDays(dayAt(Date.now(), timeZone), days);
+export const inDays = (days) => addDays(dayAt(Date.now(), "UTC"), days);
+
+export const minutesAgo = (minutes) => isoTime(Date.now() - minutes * 60_000);
 
 async function createDocument(plant, route, prefix, lines) {
 	const document = await plant.post(route, {

@@ -57,7 +57,7 @@ export default function ContainerWork({ view, container, onOpen }) {
 			icon="cube-outline"
 			title={container.code}
 			subtitle={whereabouts(view, container)}
-			scan={{ prompt: "Scan a product to add, or another container", on }}
+			scan={{ prompt: "Scan a product to add", on }}
 			footer={footer}
 		>
 			<List

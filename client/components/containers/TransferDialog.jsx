@@ -52,16 +52,17 @@ function Adding({ view, location, actions }) {
 	);
 }
 
-function Removing({ view, container, location, actions }) {
+function Removing({ view, location, actions }) {
 	const { product, lines, line } = actions.question;
 	const [key, setKey] = useState(line ? placeKey(line) : "");
 	const label = CHOICES[product.tracking];
+	const spread = lines.some(({ containerId }) => containerId !== lines[0].containerId);
 	const options = [...lines].sort(LOT_ORDERS.fefo).map((stock) => ({
 		value: placeKey(stock),
 		label: dotted(
 			stock.serial ?? stock.lot,
 			amountText(product, stock.qtyBase),
-			stock.containerId !== container.id && insideText(view, stock),
+			spread && insideText(view, stock),
 		),
 	}));
 	if (!key) options.unshift({ value: "", label: `Choose a ${label.toLowerCase()}` });

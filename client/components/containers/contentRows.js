@@ -54,11 +54,8 @@ export function nestedEntries(view, container, nested = false) {
 	const lines = view.stockLines.by("holder", holderKey({ containerId: container.id }));
 	const own = lines.sort(LOT_ORDERS.fefo).map((line) => {
 		const product = view.products.get(line.productId);
-		const detail = dotted(
-			trackingText(line) ?? product.sku,
-			expiryText(line),
-			nested && insideText(view, line),
-		);
+		const name = dotted(trackingText(line) ?? product.sku, nested && insideText(view, line));
+		const detail = line.expiry ? `${name}\n${expiryText(line)}` : name;
 		const row = { title: product.name, detail, value: amountText(product, line.qtyBase) };
 		return { key: placeKey(line), product, line, row };
 	});

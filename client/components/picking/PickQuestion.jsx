@@ -10,7 +10,7 @@ import { useOnce } from "../../hooks/useOnce";
 import { judgedNow } from "../../hooks/usePickRoute";
 import { attempt } from "../../src/stores/attempt";
 import { Chooser, Confirm, QuantityDialog } from "../layout";
-import { Banner, Txt } from "../ui";
+import { Banner, Labelled, Txt } from "../ui";
 import { dotted, expiryText, insideText, trackingText } from "../warehouse";
 
 function hasExpired(view, stock) {
@@ -90,7 +90,7 @@ function HowMuch({ view, question, actions }) {
 			subtitle={dotted(
 				replaced && product.name,
 				`${amountText(product, leftToPick(line))} to pick`,
-				`${amountText(product, total(offer))} here`,
+				`${amountText(product, total(offer))} ${(offer.length === 1 && insideText(view, first)) || "here"}`,
 			)}
 			product={product}
 			offered={offeredQty(line, offer)}
@@ -100,7 +100,11 @@ function HowMuch({ view, question, actions }) {
 			}
 		>
 			{warnings}
-			{offer.length > 1 && <Txt bold>{shares.join("\n")}</Txt>}
+			{offer.length > 1 && (
+				<Labelled label="Taken in this order">
+					<Txt bold>{shares.join("\n")}</Txt>
+				</Labelled>
+			)}
 		</QuantityDialog>
 	);
 }

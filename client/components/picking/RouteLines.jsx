@@ -42,7 +42,11 @@ export default function RouteLines({ view: { products, locations }, walk, childr
 					{...look}
 					id={line.id}
 					title={product.name}
-					detail={dotted(locations.get(line.locationId)?.code ?? "No stock", word, ...lots)}
+					detail={dotted(
+						locations.get(line.locationId)?.code ?? (isOpenLine(line) && "No stock"),
+						word,
+						...lots,
+					)}
 					value={`${line.pickedQty} of ${amountText(product, line.qtyBase)}`}
 					onChoose={isOpenLine(line) ? choose : undefined}
 				/>

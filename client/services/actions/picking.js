@@ -50,19 +50,19 @@ export const pickingActions = {
 
 	closeShort: {
 		role: "picker",
-		create(view, params) {
+		create(view, { locationId, ...params }) {
 			const { order, product, path } = lineIn(view, params);
 			return {
 				path: `${path}/close`,
-				body: {},
+				body: { locationId },
 				params,
 				label: `Close ${product.name} short on ${order.number}`,
 				touches: [order.id],
 			};
 		},
-		apply(draft, { params }, context) {
+		apply(draft, { params, body }, context) {
 			const { order, product } = lineIn(draft, params);
-			draft.put("pickOrders", closeShort(order, params.lineId, { ...context, product }));
+			draft.put("pickOrders", closeShort(order, params.lineId, body, { ...context, product }));
 		},
 	},
 };
