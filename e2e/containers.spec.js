@@ -39,7 +39,8 @@ test("Remove asks which lot, and only that lot drops", async ({ worker, plant })
 
 	await worker.tap(worker.page.getByRole("radio", { name: "Group by product" }));
 	await worker.sees("FLOUR · 2 lots");
-	await worker.sees("8 kg");
+	await worker.tap(/8 kg/);
+	await expect(lotChooser(worker)).toHaveValue("");
 });
 
 test("offline, Add takes a scanned or a chosen lot, and no more than lies loose", async ({
@@ -85,4 +86,15 @@ test("a pallet moves with its packages, and never into one of them", async ({ wo
 	await worker.sees("Package in PAL-1 at B-01");
 	await worker.seesUnsynced(0);
 	expect(await plant.list(`/stock-lines?locationId=${far.id}`)).toHaveLength(2);
+});
+
+test("a tapped line is removed from the package that holds it", async ({ worker, plant }) => {
+	const pallet = await plant.container();
+	const box = await plant.container({ code: "BOX-1", kind: "package", parentId: pallet.id });
+	const flour = await withFlour(worker, plant, pallet, { containerId: pallet.id });
+	await plant.stock(flour, 9, { lot: "L1", containerId: box.id });
+	await worker.tap(/Lot L1 · in BOX-1/);
+	await worker.keyIn(4);
+	await worker.tap("Remove");
+	await expect.poll(() => contentOf(plant, box)).toEqual({ L1: 5 });
 });

@@ -1,11 +1,13 @@
 // What scans and taps do to a container, and the question that is open about it.
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { transferEnds } from "../../rules/containers";
 import { toBaseQty } from "../../rules/quantities";
 import { warehouseRefusals } from "../../rules/refusals/warehouse";
 import { matchingLines } from "../../rules/stock";
 import { amountText, itemText } from "../../rules/wording";
 import { lineAt, linesAt, placeText } from "../services/workingSet/stock";
+import { need } from "../services/workingSet/view";
+import { attempt } from "../src/stores/attempt";
 import { perform } from "../src/stores/workStore";
 
 const TRANSFERS = {
@@ -13,41 +15,58 @@ const TRANSFERS = {
 	remove: { kind: "removeFromContainer", done: "Removed", absent: warehouseRefusals.notInside },
 };
 
+/** Where a transfer takes its stock `from`, and the `lines` there. */
+function sourceOf(view, containerId, type) {
+	const container = view.containers.get(containerId);
+	const { from } = transferEnds(type, container);
+	return { type, from, locationId: container.locationId, lines: linesAt(view, from) };
+}
+
+/** `line` is the stock line that was tapped. One that alone matches needs no choosing either. */
+function quantityQuestion(source, view, { product, lot, serial, unclear, line }) {
+	const lines = matchingLines(source.lines, { productId: product.id });
+	const wanted = { productId: product.id, lot, serial };
+	const [first, second] = matchingLines(lines, wanted);
+	if (!first) {
+		const where = placeText(view, source.from);
+		throw TRANSFERS[source.type].absent({ what: itemText(product, wanted), where });
+	}
+	const meant = line ?? (second || unclear ? null : first);
+	return { ...source, ask: "quantity", product, lines, line: meant };
+}
+
 /**
  * A question asks for the "product" among `lines` or the "quantity" of a transfer of the `type`
  * "add" or "remove", or else for the "destination" of a move.
  */
 export function useContainerActions(container) {
 	const [question, setQuestion] = useState(null);
-	const { locationId } = container;
-
-	/** `line` is the stock line that was tapped. One that alone matches needs no choosing either. */
-	function askQuantity(type, view, { product, lot, serial, unclear, line }) {
-		const { from } = transferEnds(type, container);
-		const lines = matchingLines(linesAt(view, from), { productId: product.id });
-		const wanted = { productId: product.id, lot, serial };
-		const [first, second] = matchingLines(lines, wanted);
-		if (!first) {
-			throw TRANSFERS[type].absent({
-				what: itemText(product, wanted),
-				where: placeText(view, from),
-			});
-		}
-		const meant = line ?? (second || unclear ? null : first);
-		setQuestion({ ask: "quantity", type, locationId, product, lines, line: meant });
-	}
+	const { id } = container;
+	const askQuantity = useCallback(
+		(type, view, label) => setQuestion(quantityQuestion(sourceOf(view, id, type), view, label)),
+		[id],
+	);
+	const removeRow = useCallback(
+		(key) =>
+			attempt((view) => {
+				const line = view.stockLines.get(key);
+				const product = need(view.products, line?.productId ?? key, "Stock line");
+				askQuantity("remove", view, { product, line });
+			}),
+		[askQuantity],
+	);
 
 	return {
 		question,
 		dismiss: () => setQuestion(null),
 		askQuantity,
+		removeRow,
 		askDestination: () => setQuestion({ ask: "destination" }),
 
 		askProduct(type, view) {
-			const lines = linesAt(view, transferEnds(type, container).from);
-			const [productId, another] = new Set(lines.map((line) => line.productId));
-			if (type === "add" || another || !productId)
-				setQuestion({ ask: "product", type, locationId, lines });
+			const source = sourceOf(view, id, type);
+			const [productId, another] = new Set(source.lines.map((line) => line.productId));
+			if (type === "add" || another || !productId) setQuestion({ ...source, ask: "product" });
 			else askQuantity(type, view, { product: view.products.get(productId) });
 		},
 

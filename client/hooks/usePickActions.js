@@ -1,5 +1,5 @@
 // What scans and taps do to the line in hand, and the question that is open about it.
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { bestFirst, contentOffer, isSuggested, partsOf } from "../../rules/picking/offers";
 import {
 	checkNotPicked,
@@ -33,6 +33,10 @@ export function usePickActions(order, walk, product) {
 	const { line, locationId, settings } = walk;
 	const [question, setQuestion] = useState(null);
 	const task = { line, product, locationId };
+	const askToClose = useCallback(
+		() => setQuestion({ ask: "close", line, product }),
+		[line, product],
+	);
 
 	function locationIn(view) {
 		if (!locationId) throw warehouseRefusals.locationFirst();
@@ -106,7 +110,7 @@ export function usePickActions(order, walk, product) {
 			if (about.offer.length > 1) setQuestion({ ...about, ask: "item" });
 			else askQuantity(view, about);
 		},
-		askToClose: () => setQuestion({ ...task, ask: "close" }),
+		askToClose,
 		async close(about) {
 			const { id: lineId, locationId } = about.line;
 			await perform("closeShort", { orderId: order.id, lineId, locationId });

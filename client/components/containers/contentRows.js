@@ -49,7 +49,7 @@ export function productEntries(view, lines) {
 	return sortedBy(entries, ({ product }) => product.name);
 }
 
-/** The container's own lines as `{key, product, line, row}`, then each package and what it holds. */
+/** The container's own lines as `{key, product, row}`, then each package and what it holds. */
 export function nestedEntries(view, container, nested = false) {
 	const lines = view.stockLines.by("holder", holderKey({ containerId: container.id }));
 	const own = lines.sort(LOT_ORDERS.fefo).map((line) => {
@@ -57,7 +57,7 @@ export function nestedEntries(view, container, nested = false) {
 		const name = dotted(trackingText(line) ?? product.sku, nested && insideText(view, line));
 		const detail = line.expiry ? `${name}\n${expiryText(line)}` : name;
 		const row = { title: product.name, detail, value: amountText(product, line.qtyBase) };
-		return { key: placeKey(line), product, line, row };
+		return { key: placeKey(line), product, row };
 	});
 	return [
 		...sortedBy(own, ({ product }) => product.name),

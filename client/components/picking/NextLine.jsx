@@ -1,11 +1,13 @@
 // The line in hand: where to go, what to take and how much.
 import { leftToPick } from "../../../rules/picking/order";
 import { amountText } from "../../../rules/wording";
+import { attempt } from "../../src/stores/attempt";
 import { Banner, Button, Card, Icon, Pill, Stack, Txt } from "../ui";
 import { dotted, expiryText, insideText, trackingText } from "../warehouse";
 
-export default function NextLine({ view, walk, product, onSkip, onCloseShort }) {
+export default function NextLine({ view, walk, onCloseShort }) {
 	const { line, locationId } = walk;
+	const product = view.products.get(line.productId);
 	const location = view.locations.get(locationId ?? line.locationId);
 	const elsewhere = location?.id !== line.locationId && view.locations.get(line.locationId);
 	const suggestion = dotted(
@@ -44,7 +46,12 @@ export default function NextLine({ view, walk, product, onSkip, onCloseShort }) 
 				<Banner tone="warn" text="No stock to suggest" detail="Skip the line, or close it short." />
 			)}
 			<Stack row align="stretch">
-				<Button grow title="Skip" why={walk.linesLeft === 1 && "Last line"} onPress={onSkip} />
+				<Button
+					grow
+					title="Skip"
+					why={walk.linesLeft === 1 && "Last line"}
+					onPress={() => attempt(walk.skip)}
+				/>
 				<Button grow title="Close short" onPress={onCloseShort} />
 			</Stack>
 		</Card>

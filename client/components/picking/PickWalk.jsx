@@ -1,28 +1,14 @@
 // Picking one order: the line in hand, the rest of the route, and what to scan next.
 import { useNavigation } from "@react-navigation/native";
-import { isOpenLine } from "../../../rules/picking/order";
 import { plural } from "../../../rules/text";
 import { usePickActions } from "../../hooks/usePickActions";
 import { usePickWalk } from "../../hooks/usePickWalk";
 import { attempt } from "../../src/stores/attempt";
 import { Screen } from "../layout";
-import { Button, Empty } from "../ui";
+import { Button } from "../ui";
 import { dotted } from "../warehouse";
-import NextLine from "./NextLine";
 import PickQuestion from "./PickQuestion";
 import RouteLines from "./RouteLines";
-
-function endOfRoute({ lines }, zone) {
-	const elsewhere = lines.filter(isOpenLine).length;
-	if (elsewhere > 0) {
-		return {
-			title: `Nothing left in ${zone}`,
-			hint: `${plural(elsewhere, "line")} left outside this zone. Route settings has the others.`,
-		};
-	}
-	const short = lines.filter((line) => line.pickedQty < line.qtyBase).length;
-	return { title: "Picking finished", hint: short > 0 && `${plural(short, "line")} closed short.` };
-}
 
 export default function PickWalk({ view, order }) {
 	const navigation = useNavigation();
@@ -66,19 +52,7 @@ export default function PickWalk({ view, order }) {
 			scan={{ prompt, on: { ...(line && actions.on), pickOrder } }}
 			footer={button.title && <Button main {...button} />}
 		>
-			<RouteLines view={view} walk={walk}>
-				{line ? (
-					<NextLine
-						view={view}
-						walk={walk}
-						product={product}
-						onSkip={() => attempt(walk.skip)}
-						onCloseShort={actions.askToClose}
-					/>
-				) : (
-					<Empty icon="checkmark-done-outline" {...endOfRoute(order, settings.zone)} />
-				)}
-			</RouteLines>
+			<RouteLines view={view} order={order} walk={walk} onCloseShort={actions.askToClose} />
 			<PickQuestion view={view} actions={actions} />
 		</Screen>
 	);

@@ -1,12 +1,14 @@
-// Every line of a route. On a phone its children scroll above it, and on a tablet they stand beside.
-import { useCallback, useEffect, useRef } from "react";
+// The line in hand above every line of its route, or on a tablet beside them.
+import { memo, useCallback, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import { isOpenLine } from "../../../rules/picking/order";
+import { plural } from "../../../rules/text";
 import { amountText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
 import { themedStyles, useIsTablet } from "../../hooks/useLook";
-import { List, Stack } from "../ui";
+import { Empty, List, Stack } from "../ui";
 import { dotted, LineRow, trackingText } from "../warehouse";
+import NextLine from "./NextLine";
 
 const LOOKS = {
 	inHand: { icon: "arrow-forward-circle", tone: "amber" },
@@ -22,7 +24,20 @@ function lookOf(line, inHandId, skipped) {
 	return skipped.includes(line.id) ? LOOKS.skipped : LOOKS.waiting;
 }
 
-export default function RouteLines({ view: { products, locations }, walk, children }) {
+function endOfRoute({ lines }, zone) {
+	const elsewhere = lines.filter(isOpenLine).length;
+	if (elsewhere > 0) {
+		return {
+			title: `Nothing left in ${zone}`,
+			hint: `${plural(elsewhere, "line")} left outside this zone. Route settings has the others.`,
+		};
+	}
+	const short = lines.filter((line) => line.pickedQty < line.qtyBase).length;
+	return { title: "Picking finished", hint: short > 0 && `${plural(short, "line")} closed short.` };
+}
+
+function RouteLines({ view, order, walk, onCloseShort }) {
+	const { products, locations } = view;
 	const styles = useStyles();
 	const tablet = useIsTablet();
 	const { route, skipped, choose } = walk;
@@ -55,7 +70,15 @@ export default function RouteLines({ view: { products, locations }, walk, childr
 		[products, locations, inHandId, skipped, choose],
 	);
 
-	const lead = <Stack style={styles.lead}>{children}</Stack>;
+	const lead = (
+		<Stack style={styles.lead}>
+			{walk.line ? (
+				<NextLine view={view} walk={walk} onCloseShort={onCloseShort} />
+			) : (
+				<Empty icon="checkmark-done-outline" {...endOfRoute(order, walk.settings.zone)} />
+			)}
+		</Stack>
+	);
 	return (
 		<Stack row grow gap="none" align="stretch">
 			{tablet && <ScrollView style={styles.beside}>{lead}</ScrollView>}
@@ -72,6 +95,8 @@ export default function RouteLines({ view: { products, locations }, walk, childr
 		</Stack>
 	);
 }
+
+export default memo(RouteLines);
 
 const useStyles = themedStyles(({ colors }) => ({
 	lead: { padding: SPACE.md },
