@@ -4,6 +4,7 @@ import { unitWeightOf } from "../../rules/counts/sample";
 import { entryOf } from "../../rules/counts/tally";
 import { outcomeOf } from "../../rules/refusal";
 import { countEntrySchema } from "../../rules/schemas/counts";
+import { sameText } from "../../rules/text";
 import { kgPerUnit } from "../../rules/weights";
 import { countLineAt } from "../services/counting/lines";
 import {
@@ -30,12 +31,16 @@ function whatIsLacking({ product, byWeight, typed, scale, unitWeightKg }) {
 	return scale.reading ? null : "Scan the scale";
 }
 
-/** `task` is `{place, unmarked?, offered?, expiry?}`. `onDone` follows an entry that ends it. */
+/**
+ * `task` is `{place, unmarked?, offered?, expiry?, containers?}`, the last as `useShelf` gives them.
+ * `onDone` follows an entry that ends the task.
+ */
 export function useLineEntry(count, task, onDone) {
-	const { place, expiry } = task;
+	const { place, expiry, containers } = task;
 	const view = useView();
 	const once = useOnce();
 	const product = view.products.get(place.productId);
+	const trackedBy = { batch: "lot", serial: "serial" }[product.tracking];
 	const typed = useTypedQty(product.baseUnit, task.offered);
 	const scale = useScaleReading();
 	const [sample, setSample] = useState(null);
@@ -51,13 +56,14 @@ export function useLineEntry(count, task, onDone) {
 	const body = line && {
 		...seenAt(line, place.locationId),
 		...(byWeight ? { ...scale.body, unitWeightKg } : { qty: typed.qty, unitCode: typed.unitCode }),
-		expiry,
+		expiry: sameText(line.lot, place.lot) ? expiry : null,
+		carrierId: containers?.get(line.containerId)?.carrierId,
 		unmarked: options.includes("unmarked"),
 		note: options.includes("note") ? fields.note : null,
 	};
 	const lacking = line
 		? whatIsLacking({ product, byWeight, typed, scale, unitWeightKg })
-		: `Name the ${product.tracking === "serial" ? "serial" : "lot"}`;
+		: `Name the ${trackedBy}`;
 	const { value: entry, refusal } = lacking
 		? {}
 		: outcomeOf(() => entryOf(count, product, body, {}));
@@ -77,6 +83,7 @@ export function useLineEntry(count, task, onDone) {
 
 	return {
 		product,
+		trackedBy,
 		line,
 		form,
 		typed,

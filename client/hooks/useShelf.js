@@ -8,7 +8,10 @@ import { inShelfOrder, linesMatching } from "../services/counting/rows";
 import { childrenIn } from "../services/workingSet/stock";
 import { useView } from "./useWork";
 
-/** `lines` are all of the location's, `inReach` those of the open `container`, if there is one. */
+/**
+ * `lines` are all of the location's, and `inReach` those of the open `container`, if there is one.
+ * `containers` are those that stand here, by id. A stray one has the `carrierId` that it came with.
+ */
 export function useShelf(count, locationId, firstContainerId = null) {
 	const view = useView();
 	const [containerId, openContainer] = useState(firstContainerId);
@@ -21,14 +24,18 @@ export function useShelf(count, locationId, firstContainerId = null) {
 		const all = shelfLines(view, count, locationId, foundIds);
 		const lines = inShelfOrder(view, isCountOpen(count) ? all : all.filter(isCounted));
 		const opened = new Set(familyAt(containerId).map(({ id }) => id));
-		const containers = new Set([
-			...view.containers.by("location", locationId),
-			...foundIds.flatMap(familyAt),
-		]);
+		const containers = new Map(
+			view.containers.by("location", locationId).map((one) => [one.id, one]),
+		);
+		for (const carrierId of foundIds) {
+			for (const member of familyAt(carrierId)) {
+				if (member.locationId !== locationId) containers.set(member.id, { ...member, carrierId });
+			}
+		}
 		return {
 			lines,
 			inReach: opened.size > 0 ? lines.filter((line) => opened.has(line.containerId)) : lines,
-			containers: [...containers].filter(({ archived }) => !archived),
+			containers,
 		};
 	}, [view, count, locationId, containerId]);
 	const shown = useMemo(() => linesMatching(view, shelf.inReach, query), [view, shelf, query]);

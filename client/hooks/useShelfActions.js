@@ -41,12 +41,20 @@ export function useShelfActions(shelf) {
 	const close = () => setQuestion(null);
 	const here = (place) => seenAt(place, locationId);
 
-	/** For a product found by search, whose lot and container the counter can still change. */
-	function openProduct(product, { unmarked, unclear }) {
-		const [line = { containerId }, other] = linesMeant(inReach, { product }, containerId);
-		const lot = product.tracking === "batch" && !other && !unclear && line.lot;
-		const place = here({ productId: product.id, containerId: line.containerId, lot });
-		ask("line", { place, unmarked, isNew: true });
+	/** For an added product, whose lot, serial and container the counter can still change. */
+	function openProduct({ unmarked, ...match }) {
+		const { product, serial, unclear } = match;
+		checkInScope(count, { product });
+		const [line = { containerId }, other] = linesMeant(inReach, match, containerId);
+		const lot = match.lot || (product.tracking === "batch" && !other && !unclear && line.lot);
+		const place = here({ productId: product.id, containerId: line.containerId, lot, serial });
+		ask("line", {
+			place,
+			unmarked,
+			expiry: match.lot && match.expiry,
+			offered: match.count,
+			isNew: true,
+		});
 	}
 
 	/** Counts what one scan stands for on a place, or asks when that is not plain. */
@@ -61,6 +69,7 @@ export function useShelfActions(shelf) {
 			...here(line),
 			...onTopOf(line),
 			...amount,
+			carrierId: shelf.containers.get(line.containerId)?.carrierId,
 			...facts,
 		});
 	}
@@ -70,7 +79,7 @@ export function useShelfActions(shelf) {
 		checkInScope(count, { product });
 		const lines = linesMeant(inReach, match, containerId);
 		const unnamed = { batch: !lot && lines.length === 0, serial: !serial }[product.tracking];
-		if (unclear || unnamed) return openProduct(product, { unclear });
+		if (unclear || unnamed) return openProduct(match);
 		if (lines.length > 1) return ask("which", { match, lines });
 		return countScan(match, lines[0] ?? { productId: product.id, containerId, lot, serial }, view);
 	}
@@ -82,9 +91,7 @@ export function useShelfActions(shelf) {
 	}
 
 	const scanContainer = ({ container }) =>
-		shelf.containers.some(({ id }) => id === container.id)
-			? openContainer(container)
-			: ask("stray", { container });
+		shelf.containers.has(container.id) ? openContainer(container) : ask("stray", { container });
 
 	async function finish(view, missing = []) {
 		await markMissing(count, locationId, missing);

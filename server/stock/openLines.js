@@ -7,6 +7,8 @@ import { newId } from "../db/ids.js";
 import { serialKey } from "./lines.js";
 
 const SAVED_COLUMNS = ["qty", "expiry", "receivedAt", "observedAt", "rev"];
+const INHERITED = ["lot", "expiry", "receivedAt"];
+const LOTS_A_QUERY = 100;
 
 const allLines = (db) => db.selectFrom("stockLines").selectAll();
 const lotOf = (row) => `${row.productId};${row.lotKey}`;
@@ -29,29 +31,35 @@ function emptyRow(write, place) {
 	};
 }
 
-/** A lot's spelling, expiry and age are the same wherever it lies, so a new line inherits them. */
+/**
+ * A lot's spelling, expiry and age are the same wherever it lies, so a new line inherits them.
+ * Gives the lots that no stored line has.
+ */
 async function inheritLots(db, fresh) {
-	const lots = new Map();
-	const withLot = fresh.filter((row) => row.lot);
-	for (let i = 0; i < withLot.length; i += 100) {
-		const chunk = withLot.slice(i, i + 100);
-		const sameProducts = allLines(db).where(
-			"productId",
-			"in",
-			chunk.map((row) => row.productId),
-		);
-		const known = await selectIn(
-			sameProducts,
-			"lotKey",
-			chunk.map((row) => row.lotKey),
-		);
-		for (const row of known) lots.set(lotOf(row), row);
+	const byLot = groupBy(
+		fresh.filter((row) => row.lot),
+		lotOf,
+	);
+	const firsts = [...byLot.values()].map(([first]) => first);
+	const storedLots = db
+		.selectFrom("stockLines")
+		.select(["productId", "lotKey"])
+		.select(({ fn }) => INHERITED.map((column) => fn.min(column).as(column)))
+		.groupBy(["productId", "lotKey"]);
+	const known = new Map();
+	for (let i = 0; i < firsts.length; i += LOTS_A_QUERY) {
+		const column = (name) => [
+			...new Set(firsts.slice(i, i + LOTS_A_QUERY).map((row) => row[name])),
+		];
+		const ofProducts = storedLots.where("productId", "in", column("productId"));
+		for (const lot of await selectIn(ofProducts, "lotKey", column("lotKey")))
+			known.set(lotOf(lot), lot);
 	}
-	for (const row of withLot) {
-		if (!lots.has(lotOf(row))) lots.set(lotOf(row), row);
-		const { lot, expiry, receivedAt } = lots.get(lotOf(row));
-		Object.assign(row, { lot, expiry, receivedAt });
+	for (const [key, rows] of byLot) {
+		const { lot, expiry, receivedAt } = known.get(key) ?? rows[0];
+		for (const row of rows) Object.assign(row, { lot, expiry, receivedAt });
 	}
+	return new Set([...byLot.keys()].filter((key) => !known.has(key)));
 }
 
 async function checkSerials(db, rows) {
@@ -73,7 +81,7 @@ export async function openLines(write, places) {
 		fresh.push(emptyRow(write, place));
 		rows.set(fresh.at(-1).key, fresh.at(-1));
 	}
-	await inheritLots(db, fresh);
+	const newLots = await inheritLots(db, fresh);
 	const expiries = new Map();
 
 	return {
@@ -86,10 +94,15 @@ export async function openLines(write, places) {
 		},
 
 		async save() {
-			const changed = [...rows.values()].map((row) => ({ ...row, rev }));
+			const changed = [...rows.values()].map((row) => ({
+				...row,
+				expiry: expiries.get(lotOf(row))?.expiry ?? row.expiry,
+				rev,
+			}));
 			await upsertAll(db, "stockLines", changed, SAVED_COLUMNS);
+			const alsoElsewhere = [...expiries.values()].filter(({ row }) => !newLots.has(lotOf(row)));
 			const byDateAndProduct = ({ row, expiry }) => expiry + row.productId;
-			for (const group of groupBy(expiries.values(), byDateAndProduct).values()) {
+			for (const group of groupBy(alsoElsewhere, byDateAndProduct).values()) {
 				const [{ row, expiry }] = group;
 				const lines = db.updateTable("stockLines").set({ expiry, rev });
 				const lotKeys = group.map((lot) => lot.row.lotKey);

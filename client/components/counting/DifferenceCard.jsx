@@ -18,26 +18,21 @@ export default function DifferenceCard({ line, onPress }) {
 	const tone = line.recount ? "rose" : isLarge(line) ? "amber" : "slate";
 	return (
 		<Card tone={tone} onPress={onPress}>
-			<Stack row align="flex-start">
-				<Stack grow gap="none">
-					<Txt bold>{itemText(product, line)}</Txt>
-					<Txt size="small" tone="soft">
-						{joined(product.sku, whereText(view, line), countersText(view, line.entries))}
-					</Txt>
-				</Stack>
-				{!line.skipped && (
-					<Stack gap="none" align="flex-end">
-						<Txt bold size="strong" tone={tone === "slate" ? "text" : tone}>
-							{amountText(product, signed(line.differenceQty))}
-						</Txt>
-						<Txt size="small" tone="soft">
-							{pctText(line)}
-						</Txt>
-					</Stack>
-				)}
+			<Stack gap="none">
+				<Txt bold>{itemText(product, line)}</Txt>
+				<Txt size="small" tone="soft">
+					{joined(product.sku, whereText(view, line), countersText(view, line.entries))}
+				</Txt>
+				<Txt>
+					{joined(`Expected ${line.expectedQty}, counted ${line.countedQty}`, pctText(line))}
+				</Txt>
 			</Stack>
 			<Stack row wrap>
-				<Txt>{`Expected ${line.expectedQty}, counted ${line.countedQty}`}</Txt>
+				{!line.skipped && (
+					<Txt bold size="title" tone={tone === "slate" ? "text" : tone}>
+						{amountText(product, signed(line.differenceQty))}
+					</Txt>
+				)}
 				{isLarge(line) && <Pill text={`Over ${LARGE_PCT}%`} />}
 				{line.estimated && <Pill tone="sky" text="Estimated" />}
 			</Stack>

@@ -23,7 +23,7 @@ const MARKS = [
 const MOVED = "Stock has moved since. Count it all again";
 
 /** While nothing is entered, the next product or shelf can be scanned straight away. */
-function scanFor(entry, nextScans) {
+function scanFor(entry, { isNew }, nextScans) {
 	const { scale, byWeight, options, setOptions, product } = entry;
 	function keepEntry() {
 		throw deviceRefusals.noScanHere();
@@ -31,6 +31,7 @@ function scanFor(entry, nextScans) {
 	const on = Object.fromEntries(
 		Object.entries(nextScans).map(([kind, handle]) => [kind, entry.isUnsaved ? keepEntry : handle]),
 	);
+	if (isNew && entry.trackedBy) on.text = (text) => entry.form.setFieldValue(entry.trackedBy, text);
 	if (product.tracking === "serial") return { prompt: "Scan its serial", on };
 	on.scale = (match) => {
 		scale.take(match);
@@ -38,14 +39,14 @@ function scanFor(entry, nextScans) {
 	};
 	return byWeight
 		? { prompt: "Scan the scale with all of it on", on: { ...on, container: scale.takeVessel } }
-		: { prompt: "Type it, or scan the scale", on };
+		: { prompt: "Type, or scan a scale", on };
 }
 
 /**
  * `task` is as for `useLineEntry`. With `isNew` its lot and container can still be chosen.
  * With `isRecount` the entry is meant to replace the tally, and a `warning` may say why.
  */
-export default function LineDialog({ count, task, containers, nextScans = {}, onClose }) {
+export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 	const view = useView();
 	const entry = useLineEntry(count, task, onClose);
 	const [asking, setAsking] = useState(null);
@@ -58,8 +59,8 @@ export default function LineDialog({ count, task, containers, nextScans = {}, on
 	return (
 		<Dialog
 			title={task.isNew ? product.name : itemText(product, task.place)}
-			subtitle={joined(whereText(view, entry.form.values), expected)}
-			scan={scanFor(entry, nextScans)}
+			subtitle={joined(product.sku, whereText(view, entry.form.values), expected)}
+			scan={scanFor(entry, task, nextScans)}
 			footer={
 				<LineButtons
 					entry={entry}
@@ -70,7 +71,7 @@ export default function LineDialog({ count, task, containers, nextScans = {}, on
 			onClose={() => (entry.isUnsaved ? setAsking("discard") : onClose())}
 		>
 			{Boolean(warning) && <Banner tone="warn" text={warning} />}
-			{task.isNew && <PlaceFields product={product} containers={containers} form={entry.form} />}
+			{task.isNew && <PlaceFields entry={entry} containers={task.containers} />}
 			{counted && (
 				<Card flush>
 					<Row

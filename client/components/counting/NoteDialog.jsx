@@ -25,8 +25,8 @@ export default function NoteDialog({ shelf: { count, locationId }, actions: { cl
 	});
 	return (
 		<Dialog
-			title="Note for the supervisor"
-			subtitle="It shows in the review. Stock does not change."
+			title="Not identified"
+			subtitle="The supervisor gets your note. Stock does not change."
 			footer={<Button main title="Save note" onPress={form.submitForm} />}
 			onClose={() => (form.dirty ? setDiscarding(true) : close())}
 		>

@@ -5,9 +5,9 @@ import { Select } from "../ui";
 
 const LOOSE = { value: "", label: "Loose on the shelf" };
 
-export default function PlaceFields({ product, containers, form }) {
-	const name = product.tracking === "serial" ? "serial" : "lot";
-	const holders = containers
+export default function PlaceFields({ entry: { product, form, trackedBy: name }, containers }) {
+	const holders = [...containers.values()]
+		.filter(({ archived }) => !archived)
 		.map(({ id, code }) => ({ value: id, label: `In ${code}` }))
 		.sort((a, b) => ascending(sortable(a.label), sortable(b.label)));
 	return (

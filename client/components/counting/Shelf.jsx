@@ -24,11 +24,10 @@ function WorkButtons({ shelf, actions }) {
 	return (
 		<Stack>
 			<Stack row align="stretch">
-				<Button grow title="Add item" icon="add" onPress={() => actions.ask("product")} />
+				<Button grow title="Add item" onPress={() => actions.ask("product")} />
 				<Button
 					grow
 					title="Unmarked item"
-					icon="search"
 					onPress={() => actions.ask("product", { unmarked: true })}
 				/>
 			</Stack>
@@ -88,7 +87,7 @@ export default function Shelf({ count, location, containerId }) {
 		},
 	};
 	const scan = open
-		? { prompt: "Tap a product, or scan it", on: { product: null, ...on, ...actions.on } }
+		? { prompt: "Tap or scan an item", on: { product: null, ...on, ...actions.on } }
 		: { prompt: "Scan another location", on };
 	const buttons = selecting ? (
 		<SelectionButtons shelf={shelf} ticks={ticks} onDone={toggleSelecting} />

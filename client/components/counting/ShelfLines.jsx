@@ -39,14 +39,12 @@ function Extras({ shelf, actions }) {
 			{isCountOpen(shelf.count) && (
 				<Stack style={TOOLS}>
 					<Button
-						tone="soft"
 						title="Something I can't identify"
 						icon="help-circle-outline"
 						onPress={() => actions.ask("note")}
 					/>
 					{view.containers.all().length > 0 && (
 						<Button
-							tone="soft"
 							title="Count in a container"
 							icon="cube-outline"
 							onPress={() => actions.ask("container")}
@@ -72,7 +70,12 @@ export default function ShelfLines({ shelf, actions, ticks }) {
 						</Banner>
 					)}
 					{searches && (
-						<SearchBox label="Find on this shelf" value={query} onChange={shelf.setQuery} />
+						<SearchBox
+							scans={false}
+							label="Find on this shelf"
+							value={query}
+							onChange={shelf.setQuery}
+						/>
 					)}
 				</Stack>
 			)}

@@ -22,7 +22,9 @@ function WhichProduct({ shelf: { count, lines }, actions, question: { unmarked }
 			firstIds={firstIds}
 			onlyIds={count.productIds.length > 0 ? count.productIds : undefined}
 			scan={
-				unmarked ? undefined : { prompt: "Scan it, or search", on: { product: actions.on.product } }
+				unmarked
+					? undefined
+					: { prompt: "Scan it, or search", on: { product: actions.openProduct } }
 			}
 			footer={
 				unmarked && (
@@ -33,7 +35,7 @@ function WhichProduct({ shelf: { count, lines }, actions, question: { unmarked }
 					/>
 				)
 			}
-			onChoose={(product) => actions.openProduct(product, { unmarked })}
+			onChoose={(product) => actions.openProduct({ product, unmarked })}
 			onClose={actions.close}
 		/>
 	);
@@ -51,7 +53,7 @@ function WhichLine({ shelf, actions, question: { match, lines } }) {
 			footer={
 				<Button
 					title="None of these"
-					onPress={() => actions.openProduct(product, { unclear: true })}
+					onPress={() => actions.openProduct({ product, unclear: true })}
 				/>
 			}
 			onChoose={(line) => once((latest) => actions.countScan(match, line, latest))}
@@ -115,8 +117,7 @@ function Line({ shelf: { count, containers }, actions, question, scans }) {
 		return (
 			<LineDialog
 				count={count}
-				task={question}
-				containers={containers}
+				task={{ ...question, containers }}
 				nextScans={scans}
 				onClose={actions.close}
 			/>

@@ -21,7 +21,7 @@ export default function CountScreen({ navigation, route }) {
 			list
 			icon="clipboard-outline"
 			title={count.code}
-			scan={{ prompt: "Tap a location, or scan it", on }}
+			scan={{ prompt: "Tap or scan a location", on }}
 			footer={
 				<Button main title={title} onPress={() => navigation.navigate("CountReview", { id })} />
 			}

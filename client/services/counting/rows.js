@@ -8,7 +8,7 @@ import { misfitOf, searchText, typedWords } from "../search/words.js";
 import { countedText, joined, signed } from "./words.js";
 
 const STATES = {
-	blank: { icon: "radio-button-off-outline", tone: "soft" },
+	blank: { icon: "ellipsis-horizontal-circle-outline", tone: "soft" },
 	missing: { icon: "close-circle", tone: "rose" },
 	agrees: { icon: "checkmark-circle", tone: "emerald" },
 	differs: { icon: "alert-circle", tone: "amber" },

@@ -11,8 +11,7 @@ export const joined = (...parts) => parts.filter(Boolean).join(" · ");
 
 export const signed = (number) => (number > 0 ? `+${number}` : String(number).replace("-", "−"));
 
-export const pctText = (line) =>
-	differencePct(line) === null ? "not expected" : `${signed(differencePct(line))}%`;
+export const pctText = (line) => differencePct(line) && `${signed(differencePct(line))}%`;
 
 export const progressText = ({ done, of }) =>
 	of === 0 ? "Nothing expected" : `${done} of ${of} counted`;
