@@ -21,9 +21,13 @@ function lotsInContainer(view, containerId) {
 	return [...lots.values()];
 }
 
-function stockBy(view, { containerId, locationId, productId }) {
+function stockBy(view, clues) {
+	const { containerId, locationId, productId } = clues;
 	if (containerId) return lotsInContainer(view, containerId);
-	return locationId ? linesAtLocation(view, locationId) : view.stockLines.by("product", productId);
+	if (!locationId) return view.stockLines.by("product", productId);
+	// A location with a product means its loose stock, where there is any.
+	const loose = matchingLines(linesAt(view, { locationId }), clues);
+	return loose.length > 0 ? loose : linesAtLocation(view, locationId);
 }
 
 /**

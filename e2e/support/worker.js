@@ -19,6 +19,7 @@ export function workerAt(page, server) {
 		button: (name) => page.getByRole("button", { name, exact: true }).last(),
 		text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }).last(),
 		sees: (text) => expect(worker.text(text)).toBeVisible(),
+		seesNo: (text) => expect(worker.text(text)).toHaveCount(0),
 		seesError: (text) => expect(page.getByRole("alert").filter({ hasText: text })).toBeVisible(),
 		seesUnsynced: (count) =>
 			expect(worker.button(new RegExp(`^Unsynced actions: ${count}\\b`))).toBeVisible(),
@@ -47,11 +48,15 @@ export function workerAt(page, server) {
 
 		open: (path = "") => page.goto(`${server.url}/app/${path}`),
 
+		async enterServer(serverName) {
+			await worker.fill("Server name", serverName);
+			await worker.button("Continue").click();
+		},
+
 		/** Signs in through the screens, as a member from test/support/plant.js. */
 		async signIn({ serverName, email }, password = PASSWORD) {
 			await worker.open("server");
-			await worker.fill("Server name", serverName);
-			await worker.button("Continue").click();
+			await worker.enterServer(serverName);
 			await worker.fill("E-mail", email);
 			await worker.fill("Password", password);
 			await worker.button("Sign in").click();

@@ -24,9 +24,15 @@ export default function Banner({ tone: kind, text, detail, children }) {
 		backgroundColor: tint,
 	};
 	return (
-		<Stack row role={role} aria-live={kind === "bad" ? "assertive" : "polite"} style={frame}>
+		<Stack row style={frame}>
 			<Icon name={icon} size={24} tone={tone} />
-			<Stack grow gap="none">
+			<Stack
+				grow
+				gap="none"
+				accessible
+				role={role}
+				aria-live={kind === "bad" ? "assertive" : "polite"}
+			>
 				<Txt bold>{text}</Txt>
 				{Boolean(detail) && <Txt size="small">{detail}</Txt>}
 			</Stack>

@@ -13,7 +13,7 @@ import {
 	retryDelay,
 } from "./decisions.js";
 
-const POLL_MS = 15_000;
+const POLL_MS = { withHints: 15_000, without: 3000 };
 const FETCH_AFTER_SEND_MS = 300;
 const SAVE_AFTER_MS = 500;
 const FETCH_TIMEOUT_MS = 120_000;
@@ -25,7 +25,8 @@ const skippedIn = (answer) => (answer.skipped?.length > 0 ? answer.skipped : und
 
 /**
  * `onOnline(isOnline)` follows the connection, and `onNews(action)` hears of an action that the
- * server refused or did only in part. With `fetches: false` the queue is only sent.
+ * server refused or did only in part. It polls more often unless `hasHints()`. With
+ * `fetches: false` the queue is only sent.
  */
 export function startSync({
 	session,
@@ -35,6 +36,7 @@ export function startSync({
 	queryClient,
 	onOnline = () => {},
 	onNews = () => {},
+	hasHints = () => true,
 	fetches = true,
 }) {
 	const onTheLine = oneAtATime();
@@ -142,7 +144,7 @@ export function startSync({
 				queryClient.fetchQuery({ ...query, staleTime: 0, retry: false }),
 			);
 			cancel("poll");
-			later("poll", answered ? POLL_MS : POLL_MS / 5, refresh);
+			later("poll", answered && hasHints() ? POLL_MS.withHints : POLL_MS.without, refresh);
 			return answered;
 		});
 		return waitingFetch;

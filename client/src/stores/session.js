@@ -41,6 +41,7 @@ async function startWork(session) {
 		queryClient,
 		onOnline: (online) => set({ online }),
 		onNews: tellNews,
+		hasHints: () => useWorkStore.getState().live,
 	});
 	const hints = listenForHints(session, {
 		onHint: sync.refresh,

@@ -1,0 +1,163 @@
+// Work without a connection, and what becomes of it.
+import { openRunningOrder } from "../test/support/acceptance.js";
+import { expect, test } from "./support/fixtures.js";
+
+/** Opens a running order that needs 4 bolts, of which a bin holds 10. */
+async function openBoltOrder({ worker, plant }) {
+	const [bolt, bin] = [await plant.product({ name: "Bolt" }), await plant.container()];
+	await plant.stock(bolt, 10, { containerId: bin.id });
+	const fields = {
+		components: [{ productId: bolt.id, qtyBase: 4 }],
+		outputLocationId: plant.shelf.id,
+	};
+	const order = await openRunningOrder({ worker, plant }, fields);
+	async function deduct() {
+		await worker.scan(`CT:${bin.id}`);
+		await worker.tap("Confirm");
+	}
+	const movements = async () =>
+		(await plant.list(`/movements?orderId=${order.id}`)).map(
+			({ type, qtyBase }) => `${type} ${qtyBase}`,
+		);
+	return { bolt, bin, order, deduct, movements };
+}
+
+async function completeAsPlanned(worker) {
+	for (const button of ["Complete", /^As planned: /, "Complete"]) await worker.tap(button);
+	await worker.sees("Completed");
+}
+
+test("an order is finished across a lost reply, a cut and a reload, with each movement once", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { deduct, movements } = await openBoltOrder({ worker, plant });
+	server.setNetwork("dropReply");
+	await deduct();
+	await expect.poll(movements).toEqual(["consume 4"]);
+	server.setNetwork("cut");
+	await worker.page.reload();
+	await worker.sees("4 of 4 pcs");
+	await completeAsPlanned(worker);
+	await worker.seesUnsynced(2);
+	await worker.scan("NO-SUCH-CODE");
+	await worker.seesError("Offline, with data from");
+
+	server.setNetwork(null);
+	await worker.seesUnsynced(0);
+	await worker.sees("4 of 4 pcs");
+	expect(await movements()).toEqual(["consume 4", "produce 10"]);
+});
+
+test("a deduction made offline is booked after someone else completed the order", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { order, deduct, movements } = await openBoltOrder({ worker, plant });
+	server.setNetwork("cut");
+	await deduct();
+	await worker.seesUnsynced(1);
+	await plant.post(`${order.path}/complete`, { producedQty: 10 });
+	server.setNetwork(null);
+	await worker.sees("Completed");
+	await worker.seesUnsynced(0);
+	expect(await movements()).toEqual(["produce 10", "consume 4"]);
+});
+
+test("a conflict holds back Complete, until Retry goes through", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { bolt, bin, order, deduct, movements } = await openBoltOrder({ worker, plant });
+	const rival = await plant.runningOrder(await plant.operator());
+	server.setNetwork("cut");
+	await deduct();
+	await completeAsPlanned(worker);
+	await plant.post(`${rival.path}/component-uses`, {
+		id: "rival-use",
+		productId: bolt.id,
+		containerId: bin.id,
+		qty: 8,
+	});
+	server.setNetwork(null);
+	await worker.seesError("Stock changed. Bolt: 2 pcs here, 4 pcs needed");
+
+	await worker.tap(/^Unsynced actions: 2/);
+	await worker.sees("Held back");
+	await worker.tap("Discard");
+	await expect(worker.page.getByRole("dialog")).toContainText(`Complete ${order.number}`);
+	await worker.tap("Keep");
+	expect(await movements()).toEqual([]);
+	await plant.post(`${rival.path}/component-uses/rival-use/reverse`);
+	await worker.tap("Retry");
+	await worker.seesUnsynced(0);
+	expect(await movements()).toEqual(["consume 4", "produce 10"]);
+});
+
+test("a supervisor sends what a deactivated user left on the device", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { order, deduct } = await openBoltOrder({ worker, plant });
+	server.setNetwork("cut");
+	await deduct();
+	await worker.seesUnsynced(1);
+	await plant.patch(`/memberships/${order.operatorId}`, { active: false });
+	server.setNetwork(null);
+	await worker.seesError("You were signed out");
+
+	await worker.signIn(plant);
+	await worker.tap("Review");
+	await worker.tap("Send in my name");
+	await expect
+		.poll(async () => (await plant.get(order.path)).uses)
+		.toMatchObject([{ qtyBase: 4, userId: plant.userId, originalUserId: order.operatorId }]);
+});
+
+test("after a change of user, the first one's work is still sent in their name", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { order, deduct } = await openBoltOrder({ worker, plant });
+	server.setNetwork(({ url }) => (url.includes("component-uses") ? "cut" : null));
+	await deduct();
+	for (const button of ["Back", "Settings", "Sign out"]) await worker.tap(button);
+	await worker.signIn(await plant.operator());
+	await worker.seesUnsynced(0);
+	server.setNetwork(null);
+	await expect
+		.poll(async () => (await plant.get(order.path)).uses)
+		.toMatchObject([{ userId: order.operatorId }]);
+});
+
+test("a full store rejects the action out loud, and keeps the queue", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { order, deduct, movements } = await openBoltOrder({ worker, plant });
+	server.setNetwork("cut");
+	await worker.tap("As planned");
+	await worker.seesUnsynced(1);
+	await worker.page.evaluate(() => {
+		for (let size = 2 ** 22; size >= 1; size /= 2) {
+			try {
+				localStorage.setItem(`filler ${size}`, "x".repeat(size));
+			} catch {
+				continue;
+			}
+		}
+	});
+	await deduct();
+	await worker.seesError("Not saved: this device's storage is full");
+	await worker.tap("Close");
+	await worker.sees("0 of 4 pcs");
+	server.setNetwork(null);
+	await worker.seesUnsynced(0);
+	expect([(await plant.get(order.path)).producedQty, await movements()]).toEqual([10, []]);
+});

@@ -1,0 +1,165 @@
+// Weighing components and output from a scale's QR code.
+import { openRunningOrder } from "../test/support/acceptance.js";
+import { expect, test } from "./support/fixtures.js";
+import { readQr } from "./support/qr.js";
+
+const scale = (weight, unit = "kg") => `SC:S1;W:${weight};U:${unit}`;
+const BY_WEIGHT = { baseUnit: "kg", tracking: "batch" };
+
+/** A running order for 100 kg of a blend. Oats lie in two lots, and cocoa in a box on a pallet. */
+async function openBlend({ worker, plant }) {
+	const oats = await plant.product({ sku: "OATS", name: "Oats", ...BY_WEIGHT });
+	const sugar = await plant.product({
+		name: "Sugar <b>",
+		barcodes: ["9520123456788"],
+		...BY_WEIGHT,
+	});
+	const cocoa = await plant.product({ name: "Cocoa", ...BY_WEIGHT });
+	const blend = await plant.product({ name: "Blend", ...BY_WEIGHT });
+	const pallet = await plant.container({ code: "PALLET" });
+	await plant.container({ code: "TUB", tareKg: 1.2 });
+	const bins = [
+		[oats, 50, "O1"],
+		[oats, 100, "O2"],
+		[sugar, 100, "S1"],
+		[cocoa, 20, "C1", pallet.id],
+	];
+	for (const [product, qty, lot, parentId] of bins) {
+		const { id } = await plant.container({ code: `BIN-${lot}`, tareKg: 9, parentId });
+		await plant.stock(product, qty, { containerId: id, lot });
+	}
+	const components = [
+		[oats, 62.4],
+		[sugar, 25],
+		[cocoa, 12.6],
+	].map(([{ id }, qtyBase]) => ({ productId: id, qtyBase }));
+	const plan = {
+		productId: blend.id,
+		plannedQty: 100,
+		components,
+		outputLocationId: plant.shelf.id,
+	};
+	return { oats, sugar, cocoa, blend, order: await openRunningOrder({ worker, plant }, plan) };
+}
+
+async function weigh(worker, codes, result) {
+	for (const code of codes) await worker.scan(code);
+	await worker.tap("Confirm");
+	await worker.sees(result);
+}
+
+test("a three-ingredient batch is weighed with tare, an undo and no Wi-Fi, right to the gram", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { oats, sugar, cocoa, blend } = await openBlend({ worker, plant });
+	worker.resetSteps();
+	await weigh(worker, ["BIN-S1", scale(25013, "g")], "25.013 of 25 kg");
+	expect(worker.steps).toEqual({ scans: 2, taps: 1 });
+
+	await weigh(worker, ["BIN-O1", "TUB", scale(26.2)], "25 of 62.4 kg");
+	server.setNetwork("cut");
+	await weigh(worker, [scale(26.2)], "50 of 62.4 kg");
+	await weigh(worker, ["BIN-O2", scale(13.6)], "62.4 of 62.4 kg");
+	await weigh(worker, ["PALLET", scale(12.5)], "12.5 of 12.6 kg");
+	await worker.tap("Undo 12.5 kg, lot C1");
+	await worker.tap("Undo");
+	await worker.sees("0 of 12.6 kg");
+	await weigh(worker, ["PALLET", scale(12.601)], "12.601 of 12.6 kg");
+	server.setNetwork(null);
+	expect(worker.steps).toEqual({ scans: 12, taps: 8 });
+
+	await worker.tap("Weigh output");
+	await weigh(worker, [scale(98.5)], "Weighed 98.5 kg of output");
+	await worker.tap("Close");
+	await worker.sees("98.5%");
+	for (const button of ["Complete", "Complete", "Print batch record"]) await worker.tap(button);
+	const record = worker.page.frameLocator("#print-frame").locator("body");
+	for (const text of [
+		"Sugar <b>",
+		"O212.4 kg13.61.212.4S1operator",
+		"deviation +0.013 kg (+0.1%)",
+		"Undone by",
+		"Output lot: MO-",
+	]) {
+		await expect(record).toContainText(text);
+	}
+
+	await worker.seesUnsynced(0);
+	const balances = [[oats, "O1"], [oats, "O2"], [sugar], [cocoa], [blend]].map((of) =>
+		plant.balance(...of),
+	);
+	expect(await Promise.all(balances)).toEqual([0, 87.6, 74.987, 7.399, 98.5]);
+});
+
+test("the wrong material and an expired lot are stopped at their scan", async ({
+	worker,
+	plant,
+}) => {
+	const { oats } = await openBlend({ worker, plant });
+	const sand = await plant.product({ name: "Sand" });
+	await plant.stock(sand, 5, { containerId: (await plant.container({ code: "BIN-SAND" })).id });
+	await plant.stock(oats, 5, { lot: "OLD", expiry: "2020-01-01" });
+	await worker.scan("BIN-SAND");
+	await worker.seesError("This order does not need Sand");
+	await worker.scan("PR:OATS;L:OLD");
+	await worker.seesError("Lot OLD expired on 2020-01-01");
+	await expect(worker.page.getByRole("dialog")).toHaveCount(0);
+});
+
+test("a new reading replaces the last, and an excess is acknowledged once", async ({
+	worker,
+	plant,
+}) => {
+	const { sugar } = await openBlend({ worker, plant });
+	await weigh(worker, ["BIN-S1", scale(25000)], "Is the scale set to g or kg?");
+	await worker.tap("Weigh again");
+	await worker.scan(scale(24));
+	await worker.scan(scale(26));
+	await worker.sees("26 kg");
+	await weigh(worker, [], "1 kg over target");
+	await worker.tap("Book 26 kg");
+	await expect.poll(() => plant.balance(sugar)).toBe(74);
+});
+
+test("a weight may come first, from a label or from the keypad", async ({ worker, plant }) => {
+	const { oats, order } = await openBlend({ worker, plant });
+	await plant.stock(oats, 30, { lot: "LOOSE" });
+	await worker.scan(scale(12.6));
+	await worker.sees("What did you weigh?");
+	await weigh(worker, ["BIN-C1"], "12.6 of 12.6 kg");
+	await weigh(worker, ["(01)09520123456788(3103)025040(10)S1"], "25.04 of 25 kg");
+
+	await worker.scan("PR:OATS");
+	await worker.sees("Lot LOOSE");
+	await worker.scan("LC:A-01");
+	await worker.tap(/^Tare/);
+	await worker.scan(scale(500, "g"));
+	await worker.tap(/^Gross/);
+	await worker.keyIn(10.5);
+	await worker.tap("Use weight");
+	await weigh(worker, [], "10 of 62.4 kg");
+	await expect
+		.poll(async () => (await plant.get(order.path)).uses)
+		.toMatchObject([
+			{ weightKg: 12.6, scaleId: "S1", typed: false },
+			{ weightKg: 25.04, scaleId: null, typed: false },
+			{ weightKg: 10, tareKg: 0.5, lot: "LOOSE", typed: true },
+		]);
+});
+
+test("a supervisor taps from lot to lot, and shows a test weight", async ({ worker }) => {
+	await worker.open();
+	for (const button of ["Try the demo", "Admin", /^Lot trace/]) await worker.tap(button);
+	await worker.scan("PR:OATS;L:OT-2612");
+	await worker.tap(/^Sweet porridge mix, lot MO-1001/);
+	await worker.tap(/^Cane sugar, lot SU-0417/);
+	await worker.sees("No order here made this lot.");
+
+	await worker.open("test-scale");
+	await worker.keyIn(12.4);
+	expect(await readQr(worker.page.getByRole("img", { name: /^QR code/ }))).toBe(
+		"SC:TEST;W:12.4;U:kg",
+	);
+});

@@ -1,0 +1,125 @@
+// From a scanner's keys or a camera's frames to the records that they mean.
+// The GS1 values are from the public test data of gs1/gs1-syntax-engine and odoo/odoo.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { cameraGate } from "../../client/services/cameraGate.js";
+import { fieldReader } from "../../client/services/wedgeStream.js";
+import { viewOf } from "../../client/services/workingSet/view.js";
+import { outcomeOf } from "../../rules/refusal.js";
+import { resolveScan } from "../../rules/resolveScan.js";
+
+const GS = "\x1d";
+const product = (id, barcode, tracking = "batch") => ({
+	id,
+	sku: id,
+	barcodes: [barcode],
+	tracking,
+});
+const PRODUCTS = [
+	product("game", "711719814153", "none"),
+	product("meat", "94019097685457"),
+	product("drug", "12345678901231"),
+	product("resin", "9520123456788"),
+];
+
+function scan(text, stockLines = []) {
+	const [{ product: found, ...facts }] = resolveScan(
+		viewOf({ products: PRODUCTS, stockLines }),
+		text,
+	);
+	return { id: found.id, ...facts };
+}
+
+/** The scans in a text field whose content goes through these states. */
+function scansOf(contents) {
+	const scans = [];
+	contents.forEach(fieldReader((text) => scans.push(text)));
+	return scans;
+}
+const keyByKey = (text) => [...text].map((_, index) => text.slice(0, index + 1));
+
+test("a code ended by Enter, CR LF or Tab is one scan, typed or inserted whole", () => {
+	for (const end of ["\n", "\r\n", "\t"]) {
+		assert.deepEqual(scansOf([`KB:1${end}`]), ["KB:1"]);
+		assert.deepEqual(scansOf(keyByKey(`KB:1${end}`)), ["KB:1"]);
+	}
+});
+
+test("the same code twice is two scans, whether the field was cleared or not", () => {
+	assert.deepEqual(scansOf(["A1\n", "A1\nA1\n"]), ["A1", "A1"]);
+	assert.deepEqual(scansOf([...keyByKey("A1\n"), ...keyByKey("A1\n")]), ["A1", "A1"]);
+});
+
+test("however a burst of scans is cut into changes, each arrives once and in order", () => {
+	const codes = fc.array(fc.stringMatching(/^[A-Z0-9:;.]{1,12}$/), { minLength: 1 });
+	const property = fc.property(codes, fc.infiniteStream(fc.boolean()), (sent, reported) => {
+		const text = sent.map((code) => `${code}\r\n`).join("");
+		assert.deepEqual(scansOf([...keyByKey(text).filter(() => reported.next().value), text]), sent);
+	});
+	fc.assert(property, { seed: 2, numRuns: 300 });
+});
+
+test("a camera counts a code again only after it has left view", () => {
+	const gate = cameraGate();
+	const seen = (codes, from) =>
+		[...codes].filter((code, frame) => gate.admits(code, from + frame * 100));
+	assert.deepEqual(seen("A".repeat(30), 0), ["A"]);
+	assert.deepEqual(seen("ABAB", 10_000), ["A", "B"]);
+	gate.pause(10_400);
+	gate.resume(15_000);
+	assert.deepEqual(seen("AB", 15_000), []);
+	assert.deepEqual(seen("A", 20_000), ["A"]);
+});
+
+test("leading zeros do not change a product's barcode", () => {
+	for (const zeros of ["", "0", "00"]) assert.equal(scan(`${zeros}711719814153`).id, "game");
+});
+
+test("a GS1 label gives its product, lot, net weight and expiry", () => {
+	for (const prefix of ["", "]C1"]) {
+		const { id, lot, weightKg } = scan(
+			`${prefix}${GS}01940190976854571033650100138${GS}310200200415131018`,
+		);
+		assert.deepEqual([id, lot, weightKg], ["meat", "33650100138", 20.04]);
+	}
+	assert.equal(scan("(01)12345678901231(17)200200").expiry, "2020-02-29");
+});
+
+test("a GS1 label with a wrong check digit or date is refused", () => {
+	assert.throws(() => scan("0112345678901234"), /check digit/);
+	assert.throws(() => scan("011234567890123117200230"), /date 200230/);
+});
+
+test("a label that may have lost its separator gives a known lot, or none", () => {
+	const text = "010952012345678810ABC12112345";
+	const held = (lot) => [{ productId: "resin", locationId: "a", lot, qtyBase: 1 }];
+	assert.equal(scan(text, held("ABC1")).lot, "ABC1");
+	assert.equal(scan(text, held("ABC12112345")).lot, "ABC12112345");
+	assert.deepEqual(scan(text, held("OTHER")), { id: "resin", kind: "product", unclear: true });
+});
+
+test("whatever follows a GTIN, the resolver gives matches or a refusal", () => {
+	const view = viewOf({ products: PRODUCTS });
+	const piece = fc.constantFrom(
+		"10",
+		"17",
+		"21",
+		"30",
+		"3103",
+		"00",
+		"991231",
+		"A",
+		"(",
+		")",
+		GS,
+		"é",
+	);
+	const property = fc.property(fc.array(piece), (pieces) => {
+		const { value, refusal } = outcomeOf(() =>
+			resolveScan(view, `0109520123456788${pieces.join("")}`),
+		);
+		assert.ok(refusal || value.every(({ weightKg = 1, count = 1 }) => weightKg > 0 && count > 0));
+	});
+	fc.assert(property, { seed: 2, numRuns: 2000 });
+});
