@@ -8,7 +8,7 @@ export const FILE_KINDS = {
 			sku: "The product's own code",
 			baseUnit: "Such as pcs or kg",
 			tracking: "none, batch or serial",
-			barcode: "Several are parted by ;",
+			barcode: "Separate several with semicolons",
 			unitWeightKg: "The weight of one base unit",
 		},
 	},

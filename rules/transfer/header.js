@@ -56,7 +56,7 @@ export function findHeader(text, columns, faults) {
 		}
 	});
 	const cells = header.cells.map((cell) => cell.trim());
-	const taken = positions.flat();
+	const taken = new Set(positions.flat());
 	return {
 		...header,
 		newline,
@@ -64,6 +64,6 @@ export function findHeader(text, columns, faults) {
 		columns: columns.flatMap((column, i) =>
 			positions[i].map((position) => ({ ...column, position })),
 		),
-		ignored: cells.filter((cell, position) => cell && !taken.includes(position)),
+		ignored: cells.filter((cell, position) => cell && !taken.has(position)),
 	};
 }

@@ -126,9 +126,12 @@ export async function draftRow(write, kind, record, before) {
 	return Object.assign(commonColumns(write, kind, record), own);
 }
 
-/** Who should hear that a record has changed. */
-export const topicsOfChange = (kind, record, before) =>
-	[record, before].filter(Boolean).flatMap((version) => kind.topics?.(version) ?? "catalogue");
+/** Notes who should hear that a record has changed. */
+export function noteChange({ topics }, kind, record, before) {
+	for (const version of [record, before].filter(Boolean)) {
+		for (const topic of kind.topics?.(version) ?? ["catalogue"]) topics.add(topic);
+	}
+}
 
 /** Stamps and writes drafted rows, new and changed alike. Each key must be free or its own. */
 export async function saveRows({ db, rev, now }, kind, rows) {
@@ -149,6 +152,6 @@ export async function saveRecord(write, kind, fields, before = null) {
 		: write.db.insertInto(kind.table).values({ ...row, createdAt: write.now });
 	const saved = toRecord(kind, await query.returningAll().executeTakeFirst());
 	await kind.afterSave?.(write, saved, before, fields);
-	for (const topic of topicsOfChange(kind, saved, before)) write.topics.add(topic);
+	noteChange(write, kind, saved, before);
 	return saved;
 }

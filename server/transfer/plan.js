@@ -53,8 +53,9 @@ export async function planImport(scope, kind, bytes, options) {
 		.select("rev")
 		.where("id", "=", scope.companyId)
 		.executeTakeFirstOrThrow();
-	const entries = await judgeAll({ ...scope, now: isoTime() }, importer, rows, faults);
-	return { importer, rev, entries, ...reading };
+	const topics = new Set();
+	const entries = await judgeAll({ ...scope, now: isoTime(), topics }, importer, rows, faults);
+	return { importer, rev, entries, topics, ...reading };
 }
 
 function tally(entries) {
@@ -95,5 +96,6 @@ export async function saveImport(write, plan) {
 	const { importer, ignoredColumns } = plan;
 	const entries = await currentEntries(write, plan);
 	await importer.save(write, entries);
+	for (const topic of plan.topics) write.topics.add(topic);
 	return { ...tally(entries), ...(ignoredColumns.length > 0 && { ignoredColumns }) };
 }

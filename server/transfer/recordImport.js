@@ -6,8 +6,8 @@ import {
 	draftRow,
 	findByKeys,
 	findRecords,
+	noteChange,
 	saveRows,
-	topicsOfChange,
 } from "../records/store.js";
 import { changing, checkKeysOnce, differences, loadNamed, withoutZeros } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
@@ -73,6 +73,7 @@ export function recordImport(layout) {
 		}
 		const record = changedRecord(fields, before);
 		const changes = !before || differences(fields, before).length > 0;
+		if (changes) noteChange(scope, kind, record, before);
 		return {
 			row,
 			values,
@@ -82,7 +83,6 @@ export function recordImport(layout) {
 			changes,
 			archived: Boolean(before?.archived),
 			draft: changes ? await draftRow(scope, kind, record, before) : null,
-			topics: changes ? topicsOfChange(kind, record, before) : null,
 		};
 	}
 
@@ -137,14 +137,8 @@ export function recordImport(layout) {
 		},
 
 		async save(write, entries) {
-			for await (const part of inParts(changing(entries), SAVED_ROWS)) {
-				await saveRows(
-					write,
-					kind,
-					part.map(({ draft }) => draft),
-				);
-				for (const topic of part.flatMap(({ topics }) => topics)) write.topics.add(topic);
-			}
+			const drafts = changing(entries).map(({ draft }) => draft);
+			for await (const part of inParts(drafts, SAVED_ROWS)) await saveRows(write, kind, part);
 		},
 	};
 }

@@ -12,6 +12,9 @@ import { readRoute, writeRoute } from "../http/routes.js";
 import { EXPORTS, exportText } from "./exports.js";
 import { planImport, previewImport, saveImport } from "./plan.js";
 
+/** Files from this size up are judged one after another, so that their memory does not add up. */
+const LARGE_BYTES = 100_000;
+
 const listed = (kinds) => Object.keys(kinds).join(", ");
 
 function kindAmong(kinds, { params: { kind } }) {
@@ -38,6 +41,7 @@ async function importRoute(app) {
 		request.body ??= Buffer.alloc(0);
 	});
 	const scopeOf = ({ actor }) => ({ ...actor, db: app.db });
+	let lastLarge = Promise.resolve();
 
 	writeRoute(app, {
 		path: "/imports/:kind",
@@ -52,7 +56,11 @@ async function importRoute(app) {
 		// A refusal is held back for the write, where a repeated clientOpId gets its first answer.
 		prepare(request) {
 			const kind = kindAmong(IMPORT_COLUMNS, request);
-			return Promise.allSettled([planImport(scopeOf(request), kind, request.body, request.query)]);
+			const plan = () => planImport(scopeOf(request), kind, request.body, request.query);
+			if (request.body.length < LARGE_BYTES) return Promise.allSettled([plan()]);
+			const planned = Promise.allSettled([lastLarge.then(plan)]);
+			lastLarge = planned.then(() => {});
+			return planned;
 		},
 		preview: (request) => previewImport(scopeOf(request), planOf(request)),
 		run: (write, request) => saveImport(write, planOf(request)),

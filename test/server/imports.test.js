@@ -38,7 +38,7 @@ test("the same file again creates no duplicates, and sends devices nothing", asy
 	assert.deepEqual(await csv.exported("production-orders"), ["MO-1,WC-A,NUT,10,2027-04-03"]);
 });
 
-test("a row changes only what it names, and devices hear of it", async () => {
+test("a row changes only what it names, and reaches the devices' working set", async () => {
 	const { plant, csv, bolt } = await stockedPlant();
 	const extras = { units: [{ code: "box", factor: 12 }], unitWeightKg: 0.01, shelfLifeDays: 9 };
 	const before = await plant.patch(`/products/${bolt.id}`, extras);

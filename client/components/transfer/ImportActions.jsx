@@ -15,6 +15,6 @@ export default function ImportActions({ job }) {
 		const title = `Import ${plural(rows, "row")}`;
 		return <Button main fill="emerald" title={title} icon="checkmark" onPress={job.confirm} />;
 	}
-	const title = job.file ? "Choose the corrected file" : "Choose a file to import";
+	const title = job.file ? "Choose file again" : "Choose CSV file";
 	return <Button main title={title} icon="folder-open-outline" onPress={job.choose} />;
 }

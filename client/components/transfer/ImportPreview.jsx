@@ -5,10 +5,18 @@ import { readingText } from "./readingText";
 
 const orBlank = (value) => (value === null || value === "" ? "blank" : value);
 
-function changeText({ row, isNew, cells }) {
-	if (isNew) return [`Row ${row}`, ...cells.map(({ column, to }) => `${column} ${to}`)].join(" · ");
-	const lines = cells.map(({ column, from, to }) => `${column}: ${orBlank(from)} → ${orBlank(to)}`);
-	return [`Row ${row}`, ...lines].join("\n");
+function Change({ row, isNew, title, cells }) {
+	const lines = cells.map(({ column, from, to }) =>
+		isNew ? `${column}: ${to}` : `${column}: ${orBlank(from)} → ${orBlank(to)}`,
+	);
+	return (
+		<Row
+			icon={isNew ? "add-circle-outline" : "create-outline"}
+			tone={isNew ? "emerald" : "amber"}
+			title={title}
+			detail={[`Row ${row} · ${isNew ? "New" : "Changed"}`, ...lines].join("\n")}
+		/>
+	);
 }
 
 export default function ImportPreview({ preview }) {
@@ -41,12 +49,7 @@ export default function ImportPreview({ preview }) {
 				<Section title="What will change">
 					<Card flush>
 						{changes.map((change) => (
-							<Row key={change.row} title={change.title} detail={changeText(change)}>
-								<Pill
-									tone={change.isNew ? "emerald" : "amber"}
-									text={change.isNew ? "New" : "Changed"}
-								/>
-							</Row>
+							<Change key={change.row} {...change} />
 						))}
 					</Card>
 					{unlisted > 0 && <Txt tone="soft">{`And ${plural(unlisted, "more row")}.`}</Txt>}
