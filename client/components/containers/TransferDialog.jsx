@@ -5,8 +5,7 @@ import { warehouseRefusals } from "../../../rules/refusals/warehouse";
 import { matchingLines, placeKey } from "../../../rules/stock";
 import { amountText } from "../../../rules/wording";
 import { lineAt } from "../../services/workingSet/stock";
-import { QuantityDialog } from "../layout";
-import LotField from "../layout/LotField";
+import { LotField, QuantityDialog } from "../layout";
 import { Labelled, Select } from "../ui";
 import { dotted, insideText } from "../warehouse";
 

@@ -1,7 +1,7 @@
 // How a receipt's line reads, as a Row's props.
 import { isPending } from "../../../rules/putaway/receipt";
-import { amountText } from "../../../rules/wording";
-import { dotted, trackingText } from "../warehouse";
+import { amountText, trackingText } from "../../../rules/wording";
+import { dotted } from "../warehouse";
 
 export function receiptRow({ products, locations }, line) {
 	const product = products.get(line.productId);
