@@ -32,7 +32,14 @@ test("someone with no labels and no scanner finishes an order in the demo", asyn
 	await worker.open();
 	await worker.tap("Try the demo");
 	await worker.sees("Blending line");
-	for (const button of ["Production", /^MO-1003/, "Accept and start", /^Cane sugar/, /^Gross/])
+	for (const button of [
+		"Production",
+		/^MO-1003/,
+		"Accept and start",
+		/^Cane sugar/,
+		/^Lot SU-0417/,
+		/^Gross/,
+	])
 		await worker.tap(button);
 	await worker.keyIn(25);
 	for (const button of ["Use weight", "Confirm"]) await worker.tap(button);

@@ -1,0 +1,130 @@
+// The queue against the real server.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { Refusal } from "../../rules/refusal.js";
+import { handheldOf } from "../support/handheld.js";
+import { createPlant } from "../support/plant.js";
+import { serverForSuite } from "../support/suite.js";
+
+const server = await serverForSuite();
+
+/** An operator's handheld, a running order, and `deduct(body)` from a stock of a million. */
+async function atWork(context, productFields) {
+	const plant = await createPlant(server);
+	const [member, part] = [await plant.operator(), await plant.product(productFields)];
+	await plant.stock(part, 1e6);
+	const order = await plant.runningOrder(member);
+	const handheld = await handheldOf(context, { server, plant, member });
+	const place = { productId: part.id, locationId: plant.shelf.id };
+	const deduct = (body) =>
+		handheld.sync.perform("deduct", { orderId: order.id, ...place, ...body });
+	const shownStock = () => handheld.view.stockLines.by("product", part.id)[0].qtyBase;
+	return { plant, member, part, order, place, handheld, deduct, shownStock };
+}
+
+test("2,000 queued actions survive a restart, and drain in order", async (t) => {
+	const { plant, order, handheld, deduct, shownStock } = await atWork(t);
+	handheld.fateOf = () => "lost";
+	const quantities = Array.from({ length: 2000 }, (_, index) => (index + 1) / 1000);
+	for (const qty of quantities) await deduct({ qty });
+	await handheld.restart();
+	assert.equal(handheld.unsynced.length, 2000);
+	await handheld.settle();
+	assert.deepEqual(
+		(await plant.get(order.path)).uses.map(({ qtyBase }) => qtyBase),
+		quantities,
+	);
+	assert.equal(shownStock(), 1e6 - 2001);
+	await handheld.queue.saveSnapshot();
+	assert.deepEqual(
+		[...handheld.saved.keys()].filter((key) => key.startsWith("queue/")),
+		[],
+	);
+});
+
+test("an action whose reply was lost shows once, also after a fetch and a restart", async (t) => {
+	const { plant, part, handheld, deduct, shownStock } = await atWork(t);
+	handheld.fateOf = ({ method }) => (method === "post" ? "replyLost" : "delivered");
+	await deduct({ qty: 4 });
+	await handheld.sync.wake();
+	assert.deepEqual([shownStock(), await plant.balance(part)], [999_996, 999_996]);
+	await handheld.queue.saveSnapshot();
+	await handheld.restart();
+	assert.equal(shownStock(), 999_996);
+	await handheld.settle();
+	assert.deepEqual(
+		[shownStock(), await plant.balance(part), handheld.unsynced],
+		[999_996, 999_996, []],
+	);
+});
+
+test("an action that is set aside holds back only what shares its order, and keeps its id", async (t) => {
+	const { plant, member, order, handheld, deduct } = await atWork(t);
+	const other = await plant.runningOrder(member);
+	await handheld.settle();
+	handheld.fateOf = ({ url }) => (url.endsWith("component-uses") ? "serverError" : "delivered");
+	const { key, clientOpId } = await deduct({ qty: 1 });
+	for (const { id } of [order, other])
+		await handheld.sync.perform("step", { orderId: id, step: "pause" });
+	await handheld.sync.setAside(key);
+	await handheld.settle();
+	const statuses = () =>
+		Promise.all([order, other].map(async ({ path }) => (await plant.get(path)).status));
+	assert.deepEqual(await statuses(), ["running", "paused"]);
+
+	await handheld.sync.retry(key);
+	await handheld.settle();
+	assert.deepEqual(await statuses(), ["paused", "paused"]);
+	assert.equal((await plant.list(`/movements?orderId=${order.id}`))[0].clientOpId, clientOpId);
+});
+
+test("a clock that is set back never dates an action before what the device has seen", async (t) => {
+	const { order, handheld, deduct } = await atWork(t);
+	handheld.clockErrorMs = -86_400_000;
+	assert.ok((await deduct({ qty: 1 })).at > order.statusAt);
+});
+
+test("a queue in a newer format is left as it is", async (t) => {
+	const { handheld, deduct } = await atWork(t);
+	handheld.fateOf = () => "lost";
+	await deduct({ qty: 1 });
+	await handheld.sync.stop();
+	const key = [...handheld.saved.keys()].find((name) => name.startsWith("queue/"));
+	handheld.saved.set(key, '{"format":2}');
+	await assert.rejects(handheld.restart(), /Update the app/);
+	assert.equal(handheld.saved.get(key), '{"format":2}');
+});
+
+for (const fields of [
+	{ baseUnit: "kg" },
+	{ baseUnit: "g" },
+	{ baseUnit: "pcs", unitWeightKg: 0.0123 },
+	{ baseUnit: "l", unitWeightKg: 0.92 },
+]) {
+	test(`device and server reach the same quantity in ${fields.baseUnit}, or the same refusal`, async (t) => {
+		const { member, order, place, handheld, deduct } = await atWork(t, fields);
+		const weights = fc.record({
+			scaleCode: fc
+				.stringMatching(/^SC:S1;W:\d{1,2}(\.\d{1,5})?;U:(g|kg)$/)
+				.filter((code) => fields.baseUnit !== "g" || code.endsWith(":g")),
+			tareKg: fc.nat(20_000).map((milligrams) => milligrams / 1e6),
+		});
+		const property = fc.asyncProperty(weights, async (body) => {
+			const refusal = await deduct(body).then(
+				() => null,
+				(error) => error,
+			);
+			if (refusal instanceof Refusal) {
+				const answer = await member.refusal(`${order.path}/component-uses`, { ...place, ...body });
+				return assert.deepEqual(answer, [refusal.status, refusal.message]);
+			}
+			assert.ifError(refusal);
+			const { id, qtyBase, weightKg } = handheld.view.orders.get(order.id).uses.at(-1);
+			await handheld.settle();
+			const booked = (await member.get(order.path)).uses.at(-1);
+			assert.deepEqual([booked.id, booked.qtyBase, booked.weightKg], [id, qtyBase, weightKg]);
+		});
+		await fc.assert(property, { seed: 4, numRuns: 40 });
+	});
+}

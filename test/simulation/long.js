@@ -1,0 +1,12 @@
+// The simulation at length: `node test/simulation/long.js [actions] [seed]`.
+import { startServer } from "../support/server.js";
+import { simulate } from "./simulate.js";
+
+const [actions = 100_000, seed = 1] = process.argv.slice(2).map(Number);
+const server = await startServer();
+try {
+	console.table(await simulate(server, { seed, actions, devices: 6 }));
+	console.log(`Each of ${actions} actions was booked once, or failed visibly and was discarded.`);
+} finally {
+	await server.close();
+}
