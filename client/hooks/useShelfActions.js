@@ -14,6 +14,7 @@ import {
 	seenAt,
 } from "../services/counting/scans";
 import { countedText } from "../services/counting/words";
+import { showNotice } from "../src/stores/noticeStore";
 import { perform } from "../src/stores/workStore";
 
 /** Queues an entry, and gives the line's new total in words. */
@@ -36,10 +37,14 @@ export function useShelfActions(shelf) {
 	const containerId = shelf.container?.id ?? null;
 	const navigation = useNavigation();
 	const [question, setQuestion] = useState(null);
-	const ask = (kind, facts) =>
-		setQuestion((last) => ({ kind, turn: (last?.turn ?? 0) + 1, ...facts }));
 	const close = () => setQuestion(null);
 	const here = (place) => seenAt(place, locationId);
+
+	/** The last line's result must not stand under the next line's keypad. */
+	function ask(kind, facts) {
+		showNotice(null);
+		setQuestion((last) => ({ kind, turn: (last?.turn ?? 0) + 1, ...facts }));
+	}
 
 	/** For an added product, whose lot, serial and container the counter can still change. */
 	function openProduct({ unmarked, ...match }) {

@@ -39,6 +39,21 @@ test("preferred products lead, but only when they match", async () => {
 	assert.deepEqual(await skusFor("bolt", { first }), ["B-8300", "B-1030", "B-830"]);
 });
 
+test("typing key by key finds what the whole text finds", async () => {
+	const index = new ProductIndex(CATALOGUE);
+	await index.ready;
+	for (const text of ["m8x300", "wahser m8", "hex 10"]) {
+		for (let end = 1; end <= text.length; end++) {
+			const typed = text.slice(0, end);
+			assert.deepEqual(
+				index.search(typed).map(({ sku }) => sku),
+				await skusFor(typed),
+				typed,
+			);
+		}
+	}
+});
+
 test("archived products are not offered", async () => {
 	assert.deepEqual(await skusFor("washer", {}, [{ ...CATALOGUE[3], archived: true }]), []);
 });

@@ -6,7 +6,7 @@ import { useCountScans } from "../../hooks/useCountScans";
 import { useView } from "../../hooks/useWork";
 import { locationsOfCount, progressOf, shelfLines } from "../../services/counting/lines";
 import { joined, progressText } from "../../services/counting/words";
-import { misfitOf, searchText, typedWords } from "../../services/search/words";
+import { hasWords, searchText, typedWords } from "../../services/search/words";
 import { LocationChooser } from "../layout";
 import { Button, Card, Empty, List, Pill, Row, SearchBox, Stack } from "../ui";
 
@@ -42,7 +42,7 @@ export default function LocationList({ count, currentId, header }) {
 	const [choosing, setChoosing] = useState(false);
 	const locations = useMemo(() => locationsOfCount(view, count), [view, count]);
 	const words = typedWords(query);
-	const matches = ({ code, zone }) => misfitOf(searchText(`${code} ${zone}`), words) < Infinity;
+	const matches = ({ code, zone }) => hasWords(searchText(`${code} ${zone}`), words);
 	return (
 		<>
 			<List

@@ -60,7 +60,8 @@ function Matches({ firstIds, onlyIds, scans, onChoose }) {
 				data={products}
 				keyExtractor={positionOf}
 				renderItem={row}
-				windowSize={2}
+				initialNumToRender={6}
+				windowSize={1.2}
 				keyboardShouldPersistTaps="handled"
 				ListFooterComponent={<Remark query={query} found={products.length} isReady={isReady} />}
 			/>

@@ -7,6 +7,7 @@ import { lineAt, linesAt, linesAtLocation, locationIdOf } from "../workingSet/st
 import { keyInCount } from "../workingSet/tables.js";
 
 const blanks = new WeakMap();
+const expectations = new WeakMap();
 
 /** The same object for as long as the stock line stands, so that its row is not drawn again. */
 function blankFor(view, count, stock, locationId) {
@@ -36,37 +37,56 @@ export function countLineAt(view, count, product, named) {
 export const countedLines = (view, count) =>
 	view.countLines.by("count", count.id).filter(isCounted);
 
-const countedAt = (view, count, locationId) =>
-	view.countLines.by("shelf", keyInCount(count.id, locationId)).filter(isCounted);
+const countedAt = (view, count, locationId, index = "shelf") =>
+	view.countLines.by(index, keyInCount(count.id, locationId)).filter(isCounted);
 
 /** The containers that were counted at a location although the books have them elsewhere. */
 export function strayIdsAt(view, count, locationId) {
-	const ids = countedAt(view, count, locationId)
-		.filter(({ containerId, missing }) => containerId && !missing)
+	const ids = countedAt(view, count, locationId, "packedAt")
+		.filter(({ missing }) => !missing)
 		.map(({ containerId, entries }) => entries.at(-1).carrierId ?? containerId);
 	return [...new Set(ids)].filter((id) => view.containers.get(id)?.locationId !== locationId);
 }
 
-/** The lines of a location in no set order, with those of the stray containers that stand there. */
-export function shelfLines(
-	view,
-	count,
-	locationId,
-	strayIds = strayIdsAt(view, count, locationId),
-) {
+function listExpected(view, count, locationId, strayIds) {
 	const productIds = new Set(count.productIds);
-	const stock = [
-		...linesAtLocation(view, locationId),
-		...strayIds.flatMap((containerId) => linesAt(view, { containerId })),
-	];
-	const lines = new Map(countedAt(view, count, locationId).map((line) => [line.id, line]));
-	for (const one of stock) {
-		if (productIds.size > 0 && !productIds.has(one.productId)) continue;
-		const blank = blankFor(view, count, one, locationId);
-		if (!lines.has(blank.id))
-			lines.set(blank.id, blank.containerId ? orCounted(view, blank) : blank);
+	const strays = strayIds.flatMap((containerId) => linesAt(view, { containerId }));
+	return [...new Set([...linesAtLocation(view, locationId), ...strays])]
+		.filter(({ productId }) => productIds.size === 0 || productIds.has(productId))
+		.map((stock) => blankFor(view, count, stock, locationId));
+}
+
+/**
+ * A blank line for all stock at a location and in the stray containers that stand there. Counting
+ * moves no stock, so it stays the same array from one entry to the next.
+ */
+export function expectedAt(view, count, locationId, strayIds) {
+	const { stockLines, containers } = view;
+	const known = expectations.get(count);
+	if (known?.stockLines !== stockLines || known.containers !== containers) {
+		expectations.set(count, { stockLines, containers, shelves: new Map() });
 	}
-	return [...lines.values()];
+	const { shelves } = expectations.get(count);
+	const key = [locationId, ...strayIds].join();
+	if (!shelves.has(key)) shelves.set(key, listExpected(view, count, locationId, strayIds));
+	return shelves.get(key);
+}
+
+/** A location's `expected` lines as they now stand, and the `surprises` that were counted there. */
+export function withCounts(view, count, locationId, blankLines) {
+	const counted = new Map(countedAt(view, count, locationId).map((line) => [line.id, line]));
+	const expected = blankLines.map((blank) => {
+		const line = counted.get(blank.id);
+		if (line) counted.delete(blank.id);
+		return line ?? (blank.containerId ? orCounted(view, blank) : blank);
+	});
+	return { expected, surprises: [...counted.values()] };
+}
+
+export function shelfLines(view, count, locationId) {
+	const blankLines = expectedAt(view, count, locationId, strayIdsAt(view, count, locationId));
+	const { expected, surprises } = withCounts(view, count, locationId, blankLines);
+	return expected.concat(surprises);
 }
 
 function whereItsProductsLie(view, count) {

@@ -4,7 +4,7 @@ import { isCounted } from "../../../rules/counts/tally.js";
 import { ascending, sortable } from "../../../rules/text.js";
 import { amountText, itemText } from "../../../rules/wording.js";
 import { productText } from "../search/productIndex.js";
-import { misfitOf, searchText, typedWords } from "../search/words.js";
+import { hasWords, searchText, typedWords } from "../search/words.js";
 import { countedText, joined, signed } from "./words.js";
 
 const STATES = {
@@ -41,7 +41,7 @@ export function linesMatching(view, lines, query) {
 	return lines.filter((line) => {
 		const place = joined(line.lot, line.serial, containerCode(view, line));
 		const text = productText(view.products.get(line.productId)) + (place && searchText(place));
-		return misfitOf(text, words) < Infinity;
+		return hasWords(text, words);
 	});
 }
 

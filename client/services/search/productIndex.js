@@ -3,10 +3,11 @@
 // MiniSearch holds the catalogue's words and corrects a mistyped one. The products are then ranked
 // in one pass that keeps only the best, since a first key can match most of a large catalogue.
 import MiniSearch from "minisearch";
-import { misfitOf, searchText, typedWords } from "./words.js";
+import { MISFIT, misfitOf, searchText, typedWords } from "./words.js";
 
 export const MOST_RESULTS = 50;
 const FEW_RESULTS = 5;
+const REMEMBERED_WORDS = 64;
 const SLICE_MS = 6;
 const CORRECTED_LENGTH = { least: 3, most: 24 };
 const SPELT_WORDS = new RegExp(`[^ \\d]{${CORRECTED_LENGTH.least},}`, "g");
@@ -34,46 +35,87 @@ const swapsOf = (word) =>
 		(_, i) => word.slice(0, i) + word[i + 1] + word[i] + word.slice(i + 2),
 	);
 
-const isBetter = (a, b) => a.misfit < b.misfit || (a.misfit === b.misfit && a.text < b.text);
-
-function bestOf(entries, words) {
-	const best = [];
-	for (const { product, text } of entries) {
-		const match = { product, text, misfit: misfitOf(text, words) };
-		const isFull = best.length === MOST_RESULTS;
-		if (match.misfit === Infinity || (isFull && !isBetter(match, best.at(-1)))) continue;
-		const place = best.findIndex((other) => isBetter(match, other));
-		best.splice(place < 0 ? best.length : place, 0, match);
-		if (isFull) best.pop();
+/** Each judge gives how badly an entry fits one typed word. All words have to fit. */
+function totalMisfit(entry, judges) {
+	let total = 0;
+	for (let i = 0; i < judges.length; i++) {
+		const misfit = judges[i](entry);
+		if (misfit === MISFIT.none) return Infinity;
+		total += misfit;
 	}
-	return best.map(({ product }) => product);
+	return total;
 }
 
-const entryOf = (product) => ({ product, text: productText(product) });
+const beats = (misfit, text, other) =>
+	misfit < other.misfit || (misfit === other.misfit && text < other.text);
+
+function bestOf(entries, judges) {
+	const best = [];
+	entries.forEach((entry) => {
+		const misfit = totalMisfit(entry, judges);
+		const last = best[MOST_RESULTS - 1];
+		if (misfit === Infinity || (last && !beats(misfit, entry.text, last))) return;
+		const place = best.findIndex((other) => beats(misfit, entry.text, other));
+		best.splice(place < 0 ? best.length : place, 0, { ...entry, misfit });
+		if (last) best.pop();
+	});
+	return best;
+}
 
 export class ProductIndex {
+	#size;
 	#entries = [];
+	#entriesByProduct = new Map();
+	#misfitsByWord = new Map();
+	#spellings = new Set();
 	#vocabulary = new MiniSearch({ fields: ["id"], tokenize: beginningsOf });
 
 	/** `ready` resolves once all are taken in, which happens in slices too short to hold up a tap. */
 	constructor(products) {
+		this.#size = products.length;
 		this.isReady = false;
 		this.ready = this.#takeIn(products);
 	}
 
+	#entryOf(product) {
+		let entry = this.#entriesByProduct.get(product);
+		if (!entry) {
+			entry = { product, text: productText(product), position: this.#entries.length };
+			this.#entries.push(entry);
+			this.#entriesByProduct.set(product, entry);
+		}
+		return entry;
+	}
+
 	async #takeIn(products) {
-		let sliceEnd = performance.now() + SLICE_MS;
+		let sliceEnd = Date.now() + SLICE_MS;
 		for (const product of products) {
 			if (product.archived) continue;
-			this.#entries.push(entryOf(product));
-			for (const id of productText(product).match(SPELT_WORDS) ?? []) {
-				if (!this.#vocabulary.has(id)) this.#vocabulary.add({ id });
+			for (const id of this.#entryOf(product).text.match(SPELT_WORDS) ?? []) {
+				if (!this.#spellings.has(id)) this.#vocabulary.add({ id });
+				this.#spellings.add(id);
 			}
-			if (performance.now() < sliceEnd) continue;
+			if (Date.now() < sliceEnd) continue;
 			await new Promise((resolve) => setTimeout(resolve));
-			sliceEnd = performance.now() + SLICE_MS;
+			sliceEnd = Date.now() + SLICE_MS;
 		}
 		this.isReady = true;
+	}
+
+	/** A key changes one word, so verdicts are kept. What a word's beginning missed, it misses too. */
+	#judgeOf(word) {
+		const kept = this.#misfitsByWord;
+		if (!kept.has(word.inside)) {
+			const before = kept.get(word.inside.slice(0, -1).trim());
+			if (kept.size === REMEMBERED_WORDS) kept.clear();
+			kept.set(
+				word.inside,
+				before?.map((misfit) => (misfit === MISFIT.none ? misfit : 0)) ??
+					new Uint8Array(this.#size),
+			);
+		}
+		const misfits = kept.get(word.inside);
+		return ({ position, text }) => (misfits[position] ||= misfitOf(text, word));
 	}
 
 	/** A wrong digit means another product, so only words of letters are corrected. */
@@ -82,27 +124,35 @@ export class ProductIndex {
 		if (word.length < least || word.length > most || /\d/.test(word)) return [];
 		const queries = [{ queries: [word], fuzzy: 1 }, ...swapsOf(word)];
 		const found = this.#vocabulary.search({ queries }, { tokenize: (term) => [term] });
-		return [...new Set(found.flatMap(({ terms }) => terms))].map((term) => ` ${term}`);
+		return [...new Set(found.flatMap(({ terms }) => terms))].filter((term) => !term.includes(word));
+	}
+
+	#forgivingJudgeOf(word) {
+		const judge = this.#judgeOf(word);
+		const corrections = this.#correctionsOf(word.inside).map((term) => ` ${term}`);
+		if (corrections.length === 0) return judge;
+		return (entry) => {
+			const misfit = judge(entry);
+			const isTypo =
+				misfit === MISFIT.none && corrections.some((term) => entry.text.includes(term));
+			return isTypo ? MISFIT.typo : misfit;
+		};
 	}
 
 	/** The best matches, of all products or of those `among`. Those in `first` lead, in their order. */
 	search(query, { first = [], among } = {}) {
-		const entries = among ? among.map(entryOf) : this.#entries;
-		const matching = (words) => [
-			...first
-				.filter((product) => misfitOf(productText(product), words) < Infinity)
-				.slice(0, MOST_RESULTS),
-			...bestOf(entries, words),
-		];
+		const entriesOf = (products) => products.map((product) => this.#entryOf(product));
+		const leading = entriesOf(this.isReady ? first : first.slice(0, MOST_RESULTS));
+		const entries = among ? entriesOf(among) : this.#entries;
+		const matching = (judges) => {
+			const leaders = leading.filter((entry) => totalMisfit(entry, judges) < Infinity);
+			const rest = leaders.length < MOST_RESULTS ? bestOf(entries, judges) : [];
+			return [...leaders.slice(0, MOST_RESULTS), ...rest].map(({ product }) => product);
+		};
 		const words = typedWords(query);
-		const found = new Set(matching(words));
-		const corrected =
-			found.size < FEW_RESULTS
-				? words.map((word) => ({ ...word, corrections: this.#correctionsOf(word.inside) }))
-				: [];
-		const forgiven = corrected.some(({ corrections }) => corrections.length > 0)
-			? matching(corrected)
-			: [];
+		const found = new Set(matching(words.map((word) => this.#judgeOf(word))));
+		const forgiven =
+			found.size < FEW_RESULTS ? matching(words.map((word) => this.#forgivingJudgeOf(word))) : [];
 		return [...new Set([...found, ...forgiven])].slice(0, MOST_RESULTS);
 	}
 }

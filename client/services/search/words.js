@@ -2,7 +2,8 @@
 import { searchable } from "../../../rules/text.js";
 
 const SEPARATORS = /[\s!-/:-@[-`{-~]+/g;
-const MISFIT = { whole: 0, start: 1, inside: 2, typo: 4 };
+
+export const MISFIT = { whole: 1, start: 2, inside: 3, typo: 5, none: 255 };
 
 const plain = (text) => searchable(text).replace(/×/g, "x");
 
@@ -16,19 +17,12 @@ export const typedWords = (query) =>
 	[...new Set(plain(query).split(SEPARATORS))]
 		.filter(Boolean)
 		.map(spaced)
-		.map((inside) => ({ inside, start: ` ${inside}`, whole: ` ${inside} `, corrections: [] }));
+		.map((inside) => ({ inside, start: ` ${inside}`, whole: ` ${inside} ` }));
 
-function wordMisfit(text, { whole, start, inside, corrections }) {
-	if (!text.includes(inside)) {
-		return corrections.some((correction) => text.includes(correction)) ? MISFIT.typo : Infinity;
-	}
-	if (text.includes(whole)) return MISFIT.whole;
-	return text.includes(start) ? MISFIT.start : MISFIT.inside;
+export function misfitOf(text, { whole, start, inside }) {
+	if (!text.includes(inside)) return MISFIT.none;
+	if (!text.includes(start)) return MISFIT.inside;
+	return text.includes(whole) ? MISFIT.whole : MISFIT.start;
 }
 
-/** 0 when every word is a whole word of the text, more for a looser fit, and Infinity for none. */
-export function misfitOf(text, words) {
-	let misfit = 0;
-	for (let i = 0; i < words.length && misfit < Infinity; i++) misfit += wordMisfit(text, words[i]);
-	return misfit;
-}
+export const hasWords = (text, words) => words.every(({ inside }) => text.includes(inside));

@@ -21,6 +21,7 @@ const column = (field) => (row) => row[field];
 
 /** The ids of lines and notes are unique only within their count. */
 export const keyInCount = (countId, id) => `${countId};${id}`;
+const shelfOf = (line) => keyInCount(line.countId, line.locationId);
 const OF_A_COUNT = { keyOf: (row) => keyInCount(row.countId, row.id) };
 
 export const TABLES = {
@@ -45,7 +46,11 @@ export const TABLES = {
 	orders: table({ code: code("number"), workCenter: column("workCenterId") }),
 	counts: table({ code: code("code") }),
 	countLines: table(
-		{ count: column("countId"), shelf: (line) => keyInCount(line.countId, line.locationId) },
+		{
+			count: column("countId"),
+			shelf: shelfOf,
+			packedAt: (line) => (line.containerId ? shelfOf(line) : []),
+		},
 		OF_A_COUNT,
 	),
 	countNotes: table({ count: column("countId") }, OF_A_COUNT),
