@@ -4,6 +4,7 @@ import { transferRefusals } from "../../rules/refusals/transfer.js";
 import { placeKey } from "../../rules/stock.js";
 import { fold } from "../../rules/text.js";
 import { selectIn } from "../db/batches.js";
+import { whereEqual } from "../http/pages.js";
 import { serialKey } from "../stock/lines.js";
 import { withoutZeros } from "./checks.js";
 import { inParts } from "./inParts.js";
@@ -18,6 +19,10 @@ export function linesOfSerials({ db }, places) {
 	);
 	return selectIn(heldLines(db).selectAll(), "serialKey", keys);
 }
+
+/** Enough rows of a product's lines at a place to tell one from several, and to name a few. */
+export const someLinesAt = ({ db }, { productId, locationId, containerId }) =>
+	whereEqual(heldLines(db).selectAll(), { productId, locationId, containerId }).limit(10).execute();
 
 /** A lot has one expiry, wherever it lies. */
 export function checkExpiries(entries, faults) {

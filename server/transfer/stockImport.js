@@ -8,11 +8,17 @@ import { groupBy } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
 import { bookObservations } from "../stock/ledger.js";
-import { linesAt, serialKey, toLine } from "../stock/lines.js";
+import { serialKey, toLine } from "../stock/lines.js";
 import { storedLines } from "../stock/openLines.js";
 import { checkKeysOnce, differences, loadNamed } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
-import { checkExpiries, checkSerials, checkZerosKept, linesOfSerials } from "./stockChecks.js";
+import {
+	checkExpiries,
+	checkSerials,
+	checkZerosKept,
+	linesOfSerials,
+	someLinesAt,
+} from "./stockChecks.js";
 
 const NOTE = "CSV import";
 const NAMED = { sku: products, location: locations, container: containers };
@@ -44,7 +50,7 @@ const placeNamed = ({ lot, serial }, { sku: product, location, container }) =>
 async function candidateLines(scope, product, place, bySerial) {
 	if (place.serial) return (bySerial.get(serialKey(product.id, place.serial)) ?? []).map(toLine);
 	const isWhole = product.tracking === "none" || (product.tracking === "batch" && place.lot);
-	return isWhole ? [] : linesAt(scope, place);
+	return isWhole ? [] : (await someLinesAt(scope, place)).map(toLine);
 }
 
 async function observationOf(scope, { values, named, place }, bySerial) {
