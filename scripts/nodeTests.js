@@ -5,6 +5,7 @@ import path from "node:path";
 import { parseArgs } from "node:util";
 import { startCluster } from "../test/support/postgres.js";
 
+const RUNNER = ["--test", "--test-reporter=spec", "--test-timeout=600000"];
 // These need more than Node, so they run only when they are named.
 const ON_REQUEST = ["postgres", "install"];
 
@@ -25,7 +26,7 @@ const files = (positionals.length > 0 ? positionals : ["rules", "test"]).flatMap
 // Ctrl-C ends the tests, and leaves this process to stop the cluster.
 process.on("SIGINT", () => {});
 const cluster = values.postgres ? await startCluster() : null;
-const run = spawnSync(process.execPath, ["--test", "--test-reporter=spec", ...files], {
+const run = spawnSync(process.execPath, [...RUNNER, ...files], {
 	stdio: "inherit",
 	env: { ...process.env, TEST_DATABASE_URL: cluster?.url },
 });

@@ -6,22 +6,24 @@ import pg from "pg";
 const types = new pg.TypeOverrides();
 for (const type of ["INT8", "NUMERIC"]) types.setTypeParser(pg.types.builtins[type], Number);
 
-export function connectionPool(connectionString, settings) {
-	const pool = new pg.Pool({
-		connectionString,
-		types,
-		keepAlive: true,
-		keepAliveInitialDelayMillis: 10_000,
-		connectionTimeoutMillis: 30_000,
-		// A process that vanishes in a write must not hold its company's lock for good.
-		idle_in_transaction_session_timeout: 60_000,
-		...settings,
-	});
-	// A dropped connection fails its query, where it is reported. Unheard, it would end the process.
-	const leaveToQuery = () => {};
-	return pool.on("error", leaveToQuery).on("connect", (client) => client.on("error", leaveToQuery));
+const settingsFor = (connectionString) => ({
+	connectionString,
+	types,
+	keepAlive: true,
+	keepAliveInitialDelayMillis: 10_000,
+	connectionTimeoutMillis: 30_000,
+	// A process that vanishes in a write must not hold its company's lock for good.
+	idle_in_transaction_session_timeout: 60_000,
+});
+
+/** A dropped connection fails its query, where it is reported. Unheard, it would end the process. */
+const surviveDrops = (emitter) => emitter.on("error", () => {});
+
+export function postgresDialect(url) {
+	const pool = surviveDrops(new pg.Pool(settingsFor(url))).on("connect", surviveDrops);
+	return new PostgresDialect({ pool });
 }
 
-export const postgresDialect = (url) => new PostgresDialect({ pool: connectionPool(url) });
+export const singleConnection = (url) => surviveDrops(new pg.Client(settingsFor(url)));
 
 export const isPostgres = (db) => db.introspection instanceof PostgresIntrospector;

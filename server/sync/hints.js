@@ -1,26 +1,12 @@
 // Tells devices that something changed, so that they fetch it. The socket carries no data.
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import * as z from "zod";
 import { Refusal } from "../../rules/refusal.js";
 import { actorOfToken, hashToken, validAmong } from "../auth/tokens.js";
-import { connectionPool } from "../db/postgres.js";
+import { startRelay } from "./relay.js";
 
 const COALESCE_MS = 200;
 const topicsSchema = z.array(z.string().max(100)).max(20);
-
-/** Passes hints between the processes that share a database. */
-function relayThroughPostgres(app, io, databaseUrl) {
-	// The adapter never gives back a connection that dropped. So its pool is its own, has no limit,
-	// and is not waited for at the end.
-	const pool = connectionPool(databaseUrl, { max: Infinity });
-	const errorHandler = (err) => app.log.warn({ err }, "hints were not relayed");
-	io.adapter(createAdapter(pool, { errorHandler }));
-	app.addHook("onClose", async () => {
-		io.of("/").adapter.close();
-		pool.end();
-	});
-}
 
 async function admit(app, socket, next) {
 	const { token } = socket.handshake.auth;
@@ -44,19 +30,26 @@ function watch(socket, topics) {
 export function startHints(app, databaseUrl) {
 	const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 10_000 });
 	const rooms = new Set();
-	let timer = null;
+	const tell = (changed) => io.to(changed).emit("changed");
+	let [timer, relay] = [null, null];
 
-	if (databaseUrl) relayThroughPostgres(app, io, databaseUrl);
 	io.use((socket, next) => admit(app, socket, next));
 	io.on("connection", (socket) => socket.on("watch", (topics) => watch(socket, topics)));
 
+	app.addHook("onReady", async () => {
+		if (databaseUrl) relay = startRelay(app, databaseUrl, tell);
+	});
 	app.addHook("preClose", async () => {
 		io.engine.close();
 	});
-	app.addHook("onClose", async () => clearTimeout(timer));
+	app.addHook("onClose", async () => {
+		clearTimeout(timer);
+		await relay?.close();
+	});
 
 	function flush() {
-		io.to([...rooms]).emit("changed");
+		tell([...rooms]);
+		relay?.publish([...rooms]);
 		rooms.clear();
 		timer = null;
 	}

@@ -106,7 +106,7 @@ test("a demo closes after 7 days, and is then purged without a trace", async (t)
 
 test("every table of a company's data names the company, so the purge finds it", async (t) => {
 	const { db } = await start(t);
-	const shared = ["companies", "failedTries", "setUpTokens", "socket_io_attachments"];
+	const shared = ["companies", "failedTries", "setUpTokens"];
 	const known = [...shared, ...(await companyTables(db))];
 	const tables = (await db.introspection.getTables()).map(({ name }) => name);
 	assert.deepEqual(

@@ -1,16 +1,5 @@
 // Companies, their people, and the log that makes each write happen once.
-import { sql } from "kysely";
-import { isPostgres } from "../postgres.js";
 import { createIndex, createRecordTable, createTable } from "../tables.js";
-
-/** Where socket.io's adapter puts a message between processes that is too long for NOTIFY. */
-const createAttachments = (db) =>
-	db.schema
-		.createTable("socket_io_attachments")
-		.addColumn("id", "bigserial", (column) => column.primaryKey())
-		.addColumn("created_at", "timestamptz", (column) => column.defaultTo(sql`now()`))
-		.addColumn("payload", "bytea")
-		.execute();
 
 export async function up(db) {
 	await createTable(db, "companies", {
@@ -65,6 +54,4 @@ export async function up(db) {
 	);
 	await createIndex(db, "operations", ["userId", "at"]);
 	await createIndex(db, "operations", ["companyId", "at"], { whereSet: "refusedRequest" });
-
-	if (isPostgres(db)) await createAttachments(db);
 }
