@@ -1,0 +1,67 @@
+// Installs the package outside the checkout, in both ways, and uses it. This needs the registry.
+import assert from "node:assert/strict";
+import { execFile } from "node:child_process";
+import { readdirSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { describe, test } from "node:test";
+import { pathToFileURL } from "node:url";
+import { promisify } from "node:util";
+import { ROOT } from "../../scripts/stamps.js";
+import { apiClient } from "../support/api.js";
+import { startListener } from "../support/serveCommand.js";
+import { scratchFolder } from "../support/storage.js";
+
+const TOOLCHAIN = /^(@?expo|@?react|metro|@babel|eslint|@?playwright)/;
+
+const npm = (cwd, ...args) => promisify(execFile)("npm", args, { cwd, maxBuffer: Infinity });
+
+async function checkWebClient(url) {
+	const page = await (await fetch(url)).text();
+	const [, script] =
+		/<script[^>]* src="([^"]+)"/.exec(page) ?? assert.fail(`No web client: ${page}`);
+	assert.match(await (await fetch(new URL(script, url))).text(), /No orders at this work center/);
+}
+
+async function installAndUse(t, source) {
+	const folder = scratchFolder();
+	writeFileSync(
+		path.join(folder, "package.json"),
+		JSON.stringify({ allowScripts: { "better-sqlite3": true } }),
+	);
+	await npm(folder, "install", "--no-audit", "--no-fund", source);
+	const installed = readdirSync(path.join(folder, "node_modules"));
+	assert.deepEqual(
+		installed.filter((name) => TOOLCHAIN.test(name)),
+		[],
+	);
+
+	const program = path.join(folder, "node_modules", ".bin", "warehouse-scanning");
+	const data = ["--data", path.join(folder, "data")];
+	const { url, stop } = await startListener([program, "serve", "--port", "0", ...data]);
+	t.after(() => stop());
+	await checkWebClient(url);
+	const open = apiClient(url);
+	const { token } = await open.post("/auth/sign-in", await open.post("/demo-requests"));
+	assert.notDeepEqual(await apiClient(url, token).list("/production-orders"), []);
+	const { stdout } = await npm(
+		folder,
+		"exec",
+		"--no",
+		"--",
+		"warehouse-scanning",
+		"verify",
+		...data,
+	);
+	assert.match(stdout, /Every balance equals/);
+}
+
+describe("the installed package serves the API and the web client", { concurrency: true }, () => {
+	test("from a tarball", async (t) => {
+		const folder = scratchFolder();
+		await npm(ROOT, "pack", "--pack-destination", folder);
+		await installAndUse(t, path.join(folder, readdirSync(folder)[0]));
+	});
+
+	test("from a git URL, as last committed", (t) =>
+		installAndUse(t, `git+${pathToFileURL(path.resolve(ROOT))}`));
+});
