@@ -9,10 +9,7 @@ export const fold = (text) => (text ?? "").trim().toLowerCase();
 export const sameText = (a, b) => fold(a) === fold(b);
 
 /** The form in which text is searched: folded, and without accents. */
-export const searchable = (text) =>
-	fold(text)
-		.normalize("NFD")
-		.replace(/[\u0300-\u036f]/g, "");
+export const searchable = (text) => fold(text?.normalize("NFD").replace(/[\u0300-\u036f]/g, ""));
 
 export const searchWords = (query) => searchable(query).split(/\s+/).filter(Boolean);
 

@@ -38,7 +38,8 @@ export function useLiveTopics(...topics) {
 	const wanted = topics.join(" ");
 	useEffect(() => {
 		if (!focused || !hints) return;
-		hints.watch(["catalogue", ...wanted.split(" ")]);
-		useWorkStore.getState().sync.refresh();
+		const { sync } = useWorkStore.getState();
+		for (const watcher of [hints, sync]) watcher.watch(["catalogue", ...wanted.split(" ")]);
+		sync.catchUp();
 	}, [focused, hints, wanted]);
 }

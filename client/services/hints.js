@@ -15,11 +15,7 @@ export function listenForHints({ address, token }, { onHint, onLive }) {
 		socket.emit("watch", topics);
 		onLive(true);
 	});
-	socket.on("disconnect", (reason) => {
-		onLive(false);
-		// A server that shuts down says goodbye, after which the socket would not try again.
-		if (reason === "io server disconnect") socket.connect();
-	});
+	socket.on("disconnect", () => onLive(false));
 	return {
 		watch(wanted) {
 			topics = wanted;

@@ -4,9 +4,14 @@ import * as field from "../../rules/schemas/fields.js";
 import { isoTime } from "../../rules/time.js";
 import { selectIn } from "../db/batches.js";
 import { inSnapshot } from "../db/snapshot.js";
+import { whereEqual } from "../http/pages.js";
 import { permits, readRoute } from "../http/routes.js";
+import { orders } from "../production/orders.js";
 import { registrationAt } from "../production/registrations.js";
+import { rowsOf, toRecord, withDetails } from "../records/store.js";
 import { COLLECTIONS } from "./collections.js";
+
+const MOST_ORDERS = 1000;
 
 /** A cursor holds only while the database's history and the user's roles are what they were. */
 const cursorBase = (company, roles) => `${company.epoch}_${roles.join("-")}_`;
@@ -45,6 +50,7 @@ async function readChanges(scope, { cursor, unsure = [] }) {
 	const workCenterId = (await registrationAt(db, userId, now))?.workCenterId ?? null;
 	return {
 		cursor: base + company.rev,
+		rev: company.rev,
 		whole: since === null,
 		now,
 		me: { id: "me", userId, roles, timeZone, workCenterId },
@@ -53,7 +59,31 @@ async function readChanges(scope, { cursor, unsure = [] }) {
 	};
 }
 
+async function readOrderChanges(scope, { query: { since, workCenterId } }) {
+	const rows = await whereEqual(rowsOf(scope, orders).where("rev", ">", since), { workCenterId })
+		.limit(MOST_ORDERS + 1)
+		.execute();
+	if (rows.length > MOST_ORDERS) return { orders: null };
+	return {
+		orders: await withDetails(
+			scope,
+			orders,
+			rows.map((row) => toRecord(orders, row)),
+		),
+		rev: rows.reduce((latest, { rev }) => Math.max(latest, rev), since),
+		now: isoTime(),
+	};
+}
+
 export function syncRoutes(app) {
+	readRoute(app, {
+		path: "/working-set/orders",
+		role: "operator",
+		summary: "Just the orders that changed after the revision `since`, or null for over 1,000",
+		query: z.object({ since: z.coerce.number().int().min(0), workCenterId: field.id.optional() }),
+		run: readOrderChanges,
+	});
+
 	readRoute(app, {
 		path: "/working-set",
 		summary: "What changed since the cursor, and which of the `unsure` clientOpIds that includes",

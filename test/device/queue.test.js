@@ -3,7 +3,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { Refusal } from "../../rules/refusal.js";
-import { handheldOf } from "../support/handheld.js";
+import { csvApi } from "../support/csvApi.js";
+import { handheldOf, until } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
 
@@ -77,6 +78,21 @@ test("an action that is set aside holds back only what shares its order, and kee
 	await handheld.settle();
 	assert.deepEqual(await statuses(), ["paused", "paused"]);
 	assert.equal((await plant.list(`/movements?orderId=${order.id}`))[0].clientOpId, clientOpId);
+});
+
+test("in a busy plant a hint fetches just the orders, and own work still shows once", async (t) => {
+	const { plant, order, handheld, deduct, shownStock } = await atWork(t);
+	await csvApi(server, plant).imports("locations", ["code", ...Array(600).keys()]);
+	await handheld.settle();
+	const fetched = new Set();
+	handheld.fateOf = ({ method, url }) => (method === "get" && fetched.add(url), "delivered");
+	await deduct({ qty: 4 });
+	await until(() => handheld.unsynced.length === 0);
+	await plant.post(`${order.path}/pause`);
+	handheld.sync.catchUp();
+	await until(() => handheld.view.orders.get(order.id).status === "paused");
+	assert.deepEqual([handheld.view.orders.get(order.id).uses.length, shownStock()], [1, 999_996]);
+	assert.deepEqual([...fetched], ["/working-set/orders"]);
 });
 
 test("a clock that is set back never dates an action before what the device has seen", async (t) => {

@@ -50,6 +50,7 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 	const EVENTS = {
 		flap: [0.04, (handheld) => (handheld.isOffline = !handheld.isOffline)],
 		wake: [0.4, (handheld) => handheld.sync.wake()],
+		hint: [0.3, (handheld) => handheld.sync.catchUp()],
 		save: [0.05, (handheld) => handheld.queue.saveSnapshot()],
 		restart: [0.02, (handheld) => handheld.restart()],
 		wrongClock: [0.02, (handheld) => (handheld.clockErrorMs = random.between(-9e7, 9e7))],

@@ -1,18 +1,19 @@
-// A client of the REST API for tests.
+// A client of the REST API for tests and benchmarks.
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { request } from "node:http";
+import { json } from "node:stream/consumers";
 
 /** `send` gives `{status, body}`. The others give the body, and throw on a refusal. */
 export function apiClient(url, token) {
 	async function send(method, path, body) {
-		const response = await fetch(url + path, {
-			method,
-			headers: {
-				...(token && { authorization: `Bearer ${token}` }),
-				...(body && { "content-type": "application/json" }),
-			},
-			body: body && JSON.stringify({ clientOpId: randomUUID(), ...body }),
-		});
-		return { status: response.status, body: await response.json() };
+		const headers = {
+			...(token && { authorization: `Bearer ${token}` }),
+			...(body && { "content-type": "application/json" }),
+		};
+		const text = body && JSON.stringify({ clientOpId: randomUUID(), ...body });
+		const [response] = await once(request(url + path, { method, headers }).end(text), "response");
+		return { status: response.statusCode, body: await json(response) };
 	}
 
 	async function must(method, path, sent) {

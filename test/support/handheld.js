@@ -83,6 +83,7 @@ export class Handheld {
 			device,
 			queryClient: new QueryClient(),
 		});
+		this.sync.watch(["orders"]);
 	}
 
 	get view() {
@@ -144,4 +145,10 @@ export async function handheldOf(context, { server, plant, member = plant }) {
 	await handheld.settle();
 	context.after(() => handheld.sync.stop());
 	return handheld;
+}
+
+/** Waits until `holds()`, for at most 20 seconds. */
+export async function until(holds) {
+	const signal = AbortSignal.timeout(20_000);
+	while (!holds()) await sleep(10, null, { signal });
 }

@@ -30,7 +30,7 @@ export function seeOff({ session, device, after, onGone }) {
 	Promise.resolve(after).then(async () => {
 		const queue = await openQueue(session, device, () => {});
 		if (ended) return;
-		sync = startSync({ session, queue, http, device, fetches: false });
+		sync = startSync({ session, queue, http, device });
 		await tryToFinish(queue);
 	});
 

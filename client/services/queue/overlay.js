@@ -11,13 +11,23 @@ export function applyAction(draft, action) {
 }
 
 /** An action that the newer state no longer allows shows nothing. The server will decide it. */
-export function overlay({ view, included }, actions) {
+export function overlay({ view, included, fresher }, actions) {
 	const held = new Set(included);
 	const waiting = actions.filter(
 		({ status, clientOpId }) => status !== "failed" && !held.has(clientOpId),
 	);
-	if (waiting.length === 0) return view;
+	if (waiting.length === 0 && !fresher) return view;
 	const draft = draftOf(view);
-	for (const action of waiting) refusalOf(() => applyAction(draft, action));
+	const inFresher = new Set(fresher?.included);
+	function applyAll(isInFresher) {
+		for (const action of waiting) {
+			if (inFresher.has(action.clientOpId) === isInFresher)
+				refusalOf(() => applyAction(draft, action));
+		}
+	}
+	// The fresher orders hold some of the actions, but the stock beside them does not.
+	applyAll(true);
+	for (const order of fresher?.orders.values() ?? []) draft.put("orders", order);
+	applyAll(false);
 	return draft;
 }

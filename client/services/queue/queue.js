@@ -130,12 +130,13 @@ export async function openQueue(session, device, onChange) {
 		takeSnapshot: (snapshot, answer) =>
 			inTurn(() => {
 				cache.noteChanges(changesIn(answer, state.snapshot), answer.whole);
-				const same = snapshot.view === state.snapshot.view && snapshot.included.length === 0;
-				publish({
-					snapshot,
-					view: same && state.snapshot.included.length === 0 ? state.view : null,
-				});
+				const isPlain = ({ included, fresher }) => included.length === 0 && !fresher;
+				const same =
+					snapshot.view === state.snapshot.view && [snapshot, state.snapshot].every(isPlain);
+				publish({ snapshot, view: same ? state.view : null });
 			}),
+
+		showFresher: (snapshot) => inTurn(() => publish({ snapshot })),
 
 		saveSnapshot: () => inSaveTurn(saveSnapshot),
 	};

@@ -46,7 +46,7 @@ export function savedSnapshot(store, owner) {
 			for (const name of Object.keys(TABLES)) markChanged(name, changes[name] ?? []);
 		},
 
-		async save({ view, ...facts }) {
+		async save({ view, fresher, ...facts }) {
 			if (whole) for (const name of Object.keys(TABLES)) markChanged(name, view[name].all());
 			const [written, before] = [[...changed], saved];
 			saved = new Set([...(whole ? [] : saved), ...written]);

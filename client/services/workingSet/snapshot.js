@@ -1,6 +1,6 @@
 // A snapshot is the server's state as a device last fetched it, with the facts of that fetch:
-// `{view, cursor, included, fetchedAt, loadedAt, serverNow, clockOffset}`. `included` lists the
-// queued actions whose effect the view already holds.
+// `{view, cursor, rev, included, fetchedAt, loadedAt, serverNow, clockOffset}`. `included` lists
+// the queued actions whose effect the view already holds.
 import { meIn, mergeChanges, viewOf } from "./view.js";
 
 /** Starting over once a shift drops the finished work that changes alone would pile up. */
@@ -35,10 +35,25 @@ export function nextSnapshot(snapshot, answer, acknowledged, now) {
 	return {
 		view: answer.whole ? viewOf(changes) : merge(),
 		cursor: answer.cursor,
+		rev: answer.rev,
 		included: [...acknowledged, ...answer.booked],
 		fetchedAt: now,
 		loadedAt: answer.whole ? now : snapshot.loadedAt,
 		serverNow: Date.parse(answer.now),
 		clockOffset: Date.parse(answer.now) - now,
 	};
+}
+
+/**
+ * The snapshot with an answer of `GET /working-set/orders` beside it, as `fresher`. Null when those
+ * orders are too many, or name records that the device has not fetched yet.
+ */
+export function withFresherOrders(snapshot, earlier, { rev, now, orders }) {
+	const { products, workCenters } = snapshot.view;
+	const isKnown = (order) =>
+		workCenters.get(order.workCenterId) &&
+		[order, ...order.components, ...order.uses].every(({ productId }) => products.get(productId));
+	if (!orders?.every(isKnown)) return null;
+	const all = new Map([...earlier.orders, ...orders.map((order) => [order.id, order])]);
+	return { ...snapshot, serverNow: Date.parse(now), fresher: { ...earlier, rev, orders: all } };
 }

@@ -44,7 +44,7 @@ async function startWork(session) {
 		hasHints: () => useWorkStore.getState().live,
 	});
 	const hints = listenForHints(session, {
-		onHint: sync.refresh,
+		onHint: sync.catchUp,
 		onLive(live) {
 			set({ live });
 			sync.wake();

@@ -1,0 +1,101 @@
+// Keeps the snapshot fresh, at a pace that a busy plant's server and Wi-Fi can bear.
+import { ownerOf, queryKeys } from "../queryKeys.js";
+import { cursorAt, nextSnapshot, withFresherOrders } from "../workingSet/snapshot.js";
+import { isUnsure } from "./decisions.js";
+
+const POLL_MS = { withHints: 15_000, without: 3000 };
+const REST_MS = { least: 200, perRow: 50, most: 30_000 };
+const ORDERS_EVERY_MS = 700;
+const SAVE_AFTER_MS = 500;
+const WHOLE_FETCH_TIMEOUT_MS = 120_000;
+
+const idsOf = (actions) => actions.map(({ clientOpId }) => clientOpId);
+const bookedIds = (actions) => idsOf(actions.filter(({ status }) => status === "booked"));
+
+/** The more that a fetch brought, the longer hints wait, so they never set off a storm. */
+function restAfter({ whole, changes }) {
+	const rows = whole ? 0 : Object.values(changes).reduce((sum, { length }) => sum + length, 0);
+	return Math.min(REST_MS.least + rows * REST_MS.perRow, REST_MS.most);
+}
+
+/** `onTheLine(job)` runs a request when no other is out, and gives whether it got through. */
+export function fetching(
+	{ session, queue, http, device, queryClient, hasHints },
+	{ timers, onTheLine },
+) {
+	let [waiting, watched, isBehind, areOrdersBehind] = [null, null, false, false];
+
+	async function fetchChanges() {
+		const { snapshot, actions } = queue.state();
+		const cursor = cursorAt(snapshot, device.now());
+		const params = { cursor, unsure: idsOf(actions.filter(isUnsure)).join(",") || undefined };
+		const answer = await http.get("/working-set", {
+			params,
+			...(!cursor && { timeout: WHOLE_FETCH_TIMEOUT_MS }),
+		});
+		const next = nextSnapshot(snapshot, answer, bookedIds(actions), device.now());
+		await queue.takeSnapshot(next, answer);
+		timers.later("save", answer.whole ? 0 : SAVE_AFTER_MS, queue.saveSnapshot);
+		timers.cancel("rest");
+		timers.later("rest", restAfter(answer), () => isBehind && refresh());
+		return next;
+	}
+
+	/** Fetches changes, starting no earlier than now. Gives whether the server answered. */
+	function refresh() {
+		const queryKey = queryKeys.workingSet(ownerOf(session));
+		const query = { queryKey, queryFn: fetchChanges, structuralSharing: false, gcTime: Infinity };
+		waiting ??= onTheLine(() => {
+			[waiting, isBehind] = [null, false];
+			return queryClient.fetchQuery({ ...query, staleTime: 0, retry: false });
+		}).then((answered) => {
+			timers.cancel("poll");
+			timers.later(
+				"poll",
+				answered && hasHints() ? POLL_MS.withHints : POLL_MS.without,
+				answered ? catchUp : refresh,
+			);
+			return answered;
+		});
+		return waiting;
+	}
+
+	async function fetchOrders() {
+		const { snapshot, actions } = queue.state();
+		if (!watched || actions.some(isUnsure)) return;
+		const { topic, workCenterId } = watched;
+		const earlier =
+			snapshot.fresher?.topic === topic
+				? snapshot.fresher
+				: { topic, rev: snapshot.rev, orders: [] };
+		const answer = await http.get("/working-set/orders", {
+			params: { since: earlier.rev, workCenterId },
+		});
+		if (answer.orders?.length === 0) return;
+		const next = withFresherOrders(snapshot, { ...earlier, included: bookedIds(actions) }, answer);
+		if (next) await queue.showFresher(next);
+		else refresh();
+	}
+
+	function refreshOrders() {
+		areOrdersBehind = timers.has("orders");
+		if (areOrdersBehind) return;
+		timers.later("orders", ORDERS_EVERY_MS, () => areOrdersBehind && refreshOrders());
+		onTheLine(fetchOrders);
+	}
+
+	/** Something has changed. During a rest, only the orders that are on screen are fetched. */
+	function catchUp() {
+		isBehind = true;
+		if (!timers.has("rest")) refresh();
+		else if (watched) refreshOrders();
+	}
+
+	/** Takes the topics of the screen in front. */
+	function watch(topics) {
+		const [topic] = topics.filter((name) => /^(orders$|workCenter:)/.test(name));
+		watched = topic ? { topic, workCenterId: topic.split(":")[1] } : null;
+	}
+
+	return { refresh, catchUp, watch };
+}
