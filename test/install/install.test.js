@@ -16,10 +16,17 @@ const TOOLCHAIN = /^(@?expo|@?react|metro|@babel|eslint|@?playwright)/;
 const npm = (cwd, ...args) => promisify(execFile)("npm", args, { cwd, maxBuffer: Infinity });
 
 async function checkWebClient(url) {
-	const page = await (await fetch(url)).text();
-	const [, script] =
-		/<script[^>]* src="([^"]+)"/.exec(page) ?? assert.fail(`No web client: ${page}`);
-	assert.match(await (await fetch(new URL(script, url))).text(), /No orders at this work center/);
+	async function download(file) {
+		const response = await fetch(new URL(file, url));
+		assert.equal(response.status, 200, file);
+		return response.text();
+	}
+	const tags = [...(await download("/")).matchAll(/<script[^>]* src="([^"]+)"/g)];
+	const scripts = await Promise.all(tags.map(([, file]) => download(file)));
+	assert.ok(
+		scripts.some((code) => code.includes("/auth/sign-in")),
+		"The page does not load the app",
+	);
 }
 
 async function installAndUse(t, source) {
