@@ -9,6 +9,13 @@ class Driver extends SqliteDriver {
 		const begin = accessMode === "read only" ? "begin" : "begin immediate";
 		await connection.executeQuery(CompiledQuery.raw(begin));
 	}
+
+	/** On a full disk SQLite rolls back by itself. Failing here would hide that cause in the log. */
+	async rollbackTransaction(connection) {
+		await super.rollbackTransaction(connection).catch((error) => {
+			if (!error.message.includes("no transaction is active")) throw error;
+		});
+	}
 }
 
 class Adapter extends SqliteAdapter {
