@@ -96,7 +96,7 @@ export function useLineEntry(count, task, onDone) {
 		unitWeightKg,
 		qtyBase: entry?.qtyBase ?? null,
 		why: lacking ?? refusal?.message,
-		isUnsaved: Boolean(typed.typed || scale.reading || form.values.note),
+		isUnsaved: Boolean(typed.shown || scale.reading || form.values.note),
 		hasMoved: Boolean(line) && hasMovedSince(view, line),
 		/** There is a tally from before, which this entry can be added to or replace. */
 		mustChoose: Boolean(line) && (isTallying ? needsDecision(view, line) : hasTally(line)),

@@ -16,6 +16,7 @@ import {
 import { countedText } from "../services/counting/words";
 import { showNotice } from "../src/stores/noticeStore";
 import { perform } from "../src/stores/workStore";
+import { useLatest } from "./useLatest";
 
 /** Queues an entry, and gives the line's new total in words. */
 export async function enterCount(count, product, body) {
@@ -108,9 +109,9 @@ export function useShelfActions(shelf) {
 
 	return {
 		question,
-		ask,
+		ask: useLatest(ask),
 		close,
-		finish,
+		finish: useLatest(finish),
 		countScan,
 		openProduct,
 		openContainer,

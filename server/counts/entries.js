@@ -30,15 +30,23 @@ const kinOf = (place) =>
 		? serialKey(place.productId, place.serial)
 		: `${place.productId} ${holderKey(place)}`;
 
+const productIdsOf = (places) => [...new Set(places.map(({ productId }) => productId))];
+
+/** The stock of these places' products in those of their holders that `column` names. */
+function stockHeldBy({ db }, column, places) {
+	const inStock = db.selectFrom("stockLines").selectAll().where("qty", ">", 0);
+	const holderIds = places.flatMap((place) => placeOf(place)[column] ?? []);
+	return selectIn(inStock.where("productId", "in", productIdsOf(places)), column, holderIds);
+}
+
 /** Gives `knownOf(body)`: the stock and count lines that can settle a body's lot or serial. */
 async function loadKnown(write, count, bodies) {
-	const inStock = write.db.selectFrom("stockLines").selectAll().where("qty", ">", 0);
-	const idsOf = (list) => list.map(({ productId }) => productId);
 	const unnumbered = bodies.filter(({ serial }) => !serial);
 	const unnamed = unnumbered.filter(({ lot }) => !lot);
 	const here = [
-		...(await savedLines(write, count, "productId", idsOf(unnamed))).filter(isCounted),
-		...(await selectIn(inStock, "productId", idsOf(unnumbered))),
+		...(await savedLines(write, count, "productId", productIdsOf(unnamed))).filter(isCounted),
+		...(await stockHeldBy(write, "locationId", unnumbered)),
+		...(await stockHeldBy(write, "containerId", unnumbered)),
 	];
 	const numbered = bodies.filter(({ serial }) => serial);
 	const anywhere = (await rowsOfSerials(write, numbered)).sort(

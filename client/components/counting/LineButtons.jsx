@@ -31,7 +31,7 @@ function buttonsFor(entry, prefersReplace, onDone) {
 			},
 		];
 	}
-	const more = { title: "Add more", icon: "add", why, onPress: entry.addAndStay };
+	const more = { title: "Add more", why, onPress: entry.addAndStay };
 	if (entry.isUnsaved || !why) return [more, save];
 	return line && hasTally(line)
 		? [more, { main: true, title: "Done", onPress: onDone }]

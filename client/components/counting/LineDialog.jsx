@@ -81,6 +81,8 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 					/>
 				</Card>
 			)}
+			{entry.byWeight && <WeightCount entry={entry} />}
+			{!entry.byWeight && !bySerial && <QuantityPad product={product} entry={entry.typed} />}
 			<Chips
 				label="Options"
 				options={bySerial ? MARKS : [WEIGH, ...MARKS]}
@@ -97,8 +99,6 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 					maxLength={LIMITS.note}
 				/>
 			)}
-			{entry.byWeight && <WeightCount entry={entry} />}
-			{!entry.byWeight && !bySerial && <QuantityPad product={product} entry={entry.typed} />}
 			{asking === "tally" && (
 				<TallyDialog count={count} line={line} onClose={() => setAsking(null)} />
 			)}

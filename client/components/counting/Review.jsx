@@ -1,6 +1,7 @@
 // A count's differences before it is posted, and its result afterwards.
 import { useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
+import { inWalkingOrder } from "../../../rules/picking/route";
 import { useView } from "../../hooks/useWork";
 import { inShelfOrder } from "../../services/counting/rows";
 import { seenAt } from "../../services/counting/scans";
@@ -13,7 +14,6 @@ import LineDialog from "./LineDialog";
 import PostButton from "./PostButton";
 import ReviewSummary from "./ReviewSummary";
 import TallyDialog from "./TallyDialog";
-import { inWalkingOrder } from "../../../rules/picking/route";
 
 /** Along the route, each naming its shelf, for whoever goes round to stick them on. */
 function labelsFor(view, lines) {

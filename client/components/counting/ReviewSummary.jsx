@@ -2,10 +2,11 @@
 import { isLarge, LARGE_PCT } from "../../../rules/counts/review";
 import { useView } from "../../hooks/useWork";
 import { reviewCsv } from "../../services/counting/reviewFile";
-import { joined, stampText, whereText } from "../../services/counting/words";
+import { whereText } from "../../services/counting/words";
 import { saveCsv } from "../../services/device/paper";
 import { attempt } from "../../src/stores/attempt";
 import { Button, Card, Figures, Row, Section, Stack } from "../ui";
+import NoteRows from "./NoteRows";
 
 export default function ReviewSummary({ review, labelCount, onPrint }) {
 	const view = useView();
@@ -37,15 +38,7 @@ export default function ReviewSummary({ review, labelCount, onPrint }) {
 			{notes.length > 0 && (
 				<Section title="Not identified">
 					<Card flush>
-						{notes.map((note) => (
-							<Row
-								key={note.id}
-								icon="help-circle"
-								tone="sky"
-								title={note.note}
-								detail={joined(whereText(view, note), stampText(view, note))}
-							/>
-						))}
+						<NoteRows notes={notes} />
 					</Card>
 				</Section>
 			)}

@@ -1,5 +1,5 @@
 // Counting one location: its lines, and the ways to add what the books do not expect.
-import { useState } from "react";
+import { memo, useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { isCounted } from "../../../rules/counts/tally";
 import { useCountScans } from "../../hooks/useCountScans";
@@ -18,29 +18,24 @@ import ShelfQuestion from "./ShelfQuestion";
 
 const isBlank = (line) => !isCounted(line);
 
-function WorkButtons({ shelf, actions }) {
+const WorkButtons = memo(function WorkButtons({ complete, ask, finish }) {
 	const once = useOnce();
-	const complete = !shelf.lines.some(isBlank);
 	return (
 		<Stack>
 			<Stack row align="stretch">
-				<Button grow title="Add item" onPress={() => actions.ask("product")} />
-				<Button
-					grow
-					title="Unmarked item"
-					onPress={() => actions.ask("product", { unmarked: true })}
-				/>
+				<Button grow title="Add item" onPress={() => ask("product")} />
+				<Button grow title="Unmarked item" onPress={() => ask("product", { unmarked: true })} />
 			</Stack>
 			<Button
 				main
 				fill={complete ? "emerald" : null}
 				title="Finish location"
 				icon="checkmark-done"
-				onPress={() => (complete ? once(actions.finish) : actions.ask("finish"))}
+				onPress={() => (complete ? once(finish) : ask("finish"))}
 			/>
 		</Stack>
 	);
-}
+});
 
 function SelectionButtons({ shelf, ticks, onDone }) {
 	const once = useOnce();
@@ -92,7 +87,11 @@ export default function Shelf({ count, location, containerId }) {
 	const buttons = selecting ? (
 		<SelectionButtons shelf={shelf} ticks={ticks} onDone={toggleSelecting} />
 	) : (
-		<WorkButtons shelf={shelf} actions={actions} />
+		<WorkButtons
+			complete={progress.done === progress.of}
+			ask={actions.ask}
+			finish={actions.finish}
+		/>
 	);
 	const selectButton = (
 		<IconButton

@@ -1,9 +1,10 @@
 // The list of a shelf, under its search and the container that is open.
+import { memo } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { SPACE } from "../../constants/theme";
 import { useView } from "../../hooks/useWork";
-import { stampText } from "../../services/counting/words";
-import { Banner, Button, Empty, Row, SearchBox, Stack } from "../ui";
+import { Banner, Button, Empty, SearchBox, Stack } from "../ui";
+import NoteRows from "./NoteRows";
 import LineList from "./LineList";
 import { SEARCH_FROM } from "./LocationList";
 
@@ -20,41 +21,33 @@ const NOT_EXPECTED = {
 	hint: "Scan or add whatever you find.",
 };
 
-function Extras({ shelf, actions }) {
-	const view = useView();
-	const notes = view.countNotes
-		.by("count", shelf.count.id)
-		.filter(({ locationId }) => locationId === shelf.locationId);
+const Extras = memo(function Extras({ count, locationId, ask }) {
+	const hasContainers = useView((view) => view.containers.all().length > 0);
+	const notes = useView((view) => view.countNotes)
+		.by("count", count.id)
+		.filter((note) => note.locationId === locationId);
 	return (
 		<>
-			{notes.map((note) => (
-				<Row
-					key={note.id}
-					icon="chatbox-ellipses"
-					tone="sky"
-					title={note.note}
-					detail={`Note for the supervisor\n${stampText(view, note)}`}
-				/>
-			))}
-			{isCountOpen(shelf.count) && (
+			<NoteRows notes={notes} />
+			{isCountOpen(count) && (
 				<Stack style={TOOLS}>
 					<Button
 						title="Something I can't identify"
 						icon="help-circle-outline"
-						onPress={() => actions.ask("note")}
+						onPress={() => ask("note")}
 					/>
-					{view.containers.all().length > 0 && (
+					{hasContainers && (
 						<Button
 							title="Count in a container"
 							icon="cube-outline"
-							onPress={() => actions.ask("container")}
+							onPress={() => ask("container")}
 						/>
 					)}
 				</Stack>
 			)}
 		</>
 	);
-}
+});
 
 export default function ShelfLines({ shelf, actions, ticks }) {
 	const { container, query } = shelf;
@@ -85,7 +78,9 @@ export default function ShelfLines({ shelf, actions, ticks }) {
 				ticks={ticks}
 				onOpen={actions.openLine}
 				ListEmptyComponent={<Empty {...(query ? NO_MATCH : nothing)} />}
-				ListFooterComponent={!ticks && <Extras shelf={shelf} actions={actions} />}
+				ListFooterComponent={
+					!ticks && <Extras count={shelf.count} locationId={shelf.locationId} ask={actions.ask} />
+				}
 			/>
 		</Stack>
 	);

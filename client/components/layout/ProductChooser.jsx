@@ -1,6 +1,7 @@
 // Finds a product by any words of its name or SKU, forgiving a typo.
 import { memo, useCallback, useState } from "react";
 import { FlatList } from "react-native";
+import { shallow } from "zustand/shallow";
 import { SPACE } from "../../constants/theme";
 import { useLatest } from "../../hooks/useLatest";
 import { useProductSearch } from "../../hooks/useProductSearch";
@@ -15,19 +16,12 @@ const REMARK = { padding: SPACE.lg };
 const positionOf = (_, index) => String(index);
 
 const ProductRow = memo(function ProductRow({ product, onChoose }) {
-	return (
-		<Row
-			icon="pricetag-outline"
-			title={product.name}
-			detail={product.sku}
-			onPress={() => onChoose(product)}
-		/>
-	);
+	return <Row title={product.name} detail={product.sku} onPress={() => onChoose(product)} />;
 });
 
-function Remark({ query, found, isReady }) {
+function Remark({ isSearching, found, isReady }) {
 	if (isReady && found === 0) {
-		return query.trim() === "" ? (
+		return !isSearching ? (
 			<Empty
 				icon="pricetag-outline"
 				title="No products yet"
@@ -45,6 +39,27 @@ function Remark({ query, found, isReady }) {
 	);
 }
 
+const showsTheSame = ({ products: before, ...rest }, { products: after, ...next }) =>
+	shallow(before, after) && shallow(rest, next);
+
+const Results = memo(function Results({ products, onChoose, ...remark }) {
+	const row = useCallback(
+		({ item }) => <ProductRow product={item} onChoose={onChoose} />,
+		[onChoose],
+	);
+	return (
+		<FlatList
+			data={products}
+			keyExtractor={positionOf}
+			renderItem={row}
+			initialNumToRender={6}
+			windowSize={1.2}
+			keyboardShouldPersistTaps="handled"
+			ListFooterComponent={<Remark found={products.length} {...remark} />}
+		/>
+	);
+}, showsTheSame);
+
 function Matches({ firstIds, onlyIds, scans, onChoose }) {
 	const [query, setQuery] = useState("");
 	const { products, isReady, remember } = useProductSearch(query, firstIds, onlyIds);
@@ -52,18 +67,14 @@ function Matches({ firstIds, onlyIds, scans, onChoose }) {
 		onChoose(product);
 		remember(product);
 	});
-	const row = useCallback(({ item }) => <ProductRow product={item} onChoose={choose} />, [choose]);
 	return (
 		<>
 			<SearchBox autoFocus value={query} onChange={setQuery} scans={scans} style={SEARCH_BOX} />
-			<FlatList
-				data={products}
-				keyExtractor={positionOf}
-				renderItem={row}
-				initialNumToRender={6}
-				windowSize={1.2}
-				keyboardShouldPersistTaps="handled"
-				ListFooterComponent={<Remark query={query} found={products.length} isReady={isReady} />}
+			<Results
+				products={products}
+				isSearching={query.trim() !== ""}
+				isReady={isReady}
+				onChoose={choose}
 			/>
 		</>
 	);

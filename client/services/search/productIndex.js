@@ -3,6 +3,7 @@
 // MiniSearch holds the catalogue's words and corrects a mistyped one. The products are then ranked
 // in one pass that keeps only the best, since a first key can match most of a large catalogue.
 import MiniSearch from "minisearch";
+import { ascending } from "../../../rules/text.js";
 import { MISFIT, misfitOf, searchText, typedWords } from "./words.js";
 
 export const MOST_RESULTS = 50;
@@ -10,7 +11,7 @@ const FEW_RESULTS = 5;
 const REMEMBERED_WORDS = 64;
 const SLICE_MS = 6;
 const CORRECTED_LENGTH = { least: 3, most: 24 };
-const SPELT_WORDS = new RegExp(`[^ \\d]{${CORRECTED_LENGTH.least},}`, "g");
+const SPELT_WORDS = /[^ \d]+/g;
 
 const texts = new WeakMap();
 
@@ -46,26 +47,30 @@ function totalMisfit(entry, judges) {
 	return total;
 }
 
-const beats = (misfit, text, other) =>
-	misfit < other.misfit || (misfit === other.misfit && text < other.text);
+function firstOf(entries, judges) {
+	const found = [];
+	for (let i = 0; i < entries.length && found.length < MOST_RESULTS; i++) {
+		if (totalMisfit(entries[i], judges) < Infinity) found.push(entries[i]);
+	}
+	return found;
+}
 
-function bestOf(entries, judges) {
-	const best = [];
-	entries.forEach((entry) => {
-		const misfit = totalMisfit(entry, judges);
-		const last = best[MOST_RESULTS - 1];
-		if (misfit === Infinity || (last && !beats(misfit, entry.text, last))) return;
-		const place = best.findIndex((other) => beats(misfit, entry.text, other));
-		best.splice(place < 0 ? best.length : place, 0, { ...entry, misfit });
-		if (last) best.pop();
-	});
-	return best;
+/** The pass ends early once enough entries fit as well as any can, which is `least`. */
+function bestOf(entries, judges, least) {
+	const byMisfit = [];
+	for (let i = 0; i < entries.length && byMisfit[least]?.length !== MOST_RESULTS; i++) {
+		const misfit = totalMisfit(entries[i], judges);
+		const equals = misfit < Infinity && (byMisfit[misfit] ??= []);
+		if (equals && equals.length < MOST_RESULTS) equals.push(entries[i]);
+	}
+	return byMisfit.flatMap((equals) => equals.sort((a, b) => ascending(a.text, b.text)));
 }
 
 export class ProductIndex {
 	#size;
 	#entries = [];
 	#entriesByProduct = new Map();
+	#entriesByList = new WeakMap();
 	#misfitsByWord = new Map();
 	#spellings = new Set();
 	#vocabulary = new MiniSearch({ fields: ["id"], tokenize: beginningsOf });
@@ -87,13 +92,24 @@ export class ProductIndex {
 		return entry;
 	}
 
+	#entriesOf(products) {
+		if (!this.#entriesByList.has(products)) {
+			this.#entriesByList.set(
+				products,
+				products.map((product) => this.#entryOf(product)),
+			);
+		}
+		return this.#entriesByList.get(products);
+	}
+
 	async #takeIn(products) {
 		let sliceEnd = Date.now() + SLICE_MS;
 		for (const product of products) {
 			if (product.archived) continue;
 			for (const id of this.#entryOf(product).text.match(SPELT_WORDS) ?? []) {
-				if (!this.#spellings.has(id)) this.#vocabulary.add({ id });
+				if (this.#spellings.has(id)) continue;
 				this.#spellings.add(id);
+				if (id.length >= CORRECTED_LENGTH.least) this.#vocabulary.add({ id });
 			}
 			if (Date.now() < sliceEnd) continue;
 			await new Promise((resolve) => setTimeout(resolve));
@@ -118,6 +134,10 @@ export class ProductIndex {
 		return ({ position, text }) => (misfits[position] ||= misfitOf(text, word));
 	}
 
+	#bestFitOf({ inside }) {
+		return /\d/.test(inside) || this.#spellings.has(inside) ? MISFIT.whole : MISFIT.start;
+	}
+
 	/** A wrong digit means another product, so only words of letters are corrected. */
 	#correctionsOf(word) {
 		const { least, most } = CORRECTED_LENGTH;
@@ -129,27 +149,27 @@ export class ProductIndex {
 
 	#forgivingJudgeOf(word) {
 		const judge = this.#judgeOf(word);
-		const corrections = this.#correctionsOf(word.inside).map((term) => ` ${term}`);
+		const corrections = this.#correctionsOf(word.inside);
 		if (corrections.length === 0) return judge;
+		// Searched text has no punctuation left, so its words are safe in a pattern.
+		const corrected = new RegExp(` (?:${corrections.join("|")})`);
 		return (entry) => {
 			const misfit = judge(entry);
-			const isTypo =
-				misfit === MISFIT.none && corrections.some((term) => entry.text.includes(term));
-			return isTypo ? MISFIT.typo : misfit;
+			return misfit === MISFIT.none && corrected.test(entry.text) ? MISFIT.typo : misfit;
 		};
 	}
 
 	/** The best matches, of all products or of those `among`. Those in `first` lead, in their order. */
 	search(query, { first = [], among } = {}) {
-		const entriesOf = (products) => products.map((product) => this.#entryOf(product));
-		const leading = entriesOf(this.isReady ? first : first.slice(0, MOST_RESULTS));
-		const entries = among ? entriesOf(among) : this.#entries;
-		const matching = (judges) => {
-			const leaders = leading.filter((entry) => totalMisfit(entry, judges) < Infinity);
-			const rest = leaders.length < MOST_RESULTS ? bestOf(entries, judges) : [];
-			return [...leaders.slice(0, MOST_RESULTS), ...rest].map(({ product }) => product);
-		};
+		const leading = this.#entriesOf(this.isReady ? first : first.slice(0, MOST_RESULTS));
+		const entries = among ? this.#entriesOf(among) : this.#entries;
 		const words = typedWords(query);
+		const least = words.reduce((sum, word) => sum + this.#bestFitOf(word), 0);
+		const matching = (judges) => {
+			const leaders = firstOf(leading, judges);
+			const rest = leaders.length < MOST_RESULTS ? bestOf(entries, judges, least) : [];
+			return [...leaders, ...rest].map(({ product }) => product);
+		};
 		const found = new Set(matching(words.map((word) => this.#judgeOf(word))));
 		const forgiven =
 			found.size < FEW_RESULTS ? matching(words.map((word) => this.#forgivingJudgeOf(word))) : [];

@@ -1,0 +1,17 @@
+// Notes about things that nobody could identify.
+import { useView } from "../../hooks/useWork";
+import { joined, stampText, whereText } from "../../services/counting/words";
+import { Row } from "../ui";
+
+export default function NoteRows({ notes }) {
+	const view = useView();
+	return notes.map((note) => (
+		<Row
+			key={note.id}
+			icon="help-circle"
+			tone="sky"
+			title={note.note}
+			detail={joined(`Note at ${whereText(view, note)}`, stampText(view, note))}
+		/>
+	));
+}
