@@ -43,6 +43,8 @@ const showsTheSame = ({ products: before, ...rest }, { products: after, ...next 
 	shallow(before, after) && shallow(rest, next);
 
 const Results = memo(function Results({ products, onChoose, ...remark }) {
+	// Each key redraws every row there is, so those out of sight wait until the list is scrolled.
+	const [scrolled, setScrolled] = useState(false);
 	const row = useCallback(
 		({ item }) => <ProductRow product={item} onChoose={onChoose} />,
 		[onChoose],
@@ -53,7 +55,8 @@ const Results = memo(function Results({ products, onChoose, ...remark }) {
 			keyExtractor={positionOf}
 			renderItem={row}
 			initialNumToRender={6}
-			windowSize={1.2}
+			windowSize={scrolled ? 5 : 1.3}
+			onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
 			keyboardShouldPersistTaps="handled"
 			ListFooterComponent={<Remark found={products.length} {...remark} />}
 		/>
