@@ -16,7 +16,7 @@ const project = (platform) => ({
 			"babel-jest",
 			{
 				configFile: path.join(__dirname, "babel.config.cjs"),
-				caller: { name: "metro", bundler: "jest", platform },
+				caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true },
 			},
 		],
 	},

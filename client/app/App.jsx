@@ -6,11 +6,13 @@ import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import CrashScreen from "../components/screens/CrashScreen";
-import { useLook } from "../hooks/useLook";
+import { lookFor } from "../constants/theme";
+import { LookContext } from "../hooks/useLook";
 import { useScanPump } from "../hooks/useScanPump";
 import { prepareSignals } from "../services/device/signals";
 import { queryClient } from "../services/queryClient";
 import { useAccountStore } from "../src/stores/accountStore";
+import { usePrefsStore } from "../src/stores/prefsStore";
 import { resume, suspend } from "../src/stores/session";
 import Navigation from "./Navigation";
 
@@ -40,17 +42,19 @@ function Resumed({ restarted }) {
 }
 
 export default function App() {
-	const { dark, colors } = useLook();
+	const look = usePrefsStore(({ theme, textScale }) => lookFor(theme, textScale));
 	useEffect(() => {
 		prepareSignals();
 		return () => void suspend();
 	}, []);
 	return (
-		<GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+		<GestureHandlerRootView style={{ flex: 1, backgroundColor: look.colors.page }}>
 			<SafeAreaProvider>
 				<QueryClientProvider client={queryClient}>
-					<StatusBar style={dark ? "light" : "dark"} />
-					<CrashScreen>{(restarted) => <Resumed restarted={restarted} />}</CrashScreen>
+					<StatusBar style={look.dark ? "light" : "dark"} />
+					<LookContext value={look}>
+						<CrashScreen>{(restarted) => <Resumed restarted={restarted} />}</CrashScreen>
+					</LookContext>
 					<Background />
 				</QueryClientProvider>
 			</SafeAreaProvider>

@@ -75,7 +75,10 @@ export function lookFor(theme, textScale) {
 	if (!looks.has(key)) {
 		const type = Object.entries(TYPE).map(([name, size]) => [name, Math.round(size * textScale)]);
 		const colors = { ...FIXED, ...(theme === "light" ? LIGHT : DARK) };
-		looks.set(key, { dark: theme !== "light", colors, type: Object.fromEntries(type) });
+		const { text, soft, accent, onFill, tones } = colors;
+		const toned = Object.entries(tones).map(([name, { ink }]) => [name, ink]);
+		const inks = { text, soft, accent, onFill, ...Object.fromEntries(toned) };
+		looks.set(key, { dark: theme !== "light", colors, inks, type: Object.fromEntries(type) });
 	}
 	return looks.get(key);
 }

@@ -1,10 +1,16 @@
 // The current theme and text size, and styles as a memoised function of them.
+import { createContext, useContext } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { LARGEST_FONT_SCALE, LINE_HEIGHT, lookFor, TABLET_WIDTH } from "../constants/theme";
-import { usePrefsStore } from "../src/stores/prefsStore";
+import { LARGEST_FONT_SCALE, LINE_HEIGHT, TABLET_WIDTH } from "../constants/theme";
 
-/** Gives `{dark, colors, type}`. */
-export const useLook = () => usePrefsStore(({ theme, textScale }) => lookFor(theme, textScale));
+export const LookContext = createContext(null);
+
+/** Gives `{dark, colors, inks, type}`. */
+export const useLook = () => useContext(LookContext);
+
+/** One style for each entry of a scale, under that entry's name. */
+export const stylesFor = (scale, describe) =>
+	Object.fromEntries(Object.entries(scale).map(([name, value]) => [name, describe(value)]));
 
 /** Gives a hook for the styles that `describe(look)` lists. */
 export function themedStyles(describe) {

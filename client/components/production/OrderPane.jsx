@@ -8,7 +8,7 @@ import { printPage } from "../../services/device/paper";
 import { batchRecordPage } from "../../services/printing/batchRecord";
 import { placeOutput, stepOrder } from "../../src/stores/orderSteps";
 import { currentView } from "../../src/stores/workStore";
-import { Button, Card, Section, Txt } from "../ui";
+import { AfterPaint, Button, Card, Section, Txt } from "../ui";
 import { ComponentsSection, WeightSection } from "../weighing";
 import OrderSummary from "./OrderSummary";
 import OutputLocationRow from "./OutputLocationRow";
@@ -53,23 +53,25 @@ function OrderPane({ order, titled, onChooseComponent, onWeighOutput }) {
 			{titled && <Txt role="heading" bold size="title">{`${order.number} · ${product.name}`}</Txt>}
 			<OrderSummary order={order} product={product} />
 			<ComponentsSection order={order} onChoose={onChooseComponent} />
-			<WeightSection order={order} product={product} onWeigh={onWeighOutput} />
-			<QuantitySection order={order} product={product} />
-			<Section title="Output location">
-				<Card flush>
-					<OutputLocationRow
-						order={order}
-						onChoose={isUnderWay(order) ? (location) => placeOutput(order, location) : undefined}
-					/>
-				</Card>
-			</Section>
-			<Timeline order={order} />
-			<Button
-				title="Print batch record"
-				icon="print-outline"
-				onPress={() => printPage(batchRecordPage(currentView(), order))}
-			/>
-			{!isFinished(order) && <CancelButton order={order} />}
+			<AfterPaint>
+				<WeightSection order={order} product={product} onWeigh={onWeighOutput} />
+				<QuantitySection order={order} product={product} />
+				<Section title="Output location">
+					<Card flush>
+						<OutputLocationRow
+							order={order}
+							onChoose={isUnderWay(order) ? (location) => placeOutput(order, location) : undefined}
+						/>
+					</Card>
+				</Section>
+				<Timeline order={order} />
+				<Button
+					title="Print batch record"
+					icon="print-outline"
+					onPress={() => printPage(batchRecordPage(currentView(), order))}
+				/>
+				{!isFinished(order) && <CancelButton order={order} />}
+			</AfterPaint>
 		</ScrollView>
 	);
 }

@@ -62,7 +62,7 @@ export default function QuantityPad({ product, entry, label = "Quantity", decima
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, type }) => ({
 	display: {
 		minHeight: TOUCH.main,
 		justifyContent: "center",
@@ -70,5 +70,5 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderRadius: RADIUS.lg,
 		backgroundColor: colors.page,
 	},
-	unit: { width: 140 },
+	unit: { width: Math.round(8.3 * type.strong) },
 }));

@@ -1,22 +1,30 @@
 // Children in a column or a row, with a gap from the spacing scale.
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
+import { stylesFor } from "../../hooks/useLook";
 
-export default function Stack({
-	row,
-	wrap,
-	grow,
-	gap = "sm",
-	align = row ? "center" : undefined,
-	style,
-	...rest
-}) {
-	const own = {
-		gap: SPACE[gap] ?? 0,
-		alignItems: align,
-		...(row && { flexDirection: "row" }),
-		...(wrap && { flexWrap: "wrap" }),
-		...(grow && { flex: 1, minWidth: 0 }),
-	};
-	return <View style={[own, style]} {...rest} />;
+export default function Stack({ row, wrap, grow, gap = "sm", align, style, ...rest }) {
+	const own = [
+		row && styles.row,
+		wrap && styles.wrap,
+		grow && styles.grow,
+		gaps[gap],
+		aligns[align],
+	];
+	return <View style={[...own, style]} {...rest} />;
 }
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center" },
+	wrap: { flexWrap: "wrap" },
+	grow: { flex: 1, minWidth: 0 },
+});
+const gaps = StyleSheet.create(stylesFor(SPACE, (gap) => ({ gap })));
+const aligns = StyleSheet.create(
+	Object.fromEntries(
+		["flex-start", "center", "flex-end", "stretch", "baseline"].map((alignItems) => [
+			alignItems,
+			{ alignItems },
+		]),
+	),
+);

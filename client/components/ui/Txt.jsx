@@ -1,27 +1,28 @@
 // Text in the theme's sizes and colours.
-import { Text } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { LARGEST_FONT_SCALE, LINE_HEIGHT } from "../../constants/theme";
-import { useLook } from "../../hooks/useLook";
+import { stylesFor, themedStyles } from "../../hooks/useLook";
 
 /** `tone` is "text", "soft", "accent", "onFill", or a state's tone such as "emerald". */
-export const inkOf = (colors, tone) => colors.tones[tone]?.ink ?? colors[tone];
-
 export default function Txt({ size = "body", tone = "text", bold, center, lines, style, ...rest }) {
-	const { colors, type } = useLook();
-	const own = {
-		color: inkOf(colors, tone),
-		fontSize: type[size],
-		lineHeight: Math.round(type[size] * LINE_HEIGHT),
-		fontWeight: bold ? "700" : "400",
-		fontVariant: ["tabular-nums"],
-		...(center && { textAlign: "center" }),
-	};
+	const themed = useStyles();
 	return (
 		<Text
 			numberOfLines={lines}
 			maxFontSizeMultiplier={LARGEST_FONT_SCALE}
-			style={[own, style]}
+			style={[themed[size], themed[tone], bold && styles.bold, center && styles.center, style]}
 			{...rest}
 		/>
 	);
 }
+
+const styles = StyleSheet.create({ bold: { fontWeight: "700" }, center: { textAlign: "center" } });
+
+const useStyles = themedStyles(({ inks, type }) => ({
+	...stylesFor(inks, (color) => ({ color })),
+	...stylesFor(type, (fontSize) => ({
+		fontSize,
+		lineHeight: Math.round(fontSize * LINE_HEIGHT),
+		fontVariant: ["tabular-nums"],
+	})),
+}));

@@ -1,4 +1,5 @@
 // The shared controls.
+export { default as AfterPaint } from "./AfterPaint";
 export { default as Banner } from "./Banner";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
