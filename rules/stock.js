@@ -71,8 +71,10 @@ export function shortfallRefusal(product, line, wanted, seenQty) {
 }
 
 /** A lot is good through its expiry day, on the company's calendar. */
-export const isExpired = ({ expiry }, at, timeZone) =>
-	Boolean(expiry) && expiry < dayAt(at, timeZone);
+export const isExpiredOn = ({ expiry }, day) => Boolean(expiry) && expiry < day;
+
+export const isExpired = (line, at, timeZone) =>
+	Boolean(line.expiry) && isExpiredOn(line, dayAt(at, timeZone));
 
 export function checkUsable(line, { at, timeZone, roles }) {
 	if (isExpired(line, at, timeZone) && !hasRole(roles, "supervisor")) {

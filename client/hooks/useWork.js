@@ -2,8 +2,9 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { hasRole } from "../../rules/roles";
+import { dayAt } from "../../rules/time";
 import { meIn } from "../services/workingSet/view";
-import { currentView, useWorkStore } from "../src/stores/workStore";
+import { currentView, serverNow, useWorkStore } from "../src/stores/workStore";
 
 /**
  * Part of the view: a table or a row. `pick` must give the same object while nothing changes.
@@ -27,6 +28,9 @@ export function useView(pick = (view) => view) {
 export const useMe = () => useView(meIn);
 
 export const useHasRole = (role) => useView((view) => hasRole(meIn(view)?.roles ?? [], role));
+
+/** The company's calendar day. It follows midnight, since every poll touches the store. */
+export const useToday = () => useView((view) => dayAt(serverNow(), meIn(view)?.timeZone));
 
 /** False until this user's first fetch on this device. */
 export const useHasData = () => useWorkStore(({ snapshot }) => Boolean(snapshot?.fetchedAt));

@@ -1,10 +1,9 @@
 // The small parts that say how an order stands, on a card and on its screen.
 import { isFinished } from "../../../rules/production/order";
-import { dayAt } from "../../../rules/time";
 import { amountText } from "../../../rules/wording";
 import { ORDER_STATES } from "../../constants/orderStates";
+import { useToday } from "../../hooks/useWork";
 import { dueText } from "../../services/times";
-import { actorNow } from "../../src/stores/workStore";
 import { Icon, Meter, Pill, Stack, Txt } from "../ui";
 
 const SHRINK = { flexShrink: 1 };
@@ -41,9 +40,8 @@ export function Fact({ icon, text, tone = "soft" }) {
 }
 
 export function DueFact({ order }) {
+	const today = useToday();
 	if (!order.dueDate || isFinished(order)) return null;
-	const { at, timeZone } = actorNow();
-	const today = dayAt(at, timeZone);
 	return (
 		<Fact
 			icon="calendar-outline"

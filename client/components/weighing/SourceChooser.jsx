@@ -1,20 +1,19 @@
 // Chooses among the stock lines that fit a scan. A further scan narrows them.
-import { isExpired } from "../../../rules/stock";
+import { isExpiredOn } from "../../../rules/stock";
 import { amountText, trackingText } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
+import { useToday, useView } from "../../hooks/useWork";
 import { sourcesFor } from "../../services/componentSources";
 import { placeText } from "../../services/workingSet/stock";
 import { attempt } from "../../src/stores/attempt";
-import { actorNow } from "../../src/stores/workStore";
 import { Chooser } from "../layout";
 
 export default function SourceChooser({ order, weighing: { task, on, select, close } }) {
 	const view = useView();
-	const { at, timeZone } = actorNow();
+	const today = useToday();
 
 	function describe(line) {
 		const product = view.products.get(line.productId);
-		const expired = isExpired(line, at, timeZone);
+		const expired = isExpiredOn(line, today);
 		const expiry = line.expiry && `${expired ? "Expired" : "Expires"} ${line.expiry}`;
 		return {
 			icon: expired ? "alert-circle" : "cube-outline",
