@@ -58,13 +58,11 @@ function bareMatches(view, text) {
 		recordsByCode(view, kind, text).map((record) => ({ kind, [kind]: record })),
 	);
 	const byBarcode = productsByBarcode(view, text).map((product) => ({ kind: "product", product }));
-	const bySerial = view.stockLines
-		.by("serial", fold(text))
-		.map(({ productId, serial }) => ({
-			kind: "product",
-			product: view.products.get(productId),
-			serial,
-		}));
+	const bySerial = view.stockLines.by("serial", fold(text)).map(({ productId, serial }) => ({
+		kind: "product",
+		product: view.products.get(productId),
+		serial,
+	}));
 	const matches = [...byCode, ...byBarcode, ...bySerial];
 	return matches.length > 0 ? matches : gs1Matches(view, text);
 }

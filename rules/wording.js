@@ -23,3 +23,6 @@ export const authorText = (people, { userId, originalUserId }) =>
 /** "Lot L1" or "Serial S7", and null for untracked stock. */
 export const trackingText = ({ lot, serial }) =>
 	serial ? `Serial ${serial}` : lot ? `Lot ${lot}` : null;
+
+/** The parts that are there, with dots between them. */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

@@ -1,9 +1,9 @@
 // Production orders and the work on them.
-import * as z from "zod";
 import { ORDER_STATUSES } from "../../rules/production/order.js";
 import * as field from "../../rules/schemas/fields.js";
 import { productionOrderSchema } from "../../rules/schemas/records.js";
 import { whereEqual } from "../http/pages.js";
+import { statusFilter } from "../records/documents.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { componentRoutes } from "./components.js";
 import { lotTraceRoutes } from "./lotTrace.js";
@@ -12,18 +12,16 @@ import { outputRoutes } from "./output.js";
 import { registrationRoutes } from "./registrations.js";
 import { stepRoutes } from "./steps.js";
 
-const statuses = field.name
-	.transform((text) => text.split(","))
-	.pipe(z.array(z.enum(ORDER_STATUSES)));
+const byStatus = statusFilter(ORDER_STATUSES);
 
 export function productionRoutes(app) {
 	recordRoutes(app, orders, {
 		path: "/production-orders",
 		schema: productionOrderSchema,
 		readRole: "operator",
-		filters: { workCenterId: field.id.optional(), status: statuses.optional() },
+		filters: { workCenterId: field.id.optional(), ...byStatus.filters },
 		filter: (query, { workCenterId, status }) =>
-			whereEqual(status ? query.where("status", "in", status) : query, { workCenterId }),
+			whereEqual(byStatus.filter(query, { status }), { workCenterId }),
 	});
 	registrationRoutes(app);
 	stepRoutes(app);

@@ -15,12 +15,13 @@ function weightText({ scaleCode, weightKg, tareKg }) {
 function phrasesOf({ params, body }, { product, nameOf }) {
 	const amount = (qty) =>
 		qty == null ? weightText(body) : qtyText(qty, body.unitCode ?? product?.baseUnit ?? "").trim();
+	const goodsOf = (part) => words(amount(part.qty), product && itemText(product, part));
 	const place = nameOf(body.parentId ?? body.containerId ?? body.locationId);
 	return {
 		body,
 		amount,
 		subject: nameOf(params.id ?? body.workCenterId),
-		goods: words(amount(body.qty), product && itemText(product, body)),
+		goods: (body.parts ?? [body]).map(goodsOf).join(" and "),
 		placed: (preposition) => place && `${preposition} ${place}`,
 	};
 }
@@ -39,6 +40,8 @@ function completionText({ body, amount, subject }) {
 	return words("Complete", subject, made && `with ${made}`);
 }
 
+const pickText = (p) => words("Pick", p.goods, p.placed("from"), "for", p.subject);
+
 /** By route: the words before the record's name, or a function of the request's phrases. */
 const WORDINGS = {
 	"/registrations": "Register at",
@@ -56,8 +59,8 @@ const WORDINGS = {
 	"/production-orders/:id/component-uses": (p) =>
 		words("Deduct", p.goods, p.placed("from"), "for", p.subject),
 	"/production-orders/:id/component-uses/:useId/reverse": "Undo a deduction for",
-	"/pick-orders/:id/lines/:lineId/pick": (p) =>
-		words("Pick", p.goods, p.placed("from"), "for", p.subject),
+	"/pick-orders/:id/lines/:lineId/pick": pickText,
+	"/pick-orders/:id/lines/:lineId/pick-parts": pickText,
 	"/pick-orders/:id/lines/:lineId/close": (p) => words("Close", p.goods, "short on", p.subject),
 	"/containers/:id/add": (p) => words("Add", p.goods, "to", p.subject),
 	"/containers/:id/remove": (p) => words("Remove", p.goods, "from", p.subject),

@@ -59,13 +59,13 @@ async function readChanges(scope, { cursor, unsure = [] }) {
 	};
 }
 
-async function readOrderChanges(scope, { query: { since, workCenterId } }) {
+async function readOrderChanges(scope, { since, workCenterId }) {
 	const rows = await whereEqual(rowsOf(scope, orders).where("rev", ">", since), { workCenterId })
 		.limit(MOST_ORDERS + 1)
 		.execute();
-	if (rows.length > MOST_ORDERS) return { orders: null };
+	if (rows.length > MOST_ORDERS) return { items: null };
 	return {
-		orders: await withDetails(
+		items: await withDetails(
 			scope,
 			orders,
 			rows.map((row) => toRecord(orders, row)),
@@ -75,13 +75,18 @@ async function readOrderChanges(scope, { query: { since, workCenterId } }) {
 	};
 }
 
+const atOneMoment =
+	(read) =>
+	(scope, { query }) =>
+		inSnapshot(scope.db, (db) => read({ ...scope, db }, query));
+
 export function syncRoutes(app) {
 	readRoute(app, {
 		path: "/working-set/orders",
 		role: "operator",
 		summary: "Just the orders that changed after the revision `since`, or null for over 1,000",
 		query: z.object({ since: z.coerce.number().int().min(0), workCenterId: field.id.optional() }),
-		run: readOrderChanges,
+		run: atOneMoment(readOrderChanges),
 	});
 
 	readRoute(app, {
@@ -95,6 +100,6 @@ export function syncRoutes(app) {
 				.pipe(field.listOf(field.opId, 200))
 				.optional(),
 		}),
-		run: (scope, { query }) => inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query)),
+		run: atOneMoment(readChanges),
 	});
 }

@@ -44,7 +44,10 @@ test("a refused deduction says who tried what, when, and why it failed", async (
 
 test("retries are one action, marked once its user or a supervisor gets it booked", async () => {
 	const { plant, operator, place, uses } = await floor();
-	const sent = [3, 2, 1].map((ago) => ({ ...place, at: new Date(Date.now() - ago).toISOString() }));
+	const sent = [3000, 2000, 1000].map((ago) => ({
+		...place,
+		at: new Date(Date.now() - ago).toISOString(),
+	}));
 	for (const body of [...sent, ...sent]) await operator.refusal(uses, { ...body, qty: 0 });
 	await operator.post(uses, { ...sent[0], qty: 1 });
 	await plant.post(uses, { ...sent[1], qty: 1, originalUserId: operator.userId });

@@ -22,7 +22,7 @@ const OPEN_ROUTES = [
 const ROLE_RULES = [
 	[/^POST \/auth\/(sign-out|password)$/, "any"],
 	[/^GET \/(products|locations|containers|work-centers|stock-lines|working-set)(\/{id})?$/, "any"],
-	[/^POST \/registrations$/, "operator"],
+	[/^POST \/registrations$|^GET \/working-set\/orders$/, "operator"],
 	[/^(PATCH |POST \/[\w-]+$)|\/cancel$/, "supervisor"],
 	[/ \/(memberships|movements|lot-trace|refused-actions|imports|exports)\b/, "supervisor"],
 	[/ \/production-orders\b/, "operator"],

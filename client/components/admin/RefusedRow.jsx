@@ -1,6 +1,6 @@
 // One refused action: what was tried, why it failed, by whom and when.
 import { useNavigation } from "@react-navigation/native";
-import { joined } from "../../services/admin/names";
+import { dotted } from "../../../rules/wording";
 import { momentText } from "../../services/times";
 import { Row } from "../ui";
 
@@ -15,7 +15,7 @@ export default function RefusedRow({
 			icon={bookedLater ? "checkmark-circle-outline" : "alert-circle-outline"}
 			tone={bookedLater ? "slate" : "rose"}
 			title={action}
-			detail={`${message}\n${joined(userName, momentText(at), outcome)}`}
+			detail={`${message}\n${dotted(userName, momentText(at), outcome)}`}
 			onPress={productId ? () => navigation.push("Balances", { productId }) : undefined}
 		/>
 	);

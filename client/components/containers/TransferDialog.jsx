@@ -3,11 +3,11 @@ import { useState } from "react";
 import { LOT_ORDERS } from "../../../rules/lotChoice";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
 import { matchingLines, placeKey } from "../../../rules/stock";
-import { amountText } from "../../../rules/wording";
+import { amountText, dotted } from "../../../rules/wording";
 import { lineAt } from "../../services/workingSet/stock";
 import { LotField, QuantityDialog } from "../layout";
 import { Labelled, Select } from "../ui";
-import { dotted, insideText } from "../warehouse";
+import { insideText } from "../warehouse";
 
 /** What tells two stock lines of a product apart. */
 const CHOICES = { batch: "Lot", serial: "Serial", none: "Package" };

@@ -3,9 +3,9 @@ import { LOT_ORDERS } from "../../../rules/lotChoice";
 import { total } from "../../../rules/quantities";
 import { holderKey, placeKey } from "../../../rules/stock";
 import { ascending, plural, sortable } from "../../../rules/text";
-import { amountText, trackingText } from "../../../rules/wording";
+import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { childrenIn, placeText } from "../../services/workingSet/stock";
-import { dotted, expiryText, insideText } from "../warehouse";
+import { expiryText, insideText } from "../warehouse";
 
 const KINDS = {
 	container: { icon: "cube-outline", noun: "Container" },

@@ -1,9 +1,10 @@
 // A count: what it covers, and how far it has come.
 import { useMemo } from "react";
 import { plural } from "../../../rules/text";
+import { dotted } from "../../../rules/wording";
 import { useView } from "../../hooks/useWork";
 import { countProgress } from "../../services/counting/lines";
-import { joined, progressText, stampText } from "../../services/counting/words";
+import { progressText, stampText } from "../../services/counting/words";
 import { Card, Meter, Pill, Stack, Txt } from "../ui";
 
 const STATES = {
@@ -36,7 +37,7 @@ export function CountFacts({ count }) {
 				<Meter label="Lines counted" tone="emerald" value={progress.done} of={progress.of} />
 			)}
 			<Txt bold size="small">
-				{joined(
+				{dotted(
 					progress ? progressText(progress) : `Posted by ${stampText(view, posting)}`,
 					notes > 0 && plural(notes, "note"),
 				)}

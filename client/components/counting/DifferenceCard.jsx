@@ -1,10 +1,9 @@
 // One line of a review: what was expected, what was counted, and what posting makes of it.
 import { isLarge, LARGE_PCT } from "../../../rules/counts/review";
-import { amountText, itemText } from "../../../rules/wording";
+import { amountText, dotted, itemText } from "../../../rules/wording";
 import { useView } from "../../hooks/useWork";
 import {
 	countersText,
-	joined,
 	pctText,
 	remarkText,
 	signed,
@@ -21,10 +20,10 @@ export default function DifferenceCard({ line, onPress }) {
 			<Stack gap="none">
 				<Txt bold>{itemText(product, line)}</Txt>
 				<Txt size="small" tone="soft">
-					{joined(product.sku, whereText(view, line), countersText(view, line.entries))}
+					{dotted(product.sku, whereText(view, line), countersText(view, line.entries))}
 				</Txt>
 				<Txt>
-					{joined(`Expected ${line.expectedQty}, counted ${line.countedQty}`, pctText(line))}
+					{dotted(`Expected ${line.expectedQty}, counted ${line.countedQty}`, pctText(line))}
 				</Txt>
 			</Stack>
 			<Stack row wrap>

@@ -3,10 +3,10 @@ import { useState } from "react";
 import { isCounted } from "../../../rules/counts/tally";
 import { deviceRefusals } from "../../../rules/refusals/device";
 import { LIMITS } from "../../../rules/limits";
-import { amountText, itemText } from "../../../rules/wording";
+import { amountText, dotted, itemText } from "../../../rules/wording";
 import { useLineEntry } from "../../hooks/useLineEntry";
 import { useView } from "../../hooks/useWork";
-import { countersText, joined, tallyText, whereText } from "../../services/counting/words";
+import { countersText, tallyText, whereText } from "../../services/counting/words";
 import { Dialog } from "../layout";
 import { Banner, Card, Chips, Field, QuantityPad, Row } from "../ui";
 import DiscardQuestion from "./DiscardQuestion";
@@ -59,7 +59,7 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 	return (
 		<Dialog
 			title={task.isNew ? product.name : itemText(product, task.place)}
-			subtitle={joined(product.sku, whereText(view, entry.form.values), expected)}
+			subtitle={dotted(product.sku, whereText(view, entry.form.values), expected)}
 			scan={scanFor(entry, task, nextScans)}
 			footer={
 				<LineButtons

@@ -2,10 +2,11 @@
 import { useMemo, useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { plural } from "../../../rules/text";
+import { dotted } from "../../../rules/wording";
 import { useCountScans } from "../../hooks/useCountScans";
 import { useView } from "../../hooks/useWork";
 import { locationsOfCount, progressOf, shelfLines } from "../../services/counting/lines";
-import { joined, progressText } from "../../services/counting/words";
+import { progressText } from "../../services/counting/words";
 import { hasWords, searchText, typedWords } from "../../services/search/words";
 import { LocationChooser } from "../layout";
 import { Button, Card, Empty, List, Pill, Row, SearchBox, Stack } from "../ui";
@@ -23,7 +24,7 @@ function LocationCard({ count, location, current, onPress }) {
 				icon={complete ? "checkmark-circle" : "location-outline"}
 				tone={complete ? "emerald" : "accent"}
 				title={location.code}
-				detail={joined(
+				detail={dotted(
 					location.zone,
 					isCountOpen(count) ? progressText(progress) : `${plural(progress.done, "line")} counted`,
 				)}

@@ -1,6 +1,7 @@
 // Notes about things that nobody could identify.
+import { dotted } from "../../../rules/wording";
 import { useView } from "../../hooks/useWork";
-import { joined, stampText, whereText } from "../../services/counting/words";
+import { stampText, whereText } from "../../services/counting/words";
 import { Row } from "../ui";
 
 export default function NoteRows({ notes }) {
@@ -11,7 +12,7 @@ export default function NoteRows({ notes }) {
 			icon="help-circle"
 			tone="sky"
 			title={note.note}
-			detail={joined(`Note at ${whereText(view, note)}`, stampText(view, note))}
+			detail={dotted(`Note at ${whereText(view, note)}`, stampText(view, note))}
 		/>
 	));
 }

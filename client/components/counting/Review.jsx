@@ -2,10 +2,11 @@
 import { useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { inWalkingOrder } from "../../../rules/picking/route";
+import { dotted } from "../../../rules/wording";
 import { useView } from "../../hooks/useWork";
 import { inShelfOrder } from "../../services/counting/rows";
 import { seenAt } from "../../services/counting/scans";
-import { joined, remarkText, stampText, whereText } from "../../services/counting/words";
+import { remarkText, stampText, whereText } from "../../services/counting/words";
 import { productLabel } from "../../services/printing/labels";
 import { LabelDialog, Screen } from "../layout";
 import { Banner, Empty, List, Stack } from "../ui";
@@ -22,7 +23,7 @@ function labelsFor(view, lines) {
 		.sort((a, b) => (a.locationId === b.locationId ? 0 : inWalkingOrder(shelfOf(a), shelfOf(b))))
 		.map((line) => {
 			const label = productLabel(view.products.get(line.productId), line);
-			return { ...label, detail: joined(whereText(view, line), label.detail) };
+			return { ...label, detail: dotted(whereText(view, line), label.detail) };
 		});
 }
 

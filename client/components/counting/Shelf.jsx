@@ -2,6 +2,7 @@
 import { memo, useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { isCounted } from "../../../rules/counts/tally";
+import { dotted } from "../../../rules/wording";
 import { useCountScans } from "../../hooks/useCountScans";
 import { themedStyles, useIsTablet } from "../../hooks/useLook";
 import { useOnce } from "../../hooks/useOnce";
@@ -9,7 +10,7 @@ import { useShelf } from "../../hooks/useShelf";
 import { markMissing, useShelfActions } from "../../hooks/useShelfActions";
 import { useTicks } from "../../hooks/useTicks";
 import { progressOf } from "../../services/counting/lines";
-import { joined, progressText } from "../../services/counting/words";
+import { progressText } from "../../services/counting/words";
 import { Screen } from "../layout";
 import { Button, IconButton, Stack } from "../ui";
 import LocationList from "./LocationList";
@@ -107,7 +108,7 @@ export default function Shelf({ count, location, containerId }) {
 			list
 			icon="location-outline"
 			title={selecting ? `${ticks.ticked.length} selected` : location.code}
-			subtitle={joined(open ? progressText(progress) : "Read-only", count.code)}
+			subtitle={dotted(open ? progressText(progress) : "Read-only", count.code)}
 			actions={open && selectButton}
 			onBack={selecting ? toggleSelecting : undefined}
 			scan={scan}

@@ -1,16 +1,10 @@
 // The entries of a line with who made each, and the earlier counts that they replaced.
 import { isCountOpen } from "../../../rules/counts/scope";
-import { amountText, itemText } from "../../../rules/wording";
+import { amountText, dotted, itemText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/useOnce";
 import { markMissing } from "../../hooks/useShelfActions";
 import { useView } from "../../hooks/useWork";
-import {
-	countedText,
-	entryText,
-	joined,
-	stampText,
-	workingText,
-} from "../../services/counting/words";
+import { countedText, entryText, stampText, workingText } from "../../services/counting/words";
 import { perform } from "../../src/stores/workStore";
 import { Dialog } from "../layout";
 import { Button, Card, IconButton, List, Row, Stack } from "../ui";
@@ -36,7 +30,7 @@ export default function TallyDialog({ count, line, onClose }) {
 			<Row
 				key={entry.id}
 				title={entryText(entry)}
-				detail={joined(workingText(product, entry), stampText(view, entry), entry.note)}
+				detail={dotted(workingText(product, entry), stampText(view, entry), entry.note)}
 			>
 				{open && (
 					<IconButton

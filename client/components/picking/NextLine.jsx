@@ -1,9 +1,9 @@
 // The line in hand: where to go, what to take and how much.
 import { leftToPick } from "../../../rules/picking/order";
-import { amountText, trackingText } from "../../../rules/wording";
+import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { attempt } from "../../src/stores/attempt";
 import { Banner, Button, Card, Icon, Pill, Stack, Txt } from "../ui";
-import { dotted, expiryText, insideText } from "../warehouse";
+import { expiryText, insideText } from "../warehouse";
 
 export default function NextLine({ view, walk, onCloseShort }) {
 	const { line, locationId } = walk;

@@ -5,13 +5,13 @@ import { leftToPick } from "../../../rules/picking/order";
 import { replacedBy } from "../../../rules/picking/picks";
 import { toBaseQty, total } from "../../../rules/quantities";
 import { isExpired } from "../../../rules/stock";
-import { amountText, itemText, trackingText } from "../../../rules/wording";
+import { amountText, dotted, itemText, trackingText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/useOnce";
 import { judgedNow } from "../../hooks/usePickRoute";
 import { attempt } from "../../src/stores/attempt";
 import { Chooser, Confirm, QuantityDialog } from "../layout";
 import { Banner, Labelled, Txt } from "../ui";
-import { dotted, expiryText, insideText } from "../warehouse";
+import { expiryText, insideText } from "../warehouse";
 
 function hasExpired(view, stock) {
 	const { at, timeZone } = judgedNow(view);

@@ -1,12 +1,12 @@
 // Picking one order: the line in hand, the rest of the route, and what to scan next.
 import { useNavigation } from "@react-navigation/native";
 import { plural } from "../../../rules/text";
+import { dotted } from "../../../rules/wording";
 import { usePickActions } from "../../hooks/usePickActions";
 import { usePickWalk } from "../../hooks/usePickWalk";
 import { attempt } from "../../src/stores/attempt";
 import { Screen } from "../layout";
 import { Button } from "../ui";
-import { dotted } from "../warehouse";
 import PickQuestion from "./PickQuestion";
 import RouteLines from "./RouteLines";
 

@@ -3,11 +3,11 @@ import { memo, useCallback, useEffect, useRef } from "react";
 import { ScrollView } from "react-native";
 import { isOpenLine } from "../../../rules/picking/order";
 import { plural } from "../../../rules/text";
-import { amountText, trackingText } from "../../../rules/wording";
+import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
 import { themedStyles, useIsTablet } from "../../hooks/useLook";
 import { Empty, List, Stack } from "../ui";
-import { dotted, LineRow } from "../warehouse";
+import { LineRow } from "../warehouse";
 import NextLine from "./NextLine";
 
 const LOOKS = {

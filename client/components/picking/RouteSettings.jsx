@@ -1,10 +1,10 @@
 // The picker's route settings in brief, and the dialog that changes them.
 import { useState } from "react";
+import { dotted } from "../../../rules/wording";
 import { useRouteSettings } from "../../hooks/usePickRoute";
 import { useView } from "../../hooks/useWork";
 import { Dialog } from "../layout";
 import { Button, Card, Chips, Labelled, Row } from "../ui";
-import { dotted } from "../warehouse";
 
 const SORTS = [
 	{ value: true, label: "Location sequence" },

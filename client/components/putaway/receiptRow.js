@@ -1,7 +1,6 @@
 // How a receipt's line reads, as a Row's props.
 import { isPending } from "../../../rules/putaway/receipt";
-import { amountText, trackingText } from "../../../rules/wording";
-import { dotted } from "../warehouse";
+import { amountText, dotted, trackingText } from "../../../rules/wording";
 
 export function receiptRow({ products, locations }, line) {
 	const product = products.get(line.productId);

@@ -2,21 +2,21 @@
 import { usedQty } from "../../../rules/production/components";
 import { remainingOf, standing } from "../../../rules/production/targets";
 import { minus } from "../../../rules/quantities";
-import { isExpired, placeOf } from "../../../rules/stock";
+import { isExpiredOn, placeOf } from "../../../rules/stock";
 import { isKeptByWeight } from "../../../rules/weights";
-import { amountText, trackingText } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
+import { amountText, dotted, trackingText } from "../../../rules/wording";
+import { useToday, useView } from "../../hooks/useWork";
 import { availableAt } from "../../services/componentSources";
 import { placeText } from "../../services/workingSet/stock";
 import { attempt } from "../../src/stores/attempt";
-import { actorNow, perform } from "../../src/stores/workStore";
+import { perform } from "../../src/stores/workStore";
 import { Banner, Button } from "../ui";
 import AmountDialog from "./AmountDialog";
 
 const ASKS_WHEN = ["over", "implausible"];
 
 export default function DeductDialog({ order, weighing }) {
-	const view = useView();
+	const [view, today] = [useView(), useToday()];
 	const { source } = weighing.task;
 	const product = view.products.get(source.productId);
 	const target = order.components.find(({ productId }) => productId === product.id);
@@ -36,7 +36,7 @@ export default function DeductDialog({ order, weighing }) {
 	return (
 		<AmountDialog
 			title={product.name}
-			subtitle={[trackingText(source), stock].filter(Boolean).join(" · ")}
+			subtitle={dotted(trackingText(source), stock)}
 			product={product}
 			target={target}
 			booked={booked}
@@ -48,7 +48,7 @@ export default function DeductDialog({ order, weighing }) {
 			onBook={deduct}
 			onClose={weighing.close}
 		>
-			{isExpired(source, actorNow().at, actorNow().timeZone) && (
+			{isExpiredOn(source, today) && (
 				<Banner tone="warn" text={`This lot expired on ${source.expiry}`} />
 			)}
 			{available === 0 && (

@@ -2,7 +2,7 @@
 import { memo, useState } from "react";
 import { inEffect, isUnderWay } from "../../../rules/production/order";
 import { entryText, weightsText } from "../../../rules/production/wording";
-import { authorText } from "../../../rules/wording";
+import { authorText, dotted } from "../../../rules/wording";
 import { useOnce } from "../../hooks/useOnce";
 import { useView } from "../../hooks/useWork";
 import { momentText } from "../../services/times";
@@ -15,7 +15,7 @@ const SHOWN_AT_FIRST = 3;
 const Entry = memo(function Entry({ entry, product, onUndo }) {
 	const who = useView((view) => authorText(view.people, entry));
 	const text = entryText(product, entry);
-	const detail = [weightsText(entry), who, momentText(entry.at)].filter(Boolean).join(" · ");
+	const detail = dotted(weightsText(entry), who, momentText(entry.at));
 	return (
 		<Row icon="return-down-forward" tone="soft" title={text} detail={detail}>
 			{onUndo && (

@@ -2,10 +2,9 @@
 import { total } from "../../../rules/quantities.js";
 import { fold, plural, searchable, searchWords } from "../../../rules/text.js";
 import { isExpired, placeKey } from "../../../rules/stock.js";
-import { amountText } from "../../../rules/wording.js";
+import { amountText, dotted } from "../../../rules/wording.js";
 import { linesAt, linesAtLocation, locationIdOf, placeText } from "../workingSet/stock.js";
 import { meIn } from "../workingSet/view.js";
-import { joined } from "./names.js";
 
 /** The table behind each filter that the stock screens take. */
 export const STOCK_FILTERS = {
@@ -64,7 +63,7 @@ export function stockGroups(view, by) {
 export function describeGroup({ record, lines }) {
 	if (record.sku) {
 		const value = amountText(record, total(lines));
-		return { title: record.name, detail: joined(record.sku, plural(lines.length, "line")), value };
+		return { title: record.name, detail: dotted(record.sku, plural(lines.length, "line")), value };
 	}
 	const products = new Set(lines.map(({ productId }) => productId));
 	return { title: record.code, value: plural(products.size, "product") };
@@ -75,14 +74,14 @@ function describeLine(view, line, byPlace, now) {
 	const product = view.products.get(line.productId);
 	const place = placeText(view, line);
 	const expired = isExpired(line, now, meIn(view).timeZone);
-	const tracked = joined(
+	const tracked = dotted(
 		line.lot && `lot ${line.lot}`,
 		line.serial && `serial ${line.serial}`,
 		line.expiry && `${expired ? "expired" : "expiry"} ${line.expiry}`,
 	);
 	return {
 		title: byPlace ? place : product.name,
-		detail: byPlace ? tracked : joined(product.sku, place, tracked),
+		detail: byPlace ? tracked : dotted(product.sku, place, tracked),
 		value: amountText(product, line.qtyBase),
 		...(expired && { icon: "warning", tone: "rose", valueTone: "rose" }),
 	};

@@ -8,9 +8,10 @@ import {
 	productSchema,
 	workCenterSchema,
 } from "../../../rules/schemas/records.js";
+import { dotted } from "../../../rules/wording.js";
 import { componentsField, locationField, optionsOf } from "../forms/fields.js";
 import { productLabel } from "../printing/labels.js";
-import { joined, nameIn } from "./names.js";
+import { nameIn } from "./names.js";
 
 const CODE_FIELD = { name: "code", label: "Code", input: { autoCapitalize: "characters" } };
 const NAME_FIELD = { name: "name", label: "Name", input: { autoCapitalize: "sentences" } };
@@ -89,7 +90,7 @@ const products = {
 	carried: ({ baseUnit, tracking }) => ({ baseUnit, tracking }),
 	describe: ({ sku, name, baseUnit, tracking, recipe }) => ({
 		title: name,
-		detail: joined(sku, baseUnit, tracking !== "none" && `by ${tracking}`, recipe && "recipe"),
+		detail: dotted(sku, baseUnit, tracking !== "none" && `by ${tracking}`, recipe && "recipe"),
 	}),
 	label: (product) => ({ ...productLabel(product), product }),
 };
@@ -118,12 +119,12 @@ const locations = {
 	carried: ({ zone, sequence }) => ({ zone, sequence: sequence + 1 }),
 	describe: ({ code, zone, sequence }) => ({
 		title: code,
-		detail: joined(zone && `Zone ${zone}`, `Sequence ${sequence}`),
+		detail: dotted(zone && `Zone ${zone}`, `Sequence ${sequence}`),
 	}),
 	label: ({ code, zone }) => ({
 		code: codeFor("location", code),
 		title: code,
-		detail: joined("Location", zone),
+		detail: dotted("Location", zone),
 	}),
 };
 
@@ -158,7 +159,7 @@ const containers = {
 	carried: ({ code, ...rest }) => rest,
 	describe: ({ code, kind, parentId, locationId }, view) => ({
 		title: code,
-		detail: joined(
+		detail: dotted(
 			kind === "package" ? "Package" : "Container",
 			parentId && `in ${nameIn(view, "containers", parentId)}`,
 			locationId && `at ${nameIn(view, "locations", locationId)}`,
@@ -188,7 +189,7 @@ const workCenters = {
 	],
 	describe: ({ code, name, outputLocationId: output }, view) => ({
 		title: name,
-		detail: joined(code, output && `output to ${nameIn(view, "locations", output)}`),
+		detail: dotted(code, output && `output to ${nameIn(view, "locations", output)}`),
 	}),
 	label: ({ code, name }) => ({ code: codeFor("workCenter", code), title: code, detail: name }),
 };
@@ -245,7 +246,7 @@ const memberships = {
 			: { action: "Reactivate", done: "Reactivated", change: { active: true } },
 	describe: ({ name, email, roles, active }) => ({
 		title: name,
-		detail: joined(email, roles.join(", ")),
+		detail: dotted(email, roles.join(", ")),
 		state: active ? null : DEACTIVATED,
 	}),
 	labelNoun: "badge",

@@ -6,8 +6,6 @@ export function nameIn(view, table, id) {
 	return name ? `${name} (${code})` : code;
 }
 
-export const joined = (...parts) => parts.filter(Boolean).join(" · ");
-
 /** The first free code after this one: A-09 gives A-10. A code without digits gives none. */
 export function nextCode(code, isTaken = () => false) {
 	const [, start, digits, end] = /^(.*?)(\d{1,9})(\D*)$/.exec(code) ?? [];

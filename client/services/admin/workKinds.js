@@ -7,7 +7,7 @@ import { countSchema } from "../../../rules/schemas/counts.js";
 import { productionOrderSchema } from "../../../rules/schemas/records.js";
 import { pickOrderSchema, receiptSchema } from "../../../rules/schemas/warehouse.js";
 import { plural } from "../../../rules/text.js";
-import { amountText } from "../../../rules/wording.js";
+import { amountText, dotted } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { PICK_STATES, RECEIPT_STATES } from "../../constants/warehouseStates.js";
 import {
@@ -18,7 +18,6 @@ import {
 	quantityField,
 	TRACKING_FIELDS,
 } from "../forms/fields.js";
-import { joined } from "./names.js";
 
 export const ARCHIVED_TAB = { label: "Archived", params: { archived: true } };
 
@@ -108,7 +107,7 @@ const productionOrders = {
 	links: ({ id }) => [{ title: "Open order", icon: "open-outline", to: ["Order", { id }] }],
 	describe: (order, view) => ({
 		title: order.number,
-		detail: joined(
+		detail: dotted(
 			planText(order, view),
 			view.workCenters.get(order.workCenterId)?.name,
 			order.dueDate && `due ${order.dueDate}`,
@@ -214,7 +213,7 @@ const counts = {
 	links: ({ id }) => [{ title: "Review", icon: "open-outline", to: ["CountReview", { id }] }],
 	describe: ({ code, locationIds, productIds, status }) => ({
 		title: code,
-		detail: joined(covered(locationIds, "location"), covered(productIds, "product")),
+		detail: dotted(covered(locationIds, "location"), covered(productIds, "product")),
 		state: COUNT_STATES[status],
 	}),
 	label: ({ id, code }) => ({ code: codeFor("count", id), title: code, detail: "Inventory count" }),

@@ -2,10 +2,10 @@
 import { minus } from "../../../rules/quantities.js";
 import { isCounted } from "../../../rules/counts/tally.js";
 import { ascending, sortable } from "../../../rules/text.js";
-import { amountText, itemText } from "../../../rules/wording.js";
+import { amountText, dotted, itemText } from "../../../rules/wording.js";
 import { productText } from "../search/productIndex.js";
 import { hasWords, searchText, typedWords } from "../search/words.js";
-import { countedText, joined, signed } from "./words.js";
+import { countedText, signed } from "./words.js";
 
 const STATES = {
 	blank: { icon: "ellipsis-horizontal-circle-outline", tone: "soft" },
@@ -39,7 +39,7 @@ export function linesMatching(view, lines, query) {
 	const words = typedWords(query);
 	if (words.length === 0) return lines;
 	return lines.filter((line) => {
-		const place = joined(line.lot, line.serial, containerCode(view, line));
+		const place = dotted(line.lot, line.serial, containerCode(view, line));
 		const text = productText(view.products.get(line.productId)) + (place && searchText(place));
 		return hasWords(text, words);
 	});
@@ -53,7 +53,7 @@ export function lineRow(view, line, locationId) {
 	const state = STATES[isCounted(line) ? outcome : "blank"];
 	const expected =
 		line.expectedQty > 0 ? `Expected ${amountText(product, line.expectedQty)}` : "Not expected";
-	const facts = joined(
+	const facts = dotted(
 		product.sku,
 		line.containerId && `in ${containerCode(view, line)}`,
 		line.unmarked && "unmarked",
@@ -63,7 +63,7 @@ export function lineRow(view, line, locationId) {
 		id: line.id,
 		...state,
 		title: itemText(product, line),
-		detail: `${facts}\n${joined(expected, difference && signed(difference))}`,
+		detail: `${facts}\n${dotted(expected, difference && signed(difference))}`,
 		value: countedText(product, line),
 		valueTone: state.tone,
 	};

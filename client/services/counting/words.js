@@ -2,12 +2,10 @@
 import { differencePct } from "../../../rules/counts/review.js";
 import { gramsText } from "../../../rules/counts/sample.js";
 import { isCounted } from "../../../rules/counts/tally.js";
-import { amountText, kgText, qtyText } from "../../../rules/wording.js";
+import { amountText, dotted, kgText, qtyText } from "../../../rules/wording.js";
 import { momentText } from "../times.js";
 
 const MOST_TERMS = 6;
-
-export const joined = (...parts) => parts.filter(Boolean).join(" · ");
 
 export const signed = (number) => (number > 0 ? `+${number}` : String(number).replace("-", "−"));
 
@@ -22,11 +20,11 @@ export const countersText = (view, entries) =>
 	[...new Set(entries.map(({ userId }) => nameOf(view, userId)))].join(", ");
 
 /** Who did something, and when. */
-export const stampText = (view, { userId, at }) => joined(nameOf(view, userId), momentText(at));
+export const stampText = (view, { userId, at }) => dotted(nameOf(view, userId), momentText(at));
 
 /** Where a line was counted, which for a container may not be where the books have it. */
 export const whereText = (view, { containerId, locationId }) =>
-	joined(view.locations.get(locationId)?.code, view.containers.get(containerId)?.code);
+	dotted(view.locations.get(locationId)?.code, view.containers.get(containerId)?.code);
 
 export function countedText(product, line) {
 	if (!isCounted(line)) return null;

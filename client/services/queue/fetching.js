@@ -71,7 +71,7 @@ export function fetching(
 		const answer = await http.get("/working-set/orders", {
 			params: { since: earlier.rev, workCenterId },
 		});
-		if (answer.orders?.length === 0) return;
+		if (answer.items?.length === 0) return;
 		const next = withFresherOrders(snapshot, { ...earlier, included: bookedIds(actions) }, answer);
 		if (next) await queue.showFresher(next);
 		else refresh();

@@ -48,7 +48,7 @@ export function nextSnapshot(snapshot, answer, acknowledged, now) {
  * The snapshot with an answer of `GET /working-set/orders` beside it, as `fresher`. Null when those
  * orders are too many, or name records that the device has not fetched yet.
  */
-export function withFresherOrders(snapshot, earlier, { rev, now, orders }) {
+export function withFresherOrders(snapshot, earlier, { rev, now, items: orders }) {
 	const { products, workCenters } = snapshot.view;
 	const isKnown = (order) =>
 		workCenters.get(order.workCenterId) &&

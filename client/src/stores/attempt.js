@@ -1,6 +1,7 @@
 // Runs what a scan or a tap asks for, and tells the worker how it went.
 import { Refusal } from "../../../rules/refusal";
 import { deviceRefusals } from "../../../rules/refusals/device";
+import { dotted } from "../../../rules/wording";
 import { momentText } from "../../services/times";
 import { accept, reject, showNotice } from "./noticeStore";
 import { currentView, useWorkStore } from "./workStore";
@@ -53,7 +54,7 @@ export async function attempt(job) {
 		if (!(error instanceof Refusal)) console.error(error);
 		const { message, details } =
 			error instanceof Refusal ? error : deviceRefusals.unexpected(error.message);
-		reject(message, [details.detail, ...notes].filter(Boolean).join(" · "));
+		reject(message, dotted(details.detail, ...notes));
 		return false;
 	}
 }

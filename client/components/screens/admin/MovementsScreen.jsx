@@ -1,11 +1,11 @@
 // The history of stock, newest first. Its route may narrow it to a product, lot, place or order.
 import { useState } from "react";
-import { amountText, itemText } from "../../../../rules/wording";
+import { amountText, dotted, itemText } from "../../../../rules/wording";
 import { useServerPages } from "../../../hooks/useServer";
 import { useSettled } from "../../../hooks/useSettled";
 import { useView } from "../../../hooks/useWork";
 import { STOCK_FILTERS } from "../../../services/admin/balances";
-import { joined, nameIn } from "../../../services/admin/names";
+import { nameIn } from "../../../services/admin/names";
 import { momentText } from "../../../services/times";
 import { ListFrame } from "../../admin";
 import { IconButton, Row } from "../../ui";
@@ -37,7 +37,7 @@ function MovementRow({ movement }) {
 	const user = useView((view) => view.people.get(movement.userId));
 	const { label, icon } = MOVEMENT_TYPES[type];
 	const adjusts = type === "adjust";
-	const what = joined(
+	const what = dotted(
 		!adjusts && qtyBase < 0 ? `${label}, undone` : label,
 		[fromName, toName].filter(Boolean).join(" → "),
 		countCode && `count ${countCode}`,
@@ -46,7 +46,7 @@ function MovementRow({ movement }) {
 		<Row
 			icon={icon}
 			title={itemText(product, movement)}
-			detail={`${what}\n${joined(user?.name, momentText(movement.at), note)}`}
+			detail={`${what}\n${dotted(user?.name, momentText(movement.at), note)}`}
 			value={(adjusts && qtyBase > 0 ? "+" : "") + amountText(product, qtyBase)}
 			valueTone={qtyBase < 0 ? "rose" : "text"}
 		/>
@@ -64,7 +64,7 @@ export default function MovementsScreen({ navigation, route: { params: filter = 
 	);
 	return (
 		<ListFrame
-			subtitle={joined(
+			subtitle={dotted(
 				...narrowedTo,
 				filter.locationId && "loose stock",
 				filter.lot && `lot ${filter.lot}`,
