@@ -1,19 +1,19 @@
-// The database of every release opens. scripts/saveReleaseDatabase.js makes them.
+// The database and the device of every release open. scripts/saveRelease.js makes them.
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
-import path from "node:path";
 import { test } from "node:test";
-import { gunzipSync } from "node:zlib";
+import { ACTIONS } from "../../client/services/actions/index.js";
 import { version } from "../../server/app.js";
-import { databaseFile, openDatabase, withDatabase } from "../../server/db/open.js";
+import { openDatabase, withDatabase } from "../../server/db/open.js";
 import { findImbalances } from "../../server/stock/verify.js";
-import { apiClient } from "../support/api.js";
-import { readContent, RELEASES } from "../support/releaseDatabase.js";
-import { startServer } from "../support/server.js";
-import { scratchFolder } from "../support/storage.js";
-
-const kept = readdirSync(RELEASES).filter((file) => file.endsWith(".json"));
-const releases = new Set([version, ...kept.map((file) => path.basename(file, ".json"))]);
+import { checkShowsServerState } from "../simulation/checks.js";
+import {
+	allReleases,
+	clearQueue,
+	openDevice,
+	readContent,
+	readKept,
+	serveRelease,
+} from "../support/releases.js";
 
 async function layoutOf(db) {
 	const columns = (await db.introspection.getTables()).flatMap((table) =>
@@ -27,24 +27,62 @@ async function layoutOf(db) {
 	return [...columns, ...indexes.map(({ name }) => name)].sort();
 }
 
-for (const release of releases) {
-	test(`the database of ${release} opens with all of its content, and work goes on`, async (t) => {
-		const read = (ending) => readFileSync(path.join(RELEASES, release + ending));
-		const { account, resend, content } = JSON.parse(read(".json"));
-		const data = scratchFolder();
-		writeFileSync(databaseFile(data), gunzipSync(read(".sqlite.gz")));
-		const server = await startServer({ storage: { data } });
+const actionsIn = (entries) =>
+	[...entries].filter(([key]) => key.startsWith("queue/")).map(([, text]) => JSON.parse(text));
+
+const outlineOf = (actions) => actions.map(({ key, label, status }) => [key, label, status]);
+
+test("this version's device has yet to send an action of every kind", () => {
+	const actions = actionsIn(Object.entries(readKept(version, "device")));
+	const unsent = actions.filter(({ attempts }) => attempts === 0).map(({ kind }) => kind);
+	const missing = Object.keys(ACTIONS).filter((kind) => !unsent.includes(kind));
+	assert.deepEqual(missing, [], `Add ${missing} to scripts/releaseShift.js`);
+});
+
+for (const release of allReleases()) {
+	test(`the database of ${release} opens with all of its content`, async (t) => {
+		const server = await serveRelease(release);
 		t.after(server.close);
 		// These differ when a released migration was edited, instead of a new one being added.
 		assert.deepEqual(await layoutOf(server.db), await withDatabase(openDatabase(), layoutOf));
+		assert.deepEqual(await readContent(server.api), readKept(release, "content"));
+	});
 
-		const { token } = await apiClient(server.url).post("/auth/sign-in", account);
-		const api = apiClient(server.url, token);
-		await api.post(resend.path, resend.body);
-		assert.deepEqual(await readContent(api), content);
+	test(`the device of ${release} opens whole, and each of its actions is booked once`, async (t) => {
+		const server = await serveRelease(release);
+		t.after(server.close);
+		const { handheld, stores, kept } = await openDevice(release, server);
+		t.after(handheld.sync.stop);
+		for (const [key, store] of Object.entries(stores)) {
+			const { state } = JSON.parse(kept.get(key));
+			assert.deepEqual(store.getState(), { ...store.getInitialState(), ...state });
+		}
+		const actions = actionsIn(kept);
+		assert.deepEqual(outlineOf(handheld.unsynced), outlineOf(actions));
 
-		await api.post(resend.path, { ...resend.body, clientOpId: "sent-after-the-upgrade" });
-		assert.equal((await api.list("/movements")).length, content["/movements"].length + 1);
+		await handheld.settle();
+		assert.deepEqual(
+			handheld.unsynced.map(({ status }) => status),
+			["failed", "pending", "booked", "aside"],
+		);
+		await clearQueue(release, server, handheld);
+		assert.deepEqual(handheld.unsynced, []);
+
+		const booked = await server.db
+			.selectFrom("operations")
+			.select(["clientOpId", "userId"])
+			.where("status", "<", 300)
+			.execute();
+		for (const { key, label } of actions) {
+			const own = booked.filter(({ clientOpId }) => clientOpId.startsWith(key));
+			assert.deepEqual(
+				own.map(({ userId }) => userId),
+				[handheld.session.user.id],
+				label,
+			);
+		}
+		assert.deepEqual(await readContent(server.api), readKept(release, "contentAfterSync"));
 		assert.deepEqual(await findImbalances(server.db), []);
+		await checkShowsServerState(handheld);
 	});
 }

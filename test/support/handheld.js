@@ -33,13 +33,14 @@ const FATES = {
 axios.defaults.proxy = false;
 axios.defaults.adapter = (request) => {
 	const handheld = byToken.get(request.headers.authorization);
-	return FATES[handheld.fateOf(request)](request, handheld);
+	return FATES[handheld?.fateOf(request) ?? "delivered"](request, handheld);
 };
 
 /** AsyncStorage over a Map. An app that was killed writes no more. */
 export function memoryStore(items, isAlive = () => true) {
 	const store = {
 		getAllKeys: async () => [...items.keys()],
+		getItem: async (key) => items.get(key) ?? null,
 		multiGet: async (keys) => keys.map((key) => [key, items.get(key) ?? null]),
 		multiSet: async (entries) => entries.forEach((entry) => isAlive() && items.set(...entry)),
 		multiRemove: async (keys) => keys.forEach((key) => isAlive() && items.delete(key)),
@@ -74,6 +75,7 @@ export class Handheld {
 		const [{ session }, life] = [this, {}];
 		const device = this.#device(() => !life.killed);
 		this.life = life;
+		byToken.set(`Bearer ${session.token}`, this);
 		const http = createHttp({ ...session, onUnauthorized: () => (life.expired = true) });
 		this.queue = await openQueue(session, device, () => {});
 		this.sync = startSync({
@@ -98,18 +100,22 @@ export class Handheld {
 	async signIn({ userId: id, email }, roles) {
 		const { company } = this.plant;
 		const token = await issueToken(this.server.db, { id, companyId: company.id });
-		byToken.set(`Bearer ${token}`, this);
 		for (const [{ user }, cancel] of this.departed) if (user.id === id) await cancel();
 		const clockOffset = -this.clockErrorMs;
-		this.session = {
+		await this.resume({
 			address: this.server.directUrl,
 			token,
 			user: { id, name: email },
 			company,
 			roles,
 			clockOffset,
-		};
-		await this.#start();
+		});
+	}
+
+	/** Opens the app for the session that its storage remembers. */
+	resume(session) {
+		this.session = session;
+		return this.#start();
 	}
 
 	signOut() {
