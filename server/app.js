@@ -5,6 +5,7 @@ import helmet from "@fastify/helmet";
 import Fastify from "fastify";
 import { LIMITS } from "../rules/limits.js";
 import { generalRefusals } from "../rules/refusals/general.js";
+import { sharedCommits } from "./db/sharedCommits.js";
 import { FEATURES } from "./features.js";
 import { keepHouse } from "./housekeeping.js";
 import { answerError } from "./http/errors.js";
@@ -58,6 +59,7 @@ export async function buildApp({
 		frameworkErrors: answerError,
 	});
 	app.decorate("db", db);
+	app.decorate("commit", sharedCommits(db));
 	app.decorate("settings", { demo });
 	app.decorate("hints", startHints(app, databaseUrl));
 	app.decorateRequest("actor", null);

@@ -3,6 +3,7 @@ import { createHash, randomBytes } from "node:crypto";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { isoTime } from "../../rules/time.js";
 import { selectIn } from "../db/batches.js";
+import { runPrepared } from "../db/prepared.js";
 
 const IDLE_LIMIT_MS = 30 * 86_400_000;
 // Noting each use would cost every request a write to disk.
@@ -72,7 +73,9 @@ export async function validAmong(db, hashes) {
 export async function actorOfToken(db, token) {
 	if (typeof token !== "string") throw generalRefusals.notSignedIn();
 	const hash = hashToken(token);
-	const found = await withHolders(db).where("hash", "=", hash).executeTakeFirst();
+	const [found] = await runPrepared(db, "token", [hash], ([slot]) =>
+		withHolders(db).where("hash", "=", slot),
+	);
 	if (!isValid(found)) throw generalRefusals.notSignedIn();
 	if (idleMs(found) > TOUCH_EVERY_MS) {
 		await db

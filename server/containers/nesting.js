@@ -1,6 +1,6 @@
 // Where containers are: inside which, at which location, and since when.
 import { checkNesting, familyOf } from "../../rules/containers.js";
-import { groupBy, insertAll, selectIn, updateIn } from "../db/batches.js";
+import { groupBy, insertAll, rowsBy, updateIn } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 
 const places = (db) =>
@@ -10,7 +10,7 @@ const places = (db) =>
 export async function loadNesting(db, ids) {
 	const nested = new Map();
 	for (let level = ids; level.length > 0;) {
-		const rows = (await selectIn(places(db), "parentId", level)).filter(
+		const rows = (await rowsBy(db, "containers", "parentId", level)).filter(
 			({ id }) => !nested.has(id),
 		);
 		for (const row of rows) nested.set(row.id, row);

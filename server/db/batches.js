@@ -1,4 +1,5 @@
 // Queries over many rows, in chunks that stay under both databases' limits on parameters.
+import { runPrepared } from "./prepared.js";
 
 const CHUNK_ROWS = 500;
 
@@ -6,47 +7,62 @@ export function* chunks(items, size = CHUNK_ROWS) {
 	for (let i = 0; i < items.length; i += size) yield items.slice(i, i + size);
 }
 
-/** The rows of `query` whose `column` is one of `values`. No values give no rows. */
-export async function selectIn(query, column, values) {
+/** All the rows that `run(chunk)` gives for the distinct `values`. */
+export async function inChunks(values, run) {
 	const found = [];
-	for (const chunk of chunks([...new Set(values)])) {
-		found.push(await query.where(column, "in", chunk).execute());
-	}
-	return found.flat();
+	for (const chunk of chunks([...new Set(values)])) found.push(await run(chunk));
+	return found.length === 1 ? found[0] : found.flat();
 }
 
-export async function updateIn(query, column, values) {
-	for (const chunk of chunks([...new Set(values)]))
-		await query.where(column, "in", chunk).execute();
+/** The rows of `query` whose `column` is one of `values`. No values give no rows. */
+export const selectIn = (query, column, values) =>
+	inChunks(values, (chunk) => query.where(column, "in", chunk).execute());
+
+export const updateIn = selectIn;
+
+/** As `selectIn` for the whole rows of a table, and quicker. */
+export const rowsBy = (db, table, column, values) =>
+	inChunks(values, (chunk) =>
+		runPrepared(db, `${table} by ${column}`, chunk, (slots) =>
+			db.selectFrom(table).selectAll().where(column, "in", slots),
+		),
+	);
+
+const rowOf = (names, values) => Object.fromEntries(names.map((name, i) => [name, values[i]]));
+
+/** Gives the rows with these ids the same `changes`. */
+export function updateRows(db, table, changes, ids) {
+	const names = Object.keys(changes);
+	return inChunks(ids, (chunk) =>
+		runPrepared(db, `update ${table} ${names}`, [...Object.values(changes), ...chunk], (slots) =>
+			db.updateTable(table).set(rowOf(names, slots)).where("id", "in", slots.slice(names.length)),
+		),
+	);
 }
 
-/** Chunks of one size share their SQL, since building it costs as much as running it. */
-async function insertChunks(db, rows, insertOf) {
-	const names = new Set();
-	for (const row of rows) for (const name in row) names.add(name);
-	const blank = Object.fromEntries([...names].map((name) => [name, null]));
-	let compiled;
+async function insertChunks(db, table, rows, variant, finish) {
+	const found = new Set();
+	for (const row of rows) for (const name in row) found.add(name);
+	const names = [...found];
+	const insert = (slots) =>
+		finish(
+			db.insertInto(table).values([...chunks(slots, names.length)].map((row) => rowOf(names, row))),
+		);
 	for (const chunk of chunks(rows)) {
-		const parameters = [];
-		for (const row of chunk) for (const name of names) parameters.push(row[name] ?? null);
-		if (compiled?.parameters.length !== parameters.length) {
-			compiled = insertOf(chunk.map(() => blank)).compile();
-		}
-		await db.executeQuery({ ...compiled, parameters });
+		const values = [];
+		for (const row of chunk) for (const name of names) values.push(row[name]);
+		await runPrepared(db, `${variant} ${table} ${names}`, values, insert);
 	}
 }
 
 export const insertAll = (db, table, rows) =>
-	insertChunks(db, rows, (chunk) => db.insertInto(table).values(chunk));
+	insertChunks(db, table, rows, "insert", (insert) => insert);
 
 /** Inserts rows. One that is already there, by `keys`, takes the new values of `columns`. */
 export function upsertAll(db, table, rows, columns, keys = ["id"]) {
 	const excluded = (eb) => Object.fromEntries(columns.map((c) => [c, eb.ref(`excluded.${c}`)]));
-	return insertChunks(db, rows, (chunk) =>
-		db
-			.insertInto(table)
-			.values(chunk)
-			.onConflict((conflict) => conflict.columns(keys).doUpdateSet(excluded)),
+	return insertChunks(db, table, rows, `upsert ${columns} by ${keys}`, (insert) =>
+		insert.onConflict((conflict) => conflict.columns(keys).doUpdateSet(excluded)),
 	);
 }
 

@@ -68,6 +68,7 @@ export function readRoute(app, { method = "GET", ...route }) {
  * - `run(write, request)`: judges and books, and gives the answer.
  * - `answer(write, result)`: turns the result into a record. A client that sends
  *   `Prefer: return=minimal` gets `{}` instead.
+ * - `fillIn(db, answer)`: gives the JSON of an answer with what is too long to store with each one.
  */
 export function writeRoute(app, { method = "POST", status = 200, ...route }) {
 	const input = route.query
@@ -84,6 +85,10 @@ export function writeRoute(app, { method = "POST", status = 200, ...route }) {
 			const minimal = request.headers.prefer === "return=minimal";
 			return { status, result: minimal ? {} : await route.answer(write, result) };
 		});
-		return reply.code(outcome.status).type("application/json").send(outcome.result);
+		const isPartial = route.fillIn && outcome.status < 300 && outcome.result !== "{}";
+		const json = isPartial
+			? await route.fillIn(app.db, JSON.parse(outcome.result))
+			: outcome.result;
+		return reply.code(outcome.status).type("application/json").send(json);
 	});
 }

@@ -4,6 +4,8 @@ import { Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { hasRole } from "../../rules/roles.js";
 import { isoTime } from "../../rules/time.js";
+import { insertAll } from "../db/batches.js";
+import { runPrepared } from "../db/prepared.js";
 import { memberships } from "../records/memberships.js";
 import { requireRecord } from "../records/store.js";
 
@@ -32,25 +34,15 @@ function describeRequest({ method, routeOptions, params, query, body, actor }) {
 	};
 }
 
-/** Raising the revision also locks the company's row, so its writes run one at a time. */
-async function lockCompany(db, companyId) {
-	const company = await db
-		.updateTable("companies")
-		.set((eb) => ({ rev: eb("rev", "+", 1) }))
-		.where("id", "=", companyId)
-		.returning("rev")
-		.executeTakeFirst();
-	if (!company) throw generalRefusals.notSignedIn();
-	return company.rev;
-}
-
 async function firstOutcome(db, actor, sent) {
-	const first = await db
-		.selectFrom("operations")
-		.select(["userId", "originalUserId", "fingerprint", "status", "result"])
-		.where("companyId", "=", actor.companyId)
-		.where("clientOpId", "=", sent.clientOpId)
-		.executeTakeFirst();
+	const key = [actor.companyId, sent.clientOpId];
+	const [first] = await runPrepared(db, "first outcome", key, ([companyId, clientOpId]) =>
+		db
+			.selectFrom("operations")
+			.select(["userId", "originalUserId", "fingerprint", "status", "result"])
+			.where("companyId", "=", companyId)
+			.where("clientOpId", "=", clientOpId),
+	);
 	if (!first) return null;
 	const sameOwner =
 		(first.originalUserId ?? first.userId) === (sent.originalUserId ?? actor.userId);
@@ -61,8 +53,7 @@ async function firstOutcome(db, actor, sent) {
 
 function commit(app, request, sent, work) {
 	const { actor } = request;
-	return app.db.transaction().execute(async (db) => {
-		const rev = await lockCompany(db, actor.companyId);
+	return app.commit(actor.companyId, async (db, rev) => {
 		const first = await firstOutcome(db, actor, sent);
 		if (first) return first;
 
@@ -75,9 +66,8 @@ function commit(app, request, sent, work) {
 
 		const { status, result } = await work(write);
 		const outcome = { status, result: JSON.stringify(result) };
-		await db
-			.insertInto("operations")
-			.values({
+		await insertAll(db, "operations", [
+			{
 				companyId: actor.companyId,
 				userId: actor.userId,
 				clientOpId,
@@ -86,8 +76,8 @@ function commit(app, request, sent, work) {
 				at,
 				...outcome,
 				refusedRequest: status >= 400 ? sent.text : null,
-			})
-			.execute();
+			},
+		]);
 		return { ...outcome, topics };
 	});
 }

@@ -7,7 +7,8 @@ import { products } from "../records/products.js";
 import { requireRecord } from "../records/store.js";
 import { bookMovements } from "../stock/ledger.js";
 import { loadPlace } from "../stock/places.js";
-import { readOrder, saveOrder } from "./orders.js";
+import { ANSWER_WITH_ORDER, withOneEntry } from "./entries.js";
+import { orders, saveOrder } from "./orders.js";
 
 const consumption = (order, entryId, product, place, qtyBase) => ({
 	type: "consume",
@@ -19,8 +20,11 @@ const consumption = (order, entryId, product, place, qtyBase) => ({
 	entryId,
 });
 
+const readOrder = async (write, id, useId) =>
+	withOneEntry(write, await requireRecord(write, orders, id), useId);
+
 async function deduct(write, { params, body }) {
-	const before = await readOrder(write, params.id);
+	const before = await readOrder(write, params.id, write.entryId);
 	const { product, lines } = await loadPlace(write, body);
 	const { order, draws, shortfall } = deductComponent(before, body, { ...write, product, lines });
 	const movements = draws.map(({ line, qtyBase }) => ({
@@ -32,7 +36,7 @@ async function deduct(write, { params, body }) {
 }
 
 async function undo(write, { params }) {
-	const before = await readOrder(write, params.id);
+	const before = await readOrder(write, params.id, params.useId);
 	const { order, use, returns } = undoComponent(before, params.useId, write);
 	const product = await requireRecord(write, products, use.productId);
 	// The material never left, so the reversal is dated like the mistake.
@@ -45,7 +49,7 @@ async function undo(write, { params }) {
 }
 
 export function componentRoutes(app) {
-	const onOrder = { role: "operator", answer: (_write, order) => order };
+	const onOrder = { role: "operator", ...ANSWER_WITH_ORDER };
 
 	writeRoute(app, {
 		...onOrder,

@@ -2,8 +2,9 @@
 import { writeRoute } from "../http/routes.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
-import { requireRecord } from "../records/store.js";
-import { readOrder, saveOrder } from "./orders.js";
+import { readRecord, requireRecord } from "../records/store.js";
+import { ANSWER_WITH_ORDER } from "./entries.js";
+import { orders, saveOrder } from "./orders.js";
 
 /** `rule(order, request, context)` gives the changed order. */
 export function orderRoute(app, { rule, ...route }) {
@@ -11,11 +12,11 @@ export function orderRoute(app, { rule, ...route }) {
 		...route,
 		role: "operator",
 		async run(write, request) {
-			const order = await readOrder(write, request.params.id);
+			const order = await readRecord(write, orders, request.params.id);
 			await requireRecord(write, locations, request.body.outputLocationId);
 			const product = await requireRecord(write, products, order.productId);
 			return saveOrder(write, order, rule(order, request, { ...write, product }));
 		},
-		answer: (_write, order) => order,
+		...ANSWER_WITH_ORDER,
 	});
 }

@@ -1,6 +1,6 @@
 // Production orders as records, and the saving of what work does to them.
 import { codeFor } from "../../rules/codes.js";
-import { componentsFor, ENTRY_LISTS, isFinished } from "../../rules/production/order.js";
+import { componentsFor, isFinished } from "../../rules/production/order.js";
 import {
 	checkAboveZero,
 	fromThousandths,
@@ -8,11 +8,12 @@ import {
 	toThousandths,
 } from "../../rules/quantities.js";
 import { orderRefusals } from "../../rules/refusals/orders.js";
-import { byId, groupBy, selectIn, updateIn, upsertAll } from "../db/batches.js";
+import { byId, groupBy, updateRows } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { checkComponents, products } from "../records/products.js";
-import { findRecords, readRecord, requireInUse } from "../records/store.js";
+import { findRecords, requireInUse } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
+import { saveEntries, withAllEntries } from "./entries.js";
 
 const topicsOf = (order) => ["orders", `workCenter:${order.workCenterId}`];
 
@@ -83,67 +84,50 @@ async function toRow(write, order, before) {
 	};
 }
 
-async function withEntries({ db }, records) {
-	const full = byId(
-		records.map((order) => ({ ...order, events: [], uses: [], outputs: [], scraps: [] })),
-	);
-	const entries = db.selectFrom("orderEntries").select(["orderId", "list", "position", "entry"]);
-	for (const { orderId, list, position, entry } of await selectIn(
-		entries,
-		"orderId",
-		full.keys(),
-	)) {
-		full.get(orderId)[list][position] = JSON.parse(entry);
-	}
-	return [...full.values()];
-}
+const LISTED_COLUMNS = [
+	...["number", "workCenterId", "productId", "plannedQty", "producedQty", "dueDate"],
+	...["outputLocationId", "components", "status"],
+];
+
+const listedFields = (row) => ({
+	number: row.number,
+	workCenterId: row.workCenterId,
+	productId: row.productId,
+	plannedQty: fromThousandths(row.plannedQty),
+	producedQty: fromThousandths(row.producedQty),
+	dueDate: row.dueDate,
+	outputLocationId: row.outputLocationId,
+	components: JSON.parse(row.components),
+	kanbanCode: codeFor("order", row.id),
+	status: row.status,
+});
 
 export const orders = {
 	table: "orders",
 	noun: "production order",
 	keyField: "number",
 	topics: topicsOf,
-	fromRow: (row) => ({
-		number: row.number,
-		workCenterId: row.workCenterId,
-		productId: row.productId,
-		plannedQty: fromThousandths(row.plannedQty),
-		producedQty: fromThousandths(row.producedQty),
-		dueDate: row.dueDate,
-		outputLocationId: row.outputLocationId,
-		components: JSON.parse(row.components),
-		kanbanCode: codeFor("order", row.id),
-		status: row.status,
-		statusAt: row.statusAt,
-		runMs: row.runMs,
-		pausedMs: row.pausedMs,
-		operatorId: row.operatorId,
-		pauseReason: row.pauseReason,
-		lot: row.lot,
-		expiry: row.expiry,
-		serials: JSON.parse(row.serials),
-		updatedAt: row.updatedAt,
-	}),
+	listed: { columns: LISTED_COLUMNS, fromRow: listedFields },
+	fromRow: (row) =>
+		Object.assign(listedFields(row), {
+			statusAt: row.statusAt,
+			runMs: row.runMs,
+			pausedMs: row.pausedMs,
+			operatorId: row.operatorId,
+			pauseReason: row.pauseReason,
+			lot: row.lot,
+			expiry: row.expiry,
+			serials: JSON.parse(row.serials),
+			updatedAt: row.updatedAt,
+		}),
 	toRow,
-	withDetails: withEntries,
+	withDetails: withAllEntries,
 };
-
-export const readOrder = (scope, id) => readRecord(scope, orders, id);
 
 /** The company's orders among `ids`, with their entries, by id. */
 export async function findOrders(scope, ids) {
 	const records = await findRecords(scope, orders, ids);
-	return byId(await withEntries(scope, [...records.values()]));
-}
-
-function changedEntries({ companyId }, before, after) {
-	return ENTRY_LISTS.flatMap((list) =>
-		after[list].flatMap((entry, position) =>
-			entry === before[list][position]
-				? []
-				: { orderId: after.id, list, position, companyId, entry: JSON.stringify(entry) },
-		),
-	);
+	return byId(await withAllEntries(scope, [...records.values()]));
 }
 
 /** Saves `[before, after]` pairs. Orders that end up alike, as in a bulk start, share one update. */
@@ -153,21 +137,14 @@ export async function saveOrders(write, pairs) {
 	for (const alike of groupBy(changed, (order) =>
 		JSON.stringify(progressColumns(order)),
 	).values()) {
-		const update = db
-			.updateTable("orders")
-			.set({ ...progressColumns(alike[0]), rev, updatedAt: now });
-		await updateIn(
-			update,
-			"id",
-			alike.map(({ id }) => id),
-		);
+		const ids = alike.map(({ id }) => id);
+		await updateRows(db, "orders", { ...progressColumns(alike[0]), rev, updatedAt: now }, ids);
 	}
-	const entries = pairs.flatMap(([before, after]) => changedEntries(write, before, after));
-	await upsertAll(db, "orderEntries", entries, ["entry"], ["orderId", "list", "position"]);
+	await saveEntries(write, pairs);
 	for (const topic of changed.flatMap(topicsOf)) write.topics.add(topic);
 }
 
 export async function saveOrder(write, before, after) {
 	await saveOrders(write, [[before, after]]);
-	return { ...after, updatedAt: write.now };
+	return after;
 }

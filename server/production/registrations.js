@@ -1,9 +1,9 @@
 // Who is at which work center, and since when.
 import * as field from "../../rules/schemas/fields.js";
 import { newId } from "../db/ids.js";
+import { runPrepared } from "../db/prepared.js";
 import { writeRoute } from "../http/routes.js";
-import { memberships } from "../records/memberships.js";
-import { requireInUse, requireRecord } from "../records/store.js";
+import { requireInUse } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 
 const COLUMNS = ["id", "userId", "workCenterId", "startedAt", "endedAt"];
@@ -12,17 +12,20 @@ const registrationsOf = (db, userId) =>
 	db.selectFrom("registrations").select(COLUMNS).where("userId", "=", userId).limit(1);
 
 /** The user's registration as it stood at the moment `at`. */
-export const registrationAt = (db, userId, at) =>
-	registrationsOf(db, userId)
-		.where("startedAt", "<=", at)
-		.orderBy("startedAt", "desc")
-		.orderBy("rev", "desc")
-		.executeTakeFirst();
+export async function registrationAt(db, userId, at) {
+	const [latest] = await runPrepared(db, "registration", [userId, at], ([user, moment]) =>
+		registrationsOf(db, user)
+			.where("startedAt", "<=", moment)
+			.orderBy("startedAt", "desc")
+			.orderBy("rev", "desc"),
+	);
+	return latest;
+}
 
 async function register(write, { body: { workCenterId } }) {
 	const { db, companyId, at, rev } = write;
 	// Sent by a supervisor for someone else, it still is that person who stood there.
-	const userId = await floorUserId(write);
+	const userId = floorUserId(write);
 	await requireInUse(write, workCenters, [workCenterId]);
 	const previous = await registrationAt(db, userId, at);
 	const later = registrationsOf(db, userId).where("startedAt", ">", at).orderBy("startedAt");
@@ -43,10 +46,7 @@ async function register(write, { body: { workCenterId } }) {
 }
 
 /** The person who took the action, who is not its sender when a supervisor hands in their queue. */
-export async function floorUserId(write) {
-	if (!write.originalUserId) return write.userId;
-	return (await requireRecord(write, memberships, write.originalUserId)).id;
-}
+export const floorUserId = ({ originalUserId, userId }) => originalUserId ?? userId;
 
 export function registrationRoutes(app) {
 	writeRoute(app, {

@@ -11,7 +11,8 @@ import { findRecords, notFound } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { bookMovements } from "../stock/ledger.js";
 import { serialKey, serialsInStock } from "../stock/lines.js";
-import { findOrders, orders, saveOrders } from "./orders.js";
+import { ANSWER_WITH_ORDER, withLists } from "./entries.js";
+import { orders, saveOrders } from "./orders.js";
 import { floorUserId, registrationAt } from "./registrations.js";
 
 const reason = { reason: field.note.nullish() };
@@ -62,9 +63,9 @@ async function completer(write, found, bodyOf) {
 
 /** Takes one step on each order that allows it. Gives those orders, and the others' refusals. */
 async function stepOrders(write, step, ids, bodyOf) {
-	const found = await findOrders(write, ids);
+	const found = await findRecords(write, orders, ids);
 	const registration =
-		step === "accept" && (await registrationAt(write.db, await floorUserId(write), write.at));
+		step === "accept" && (await registrationAt(write.db, floorUserId(write), write.at));
 	const context = { ...write, registeredAt: registration?.workCenterId };
 	const take =
 		step === "complete"
@@ -75,7 +76,8 @@ async function stepOrders(write, step, ids, bodyOf) {
 	for (const id of new Set(ids)) {
 		const refusal = refusalOf(() => {
 			if (!found.has(id)) throw notFound(orders);
-			pairs.push([found.get(id), take(found.get(id), bodyOf(id), movements)]);
+			const order = withLists(found.get(id));
+			pairs.push([order, take(order, bodyOf(id), movements)]);
 		});
 		if (refusal) refused.push({ id, refusal });
 	}
@@ -96,7 +98,7 @@ export function stepRoutes(app) {
 				if (refused.length > 0) throw refused[0].refusal;
 				return done[0];
 			},
-			answer: (write, order) => ({ ...order, updatedAt: write.now }),
+			...ANSWER_WITH_ORDER,
 		});
 	}
 

@@ -29,7 +29,13 @@ export function recordRoutes(app, kind, options) {
 		run(scope, { query }) {
 			const rows = rowsOf(scope, kind).where("archived", "=", query.archived ? 1 : 0);
 			const matching = filter(whereWords(rows, "search", query.q), query);
-			return readPage(matching, query, { by: "key", toItem: (row) => toRecord(kind, row) });
+			const { listed } = kind;
+			const narrowed =
+				listed && matching.clearSelect().select(["id", "key", "archived", ...listed.columns]);
+			return readPage(narrowed ?? matching, query, {
+				by: "key",
+				toItem: (row) => toRecord(listed ?? kind, row),
+			});
 		},
 	});
 

@@ -2,13 +2,14 @@
 //
 // A kind is `{table, noun, keyField, fromRow(row), toRow(write, record, before)}`. It may add
 // `searchText(record)`, `topics(record)`, `afterSave(write, record, before, fields)`, and
-// `withDetails(scope, records, query)` for what lives in other tables.
+// `withDetails(scope, records, query)` for what lives in other tables. With `listed`, which is
+// `{columns, fromRow}`, its list gives fewer fields.
 //
 // One record is saved by `saveRecord`. Many are each judged by `draftRow`, which runs the same
 // `toRow`, and then written together by `saveRows`.
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { fold, searchable } from "../../rules/text.js";
-import { byId, selectIn, upsertAll } from "../db/batches.js";
+import { byId, rowsBy, selectIn, upsertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 
 const FIXED_COLUMNS = ["id", "companyId", "createdAt"];
@@ -21,12 +22,12 @@ export const rowsOf = ({ db, companyId }, { table }) =>
 	db.selectFrom(table).selectAll(table).where(`${table}.companyId`, "=", companyId);
 
 export function toRecord(kind, row) {
-	return { id: row.id, ...kind.fromRow(row), archived: row.archived === 1 };
+	return Object.assign(kind.fromRow(row), { id: row.id, archived: row.archived === 1 });
 }
 
 async function loadRecords(scope, kind, ids) {
 	// By id alone, or SQLite may walk the company's index instead. The company is checked after.
-	const rows = await selectIn(scope.db.selectFrom(kind.table).selectAll(), "id", ids);
+	const rows = await rowsBy(scope.db, kind.table, "id", ids);
 	const own = rows.filter((row) => row.companyId === scope.companyId);
 	return byId(own.map((row) => toRecord(kind, row)));
 }
@@ -67,7 +68,7 @@ export async function requireRecords(scope, kind, ids) {
 }
 
 export const requireRecord = async (scope, kind, id) =>
-	(await requireRecords(scope, kind, [id])).get(id);
+	id ? (await requireRecords(scope, kind, [id])).get(id) : undefined;
 
 /** As `requireRecords`, for what new work is about to refer to. `kept` ids may stay archived. */
 export async function requireInUse(scope, kind, ids, kept = []) {

@@ -2,7 +2,8 @@
 import { fromThousandths } from "../../rules/quantities.js";
 import { fold } from "../../rules/text.js";
 import { familyIds } from "../containers/nesting.js";
-import { selectIn } from "../db/batches.js";
+import { inChunks, selectIn } from "../db/batches.js";
+import { runPrepared } from "../db/prepared.js";
 
 export const toLine = (row) => ({
 	id: row.id,
@@ -16,22 +17,23 @@ export const toLine = (row) => ({
 	qtyBase: fromThousandths(row.qty),
 });
 
-/** Callers have checked that the place is the company's, so the place's own index serves. */
-function inStock({ db }, productId) {
-	const lines = db.selectFrom("stockLines").selectAll().where("qty", ">", 0);
-	return productId ? lines.where("productId", "=", productId) : lines;
-}
+const inStock = ({ db }) => db.selectFrom("stockLines").selectAll().where("qty", ">", 0);
 
-/** What a container and its nested packages hold, of one product or of all. */
-export async function linesInContainer(scope, containerId, productId) {
+/** What a container, which is known to be the company's, and its nested packages hold. */
+export async function linesInContainer(scope, containerId) {
 	const family = await familyIds(scope.db, containerId);
-	return (await selectIn(inStock(scope, productId), "containerId", family)).map(toLine);
+	return (await selectIn(inStock(scope), "containerId", family)).map(toLine);
 }
 
-/** The stock of a product in a container, or else loose at a location. */
+/** The stock of a product in a container and its nested packages, or else loose at a location. */
 export async function linesAt(scope, { productId, locationId, containerId }) {
-	if (containerId) return linesInContainer(scope, containerId, productId);
-	const rows = await inStock(scope, productId).where("locationId", "=", locationId).execute();
+	const column = containerId ? "containerId" : "locationId";
+	const holders = containerId ? await familyIds(scope.db, containerId) : [locationId];
+	const rows = await inChunks(holders, (some) =>
+		runPrepared(scope.db, `stock by ${column}`, [productId, ...some], ([product, ...slots]) =>
+			inStock(scope).where("productId", "=", product).where(column, "in", slots),
+		),
+	);
 	return rows.map(toLine);
 }
 

@@ -2,7 +2,7 @@
 import { stockRefusals } from "../../rules/refusals/stock.js";
 import { placeKey, placeOf } from "../../rules/stock.js";
 import { fold } from "../../rules/text.js";
-import { groupBy, selectIn, updateIn, upsertAll } from "../db/batches.js";
+import { groupBy, rowsBy, selectIn, updateIn, upsertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 import { serialKey } from "./lines.js";
 
@@ -10,10 +10,9 @@ const SAVED_COLUMNS = ["qty", "expiry", "receivedAt", "observedAt", "rev"];
 const INHERITED = ["lot", "expiry", "receivedAt"];
 const LOTS_A_QUERY = 100;
 
-const allLines = (db) => db.selectFrom("stockLines").selectAll();
 const lotOf = (row) => `${row.productId};${row.lotKey}`;
 
-export const storedLines = (db, places) => selectIn(allLines(db), "key", places.map(placeKey));
+export const storedLines = (db, places) => rowsBy(db, "stockLines", "key", places.map(placeKey));
 
 function emptyRow(write, place) {
 	return {
@@ -40,6 +39,7 @@ async function inheritLots(db, fresh) {
 		fresh.filter((row) => row.lot),
 		lotOf,
 	);
+	if (byLot.size === 0) return new Set();
 	const firsts = [...byLot.values()].map(([first]) => first);
 	const storedLots = db
 		.selectFrom("stockLines")
@@ -64,7 +64,7 @@ async function inheritLots(db, fresh) {
 
 async function checkSerials(db, rows) {
 	const keys = rows.filter((row) => row.serialKey && row.qty > 0).map((row) => row.serialKey);
-	const held = await selectIn(allLines(db).where("qty", ">", 0), "serialKey", keys);
+	const held = (await rowsBy(db, "stockLines", "serialKey", keys)).filter(({ qty }) => qty > 0);
 	for (const lines of groupBy(held, (row) => row.serialKey).values()) {
 		if (lines.length > 1 || lines[0].qty > 1000) throw stockRefusals.serialInStock(lines[0].serial);
 	}

@@ -1,11 +1,18 @@
 // How a kind of record joins a device's working set.
 import { isoTime } from "../../rules/time.js";
+import { runPrepared } from "../db/prepared.js";
 import { rowsOf, toRecord, withDetails } from "../records/store.js";
 
 const RECENT_MS = 12 * 3_600_000;
 
 /** Finished work stays on a device for about a shift. */
 export const recently = () => isoTime(Date.now() - RECENT_MS);
+
+/** The company's rows of a table that changed after the revision `since`. */
+export const changedRows = ({ db, companyId }, table, since) =>
+	runPrepared(db, `changed ${table}`, [companyId, since], ([company, rev]) =>
+		db.selectFrom(table).selectAll().where("companyId", "=", company).where("rev", ">", rev),
+	);
 
 /**
  * A collection is `{role?, read(scope, since)}`. It gives the rows changed after the revision
@@ -15,10 +22,9 @@ export function recordCollection(kind, { role, current = (query) => query, detai
 	return {
 		role,
 		async read(scope, since) {
-			const all = rowsOf(scope, kind);
-			const rows = await (
-				since === null ? current(all, scope) : all.where("rev", ">", since)
-			).execute();
+			const rows = await (since === null
+				? current(rowsOf(scope, kind), scope).execute()
+				: changedRows(scope, kind.table, since));
 			const records = rows.map((row) => toRecord(kind, row));
 			return details ? withDetails(scope, kind, records) : records;
 		},

@@ -8,9 +8,10 @@ import { putawayCollections } from "../putaway/collections.js";
 import { locations } from "../records/locations.js";
 import { memberships } from "../records/memberships.js";
 import { products } from "../records/products.js";
+import { rowsOf } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { toLine } from "../stock/lines.js";
-import { recently, recordCollection } from "./collection.js";
+import { changedRows, recently, recordCollection } from "./collection.js";
 
 const MOST_FINISHED_ORDERS = 200;
 
@@ -28,10 +29,13 @@ const currentOrders = (query, { db, companyId }) => {
 };
 
 const stockLines = {
-	async read({ db, companyId }, since) {
-		const all = db.selectFrom("stockLines").selectAll().where("companyId", "=", companyId);
-		const rows = since === null ? all.where("qty", ">", 0) : all.where("rev", ">", since);
-		return (await rows.execute()).map(toLine);
+	async read(scope, since) {
+		const table = "stockLines";
+		const rows =
+			since === null
+				? rowsOf(scope, { table }).where("qty", ">", 0).execute()
+				: changedRows(scope, table, since);
+		return (await rows).map(toLine);
 	},
 };
 

@@ -27,6 +27,43 @@ test("a repeated clientOpId replays the first answer and books nothing more", as
 	assert.equal((await plant.refusal(path, sent))[0], 422);
 });
 
+test("a replay shows the order as it was, whatever was added or undone since", async () => {
+	const { order, path, body } = await deduction(10);
+	const sent = { ...body, qty: 3, clientOpId: "first-of-several" };
+	const first = await operator.post(path, sent);
+	assert.deepEqual(first, await operator.get(order.path));
+	await operator.post(path, { ...body, qty: 1 });
+	const last = await operator.post(`${path}/${sent.clientOpId}/reverse`);
+	assert.deepEqual(last, await operator.get(order.path));
+	assert.deepEqual(
+		last.uses.map(({ reversed }) => reversed),
+		[true, false],
+	);
+	assert.deepEqual(await operator.post(path, sent), first);
+	assert.equal((await operator.refusal(path, { ...body, qty: 1, id: sent.clientOpId }))[0], 422);
+});
+
+test("of writes that share a commit, one that fails leaves nothing and spares the others", async () => {
+	const { id: companyId } = plant.company;
+	const append = (letter) => (db) =>
+		db
+			.updateTable("companies")
+			.set((eb) => ({ name: eb("name", "||", letter) }))
+			.where("id", "=", companyId)
+			.execute();
+	const failing = (db) =>
+		append("B")(db).then(() => db.selectFrom("nowhere").selectAll().execute());
+	const outcomes = await Promise.allSettled(
+		[append("A"), failing, append("C")].map((work) => server.app.commit(companyId, work)),
+	);
+	assert.deepEqual(
+		outcomes.map(({ status }) => status),
+		["fulfilled", "rejected", "fulfilled"],
+	);
+	const { name } = await plant.get(`/companies/by-server-name/${plant.serverName}`);
+	assert.equal(name, "Test plantAC");
+});
+
 test("a refusal is replayed even after its cause is gone", async () => {
 	const { part, path, body } = await deduction(4);
 	const sent = { ...body, qty: 5, clientOpId: "refused-op" };

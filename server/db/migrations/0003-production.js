@@ -44,7 +44,14 @@ export async function up(db) {
 	await createTable(
 		db,
 		"orderEntries",
-		{ orderId: "text", list: "text", position: "integer", companyId: "text", entry: "text" },
-		["orderId", "list", "position"],
+		{
+			orderId: "text",
+			entryId: "text",
+			rev: "bigint",
+			companyId: "text",
+			list: "text",
+			entry: "text",
+		},
+		["orderId", "entryId", "rev"],
 	);
 }

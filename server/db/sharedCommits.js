@@ -1,0 +1,72 @@
+// A company's writes run one at a time. Those that wait together share one commit to disk.
+import { setImmediate as afterArrivals } from "node:timers/promises";
+import { CompiledQuery } from "kysely";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import { runPrepared } from "./prepared.js";
+
+// PostgreSQL slows down beyond 64 savepoints in one transaction.
+const MOST_A_COMMIT = 32;
+const SAVEPOINT = CompiledQuery.raw("savepoint one_write");
+const UNDO = CompiledQuery.raw("rollback to savepoint one_write");
+
+/** Takes `count` revisions and gives the first. That also locks the company for other processes. */
+async function lockCompany(db, companyId, count) {
+	const [company] = await runPrepared(db, "lock company", [companyId, count], ([id, step]) =>
+		db
+			.updateTable("companies")
+			.set((eb) => ({ rev: eb("rev", "+", step) }))
+			.where("id", "=", id)
+			.returning("rev"),
+	);
+	if (!company) throw generalRefusals.notSignedIn();
+	return company.rev - count + 1;
+}
+
+/** Gives, for each write, the function that tells its caller how it went. */
+async function runTogether(db, companyId, writes) {
+	const firstRev = await lockCompany(db, companyId, writes.length);
+	const endings = [];
+	for (const [index, { work, resolve, reject }] of writes.entries()) {
+		if (writes.length > 1) await db.executeQuery(SAVEPOINT);
+		try {
+			const result = await work(db, firstRev + index);
+			endings.push(() => resolve(result));
+		} catch (error) {
+			if (writes.length === 1) throw error;
+			await db.executeQuery(UNDO).catch(() => Promise.reject(error));
+			endings.push(() => reject(error));
+		}
+	}
+	return endings;
+}
+
+/**
+ * Gives `commit(companyId, work)`, which runs `work(db, rev)` in a transaction and gives its result
+ * once that is on disk. Work that throws leaves nothing, and does not fail the work beside it.
+ */
+export function sharedCommits(database) {
+	const waiting = new Map();
+
+	async function drain(companyId, queue) {
+		while (queue.length > 0) {
+			await afterArrivals();
+			const writes = queue.splice(0, MOST_A_COMMIT);
+			try {
+				const transaction = database.transaction();
+				const endings = await transaction.execute((db) => runTogether(db, companyId, writes));
+				for (const end of endings) end();
+			} catch (error) {
+				for (const { reject } of writes) reject(error);
+			}
+		}
+		waiting.delete(companyId);
+	}
+
+	return (companyId, work) =>
+		new Promise((resolve, reject) => {
+			const write = { work, resolve, reject };
+			if (waiting.has(companyId)) return void waiting.get(companyId).push(write);
+			waiting.set(companyId, [write]);
+			drain(companyId, waiting.get(companyId));
+		});
+}
