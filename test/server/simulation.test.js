@@ -11,19 +11,13 @@ const server = await serverForSuite();
 
 test("through every fault, each action of every module is booked once or fails visibly", async () => {
 	const tally = await simulate(server, { seed: 8, actions: 2000, devices: 4 });
-	const faults = [
-		"lost",
-		"replyLost",
-		"timedOut",
-		"serverError",
-		"restart",
-		"expiry",
-		"changeUser",
-		"wrongClock",
+	const expected = [
+		...Object.keys(ACTIONS),
+		...["lost", "replyLost", "timedOut", "serverError", "flap"],
+		...["restart", "expiry", "wrongClock", "leftUnsynced"],
+		...["retry", "discarded", "setAside", "takeOver", "countPosted"],
 	];
-	const neverMet = [...Object.keys(ACTIONS), ...faults, "retry", "discarded"].filter(
-		(name) => !tally[name],
-	);
+	const neverMet = expected.filter((name) => !tally[name]);
 	assert.deepEqual(neverMet, []);
 });
 

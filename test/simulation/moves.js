@@ -68,10 +68,13 @@ export function movesOn(view, { pick, between, chance }) {
 				any("pickOrders", ({ status }) => status !== "done"),
 				(order) => {
 					const line = pick(order.lines);
-					return given(
-						stock(({ productId }) => productId === line.productId),
-						(part) => ({ orderId: order.id, lineId: line.id, parts: [{ ...part, qty }] }),
+					const parts = (chance(0.3) ? [1, 2] : [qty]).map((share) =>
+						given(
+							stock(({ productId }) => productId === line.productId),
+							(part) => ({ ...part, qty: share }),
+						),
 					);
+					return parts[0] && { orderId: order.id, lineId: line.id, parts };
 				},
 			),
 		closeShort: () =>

@@ -2,7 +2,9 @@
 // The seed fixes the choices. Requests overlap in real time, so their order varies as on a floor.
 import assert from "node:assert/strict";
 import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises";
+import { isStuck } from "../../client/services/queue/decisions.js";
 import { findLeftBehind, takeOver } from "../../client/services/queue/leftBehind.js";
+import { total } from "../../rules/quantities.js";
 import { Refusal } from "../../rules/refusal.js";
 import { revokeToken } from "../../server/auth/tokens.js";
 import { Handheld, memoryStore } from "../support/handheld.js";
@@ -17,19 +19,24 @@ const FAULTS = ["lost", "replyLost", "timedOut", "serverError"];
 const FAULT_SHARE = 0.15;
 const TRIES_A_ROUND = 150;
 
-const failedOn = (handheld) => handheld.unsynced.filter(({ status }) => status === "failed");
+const stuckOn = (handheld) => handheld.unsynced.filter(isStuck);
 
-/** Runs until `actions` have beeped, of these `kinds` or of all. Gives how often each thing happened. */
+/**
+ * Runs until `actions` have beeped, of these `kinds` or of all. Gives how often each fault
+ * happened, and how often each kind was booked.
+ */
 export async function simulate(server, { seed, actions, devices, kinds }) {
 	const random = seeded(seed);
 	const plant = await createPlant(server);
-	const supervise = await buildWorld(plant, random);
 	const [beeped, discarded, tally] = [[], new Set(), {}];
 	const note = (what) => (tally[what] = (tally[what] ?? 0) + 1);
+	const supervise = await buildWorld(plant, random, note);
 	const crew = [plant];
 	while (crew.length <= devices) crew.push(await plant.member(...FLOOR_ROLES));
 
 	async function changeUser(handheld, member = random.pick(crew)) {
+		const leaves = handheld.session && handheld.session.user.id !== member.userId;
+		if (leaves && handheld.unsynced.length > 0) note("leftUnsynced");
 		if (handheld.life?.expired) await handheld.sync.stop();
 		else if (handheld.session) handheld.signOut();
 		await handheld.signIn(member, member === plant ? ["supervisor"] : FLOOR_ROLES);
@@ -41,9 +48,17 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 		}
 	}
 
-	async function discard(handheld, { key }) {
+	async function discard(handheld, { key, label, lastStatus, lastError }) {
+		assert.notEqual(lastStatus, 400, `The app sent a malformed request. ${label}: ${lastError}`);
 		discarded.add(key);
 		await handheld.sync.discard(key);
+	}
+
+	async function setAside({ unsynced, sync }) {
+		const jammed = unsynced.find(
+			({ status, lastStatus }) => status === "pending" && lastStatus === 500,
+		);
+		if (jammed && note("setAside")) await sync.setAside(jammed.key);
 	}
 
 	/** What befalls a handheld between two actions, with its chance. */
@@ -63,10 +78,11 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 			if (random.chance(chance) && note(name)) await happen(handheld);
 		}
 		if (handheld.life.expired) await changeUser(handheld);
-		for (const action of failedOn(handheld)) {
+		for (const action of stuckOn(handheld)) {
 			if (random.chance(0.3) && note("retry")) await handheld.sync.retry(action.key);
-			else await discard(handheld, action);
+			else if (action.status === "failed") await discard(handheld, action);
 		}
+		if (random.chance(0.3)) await setAside(handheld);
 		for (const { key, skipped } of handheld.unsynced)
 			if (skipped) await handheld.sync.acknowledge(key);
 	}
@@ -78,8 +94,8 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 		if (!input) return;
 		try {
 			const { key, body } = await handheld.sync.perform(kind, input);
-			beeped.push({ key, kind, qty: body.qty, userId: handheld.session.user.id });
-			note(kind);
+			const qty = body.parts ? total(body.parts, (part) => part.qty) : body.qty;
+			beeped.push({ key, kind, qty, userId: handheld.session.user.id });
 		} catch (error) {
 			if (!(error instanceof Refusal)) throw error;
 		}
@@ -92,9 +108,12 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 		while (handheld.departed.size > 0) await sleep(50);
 		await changeUser(handheld, plant);
 		do {
-			for (const action of failedOn(handheld)) await discard(handheld, action);
+			for (const action of stuckOn(handheld)) {
+				if (action.status === "failed") await discard(handheld, action);
+				else await handheld.sync.retry(action.key);
+			}
 			await handheld.settle();
-		} while (failedOn(handheld).length > 0);
+		} while (stuckOn(handheld).length > 0);
 		assert.deepEqual(
 			handheld.unsynced.filter(({ skipped }) => !skipped),
 			[],
@@ -135,5 +154,6 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 			await sync?.stop();
 		}
 	}
+	for (const { key, kind } of beeped) if (!discarded.has(key)) note(kind);
 	return { ...tally, discarded: discarded.size };
 }

@@ -1,6 +1,8 @@
 // The simulated plant, and the supervisor who keeps it in work.
+import assert from "node:assert/strict";
 
-export async function buildWorld(plant, random) {
+/** `note(what)` counts what happens. */
+export async function buildWorld(plant, random, note) {
 	const shelves = [plant.shelf, await plant.location(), await plant.location()];
 	await plant.patch(`/work-centers/${plant.workCenter.id}`, { outputLocationId: plant.shelf.id });
 	for (const { id } of shelves) await plant.container({ locationId: id });
@@ -35,8 +37,10 @@ export async function buildWorld(plant, random) {
 			someOf((item, locationId) => ({ ...item, locationId, qtyBase: random.between(0, 30) }))[0],
 		);
 		if (count) {
-			const [status] = await plant.refusal(`/counts/${count.id}/post`);
+			const [status, message] = await plant.refusal(`/counts/${count.id}/post`);
+			assert.ok(status < 300 || status === 409, message);
 			if (status === 409) await plant.patch(`/counts/${count.id}`, { archived: true });
+			else note("countPosted");
 		}
 		count = await plant.post("/counts", { code: number, locationIds: shelves.map(({ id }) => id) });
 	};
