@@ -2,6 +2,7 @@
 import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { hasPackages, install } from "./packages.js";
 import { filesIn, hasStamp, ROOT, runOrExit, stampOf } from "./stamps.js";
 
 const DIST = path.join(ROOT, "client", "dist");
@@ -9,7 +10,9 @@ const stampFile = path.join(DIST, ".built");
 const stamp = stampOf(["client", "rules", "package-lock.json"]);
 
 if (!hasStamp(stampFile, stamp)) {
-	console.log("Building the web client…");
+	// `npm pack` comes here in a fresh clone too.
+	if (!hasPackages({ dev: false })) install("--ignore-scripts");
+	console.error("Building the web client…");
 	const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
 	runOrExit("npx expo export --platform web", { cwd: path.join(ROOT, "client"), env });
 	for (const file of filesIn(DIST, /^\./).filter((name) => /\.(js|wasm|ttf)$/.test(name))) {

@@ -25,12 +25,12 @@ export function stampOf(entries) {
 
 export const hasStamp = (file, stamp) => existsSync(file) && readFileSync(file, "utf8") === stamp;
 
-/** Runs a fixed command line with its output shown, and exits when it fails. */
+/** Runs a fixed command line, and exits when it fails. Standard output is left to `npm pack`. */
 export function runOrExit(commandLine, options) {
 	const { status } = spawnSync(commandLine, {
 		cwd: ROOT,
 		shell: true,
-		stdio: "inherit",
+		stdio: ["inherit", process.stderr, process.stderr],
 		...options,
 	});
 	if (status !== 0) process.exit(status ?? 1);

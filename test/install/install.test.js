@@ -1,4 +1,4 @@
-// Installs the package outside the checkout, in both ways, and uses it. This needs the registry.
+// Installs the last commit outside the checkout, in both ways, and uses it. This needs the registry.
 import assert from "node:assert/strict";
 import { execFile } from "node:child_process";
 import { readdirSync, writeFileSync } from "node:fs";
@@ -13,7 +13,8 @@ import { scratchFolder } from "../support/storage.js";
 
 const TOOLCHAIN = /^(@?expo|@?react|metro|@babel|eslint|@?playwright)/;
 
-const npm = (cwd, ...args) => promisify(execFile)("npm", args, { cwd, maxBuffer: Infinity });
+const run = promisify(execFile);
+const npm = (cwd, ...args) => run("npm", args, { cwd, maxBuffer: Infinity });
 
 async function checkWebClient(url) {
 	async function download(file) {
@@ -63,12 +64,12 @@ async function installAndUse(t, source) {
 }
 
 describe("the installed package serves the API and the web client", { concurrency: true }, () => {
-	test("from a tarball", async (t) => {
-		const folder = scratchFolder();
-		await npm(ROOT, "pack", "--pack-destination", folder);
-		await installAndUse(t, path.join(folder, readdirSync(folder)[0]));
+	test("from a tarball that a fresh clone packs", async (t) => {
+		const clone = scratchFolder();
+		await run("git", ["clone", ROOT, clone]);
+		const [{ filename }] = Object.values(JSON.parse((await npm(clone, "pack", "--json")).stdout));
+		await installAndUse(t, path.join(clone, filename));
 	});
 
-	test("from a git URL, as last committed", (t) =>
-		installAndUse(t, `git+${pathToFileURL(path.resolve(ROOT))}`));
+	test("from a git URL", (t) => installAndUse(t, `git+${pathToFileURL(path.resolve(ROOT))}`));
 });
