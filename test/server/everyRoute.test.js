@@ -4,9 +4,10 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import { ROLES } from "../../rules/roles.js";
+import { idAt, sendSample } from "../support/anyRoute.js";
 import { companyRows, putBack } from "../support/companyRows.js";
 import { furnishedPlant } from "../support/furnished.js";
-import { fieldsOf, isIdField, routesOf, sampleRequest } from "../support/openApi.js";
+import { fieldsOf, isIdField, routesOf } from "../support/openApi.js";
 import { serverForSuite } from "../support/suite.js";
 
 const OPEN_ROUTES = [
@@ -31,17 +32,6 @@ const ROLE_RULES = [
 	[/ \/counts\b/, "counter"],
 ];
 
-/** Fields that a schema leaves optional, but without which the route would not look at its ids. */
-const ALSO_SENT = {
-	"POST /stock-adjustments": ["locationId"],
-	"POST /containers/{id}/move": ["locationId"],
-	"POST /production-orders/{id}/component-uses": ["locationId", ["qty", 1]],
-	"POST /production-orders/{id}/output": [["addQty", 1]],
-	"POST /production-orders/bulk": [["action", "complete"]],
-	"POST /counts": ["locationIds"],
-	"POST /counts/{id}/entries": ["locationId", ["qty", 1]],
-	"POST /counts/{id}/missing": ["lines.locationId"],
-};
 /** These are only compared with the entries or lines of the document in the path. */
 const NEVER_LOOKED_UP = ["body.tallyId", "body.alsoIds", "body.lines.id"];
 const FILE_KINDS = ["products", "locations", "stock", "production-orders", "movements"];
@@ -58,34 +48,11 @@ const homeRows = await companyRows(server.db, home.company.id);
 const foreignRows = await companyRows(server.db, foreign.company.id);
 const routes = routesOf(await home.get("/openapi.json"));
 
-/** A line of a document is `id` in the document's body, and `lineId` elsewhere. */
-const idAt = (plant, route, trail) =>
-	plant.valueOf(route, trail === "body.lines.id" ? "lineId" : trail.split(".").at(-1));
-
-function alsoSent(route) {
-	const entry = ([name, value]) => [`body.${name}`, value ?? idAt(home, route, name)];
-	return Object.fromEntries((ALSO_SENT[route.name] ?? []).map((field) => entry([field].flat())));
-}
-
 /** Sends one request, and then undoes it, so that each one meets the same plant. */
 async function attempt(route, token, given = {}) {
-	const { method } = route;
-	const { url, body } = sampleRequest(route, {
-		given: { ...(!given["body.parentId"] && alsoSent(route)), ...given },
-		valueOf: (name) => home.valueOf(route, name),
-	});
-	const isUpload = method === "POST" && url.includes("clientOpId");
-	const response = await fetch(server.directUrl + url, {
-		method,
-		headers: {
-			"content-type": isUpload ? "text/csv" : "application/json",
-			...(token && { authorization: `Bearer ${token}` }),
-		},
-		body: isUpload ? "code\nNEW-1\n" : JSON.stringify(body),
-	});
-	const text = await response.text();
-	if (method !== "GET" && response.ok) await putBack(server.db, homeRows);
-	return { status: response.status, text };
+	const answer = await sendSample(server, home, route, { token, given });
+	if (route.method !== "GET" && answer.status < 300) await putBack(server.db, homeRows);
+	return answer;
 }
 
 function assertNothingForeign(text, sentId) {

@@ -5,8 +5,7 @@ import { createPlant, PASSWORD } from "./plant.js";
  * Every code and name in it starts with `mark`. `valueOf(route, name)` gives what a field of that
  * name should hold on that route, and `ids` are all of its records.
  */
-export async function furnishedPlant(server, mark) {
-	const plant = await createPlant(server);
+export async function furnish(plant, mark) {
 	const idOf = async (creating) => (await creating).id;
 	const code = (text) => `${mark}-${text}`;
 
@@ -23,6 +22,7 @@ export async function furnishedPlant(server, mark) {
 	const workCenterId = plant.workCenter.id;
 	await plant.post("/registrations", { workCenterId });
 	const released = await plant.order({ number: code("released") });
+	const accepted = await plant.order({ number: code("accepted"), steps: ["accept"], by: plant });
 	const order = await plant.runningOrder(plant, {
 		number: code("order"),
 		outputLocationId: spareId,
@@ -57,6 +57,8 @@ export async function furnishedPlant(server, mark) {
 	};
 	const byRoute = {
 		"PATCH /production-orders/{id}": { id: released.id },
+		"POST /production-orders/{id}/accept": { id: released.id },
+		"POST /production-orders/{id}/start": { id: accepted.id },
 		"POST /production-orders/{id}/output/{entryId}/reverse": { entryId: outputId },
 		"POST /production-orders/{id}/scrap/{entryId}/reverse": { entryId: scrapId },
 	};
@@ -66,7 +68,7 @@ export async function furnishedPlant(server, mark) {
 		...{ outputLocationId: spareId, targetLocationId: locationId },
 	};
 	const texts = {
-		email: "new@plant.example",
+		email: `${code("new")}@plant.example`,
 		currentPassword: PASSWORD,
 		kind: "locations",
 		lot: "SHARED-LOT",
@@ -79,3 +81,5 @@ export async function furnishedPlant(server, mark) {
 			({ ...texts, ...anywhere, ...byPath[path.split("/")[1]], ...byRoute[route] })[name],
 	};
 }
+
+export const furnishedPlant = async (server, mark) => furnish(await createPlant(server), mark);
