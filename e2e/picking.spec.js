@@ -213,3 +213,18 @@ test("route settings order and filter the lines, and outlast a restart", async (
 	await worker.open("picking");
 	await worker.sees("Location sequence · B · FIFO");
 });
+
+test("a label without its lot asks which one, and the lot's own label answers", async ({
+	worker,
+	plant,
+}) => {
+	const flour = await flourIn(plant, { L1: [10, 5], L2: [10, 50] });
+	const order = await pickOrderOf(plant, [[flour, 5]]);
+	await startPicking(worker, plant, order);
+	for (const code of ["A-01", "FLOUR"]) await worker.scan(code);
+	await worker.sees("Which one?");
+	await worker.scan("PR:FLOUR;L:L1");
+	await worker.sees("Flour, lot L1");
+	await worker.tap("Confirm pick");
+	await expect.poll(() => firstLine(plant, order)).toMatchObject({ pickedLot: "L1" });
+});

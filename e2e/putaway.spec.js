@@ -102,3 +102,16 @@ test("Bulk store places the selected lines at one location, and lists what it sk
 	await worker.seesUnsynced(0);
 	expect(await storedAt(plant, receipt)).toEqual([near, near, far]);
 });
+
+test("scanning an item again goes on through all of its lines", async ({ worker, plant }) => {
+	const bolt = await plant.product({ sku: "BOLT" });
+	const receipt = await receiptOf(
+		plant,
+		[10, 20, 30].map((qty) => [bolt, qty]),
+	);
+	await openReceipt(worker, await plant.member("handler"), receipt);
+	for (const qty of [10, 20, 30, 10]) {
+		await worker.scan("BOLT");
+		await expect(worker.page.getByRole("region", { name: "In hand" })).toContainText(`${qty} pcs`);
+	}
+});

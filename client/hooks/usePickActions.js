@@ -61,6 +61,7 @@ export function usePickActions(order, walk, product) {
 		const offer = about.offer.map((stock) => lineAt(view, stock));
 		const parts = partsOf({ ...about, offer }, qtyBase);
 		await perform("pick", { orderId: order.id, lineId: about.line.id, parts });
+		setQuestion(null);
 		walk.afterPick(currentView());
 		const item = itemText(about.product, parts.length === 1 ? parts[0] : {});
 		return `Picked ${amountText(about.product, qtyBase)} ${item}`;
@@ -98,9 +99,10 @@ export function usePickActions(order, walk, product) {
 		askQuantity(view, { ...task, offer: contentOffer(content, judgedNow(view)) });
 	}
 
-	const goods = { product: scanItem, container: scanContainer };
+	const goods = line ? { product: scanItem, container: scanContainer } : {};
 	return {
 		question,
+		goods,
 		dismiss: () => setQuestion(null),
 		on: locationId ? { ...goods, location: scanLocation } : { location: scanLocation, ...goods },
 		askQuantity,

@@ -53,7 +53,8 @@ export function usePutAway(receipt, lines) {
 		const alike = matchingLines(open, open[0]).length === open.length;
 		if (unclear || !alike) return setQuestion({ ask: "line", lines: open });
 		// Of lines that are alike, each scan takes up the next.
-		takeUp(open.find(({ id }) => !chosen.has(id)) ?? open[0]);
+		const next = open[open.findLastIndex(({ id }) => chosen.has(id)) + 1];
+		takeUp(next ?? open.find(({ id }) => !chosen.has(id)) ?? open[0]);
 	}
 
 	async function storeAt(location, view, { overriding = false } = {}) {

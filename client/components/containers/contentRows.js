@@ -5,7 +5,7 @@ import { holderKey, placeKey } from "../../../rules/stock";
 import { ascending, plural, sortable } from "../../../rules/text";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { childrenIn, placeText } from "../../services/workingSet/stock";
-import { expiryText, insideText } from "../warehouse";
+import { aboveExpiry, insideText } from "../warehouse";
 
 const KINDS = {
 	container: { icon: "cube-outline", noun: "Container" },
@@ -54,8 +54,11 @@ export function nestedEntries(view, container, nested = false) {
 	const lines = view.stockLines.by("holder", holderKey({ containerId: container.id }));
 	const own = lines.sort(LOT_ORDERS.fefo).map((line) => {
 		const product = view.products.get(line.productId);
-		const name = dotted(trackingText(line) ?? product.sku, nested && insideText(view, line));
-		const detail = line.expiry ? `${name}\n${expiryText(line)}` : name;
+		const detail = aboveExpiry(
+			line,
+			trackingText(line) ?? product.sku,
+			nested && insideText(view, line),
+		);
 		const row = { title: product.name, detail, value: amountText(product, line.qtyBase) };
 		return { key: placeKey(line), product, row };
 	});

@@ -11,7 +11,7 @@ import { judgedNow } from "../../hooks/usePickRoute";
 import { attempt } from "../../src/stores/attempt";
 import { Chooser, Confirm, QuantityDialog } from "../layout";
 import { Banner, Labelled, Txt } from "../ui";
-import { expiryText, insideText } from "../warehouse";
+import { aboveExpiry, insideText } from "../warehouse";
 
 function hasExpired(view, stock) {
 	const { at, timeZone } = judgedNow(view);
@@ -34,10 +34,10 @@ function WhichItem({ view, question, actions }) {
 	const { line, product, offer } = question;
 	const describe = (stock) => ({
 		title: trackingText(stock) ?? product.name,
-		detail: dotted(
+		detail: aboveExpiry(
+			stock,
 			hasExpired(view, stock) ? "Expired" : isSuggested(line, stock) && "Suggested",
 			insideText(view, stock) ?? "loose",
-			expiryText(stock),
 		),
 		value: amountText(product, stock.qtyBase),
 	});
@@ -47,6 +47,7 @@ function WhichItem({ view, question, actions }) {
 			subtitle={product.name}
 			items={offer}
 			describe={describe}
+			scan={{ prompt: "Scan its lot, serial or container, or tap it", on: actions.goods }}
 			onChoose={(stock) =>
 				attempt((fresh) => actions.askQuantity(fresh, { ...question, offer: [stock] }))
 			}

@@ -1,6 +1,11 @@
 // How a stock line's lot and place read on a row.
+import { dotted } from "../../../rules/wording";
 
 export const expiryText = ({ expiry }) => expiry && `expiry ${expiry}`;
+
+/** The expiry goes below the facts, since a date would break at its hyphens. */
+export const aboveExpiry = (stock, ...facts) =>
+	[dotted(...facts), expiryText(stock)].filter(Boolean).join("\n");
 
 /** "in BOX-1", or nothing for loose stock. */
 export const insideText = (view, { containerId }) =>
