@@ -5,6 +5,7 @@ import { test } from "node:test";
 import { sql } from "kysely";
 import { findImbalances } from "../../server/stock/verify.js";
 import { apiClient } from "../support/api.js";
+import { handheldOf } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
 import { readyToDeduct, serveDuring } from "../support/processes.js";
 import { seeded } from "../support/seeded.js";
@@ -65,20 +66,26 @@ test(`kill -9 under load, ${KILLS} times, neither loses nor doubles a write`, as
 	await assertBookedOnce(server, acknowledged);
 });
 
-test("a full disk gives a 500, reads go on, and the resend is booked once there is room", async (t) => {
+test("a full disk gives a 500, reads go on, and the queue drains once there is room", async (t) => {
 	const server = await startServer({ storage: { data: scratchFolder() }, logger: false });
 	t.after(server.close);
-	const [plant, acknowledged] = [await createPlant(server), []];
-	const deduction = await readyToDeduct(plant, STOCK);
-	const send = device(deduction, acknowledged);
+	const [plant, beeped] = [await createPlant(server), []];
+	const { part, body } = await readyToDeduct(plant, STOCK);
+	const handheld = await handheldOf(t, { server, plant });
+	const [{ id: orderId }] = handheld.view.orders.all();
 
 	// Past this size SQLite fails with the error of a full disk.
 	await sql`pragma max_page_count = 1`.execute(server.db);
-	while (acknowledged.length < 500 && (await send(plant)) === 200);
-	assert.equal(await send(plant), 500);
-	assert.equal(await plant.balance(deduction.part), STOCK - acknowledged.length);
+	while (beeped.length < 500 && handheld.unsynced.length < 3) {
+		beeped.push((await handheld.sync.perform("deduct", { orderId, ...body })).clientOpId);
+		await handheld.sync.wake();
+	}
+	const [{ status, lastStatus }] = handheld.unsynced;
+	assert.deepEqual([status, lastStatus], ["pending", 500]);
+	assert.equal(await plant.balance(part), STOCK - beeped.length + 3);
 
 	await sql`pragma max_page_count = 1000000`.execute(server.db);
-	assert.equal(await send(plant), 200);
-	await assertBookedOnce(server, acknowledged);
+	await handheld.settle();
+	assert.deepEqual(handheld.unsynced, []);
+	await assertBookedOnce(server, beeped);
 });

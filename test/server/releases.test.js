@@ -9,6 +9,7 @@ import { checkShowsServerState } from "../simulation/checks.js";
 import {
 	allReleases,
 	clearQueue,
+	keptStorage,
 	openDevice,
 	readContent,
 	readKept,
@@ -51,7 +52,8 @@ for (const release of allReleases()) {
 	test(`the device of ${release} opens whole, and each of its actions is booked once`, async (t) => {
 		const server = await serveRelease(release);
 		t.after(server.close);
-		const { handheld, stores, kept } = await openDevice(release, server);
+		const kept = keptStorage(release, server.directUrl);
+		const { handheld, stores } = await openDevice(release, server);
 		t.after(handheld.sync.stop);
 		for (const [key, store] of Object.entries(stores)) {
 			const { state } = JSON.parse(kept.get(key));

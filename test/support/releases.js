@@ -42,15 +42,19 @@ export async function serveRelease(release) {
 	return { ...server, api: apiClient(server.url, token) };
 }
 
-/** Today's app on a copy of a release's device storage. `kept` is that storage, untouched. */
+/** The keys and values of a release's device, as a Map, for a server at `address`. */
+export function keptStorage(release, address) {
+	const text = readText(release, "device.json").replaceAll(KEPT_ADDRESS, address);
+	return new Map(Object.entries(JSON.parse(text)));
+}
+
+/** Today's queue and stores on a copy of a release's device. */
 export async function openDevice(release, server) {
 	const handheld = new Handheld(server);
-	const text = readText(release, "device.json").replaceAll(KEPT_ADDRESS, server.directUrl);
-	handheld.saved = new Map(Object.entries(JSON.parse(text)));
-	const kept = new Map(handheld.saved);
+	handheld.saved = keptStorage(release, server.directUrl);
 	const stores = await openStores(handheld.saved);
 	await handheld.resume(stores.account.getState().session);
-	return { handheld, stores, kept };
+	return { handheld, stores };
 }
 
 /** Brings back the stock that the failed action lacked, and deals with all that waits for the user. */
