@@ -10,9 +10,15 @@ export const countSchema = z.object({
 	archived: z.boolean().optional(),
 });
 
-export const countEntrySchema = z.object({
-	id: field.entryId.optional(),
+export const countPlaceSchema = z.object({
 	...field.place,
+	carrierId: field.id
+		.nullish()
+		.describe("The container, or the one around it, that was found where the books do not have it"),
+});
+
+export const countEntrySchema = countPlaceSchema.extend({
+	id: field.entryId.optional(),
 	mode: z.enum(["set", "add"], "must be set or add"),
 	qty: field.quantity.nullish(),
 	unitCode: field.name.nullish(),
@@ -22,7 +28,6 @@ export const countEntrySchema = z.object({
 	unmarked: z.boolean().nullish(),
 	note: field.note.nullish(),
 	tallyId: field.id.nullish().describe("The line's tally.id, as the counter who adds saw it"),
-	carrierId: field.id.nullish().describe("The outer container that was found with this package"),
 });
 
 export const countNoteSchema = z.object({ note: field.note.min(1, "is required") });

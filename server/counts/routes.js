@@ -2,7 +2,12 @@
 import * as z from "zod";
 import { checkInScope, withLocationFinished } from "../../rules/counts/scope.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
-import { countEntrySchema, countNoteSchema, countSchema } from "../../rules/schemas/counts.js";
+import {
+	countEntrySchema,
+	countNoteSchema,
+	countPlaceSchema,
+	countSchema,
+} from "../../rules/schemas/counts.js";
 import * as field from "../../rules/schemas/fields.js";
 import { writeRoute } from "../http/routes.js";
 import { floorUserId } from "../production/registrations.js";
@@ -77,7 +82,7 @@ export function countRoutes(app) {
 		...givesTheCount,
 		path: "/counts/:id/missing",
 		summary: "Count lines as 0",
-		body: { id: field.entryId.optional(), lines: field.listOf(z.object(field.place)) },
+		body: { id: field.entryId.optional(), lines: field.listOf(countPlaceSchema) },
 		run: markMissing,
 	});
 

@@ -58,6 +58,23 @@ async function movesFor({ db }, sightings, trailOf) {
 }
 
 /**
+ * Where each container was last seen. An `absent` line is no news of its container, beyond that it
+ * came with a carrier when that was first found.
+ */
+function sightingsOf(packed, absent) {
+	const findOf = ({ carrierId, locationId }) => `${carrierId} ${locationId}`;
+	const carried = packed.map(lastEntry).filter(({ carrierId }) => carrierId);
+	const finds = groupBy(carried.sort(oldestFirst), findOf);
+	const sightings = packed.flatMap((line) => {
+		const entry = absent.has(line) ? finds.get(findOf(lastEntry(line)))?.[0] : lastEntry(line);
+		if (!entry) return [];
+		const { carrierId, locationId, at, rev } = entry;
+		return [line.containerId, carrierId].filter(Boolean).map((id) => ({ id, locationId, at, rev }));
+	});
+	return byId(sightings.sort(oldestFirst));
+}
+
+/**
  * For a count's counted lines, gives those whose container had `left` before it was marked
  * missing, and the `moves` of the containers that were found where the books do not have them.
  */
@@ -75,26 +92,24 @@ export async function traceContainers(scope, lines) {
 	);
 	const absentIds = absent.map(({ containerId }) => containerId);
 	const finds = await findsOf(scope, absentIds);
-	const hadLeft = ({ containerId, locationId }, mark) =>
-		trailOf(containerId, mark)[0] !== locationId ||
+	const sightings = sightingsOf(packed, new Set(absent));
+	function stoodAt({ containerId, locationId }, mark) {
+		const [booked] = trailOf(containerId, mark);
+		const seen = sightings.get(containerId);
+		const isStray = seen?.locationId === locationId && trailOf(containerId, seen)[0] === booked;
+		return booked === locationId || isStray;
+	}
+	const wasFoundElsewhere = ({ containerId, locationId }, mark) =>
 		(finds.get(containerId) ?? []).some(
 			(find) =>
 				find.locationId !== locationId &&
 				isAfter(mark, lastEntry(find)) &&
 				trailOf(containerId, lastEntry(find))[0] === locationId,
 		);
-
-	const unseen = new Set(absent);
-	const sightings = packed
-		.filter((line) => !unseen.has(line))
-		.flatMap((line) => {
-			const { carrierId, locationId, at, rev } = lastEntry(line);
-			return [line.containerId, carrierId]
-				.filter(Boolean)
-				.map((id) => ({ id, locationId, at, rev }));
-		});
+	const hadLeft = (line) =>
+		!stoodAt(line, lastEntry(line)) || wasFoundElsewhere(line, lastEntry(line));
 	return {
-		left: new Set(absent.filter((line) => hadLeft(line, lastEntry(line)))),
-		moves: await movesFor(scope, byId(sightings.sort(oldestFirst)), trailOf),
+		left: new Set(absent.filter(hadLeft)),
+		moves: await movesFor(scope, sightings, trailOf),
 	};
 }

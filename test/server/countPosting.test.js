@@ -147,6 +147,38 @@ test("a bin that had left before it was marked missing keeps its stock", async (
 	assert.deepEqual([await balance(), await binIsAt()], [10, far.id]);
 });
 
+test("what is missing from a bin that was found elsewhere is booked as lost", async () => {
+	const { plant, bolt, place, farCount, far, binIsAt, balance } = await busyShelf({ inBin: true });
+	await farCount.enter(await plant.product(), 1, place);
+	await farCount.missing(bolt, place);
+	await farCount.post();
+	assert.deepEqual([await balance(), await binIsAt()], [0, far.id]);
+});
+
+test("a bin that was taken away half counted keeps what was then marked missing", async () => {
+	const { plant, bolt, place, count, far, moveBin, binIsAt, balance } = await busyShelf({
+		inBin: true,
+	});
+	await count.enter(await plant.product(), 1, place);
+	await moveBin();
+	await count.missing(bolt, place);
+	await count.post();
+	assert.deepEqual([await balance(), await binIsAt()], [10, far.id]);
+});
+
+test("a bin that was found and then moved on keeps what was then marked missing", async () => {
+	const { plant, bolt, place, farCount, moveBin, binIsAt, balance } = await busyShelf({
+		inBin: true,
+	});
+	const found = { ...place, carrierId: place.containerId };
+	const { id: locationId } = await plant.location();
+	await farCount.enter(await plant.product(), 1, found);
+	await moveBin({ locationId });
+	await farCount.missing(bolt, found);
+	await farCount.post();
+	assert.deepEqual([await balance(), await binIsAt()], [10, locationId]);
+});
+
 test("a pallet found elsewhere moves with its packages, except one that was found apart", async () => {
 	const plant = await createPlant(server);
 	const [bolt, far, pallet] = [
