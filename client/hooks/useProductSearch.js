@@ -22,6 +22,8 @@ export function useProductIndexAhead() {
  * rest. `onlyIds` narrows the catalogue. Until `isReady`, matches may be missing.
  */
 export function useProductSearch(query, firstIds = NONE, onlyIds) {
+	// The index fills in place, and the compiler would not search again once it has finished.
+	"use no memo";
 	const table = useView((view) => view.products);
 	const [recentIds, saveRecent] = usePersonalPref("recentProducts", NONE);
 	const index = indexOfProducts(table);
