@@ -2,49 +2,13 @@
 import { readFile } from "node:fs/promises";
 import Papa from "papaparse";
 import { openCount } from "../test/support/counting.js";
+import { atShelf, box, finishAndPost, pick, post, search, stocked } from "./support/counter.js";
 import { expect, TABLET, test } from "./support/fixtures.js";
 
 const PACKS = [
 	{ code: "box", factor: 100 },
 	{ code: "bag", factor: 25 },
 ];
-
-const box = (worker, name) => worker.page.getByRole("checkbox", { name }).last();
-const search = (worker, text) => worker.page.getByRole("searchbox").last().fill(text);
-
-function pick(worker, label, value) {
-	worker.steps.taps++;
-	return worker.page.getByRole("combobox", { name: label }).last().selectOption(value);
-}
-
-async function stocked(plant, name, qty, fields, place) {
-	const product = await plant.product({ name, ...fields });
-	await plant.stock(product, qty, place);
-	return product;
-}
-
-/** Opens a count, and takes a new counter to its first shelf by taps alone. */
-async function atShelf(worker, plant, fields) {
-	const count = await openCount(plant, fields);
-	await worker.signIn(await plant.member("counter"));
-	await worker.tap("Inventory");
-	await worker.tap(new RegExp(`^${count.code}`));
-	await worker.tap(/^A-01/);
-	await worker.sees("Finish location");
-	return count;
-}
-
-async function post(worker) {
-	await worker.tap("Post adjustments");
-	await worker.tap("Post");
-	await worker.sees("Posted and read-only");
-}
-
-async function finishAndPost(worker) {
-	await worker.tap("Finish location");
-	await worker.tap("Review and post");
-	await post(worker);
-}
 
 test("1 box of 12 on a line that expects 10 pcs posts +2", async ({ worker, plant }) => {
 	await stocked(plant, "Bolt", 10, { units: [{ code: "box", factor: 12 }] });

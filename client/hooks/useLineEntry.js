@@ -8,8 +8,10 @@ import { sameText } from "../../rules/text";
 import { kgPerUnit } from "../../rules/weights";
 import { countLineAt } from "../services/counting/lines";
 import {
+	carrierOf,
 	hasMovedSince,
 	hasTally,
+	linesMeant,
 	needsDecision,
 	onTopOf,
 	seenAt,
@@ -33,6 +35,7 @@ function whatIsLacking({ product, byWeight, typed, scale, unitWeightKg }) {
 
 /**
  * `task` is `{place, unmarked?, offered?, expiry?, containers?}`, the last as `useShelf` gives them.
+ * With `lines`, the entry goes onto one of them that fits, until the counter says where it lies.
  * `onDone` follows an entry that ends the task.
  */
 export function useLineEntry(count, task, onDone) {
@@ -46,10 +49,13 @@ export function useLineEntry(count, task, onDone) {
 	const [sample, setSample] = useState(null);
 	const [options, setOptions] = useState(task.unmarked ? ["unmarked"] : []);
 	const [isTallying, setTallying] = useState(false);
+	const [holder, setHolder] = useState(null);
 	const form = useSchemaForm({ schema, initialValues: { ...place, note: "" }, submit() {} });
 
 	const { data: fields } = schema.safeParse(form.values);
-	const named = seenAt({ ...form.values, ...fields }, place.locationId);
+	const [expected] = linesMeant(task.lines ?? [], { product, ...fields }, place.containerId);
+	const { containerId } = holder ?? expected ?? place;
+	const named = seenAt({ ...place, ...fields, containerId }, place.locationId);
 	const line = fields && outcomeOf(() => countLineAt(view, count, product, named)).value;
 	const byWeight = options.includes("weigh");
 	const unitWeightKg = sample ? unitWeightOf(sample) : product.unitWeightKg;
@@ -57,7 +63,7 @@ export function useLineEntry(count, task, onDone) {
 		...seenAt(line, place.locationId),
 		...(byWeight ? { ...scale.body, unitWeightKg } : { qty: typed.qty, unitCode: typed.unitCode }),
 		expiry: sameText(line.lot, place.lot) ? expiry : null,
-		carrierId: containers?.get(line.containerId)?.carrierId,
+		carrierId: carrierOf(line, containers),
 		unmarked: options.includes("unmarked"),
 		note: options.includes("note") ? fields.note : null,
 	};
@@ -85,6 +91,8 @@ export function useLineEntry(count, task, onDone) {
 		product,
 		trackedBy,
 		line,
+		named,
+		setHolder,
 		form,
 		typed,
 		scale,
@@ -98,11 +106,12 @@ export function useLineEntry(count, task, onDone) {
 		why: lacking ?? refusal?.message,
 		isUnsaved: Boolean(typed.shown || scale.reading || form.values.note),
 		hasMoved: Boolean(line) && hasMovedSince(view, line),
+		isFoundHere: Boolean(body?.carrierId),
 		/** There is a tally from before, which this entry can be added to or replace. */
 		mustChoose: Boolean(line) && (isTallying ? needsDecision(view, line) : hasTally(line)),
 		addAndStay,
 		add: finishing(add),
 		replace: finishing(() => enterCount(count, product, { ...body, mode: "set" })),
-		markMissing: finishing(() => markMissing(count, place.locationId, [line])),
+		markMissing: finishing(() => markMissing(count, place.locationId, [line], containers)),
 	};
 }

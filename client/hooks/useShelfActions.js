@@ -7,6 +7,7 @@ import { plural } from "../../rules/text";
 import { itemText } from "../../rules/wording";
 import { countLineAt } from "../services/counting/lines";
 import {
+	carrierOf,
 	linesMeant,
 	needsDecision,
 	onTopOf,
@@ -24,9 +25,13 @@ export async function enterCount(count, product, body) {
 	return `${itemText(product, line)}: ${countedText(product, line)}`;
 }
 
-export async function markMissing(count, locationId, lines) {
+export async function markMissing(count, locationId, lines, containers) {
+	const placeOf = (line) => ({
+		...seenAt(line, locationId),
+		carrierId: carrierOf(line, containers),
+	});
 	for (let i = 0; i < lines.length; i += LIMITS.bulkRecords) {
-		const places = lines.slice(i, i + LIMITS.bulkRecords).map((line) => seenAt(line, locationId));
+		const places = lines.slice(i, i + LIMITS.bulkRecords).map(placeOf);
 		await perform("countMissing", { countId: count.id, lines: places });
 	}
 	return `${plural(lines.length, "line")} marked missing`;
@@ -51,11 +56,12 @@ export function useShelfActions(shelf) {
 	function openProduct({ unmarked, ...match }) {
 		const { product, serial, unclear } = match;
 		checkInScope(count, { product });
-		const [line = { containerId }, other] = linesMeant(inReach, match, containerId);
-		const lot = match.lot || (product.tracking === "batch" && !other && !unclear && line.lot);
-		const place = here({ productId: product.id, containerId: line.containerId, lot, serial });
+		const lines = inReach.filter(({ productId }) => productId === product.id);
+		const [onlyLot, other] = new Set(lines.map((line) => line.lot));
+		const lot = match.lot || (product.tracking === "batch" && !other && !unclear && onlyLot);
 		ask("line", {
-			place,
+			place: here({ productId: product.id, containerId, lot, serial }),
+			lines,
 			unmarked,
 			expiry: match.lot && match.expiry,
 			offered: match.count,
@@ -75,7 +81,7 @@ export function useShelfActions(shelf) {
 			...here(line),
 			...onTopOf(line),
 			...amount,
-			carrierId: shelf.containers.get(line.containerId)?.carrierId,
+			carrierId: carrierOf(line, shelf.containers),
 			...facts,
 		});
 	}
@@ -100,7 +106,7 @@ export function useShelfActions(shelf) {
 		shelf.containers.has(container.id) ? openContainer(container) : ask("stray", { container });
 
 	async function finish(view, missing = []) {
-		await markMissing(count, locationId, missing);
+		await markMissing(count, locationId, missing, shelf.containers);
 		await perform("countFinish", { countId: count.id, locationId });
 		close();
 		navigation.popTo("Count", { id: count.id });

@@ -6,7 +6,9 @@ import {
 	countersText,
 	pctText,
 	remarkText,
+	replacedText,
 	signed,
+	stampText,
 	whereText,
 } from "../../services/counting/words";
 import { Card, Pill, Stack, Txt } from "../ui";
@@ -15,6 +17,7 @@ export default function DifferenceCard({ line, onPress }) {
 	const view = useView();
 	const product = view.products.get(line.productId);
 	const tone = line.recount ? "rose" : isLarge(line) ? "amber" : "slate";
+	const overruled = line.replaced.filter(({ userId }) => userId !== line.entries[0].userId);
 	return (
 		<Card tone={tone} onPress={onPress}>
 			<Stack gap="none">
@@ -35,6 +38,11 @@ export default function DifferenceCard({ line, onPress }) {
 				{isLarge(line) && <Pill text={`Over ${LARGE_PCT}%`} />}
 				{line.estimated && <Pill tone="sky" text="Estimated" />}
 			</Stack>
+			{overruled.map((sum, index) => (
+				<Txt key={index} size="small" tone="soft">
+					{dotted(replacedText(product, sum), stampText(view, sum))}
+				</Txt>
+			))}
 			{Boolean(line.note) && <Txt size="small" tone="soft">{`Note: ${line.note}`}</Txt>}
 			{Boolean(remarkText(line)) && (
 				<Txt bold size="small" tone={tone}>

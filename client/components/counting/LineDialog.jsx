@@ -6,7 +6,7 @@ import { LIMITS } from "../../../rules/limits";
 import { amountText, dotted, itemText } from "../../../rules/wording";
 import { useLineEntry } from "../../hooks/useLineEntry";
 import { useView } from "../../hooks/useWork";
-import { countersText, tallyText, whereText } from "../../services/counting/words";
+import { countersText, strayText, tallyText, whereText } from "../../services/counting/words";
 import { Dialog } from "../layout";
 import { Banner, Card, Chips, Field, QuantityPad, Row } from "../ui";
 import DiscardQuestion from "./DiscardQuestion";
@@ -53,13 +53,14 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 	const { product, line, options } = entry;
 	const bySerial = product.tracking === "serial";
 	const counted = Boolean(line) && isCounted(line);
-	const warning = entry.mustChoose && (task.warning || (entry.hasMoved && MOVED));
+	const taken = !entry.isFoundHere && strayText(view, entry.named);
+	const warning = taken || (entry.mustChoose && (task.warning || (entry.hasMoved && MOVED)));
 	const expected = line && `Expected ${amountText(product, line.expectedQty)}`;
 
 	return (
 		<Dialog
 			title={task.isNew ? product.name : itemText(product, task.place)}
-			subtitle={dotted(product.sku, whereText(view, entry.form.values), expected)}
+			subtitle={dotted(product.sku, whereText(view, entry.named), expected)}
 			scan={scanFor(entry, task, nextScans)}
 			footer={
 				<LineButtons

@@ -5,7 +5,8 @@ import { Select } from "../ui";
 
 const LOOSE = { value: "", label: "Loose on the shelf" };
 
-export default function PlaceFields({ entry: { product, form, trackedBy: name }, containers }) {
+export default function PlaceFields({ entry, containers }) {
+	const { product, form, trackedBy: name } = entry;
 	const holders = [...containers.values()]
 		.filter(({ archived }) => !archived)
 		.map(({ id, code }) => ({ value: id, label: `In ${code}` }))
@@ -16,8 +17,8 @@ export default function PlaceFields({ entry: { product, form, trackedBy: name },
 				<Select
 					label="Where"
 					options={[LOOSE, ...holders]}
-					value={form.values.containerId ?? ""}
-					onChange={(id) => form.setFieldValue("containerId", id)}
+					value={entry.named.containerId ?? ""}
+					onChange={(containerId) => entry.setHolder({ containerId })}
 				/>
 			)}
 			<LotField

@@ -40,7 +40,7 @@ const WorkButtons = memo(function WorkButtons({ complete, ask, finish }) {
 
 function SelectionButtons({ shelf, ticks, onDone }) {
 	const once = useOnce();
-	const mark = () => markMissing(shelf.count, shelf.locationId, ticks.ticked);
+	const mark = () => markMissing(shelf.count, shelf.locationId, ticks.ticked, shelf.containers);
 	return (
 		<Stack row align="stretch">
 			<Button

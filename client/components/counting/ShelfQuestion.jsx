@@ -6,6 +6,7 @@ import { useOnce } from "../../hooks/useOnce";
 import { useView } from "../../hooks/useWork";
 import { countLineAt } from "../../services/counting/lines";
 import { lineRow } from "../../services/counting/rows";
+import { strayText } from "../../services/counting/words";
 import { Chooser, Confirm, ProductChooser } from "../layout";
 import { Button } from "../ui";
 import FinishDialog from "./FinishDialog";
@@ -93,16 +94,13 @@ function WhichContainer({ shelf: { locationId }, actions }) {
 	);
 }
 
-function StrayContainer({ shelf, actions, question: { container } }) {
-	const { locations } = useView();
+function StrayContainer({ shelf: { locationId }, actions, question: { container } }) {
+	const view = useView();
 	const once = useOnce();
-	const [booked, here] = [container.locationId, shelf.locationId].map(
-		(id) => locations.get(id)?.code,
-	);
 	return (
 		<Confirm
-			title={`Is ${container.code} at ${here}?`}
-			text={`The books have it at ${booked ?? "no location"}. If you count it here, posting moves it to ${here}.`}
+			title={`Is ${container.code} at ${view.locations.get(locationId).code}?`}
+			text={strayText(view, { containerId: container.id, locationId })}
 			action="Count it here"
 			onConfirm={() => once(() => actions.openContainer(container))}
 			onClose={actions.close}

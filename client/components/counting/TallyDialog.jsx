@@ -1,12 +1,20 @@
 // The entries of a line with who made each, and the earlier counts that they replaced.
+import { useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
-import { amountText, dotted, itemText } from "../../../rules/wording";
+import { dotted, itemText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/useOnce";
 import { markMissing } from "../../hooks/useShelfActions";
 import { useView } from "../../hooks/useWork";
-import { countedText, entryText, stampText, workingText } from "../../services/counting/words";
+import {
+	countedText,
+	entryText,
+	replacedText,
+	stampText,
+	tallyText,
+	workingText,
+} from "../../services/counting/words";
 import { perform } from "../../src/stores/workStore";
-import { Dialog } from "../layout";
+import { Confirm, Dialog } from "../layout";
 import { Button, Card, IconButton, List, Row, Stack } from "../ui";
 
 const MOST_WITHOUT_LIST = 20;
@@ -14,6 +22,7 @@ const MOST_WITHOUT_LIST = 20;
 export default function TallyDialog({ count, line, onClose }) {
 	const view = useView();
 	const once = useOnce();
+	const [clearing, setClearing] = useState(false);
 	const product = view.products.get(line.productId);
 	const open = isCountOpen(count);
 
@@ -47,7 +56,7 @@ export default function TallyDialog({ count, line, onClose }) {
 				key={index}
 				icon="time-outline"
 				tone="soft"
-				title={`Replaced: ${amountText(product, entry.qtyBase)}`}
+				title={replacedText(product, entry)}
 				detail={stampText(view, entry)}
 			/>
 		);
@@ -60,7 +69,7 @@ export default function TallyDialog({ count, line, onClose }) {
 				grow
 				title="Clear line"
 				why={line.entries.length === 0 && "It is blank"}
-				onPress={() => remove(line.entries)}
+				onPress={() => setClearing(true)}
 			/>
 		</Stack>
 	);
@@ -76,6 +85,17 @@ export default function TallyDialog({ count, line, onClose }) {
 				<List rows data={rows} renderItem={({ item, index }) => rowOf(item, index)} />
 			) : (
 				<Card flush>{rows.map(rowOf)}</Card>
+			)}
+			{clearing && line.entries.length > 0 && (
+				<Confirm
+					danger
+					title="Clear this line?"
+					text={`This removes ${tallyText(product, line)}. The line keeps its stock unless it is counted again.`}
+					action="Clear"
+					decline="Keep it"
+					onConfirm={() => remove(line.entries)}
+					onClose={() => setClearing(false)}
+				/>
 			)}
 		</Dialog>
 	);

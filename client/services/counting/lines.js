@@ -5,6 +5,7 @@ import { placeKey } from "../../../rules/stock.js";
 import { fold } from "../../../rules/text.js";
 import { lineAt, linesAt, linesAtLocation, locationIdOf } from "../workingSet/stock.js";
 import { keyInCount } from "../workingSet/tables.js";
+import { carrierOf } from "./scans.js";
 
 const blanks = new WeakMap();
 const expectations = new WeakMap();
@@ -40,11 +41,11 @@ export const countedLines = (view, count) =>
 const countedAt = (view, count, locationId, index = "shelf") =>
 	view.countLines.by(index, keyInCount(count.id, locationId)).filter(isCounted);
 
-/** The containers that were counted at a location although the books have them elsewhere. */
+/** The containers that were found at a location, and that the books still have elsewhere. */
 export function strayIdsAt(view, count, locationId) {
-	const ids = countedAt(view, count, locationId, "packedAt")
-		.filter(({ missing }) => !missing)
-		.map(({ containerId, entries }) => entries.at(-1).carrierId ?? containerId);
+	const ids = countedAt(view, count, locationId, "packedAt").flatMap(
+		(line) => carrierOf(line) ?? [],
+	);
 	return [...new Set(ids)].filter((id) => view.containers.get(id)?.locationId !== locationId);
 }
 

@@ -17,6 +17,10 @@ export const seenAt = ({ productId, containerId, lot, serial }, locationId) => (
 	serial: serial || null,
 });
 
+/** The stray container that a line's came with: by a shelf's `containers`, or else by its tally. */
+export const carrierOf = (line, containers) =>
+	(containers ? containers.get(line.containerId) : lastEntry(line))?.carrierId;
+
 export const hasTally = (line) => isCounted(line) && !line.missing;
 
 /** An entry that goes on top of a line's tally, or starts one. */

@@ -26,6 +26,16 @@ export const stampText = (view, { userId, at }) => dotted(nameOf(view, userId), 
 export const whereText = (view, { containerId, locationId }) =>
 	dotted(view.locations.get(locationId)?.code, view.containers.get(containerId)?.code);
 
+/** What counting a container at `locationId` does, if the books have it elsewhere. */
+export function strayText(view, { containerId, locationId }) {
+	const container = view.containers.get(containerId);
+	if (!container || container.locationId === locationId) return null;
+	const [booked, here] = [container.locationId, locationId].map(
+		(id) => view.locations.get(id)?.code,
+	);
+	return `The books have ${container.code} at ${booked ?? "no location"}. If you count it here, posting moves it to ${here}.`;
+}
+
 export function countedText(product, line) {
 	if (!isCounted(line)) return null;
 	return line.missing
@@ -52,6 +62,8 @@ export function tallyText(product, line) {
 		entries.length > MOST_TERMS ? `${entries.length} entries` : entries.map(entryText).join(" + ");
 	return terms === sum ? sum : `${terms} = ${sum}`;
 }
+
+export const replacedText = (product, { qtyBase }) => `Replaced: ${amountText(product, qtyBase)}`;
 
 export const remarkText = ({ recount, skipped }) =>
 	(recount && `Recount: ${recount}`) || (skipped && `Posts nothing: ${skipped}`);
