@@ -128,6 +128,59 @@ test("a duplicated order gets the next free number, and its recipe follows the n
 	]);
 });
 
+test("an order takes a recipe that came after it, and is archived once cancelled", async ({
+	worker,
+	plant,
+}) => {
+	const order = await plant.order({ number: "MO-1" });
+	const components = [{ productId: (await plant.product()).id, qtyBase: 0.5 }];
+	await plant.patch(`/products/${order.productId}`, { recipe: { perQty: 1, components } });
+	const admin = await openAdmin(worker, plant, /^Production orders/);
+	await admin.tap(admin.text("MO-1"));
+	await admin.sees(/^From the recipe/);
+	await admin.save("Saved MO-1");
+	expect((await plant.get(order.path)).components).toMatchObject([{ qtyBase: 5 }]);
+
+	await admin.tap(admin.text("MO-1"));
+	await expect(admin.button("Archive")).toBeDisabled();
+	for (const button of ["Open order", "Cancel order", "Cancel without a reason"])
+		await admin.tap(button);
+	await expect.poll(async () => (await plant.get(order.path)).status).toBe("cancelled");
+	await admin.tap("Back");
+	await admin.sees("Duplicate");
+	await admin.sees("Cancelled");
+	await admin.tap("Archive");
+	await admin.tap(admin.page.getByRole("dialog").getByRole("button", { name: "Archive" }));
+	await admin.sees("Archived MO-1");
+});
+
+test("a double click on Save and add another creates one record", async ({ worker, plant }) => {
+	const admin = await openAdmin(worker, plant, "Locations");
+	await admin.tap("New location");
+	await admin.page.clock.setFixedTime(Date.now());
+	await admin.enter({ Code: "C-01" });
+	await admin.save("Created C-01", "Save and add another");
+	await admin.tap("Save and add another");
+	await admin.enter({ Zone: "Cold" });
+	await admin.save("Created C-02", "Save and add another");
+	expect(await plant.list("/locations?q=c-0")).toMatchObject([{ zone: "" }, { zone: "Cold" }]);
+});
+
+test("editing a receipt keeps the lot and expiry that a serial came with", async ({
+	worker,
+	plant,
+}) => {
+	const motor = await plant.product({ tracking: "serial" });
+	const line = { productId: motor.id, qtyBase: 1, lot: "M1", expiry: "2031-01-01" };
+	const lines = [{ ...line, serial: "S1", targetLocationId: plant.shelf.id }];
+	await plant.post("/receipts", { number: "RC-1", lines });
+	const admin = await openAdmin(worker, plant, /^Receipts/);
+	await admin.tap(admin.text("RC-1"));
+	await admin.enter({ Serial: "S2" });
+	await admin.save("Saved RC-1");
+	expect(await plant.list("/receipts")).toMatchObject([{ lines: [{ ...line, serial: "S2" }] }]);
+});
+
 test("a pick order, a receipt and a count are created, and editing keeps the work done", async ({
 	newWorker,
 	plant,

@@ -7,6 +7,8 @@ import { currentView } from "../src/stores/workStore";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useSchemaForm } from "./useSchemaForm";
 
+const DOUBLE_CLICK_MS = 500;
+
 /**
  * `start()` gives the record to start from, and `startAgain(input)` the one after "Save and add
  * another". `finish` is a last step from the fields to the schema. `save(input, before, after)` also
@@ -26,6 +28,7 @@ export function useAdminForm({
 	const [initialValues] = useState(() => formValues(fields, start?.()));
 	const [round, setRound] = useState(0);
 	const another = useRef(false);
+	const addedAt = useRef(0);
 	const form = useSchemaForm({
 		schema,
 		initialValues,
@@ -48,6 +51,9 @@ export function useAdminForm({
 	}
 
 	async function saveAndAdd() {
+		// The next code is filled in between the halves of a double click, and would be saved too.
+		if (!form.dirty && Date.now() - addedAt.current < DOUBLE_CLICK_MS) return;
+		addedAt.current = Date.now();
 		another.current = true;
 		await form.submitForm();
 		another.current = false;

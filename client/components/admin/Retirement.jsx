@@ -26,7 +26,7 @@ export default function Retirement({ kind, record, editor }) {
 				icon={question ? "archive-outline" : "arrow-undo-outline"}
 				tone={question ? "rose" : "accent"}
 				title={action}
-				why={editor.form.dirty && "Save your changes first"}
+				why={kind.whyKept(record) || (editor.form.dirty && "Save your changes first")}
 				onPress={question ? () => setAsking(true) : retire}
 			/>
 			{asking && question && (

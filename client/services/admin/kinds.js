@@ -27,13 +27,15 @@ const withDefaults = (id, kind) => ({
 	fieldsOf: () => kind.fields,
 	/** A saved record as its form takes it. */
 	toForm: (record) => record,
-	/** What is sent for the edited fields, given all of them. */
+	/** What is sent for the edited fields, given all of them and the saved record. */
 	toPatch: (edited) => edited,
 	/** What "Save and add another" carries over. */
 	carried: () => ({}),
 	/** Other screens about a record, as `{title, icon, to: [route, params]}`. */
 	links: () => [],
 	retirement: ({ archived }) => (archived ? RESTORING : ARCHIVING),
+	/** Why a record cannot be archived yet, if so. */
+	whyKept: () => false,
 	...kind,
 });
 

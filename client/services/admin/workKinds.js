@@ -1,8 +1,9 @@
 // The records that give people work. kinds.js says what a kind is.
 import { codeFor } from "../../../rules/codes.js";
 import { LIMITS } from "../../../rules/limits.js";
-import { componentsFor } from "../../../rules/production/order.js";
+import { componentsFor, isFinished } from "../../../rules/production/order.js";
 import { refusalOf } from "../../../rules/refusal.js";
+import { orderRefusals } from "../../../rules/refusals/orders.js";
 import { countSchema } from "../../../rules/schemas/counts.js";
 import { productionOrderSchema } from "../../../rules/schemas/records.js";
 import { pickOrderSchema, receiptSchema } from "../../../rules/schemas/warehouse.js";
@@ -100,8 +101,13 @@ const productionOrders = {
 	],
 	finish: (input) => (input.components.length > 0 ? input : { ...input, components: null }),
 	toForm: withOwnComponents,
-	// With a new product, the server drops any components that are not sent again.
-	toPatch: (edited, { components }) => (edited.productId ? { ...edited, components } : edited),
+	toPatch(edited, { components }, order) {
+		// An order that is older than its product's recipe takes it now, as its form says.
+		const listsNone = order.components.length === 0 && !isFinished(order);
+		// With a new product, the server drops any components that are not sent again.
+		return listsNone || edited.productId ? { ...edited, components } : edited;
+	},
+	whyKept: (order) => !isFinished(order) && orderRefusals.archiveUnfinished().message,
 	copy: ({ dueDate, ...order }, view) => withOwnComponents(order, view),
 	carried: ({ workCenterId, dueDate }) => ({ workCenterId, dueDate }),
 	links: ({ id }) => [{ title: "Open order", icon: "open-outline", to: ["Order", { id }] }],

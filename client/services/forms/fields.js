@@ -27,9 +27,14 @@ export const quantityField = (name = "qtyBase", label = "Quantity") => ({
 	unit: (values, view) => productOf(values, view)?.baseUnit,
 });
 
+/** A serial needs no lot, but keeps one that came with it from another system. */
+const hasLot = (values, view) =>
+	trackedBy("batch")(values, view) ||
+	(trackedBy("serial")(values, view) && values.id && values.lot);
+
 export const TRACKING_FIELDS = [
-	{ name: "lot", label: "Lot", required: true, when: trackedBy("batch") },
-	{ name: "expiry", label: "Expiry", type: "day", optional: true, when: trackedBy("batch") },
+	{ name: "lot", label: "Lot", required: true, when: hasLot },
+	{ name: "expiry", label: "Expiry", type: "day", optional: true, when: hasLot },
 	{ name: "serial", label: "Serial", required: true, when: trackedBy("serial") },
 ];
 

@@ -48,8 +48,8 @@ function inputOf(field, value, view) {
 		case "texts":
 			return value.filter((text) => text.trim() !== "");
 		case "lines":
-			return value.map(({ id, ...line }) => ({
-				...(id && { id }),
+			return value.map((line) => ({
+				...(line.id && { id: line.id }),
 				...formInput(field.fields, line, view),
 			}));
 		case "group":

@@ -37,8 +37,10 @@ function NewRecord({ kind, original, navigation }) {
 	return <FormFrame editor={editor} title={`New ${kind.noun}`} subtitle={subtitle} />;
 }
 
-function SavedRecord({ kind, record, session }) {
+function SavedRecord({ kind, loaded, session }) {
 	const view = useView();
+	// Work goes on while the form is open, also on the screens that it links to.
+	const record = { ...loaded, status: (view[kind.table].get(loaded.id) ?? loaded).status };
 	const write = useServerWrite();
 	const editor = useAdminForm({
 		...kind,
@@ -46,7 +48,7 @@ function SavedRecord({ kind, record, session }) {
 		fields: kind.fieldsOf(record, session),
 		start: () => kind.toForm(record, view),
 		async save(input, before, after) {
-			const patch = kind.toPatch(editedFields(input, before, after), input);
+			const patch = kind.toPatch(editedFields(input, before, after), input, record);
 			await write(`${kind.path}/${record.id}`, patch, "PATCH");
 			return `Saved ${input[kind.keyField]}`;
 		},
@@ -81,7 +83,7 @@ function RecordScreen({ kind, session, route, navigation }) {
 	const ready = useHasData() && (data || !wanted);
 	if (ready && id === "new")
 		return <NewRecord kind={kind} original={data} navigation={navigation} />;
-	if (ready) return <SavedRecord kind={kind} record={data} session={session} />;
+	if (ready) return <SavedRecord kind={kind} loaded={data} session={session} />;
 	return (
 		<AdminFrame>
 			{error ? <LoadFailure error={error} onRetry={refetch} /> : <Skeletons />}

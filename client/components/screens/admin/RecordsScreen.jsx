@@ -66,7 +66,11 @@ function RecordsScreen({ kind, session, navigation }) {
 			pages={pages}
 			row={row}
 			scan={chosen ? undefined : scan}
-			search={{ value: query, onChange: setQuery }}
+			search={{
+				label: kind.keyField === "number" ? "Search by number" : "Search",
+				value: query,
+				onChange: setQuery,
+			}}
 			tabs={
 				kind.tabs.length > 1 && {
 					label: "Show",
