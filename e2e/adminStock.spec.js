@@ -59,6 +59,30 @@ test("balances group by location and by container, packages included", async ({
 	await expect(admin.button("BOX 1 product")).toBeVisible();
 });
 
+test("opening stock says what lies in containers at its place, and leaves that alone", async ({
+	worker,
+	plant,
+}) => {
+	const bolt = await plant.product({ name: "Bolt" });
+	await plant.stock(bolt, 2);
+	await plant.stock(bolt, 7, { containerId: (await plant.container()).id });
+	const admin = await openAdmin(worker, plant, "Balances");
+	await admin.tap("Set stock");
+	await admin.enter({ Product: ["Bolt"], Location: ["A-01"], "Quantity in stock (pcs)": "3" });
+	await admin.sees("Replaces the 2 pcs on the books. Leave out the 7 pcs in containers there.");
+	await admin.save("Bolt set to 3 pcs");
+	expect(await plant.balance(bolt)).toBe(10);
+});
+
+test("a label that is scanned into the lot field finds its lot", async ({ worker, plant }) => {
+	const flour = await plant.product({ sku: "FL", name: "Flour", tracking: "batch" });
+	await plant.stock(flour, 4, { lot: "L1" });
+	const admin = await openAdmin(worker, plant, "Lot trace");
+	await admin.field("Lot").click();
+	await admin.scan("PR:FL;L:L1");
+	await admin.sees("Flour, lot L1");
+});
+
 test("a selection prints on each paper with the right pages, and every code scans", async ({
 	worker,
 	plant,
@@ -103,7 +127,7 @@ test("a product's label takes a lot or serials, and its name stays text", async 
 	await admin.seesError("Lot cannot contain ;");
 	await admin.enter({ Lot: " L1 " });
 	expect((await admin.print()).labels).toEqual([
-		{ code: "PR:FL;L:L1", text: "FL · Lot L1\n<b>x</b>" },
+		{ code: "PR:FL;L:L1", text: "FL\nLot L1\n<b>x</b>" },
 	]);
 
 	await admin.tap("Close");
@@ -114,7 +138,7 @@ test("a product's label takes a lot or serials, and its name stays text", async 
 	expect((await admin.print()).labels).toEqual(
 		["S1", "S2"].map((serial) => ({
 			code: `PR:MOT;S:${serial}`,
-			text: `MOT · Serial ${serial}\n=1+1`,
+			text: `MOT\nSerial ${serial}\n=1+1`,
 		})),
 	);
 });

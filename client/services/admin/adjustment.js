@@ -1,5 +1,7 @@
 // The fields of opening stock and of a correction. Both set a balance.
+import { minus, total } from "../../../rules/quantities.js";
 import { Refusal } from "../../../rules/refusal.js";
+import { holderKey, matchingLines } from "../../../rules/stock.js";
 import { amountText } from "../../../rules/wording.js";
 import {
 	locationField,
@@ -9,7 +11,7 @@ import {
 	TRACKING_FIELDS,
 } from "../forms/fields.js";
 import { formInput } from "../forms/values.js";
-import { lineAt } from "../workingSet/stock.js";
+import { linesMatching } from "./balances.js";
 
 const PLACE_FIELDS = [
 	PRODUCT_FIELD,
@@ -28,12 +30,18 @@ const PLACE_FIELDS = [
 	...TRACKING_FIELDS,
 ];
 
+/** A shelf's total that is typed as its loose stock would count its containers twice. */
 function bookedHint(place, view) {
 	const product = productOf(place, view);
 	const unread = Object.values(place).some((value) => value instanceof Refusal);
 	const named = product && (place.locationId || place.containerId) && !unread;
 	if (!named) return "What is there now, not the difference.";
-	return `Replaces the ${amountText(product, lineAt(view, place).qtyBase)} on the books.`;
+	const here = matchingLines(linesMatching(view, { ...place, productId: null }), place);
+	const booked = total(here.filter((line) => holderKey(line) === holderKey(place)));
+	const packed = minus(total(here), booked);
+	const replaced = `Replaces the ${amountText(product, booked)} on the books.`;
+	if (packed === 0) return replaced;
+	return `${replaced} Leave out the ${amountText(product, packed)} in containers there.`;
 }
 
 /** `placeIn(values, view)` gives the stock line that the form is about. */

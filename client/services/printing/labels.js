@@ -28,11 +28,12 @@ export const PAPERS = {
 
 const layoutOf = (paper) => ({ page: paper.label, grid: [1, 1], gap: 0, ...paper });
 
+/** A lot or serial has a line of its own, where it is not broken at a hyphen. */
 export function productLabel({ sku, name }, { lot, serial } = {}) {
 	const tracked = [lot && `Lot ${lot}`, serial && `Serial ${serial}`].filter(Boolean);
 	return {
 		code: codeFor("product", sku, { lot, serial }),
-		title: [sku, ...tracked].join(" · "),
+		title: [sku, ...tracked].join("\n"),
 		detail: name,
 	};
 }
@@ -43,12 +44,12 @@ function cssOf({ page, label: [width, height], grid: [columns, rows], gap }) {
 .sheet+.sheet{break-before:page}
 .label{display:flex;flex-direction:column;box-sizing:border-box;min-width:0;padding:1.5mm 2mm;overflow:hidden;text-align:center;font-size:${(height / 12).toFixed(1)}mm;line-height:1.15}
 .qr{flex:1 1 0;min-height:50%;width:100%}
-.label b{overflow-wrap:anywhere}
+.label b{overflow-wrap:anywhere;white-space:pre-line}
 .label .long{font-size:.6em}
 .label span{flex:none;font-size:.75em;overflow:hidden;white-space:nowrap;text-overflow:ellipsis}`;
 }
 
-/** The title is what people type when a code is torn, so a long one shrinks and is never cut. */
+/** The title is what people type when a code is torn, so a long one shrinks and wraps. */
 const labelMarkup = ({ code, title, detail }) =>
 	markup`<div class="label">${qrMarkup(code)}<b class="${title.length > 40 && "long"}">${title}</b><span>${detail}</span></div>`;
 

@@ -1,8 +1,11 @@
 // Looks up a lot both ways: what went into it, and which orders used it.
 import { useState } from "react";
+import { outcomeOf } from "../../../../rules/refusal";
 import { stockRefusals } from "../../../../rules/refusals/stock";
+import { resolveScan } from "../../../../rules/resolveScan";
 import { useServerData } from "../../../hooks/useServer";
 import { useHasData } from "../../../hooks/useWork";
+import { currentView } from "../../../src/stores/workStore";
 import { AdminFrame } from "../../admin";
 import { Banner, Button, Empty, Input, Skeletons, Stack } from "../../ui";
 import { LotLinks } from "../../weighing";
@@ -39,6 +42,12 @@ export default function LotTraceScreen({ navigation, route }) {
 		navigation.setParams({ lot: text.trim() || undefined, productId: ofProduct });
 	}
 
+	/** With the cursor in the field, a scanner types its whole label there. */
+	function submit({ nativeEvent: { text } }) {
+		const label = outcomeOf(() => resolveScan(currentView(), text)).value?.find((one) => one.lot);
+		lookUp(label?.lot ?? text, label?.product?.id);
+	}
+
 	const on = {
 		product(match) {
 			if (!match.lot) throw stockRefusals.labelWithoutLot();
@@ -54,7 +63,7 @@ export default function LotTraceScreen({ navigation, route }) {
 					placeholder="Lot"
 					value={typed}
 					onChangeText={setTyped}
-					onSubmitEditing={() => lookUp(typed)}
+					onSubmitEditing={submit}
 					enterKeyHint="search"
 					style={GROW}
 				/>
