@@ -8,10 +8,10 @@ const server = await serverForSuite();
 async function floor() {
 	const plant = await createPlant(server);
 	const operator = await plant.operator();
+	const order = await plant.runningOrder(operator, { number: "MO-1" });
 	const flour = await plant.product({ name: "Flour", baseUnit: "kg", tracking: "batch" });
 	const bin = await plant.container({ code: "BIN-A" });
 	await plant.stock(flour, 4, { containerId: bin.id, lot: "L1" });
-	const order = await plant.runningOrder(operator, { number: "MO-1" });
 	const place = { productId: flour.id, containerId: bin.id, lot: "L1" };
 	return { plant, operator, flour, bin, order, place, uses: `${order.path}/component-uses` };
 }
