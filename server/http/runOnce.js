@@ -99,8 +99,16 @@ export async function runOnce(app, request, work) {
 		if (outcome.topics) app.hints.send(request.actor.companyId, outcome.topics);
 		return outcome;
 	} catch (error) {
-		if (!(error instanceof Refusal) || !REPLAYED_REFUSALS.includes(error.status)) throw error;
+		if (!(error instanceof Refusal)) throw error;
 		// The refused work is rolled back, and only its refusal is kept.
-		return commit(app, request, sent, () => ({ status: error.status, result: error }));
+		const keepAs = (clientOpId) =>
+			commit(app, request, { ...sent, clientOpId }, () => ({
+				status: error.status,
+				result: error,
+			}));
+		if (REPLAYED_REFUSALS.includes(error.status)) return keepAs(sent.clientOpId);
+		// Work that lacked a role is kept for the supervisor to see, and its own id stays unused.
+		if (error.status === 403) await keepAs(`${sent.clientOpId}/403`);
+		throw error;
 	}
 }

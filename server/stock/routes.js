@@ -112,10 +112,11 @@ async function listMovements(scope, { query }) {
 }
 
 async function adjustStock(write, { body }) {
-	const { product, lines } = await loadPlace(write, body);
+	const { product, container, lines } = await loadPlace(write, body);
 	const observation = judgeAdjustment(product, lines, body);
 	await bookObservations(write, [observation]);
-	return toLine((await storedLines(write.db, [observation.place]))[0]);
+	const [row] = await storedLines(write.db, [observation.place]);
+	return { ...toLine(row), locationId: row.locationId ?? container.locationId };
 }
 
 export function stockRoutes(app) {

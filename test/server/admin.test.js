@@ -42,6 +42,17 @@ test("a refused deduction says who tried what, when, and why it failed", async (
 	assert.equal((await operator.send("GET", "/refused-actions")).status, 403);
 });
 
+test("work that arrives after its role was taken away is listed, and can be sent again", async () => {
+	const { plant, operator, place, uses } = await floor();
+	const setRoles = (...roles) => plant.patch(`/memberships/${operator.userId}`, { roles });
+	const sent = { ...place, qty: 1, clientOpId: "without-a-role" };
+	await setRoles("picker");
+	assert.equal((await operator.refusal(uses, sent))[0], 403);
+	assert.deepEqual(await actionsOf(plant), ["Deduct 1 kg Flour, lot L1 from BIN-A for MO-1"]);
+	await setRoles("operator");
+	assert.equal((await operator.post(uses, sent)).uses.length, 1);
+});
+
 test("retries are one action, marked once its user or a supervisor gets it booked", async () => {
 	const { plant, operator, place, uses } = await floor();
 	const sent = [3000, 2000, 1000].map((ago) => ({
