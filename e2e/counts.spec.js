@@ -309,3 +309,33 @@ test("the result of a count that has left the devices is read from the server", 
 	await worker.sees("+3 pcs");
 	await worker.sees("Label 1 unmarked");
 });
+
+test("a selected line that is then counted is not marked missing", async ({ worker, plant }) => {
+	for (const name of ["Bolt", "Nut"]) await stocked(plant, name, 1, { sku: name });
+	await atShelf(worker, plant);
+	await worker.tap("Select lines");
+	await worker.tap("All uncounted");
+	await worker.scan("Nut");
+	await worker.sees("1 selected");
+	await worker.tap("Mark missing");
+	await expect(worker.button(/^Bolt.*Missing$/)).toBeVisible();
+	await expect(worker.button(/^Nut.*1 pcs 1 pcs$/)).toBeVisible();
+});
+
+test("an item that is added by its label brings its lot and net weight", async ({
+	worker,
+	plant,
+}) => {
+	await plant.product({
+		name: "Oats",
+		baseUnit: "kg",
+		tracking: "batch",
+		barcodes: ["94019097685457"],
+	});
+	await atShelf(worker, plant);
+	await worker.tap("Add item");
+	await expect(worker.page.getByRole("searchbox")).toBeFocused();
+	await worker.scan("(01)94019097685457(10)L8(3102)002004");
+	await worker.tap("Save");
+	await worker.sees("Oats, lot L8: 20.04 kg");
+});

@@ -8,6 +8,7 @@ import { itemText } from "../../rules/wording";
 import { countLineAt } from "../services/counting/lines";
 import {
 	carrierOf,
+	labelledQty,
 	linesMeant,
 	needsDecision,
 	onTopOf,
@@ -64,7 +65,7 @@ export function useShelfActions(shelf) {
 			lines,
 			unmarked,
 			expiry: match.lot && match.expiry,
-			offered: match.count,
+			offered: labelledQty(match),
 			isNew: true,
 		});
 	}
@@ -75,7 +76,11 @@ export function useShelfActions(shelf) {
 		const amount = scannedAmount(match);
 		const facts = { expiry: match.lot && match.expiry };
 		if (!amount || needsDecision(view, line))
-			return ask("line", { ...facts, place: here(line), offered: amount?.qty });
+			return ask("line", {
+				...facts,
+				place: here(line),
+				offered: amount?.qty ?? labelledQty(match),
+			});
 		close();
 		return enterCount(count, match.product, {
 			...here(line),

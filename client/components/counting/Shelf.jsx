@@ -8,7 +8,7 @@ import { themedStyles, useIsTablet } from "../../hooks/useLook";
 import { useOnce } from "../../hooks/useOnce";
 import { useShelf } from "../../hooks/useShelf";
 import { markMissing, useShelfActions } from "../../hooks/useShelfActions";
-import { useTicks } from "../../hooks/useTicks";
+import { useShelfTicks } from "../../hooks/useShelfTicks";
 import { progressOf } from "../../services/counting/lines";
 import { progressText } from "../../services/counting/words";
 import { Screen } from "../layout";
@@ -65,7 +65,7 @@ export default function Shelf({ count, location, containerId }) {
 	const shelf = useShelf(count, location.id, containerId);
 	const actions = useShelfActions(shelf);
 	const moving = useCountScans(count);
-	const ticks = useTicks(shelf.lines);
+	const ticks = useShelfTicks(shelf.lines);
 	const [selecting, setSelecting] = useState(false);
 	const open = isCountOpen(count);
 	const progress = progressOf(shelf.lines);

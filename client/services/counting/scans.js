@@ -2,7 +2,7 @@
 import { isCounted, lastEntry } from "../../../rules/counts/tally.js";
 import { matchingLines } from "../../../rules/stock.js";
 import { fold } from "../../../rules/text.js";
-import { isKeptByWeight } from "../../../rules/weights.js";
+import { isKeptByWeight, qtyFromWeight } from "../../../rules/weights.js";
 import { lineAt } from "../workingSet/stock.js";
 import { meIn } from "../workingSet/view.js";
 
@@ -42,6 +42,12 @@ export function scannedAmount({ product, serial, count, scaleCode, unclear }) {
 	if (product.tracking === "serial") return serial ? { qty: 1 } : null;
 	if (isKeptByWeight(product)) return scaleCode ? { scaleCode } : null;
 	return PIECE_UNITS.includes(fold(product.baseUnit)) ? { qty: count ?? 1 } : null;
+}
+
+/** The base quantity that a GS1 label states, if it states one. */
+export function labelledQty({ product, count, weightKg }) {
+	if (product.tracking === "serial") return null;
+	return isKeptByWeight(product) ? weightKg && qtyFromWeight(product, weightKg) : count;
 }
 
 /** The lines that a product may mean. Those in the open container, or else the loose ones, win. */
