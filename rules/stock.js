@@ -76,6 +76,9 @@ export const isExpiredOn = ({ expiry }, day) => Boolean(expiry) && expiry < day;
 export const isExpired = (line, at, timeZone) =>
 	Boolean(line.expiry) && isExpiredOn(line, dayAt(at, timeZone));
 
+/** More of a lot never makes what is already there keep longer. Only an adjustment or a count can. */
+export const expiryOnArrival = (known, stated) => [known, stated].filter(Boolean).sort()[0] ?? null;
+
 export function checkUsable(line, { at, timeZone, roles }) {
 	if (isExpired(line, at, timeZone) && !hasRole(roles, "supervisor")) {
 		throw stockRefusals.lotExpired(line);

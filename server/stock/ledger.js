@@ -1,6 +1,6 @@
 // The one module that changes stock. Every balance stays the sum of its movements.
 import { checkLargest, fromThousandths, toThousandths } from "../../rules/quantities.js";
-import { checkTracking, shortfallRefusal } from "../../rules/stock.js";
+import { checkTracking, expiryOnArrival, shortfallRefusal } from "../../rules/stock.js";
 import { insertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 import { loadHistory } from "./history.js";
@@ -104,7 +104,7 @@ export async function bookMovements(write, movements) {
 			else changeBalance(row, change, movement);
 		}
 		checkTracking(movement.product, to ?? from, Math.abs(movement.qtyBase));
-		if (to) lines.setExpiry(to, movement.expiry);
+		if (to) lines.setExpiry(to, expiryOnArrival(lines.expiryOf(to), movement.expiry));
 	}
 	await lines.save();
 	await insertAll(write.db, "movements", rows);

@@ -83,11 +83,14 @@ export async function openLines(write, places) {
 	}
 	const newLots = await inheritLots(db, fresh);
 	const expiries = new Map();
+	const expiryOf = (row) => expiries.get(lotOf(row))?.expiry ?? row.expiry;
 
 	return {
 		stored,
 
 		at: (place) => rows.get(placeKey(place)),
+
+		expiryOf,
 
 		setExpiry(row, expiry) {
 			if (expiry && row.lot && expiry !== row.expiry) expiries.set(lotOf(row), { row, expiry });
@@ -96,7 +99,7 @@ export async function openLines(write, places) {
 		async save() {
 			const changed = [...rows.values()].map((row) => ({
 				...row,
-				expiry: expiries.get(lotOf(row))?.expiry ?? row.expiry,
+				expiry: expiryOf(row),
 				rev,
 			}));
 			await upsertAll(db, "stockLines", changed, SAVED_COLUMNS);

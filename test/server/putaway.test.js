@@ -27,6 +27,23 @@ test("received goods enter stock when they are stored, and only once", async () 
 	);
 });
 
+test("a delivery can bring a lot's expiry forward, and never puts it off", async () => {
+	const milk = await plant.product({ tracking: "batch" });
+	await plant.stock(milk, 1, { ...elsewhere, lot: "L1", expiry: inDays(3) });
+	for (const [stated, kept] of [
+		[90, 3],
+		[2, 2],
+	]) {
+		const { lines } = await receiptOf(plant, [[milk, 1, { lot: "L1", expiry: inDays(stated) }]]);
+		await handler.post(`${lines[0].path}/store`, onTarget);
+		const stock = await plant.list(`/stock-lines?productId=${milk.id}`);
+		assert.deepEqual(
+			stock.map(({ expiry }) => expiry),
+			[inDays(kept), inDays(kept)],
+		);
+	}
+});
+
 test("only a supervisor stores away from the target", async () => {
 	const store = `${(await receiptOf(plant, [[await plant.product(), 4]])).lines[0].path}/store`;
 	assert.deepEqual(await handler.refusal(store, elsewhere), [

@@ -3,6 +3,7 @@ import { familyOf } from "../../../rules/containers.js";
 import { minus, plus } from "../../../rules/quantities.js";
 import {
 	checkTracking,
+	expiryOnArrival,
 	holderKey,
 	placeKey,
 	placeOf,
@@ -59,6 +60,6 @@ export function moveStock(draft, { product, qtyBase, from, to, expiry, at }) {
 	draft.put("stockLines", {
 		...target,
 		qtyBase: plus(target.qtyBase, qtyBase),
-		expiry: expiry ?? target.expiry,
+		expiry: expiryOnArrival(target.expiry, expiry),
 	});
 }
