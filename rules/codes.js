@@ -46,3 +46,12 @@ export function parseCode(raw) {
 	const [value, ...parts] = text.slice(3).split(";");
 	return { kind: KINDS.get(prefix), value: value.trim(), ...extrasOf(parts) };
 }
+
+const CODE_START = new RegExp(`(\\][a-z]\\d)?(${[...KINDS.keys(), "sc"].join("|")}):`, "gi");
+
+/** Each way to read a field's text as `{typed, code}`: what was typed, and then one of our codes. */
+export const splitsAtCode = (text) =>
+	[...text.matchAll(CODE_START)].map(({ index }) => ({
+		typed: text.slice(0, index),
+		code: text.slice(index),
+	}));

@@ -4,7 +4,8 @@ import { themedStyles } from "../../hooks/useLook";
 import { Banner, Card, Icon, Stack, Txt } from "../ui";
 import Screen from "./Screen";
 
-export default function EntryCard({ title, subtitle, error, scan, children }) {
+/** The `error` stands by the `buttons`, where it is in view after a tap on a long form. */
+export default function EntryCard({ title, subtitle, error, scan, buttons, children }) {
 	const styles = useStyles();
 	return (
 		<Screen centered scan={scan}>
@@ -20,8 +21,9 @@ export default function EntryCard({ title, subtitle, error, scan, children }) {
 						{subtitle}
 					</Txt>
 				</Stack>
-				{Boolean(error) && <Banner tone="bad" text={error} />}
 				{children}
+				{Boolean(error) && <Banner tone="bad" text={error} />}
+				{buttons}
 			</Card>
 		</Screen>
 	);

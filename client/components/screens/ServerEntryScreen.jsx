@@ -55,11 +55,18 @@ export default function ServerEntryScreen({ navigation, route }) {
 	}
 
 	const on = { badge: (badge) => enter({ ...badge, address }), text: connect };
+	const buttons = (
+		<>
+			<Button main title="Continue" busy={form.isSubmitting} onPress={form.submitForm} />
+			<Button title="Try the demo" icon="flask-outline" busy={demoBusy} onPress={tryDemo} />
+		</>
+	);
 	return (
 		<EntryCard
 			title="Warehouse Scanning"
 			subtitle="Your supervisor knows the server name."
 			error={form.status}
+			buttons={buttons}
 			scan={{ prompt: "Or scan a connect code or your badge", on }}
 		>
 			{!FIXED_ADDRESS && (
@@ -74,13 +81,12 @@ export default function ServerEntryScreen({ navigation, route }) {
 			)}
 			<Field
 				form={form}
+				scans
 				name="serverName"
 				label="Server name"
 				icon="business-outline"
 				enterKeyHint="go"
 			/>
-			<Button main title="Continue" busy={form.isSubmitting} onPress={form.submitForm} />
-			<Button title="Try the demo" icon="flask-outline" busy={demoBusy} onPress={tryDemo} />
 		</EntryCard>
 	);
 }

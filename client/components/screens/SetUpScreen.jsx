@@ -19,11 +19,15 @@ export default function SetUpScreen({ navigation, route }) {
 			navigation.reset({ routes: [{ name: "Hub" }] });
 		},
 	});
+	const buttons = (
+		<Button main title="Create company" busy={form.isSubmitting} onPress={form.submitForm} />
+	);
 	return (
 		<EntryCard
 			title="Set up your company"
 			subtitle="You will be its first supervisor."
 			error={form.status}
+			buttons={buttons}
 		>
 			<Field
 				form={form}
@@ -70,7 +74,6 @@ export default function SetUpScreen({ navigation, route }) {
 				autoComplete="new-password"
 				hint="8 characters or more."
 			/>
-			<Button main title="Create company" busy={form.isSubmitting} onPress={form.submitForm} />
 		</EntryCard>
 	);
 }

@@ -25,15 +25,24 @@ export default function SignInScreen({ navigation, route }) {
 		password.current.focus();
 	}
 
+	const buttons = (
+		<>
+			<Button main title="Sign in" busy={form.isSubmitting} onPress={form.submitForm} />
+			<Button title="Change company" onPress={() => navigation.popTo("ServerEntry")} />
+		</>
+	);
 	return (
 		<EntryCard
 			title="Sign in"
 			subtitle={companyName}
 			error={form.status}
+			buttons={buttons}
 			scan={{ prompt: "Or scan your badge", on: { badge } }}
 		>
 			<Field
 				form={form}
+				scans
+				blurOnSubmit={false}
 				name="email"
 				label="E-mail"
 				icon="mail-outline"
@@ -45,6 +54,8 @@ export default function SignInScreen({ navigation, route }) {
 			<Field
 				form={form}
 				ref={password}
+				scans
+				blurOnSubmit={false}
 				name="password"
 				label="Password"
 				icon="lock-closed-outline"
@@ -52,8 +63,6 @@ export default function SignInScreen({ navigation, route }) {
 				autoComplete="current-password"
 				enterKeyHint="go"
 			/>
-			<Button main title="Sign in" busy={form.isSubmitting} onPress={form.submitForm} />
-			<Button title="Change company" onPress={() => navigation.popTo("ServerEntry")} />
 		</EntryCard>
 	);
 }

@@ -2,10 +2,19 @@
 import { TextInput } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
+import { scanInField } from "../../src/stores/fieldScan";
+import { deliverScan } from "../../src/stores/scanStore";
 
-export default function Input({ label, invalid, style, ...rest }) {
+/** With `scans`, true or "bare" (see `scanInField`), a code that lands in it is taken as a scan. */
+export default function Input({ label, invalid, scans, onSubmitEditing, style, ...rest }) {
 	const styles = useStyles();
 	const { colors, dark } = useLook();
+	function submit(event) {
+		const scan = scans && scanInField(event.nativeEvent.text, { bare: scans === "bare" });
+		if (!scan) return onSubmitEditing?.(event);
+		rest.onChangeText(scan.typed);
+		deliverScan(scan.code);
+	}
 	return (
 		<TextInput
 			aria-label={label}
@@ -14,6 +23,7 @@ export default function Input({ label, invalid, style, ...rest }) {
 			autoCorrect={false}
 			keyboardAppearance={dark ? "dark" : "light"}
 			placeholderTextColor={colors.soft}
+			onSubmitEditing={submit}
 			style={[styles.input, invalid && styles.invalid, style]}
 			{...rest}
 		/>

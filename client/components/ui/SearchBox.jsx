@@ -1,18 +1,9 @@
 // A search box. A code that a scanner types into it is taken as a scan.
-import { resolveScan } from "../../../rules/resolveScan";
-import { outcomeOf } from "../../../rules/refusal";
-import { deliverScan } from "../../src/stores/scanStore";
-import { currentView } from "../../src/stores/workStore";
 import IconButton from "./IconButton";
 import Input from "./Input";
 import Stack from "./Stack";
 
 const GROW = { flex: 1 };
-
-function isCode(text) {
-	const { value: matches, refusal: malformed } = outcomeOf(() => resolveScan(currentView(), text));
-	return Boolean(malformed) || matches.length > 0;
-}
 
 /** `scans={false}` keeps Enter for searching, where no screen or dialog takes scans. */
 export default function SearchBox({
@@ -23,11 +14,6 @@ export default function SearchBox({
 	scans = true,
 	style,
 }) {
-	function submit({ nativeEvent: { text } }) {
-		if (!scans || !isCode(text)) return;
-		onChange("");
-		deliverScan(text);
-	}
 	return (
 		<Stack row gap="xs" style={style}>
 			<Input
@@ -36,7 +22,7 @@ export default function SearchBox({
 				placeholder={label}
 				value={value}
 				onChangeText={onChange}
-				onSubmitEditing={submit}
+				scans={scans && "bare"}
 				autoFocus={autoFocus}
 				enterKeyHint="search"
 				style={GROW}
