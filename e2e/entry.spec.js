@@ -28,6 +28,49 @@ test("an unreachable server, a wrong password and an inactive membership each sa
 	}
 });
 
+test("a badge that is scanned into the password field changes the user", async ({
+	worker,
+	plant,
+}) => {
+	const member = await plant.member("operator");
+	const password = worker.page.getByRole("textbox", { name: "Password" });
+	await worker.open();
+	await worker.enterServer(plant.serverName);
+	await worker.sees("Or scan your badge");
+	for (const { serverName, email } of [plant, member]) {
+		await worker.scan(`US:${serverName};E:${email}`);
+		await expect(worker.page.getByRole("textbox", { name: "E-mail" })).toHaveValue(email);
+		await expect(password).toBeFocused();
+	}
+	await worker.page.keyboard.type(`${PASSWORD}\n`);
+	await worker.sees("Production");
+});
+
+test("a refused set-up says so in view of its button", async ({ newWorker }) => {
+	const worker = await newWorker({ viewport: { width: 360, height: 560 } });
+	await worker.open("set-up?token=spent");
+	for (const label of ["Company name", "Server name", "Your name"])
+		await worker.fill(label, "mill");
+	await worker.fill("E-mail", "supervisor@mill.example");
+	await worker.fill("Password", PASSWORD);
+	await worker.tap("Create company");
+	await expect(worker.page.getByRole("alert")).toBeInViewport();
+});
+
+test("a long quantity shows whole in the largest text", async ({ worker }) => {
+	await worker.open();
+	for (const button of ["Try the demo", "Settings"]) await worker.tap(button);
+	await worker.tap(worker.page.getByRole("radio", { name: "Largest" }));
+	await worker.tap("Back");
+	await worker.sees("Blending line");
+	for (const button of ["Production", /^MO-1002/, "Add"]) await worker.tap(button);
+	for (const key of "1250.125") {
+		await worker.keyIn(key);
+		const figure = worker.page.getByLabel(/^Quantity: 1/);
+		expect(await figure.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
+	}
+});
+
 test("someone with no labels and no scanner finishes an order in the demo", async ({ worker }) => {
 	await worker.open();
 	await worker.tap("Try the demo");

@@ -21,7 +21,7 @@ const DARK = {
 const LIGHT = {
 	page: "#F1F5F9",
 	card: "#FFFFFF",
-	raised: "#E8EDF4",
+	raised: "#DDE4EE",
 	line: "#CBD5E1",
 	text: "#0F172A",
 	soft: "#475569",

@@ -9,6 +9,8 @@ import Select from "./Select";
 import Stack from "./Stack";
 import Txt from "./Txt";
 
+const LONG_QUANTITY = 5;
+
 function inBaseUnit(product, { qty, unitCode }) {
 	if (qty === null || unitCode === product.baseUnit) return null;
 	const { value, refusal } = outcomeOf(() => toBaseQty(product, qty, unitCode));
@@ -31,9 +33,8 @@ export default function QuantityPad({ product, entry, label = "Quantity", decima
 						aria-label={`${label}: ${entry.shown || "none"}`}
 						aria-live="polite"
 						bold
-						size="figure"
+						size={entry.shown.length > LONG_QUANTITY ? "title" : "figure"}
 						tone={entry.typed ? "amber" : "text"}
-						lines={1}
 					>
 						{entry.shown || "–"}
 					</Txt>
@@ -70,5 +71,5 @@ const useStyles = themedStyles(({ colors, type }) => ({
 		borderRadius: RADIUS.lg,
 		backgroundColor: colors.page,
 	},
-	unit: { width: Math.round(8.3 * type.strong) },
+	unit: { width: Math.round(8.3 * type.strong), maxWidth: "48%" },
 }));
