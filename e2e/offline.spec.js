@@ -90,6 +90,9 @@ test("a conflict holds back Complete, until Retry goes through", async ({
 	await worker.tap("Discard");
 	await expect(worker.page.getByRole("dialog")).toContainText(`Complete ${order.number}`);
 	await worker.tap("Keep");
+	await Promise.all([worker.page.waitForResponse(/component-uses$/), worker.tap("Retry")]);
+	await worker.sees("Failed");
+	await expect(worker.page.getByRole("alert")).toHaveCount(0);
 	expect(await movements()).toEqual([]);
 	await plant.post(`${rival.path}/component-uses/rival-use/reverse`);
 	await worker.tap("Retry");

@@ -11,6 +11,7 @@ const STATES = {
 	booked: { tone: "amber", text: "Done in part" },
 };
 const TRIES_BEFORE_ASIDE = 3;
+const WILL_RESEND = "Saved here. It is sent again by itself.";
 
 /** The server answers, but keeps failing on this one action. */
 const jams = ({ status, attempts, lastStatus }) =>
@@ -29,7 +30,12 @@ export default function QueuedAction({ action, held, sync, onDiscard }) {
 				</Txt>
 			</Stack>
 			{held && <Txt tone="soft">It waits for a failed action above.</Txt>}
-			{Boolean(lastError) && <Txt tone={isStuck(action) ? "rose" : "soft"}>{lastError}</Txt>}
+			{Boolean(lastError) &&
+				(isStuck(action) || jams(action) ? (
+					<Txt tone="rose">{lastError}</Txt>
+				) : (
+					<Txt tone="soft">{WILL_RESEND}</Txt>
+				))}
 			{skipped?.map(({ id, message }) => (
 				<Txt key={id} tone="amber">{`Skipped ${names?.[id] ?? id}: ${message}`}</Txt>
 			))}

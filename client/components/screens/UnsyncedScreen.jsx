@@ -1,7 +1,9 @@
 // The actions that have not reached the server, with Retry and Discard for those that it refused.
-import { useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { heldBack, isOpen } from "../../services/queue/decisions";
 import { momentText } from "../../services/times";
+import { clearError, useNoticeStore } from "../../src/stores/noticeStore";
+import { SEE_UNSYNCED } from "../../src/stores/session";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Confirm, Screen } from "../layout";
 import { ActionNames, LeftBehind, QueuedAction } from "../queue";
@@ -13,6 +15,12 @@ export default function UnsyncedScreen() {
 	const held = new Set(heldBack(actions));
 	const age = snapshot?.fetchedAt ? `data from ${momentText(snapshot.fetchedAt)}` : "no data yet";
 	const dependents = discarding ? heldBack(actions, discarding) : [];
+
+	// A notice that only leads here would cover the card that says the same.
+	const leadsHere = useNoticeStore(({ notice }) => notice?.detail === SEE_UNSYNCED);
+	useLayoutEffect(() => {
+		if (leadsHere) clearError();
+	}, [leadsHere]);
 
 	async function discard() {
 		await sync.discard(discarding.key);

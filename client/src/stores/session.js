@@ -20,11 +20,12 @@ const inTurn = oneAtATime();
 const departures = new Map();
 let stopWork = null;
 
+export const SEE_UNSYNCED = "Open the unsynced list to deal with it";
+
 function tellNews({ label, lastError, skipped }) {
-	const detail = "Open the unsynced list to deal with it";
 	reject(
 		skipped ? `${label}: ${plural(skipped.length, "item")} skipped` : `${label}: ${lastError}`,
-		detail,
+		SEE_UNSYNCED,
 	);
 }
 
