@@ -99,12 +99,19 @@ test("pause, set 8, pause, set 10 and complete put 10 in stock, and the timeline
 	await expect.poll(() => plant.balance({ id: order.productId })).toBe(10);
 });
 
-test("Complete takes a serial product's serials by scan", async ({ worker, plant }) => {
+test("Complete takes a serial product's serials by scan, and keeps them while the order is left", async ({
+	worker,
+	plant,
+}) => {
 	const motor = await plant.product({ sku: "MOTOR", tracking: "serial" });
-	await openRunningOrder({ worker, plant }, { productId: motor.id, plannedQty: 2 });
+	const order = await openRunningOrder({ worker, plant }, { productId: motor.id, plannedQty: 2 });
 	await worker.tap("Complete");
 	for (const code of ["SN-1", "PR:MOTOR;S:SN-2", "sn-1"]) await worker.scan(code);
 	await worker.seesError("Serial sn-1 is listed twice");
+	for (const button of ["Close", "Back"]) await worker.tap(button);
+	await worker.scan(order.kanbanCode);
+	await worker.tap("Complete");
+	await worker.sees("Serials: 2 of 2");
 	await worker.scan("LC:A-01");
 	await worker.sees("A-01");
 	await worker.tap("Complete");

@@ -8,6 +8,7 @@ import { SPACE } from "../../constants/theme";
 import { themedStyles } from "../../hooks/useLook";
 import { useOnce } from "../../hooks/useOnce";
 import { useView } from "../../hooks/useWork";
+import { draftBody, draftWith } from "../../services/completionDraft";
 import { bulkTitle } from "../../services/orderList";
 import { Dialog, LocationChooser, QuantityDialog } from "../layout";
 import { Button, List, Stack, Txt } from "../ui";
@@ -50,12 +51,12 @@ function OutputRow({ order, product, producedQty, location, onEdit }) {
 export default function BulkCompleteDialog({ selection, onClose }) {
 	const styles = useStyles();
 	const view = useView();
-	const [outputs, setOutputs] = useState({});
+	const [drafts, setDrafts] = useState({});
 	const [editing, setEditing] = useState(null);
 	const once = useOnce();
 
 	const rows = selection.orders.filter(isUnderWay).map((order) => {
-		const { producedQty, outputLocationId } = { ...order, ...outputs[order.id] };
+		const { producedQty, outputLocationId } = { ...order, ...draftBody(order, drafts[order.id]) };
 		const usual = view.workCenters.get(order.workCenterId).outputLocationId;
 		const location = view.locations.get(outputLocationId ?? usual);
 		return {
@@ -74,8 +75,11 @@ export default function BulkCompleteDialog({ selection, onClose }) {
 	const uncounted = rows.filter((row) => row.producedQty === 0);
 
 	function fill(filled, outputOf) {
-		const changes = filled.map(({ id, order }) => [id, { ...outputs[id], ...outputOf(order) }]);
-		setOutputs({ ...outputs, ...Object.fromEntries(changes) });
+		const changes = filled.map(({ id, order }) => [
+			id,
+			draftWith(order, drafts[id], outputOf(order)),
+		]);
+		setDrafts({ ...drafts, ...Object.fromEntries(changes) });
 	}
 
 	function place(placed, { id, code }) {
@@ -86,16 +90,10 @@ export default function BulkCompleteDialog({ selection, onClose }) {
 	}
 
 	async function complete() {
-		const bodies = rows.map(({ id, order }) => [
-			id,
-			{ ...outputs[id], seenQty: order.producedQty },
-		]);
-		if (
-			await once((fresh) =>
-				selection.act(fresh, "complete", { outputs: Object.fromEntries(bodies) }),
-			)
-		)
-			onClose();
+		const outputs = Object.fromEntries(
+			rows.map(({ id, order }) => [id, draftBody(order, drafts[id])]),
+		);
+		if (await once((fresh) => selection.act(fresh, "complete", { outputs }))) onClose();
 	}
 
 	const footer = (

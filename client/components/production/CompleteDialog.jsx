@@ -10,8 +10,10 @@ import { amountText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/useOnce";
 import { useView } from "../../hooks/useWork";
 import { checkSerialsAreNew } from "../../services/actions/orders";
+import { draftBody } from "../../services/completionDraft";
 import { clearError } from "../../src/stores/noticeStore";
-import { stepOrder } from "../../src/stores/orderSteps";
+import { draftCompletion, stepOrder } from "../../src/stores/orderSteps";
+import { useWorkStore } from "../../src/stores/workStore";
 import { Dialog, QuantityDialog } from "../layout";
 import { Banner, Button, Card, Input, Labelled, Row } from "../ui";
 import { MassFigures } from "../weighing";
@@ -32,8 +34,10 @@ function Shortages({ order }) {
 	);
 }
 
-/** `draft` is what has been entered here, as Complete's body. It outlives a closed dialog. */
-export default function CompleteDialog({ order, draft, onDraft, onClose }) {
+/** What is entered here, such as a pallet's serials, outlasts a look at another order. */
+export default function CompleteDialog({ order, onClose }) {
+	const drafts = useWorkStore((work) => work.completionDrafts);
+	const draft = draftBody(order, drafts[order.id]);
 	const product = useView((view) => view.products.get(order.productId));
 	const [counting, setCounting] = useState(false);
 	const once = useOnce();
@@ -44,7 +48,7 @@ export default function CompleteDialog({ order, draft, onDraft, onClose }) {
 
 	function change(fields) {
 		clearError();
-		onDraft({ ...draft, ...fields });
+		draftCompletion(order, fields);
 	}
 
 	function addSerial(serial, view) {
@@ -68,8 +72,7 @@ export default function CompleteDialog({ order, draft, onDraft, onClose }) {
 			...(bySerial && { product: addLabel, text: addSerial }),
 		},
 	};
-	const complete = () =>
-		once(() => stepOrder(order, "complete", { ...draft, producedQty, seenQty: order.producedQty }));
+	const complete = () => once(() => stepOrder(order, "complete", { ...draft, producedQty }));
 	return (
 		<Dialog
 			title={`Complete ${order.number}`}
@@ -97,6 +100,7 @@ export default function CompleteDialog({ order, draft, onDraft, onClose }) {
 			{product.tracking === "batch" && (
 				<Labelled icon="pricetags-outline" label="Output lot">
 					<Input
+						scans
 						label="Output lot"
 						value={draft.lot ?? order.number}
 						placeholder={order.number}

@@ -19,7 +19,6 @@ const OFFERED = {
 /** A finished order offers only `onLeave`. */
 export default function StepButtons({ order, onLeave }) {
 	const [asking, setAsking] = useState(null);
-	const [draft, setDraft] = useState({});
 	const once = useOnce();
 	const close = () => setAsking(null);
 	const presses = {
@@ -51,7 +50,7 @@ export default function StepButtons({ order, onLeave }) {
 				/>
 			)}
 			{asking === "complete" && isUnderWay(order) && (
-				<CompleteDialog order={order} draft={draft} onDraft={setDraft} onClose={close} />
+				<CompleteDialog order={order} onClose={close} />
 			)}
 		</Stack>
 	);

@@ -1,6 +1,7 @@
 // Steps on one order, as a tap or a scan takes them. Each gives the message to show.
 import { STEPS_TAKEN } from "../../../rules/production/wording";
-import { perform } from "./workStore";
+import { draftWith } from "../../services/completionDraft";
+import { perform, useWorkStore } from "./workStore";
 
 export async function stepOrder(order, step, body) {
 	await perform("step", { orderId: order.id, step, ...body });
@@ -17,3 +18,8 @@ export async function placeOutput(order, location) {
 	await perform("output", { orderId: order.id, outputLocationId: location.id });
 	return `The output goes to ${location.code}`;
 }
+
+export const draftCompletion = (order, fields) =>
+	useWorkStore.setState(({ completionDrafts: drafts }) => ({
+		completionDrafts: { ...drafts, [order.id]: draftWith(order, drafts[order.id], fields) },
+	}));

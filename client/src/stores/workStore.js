@@ -6,6 +6,7 @@ import { meIn, viewOf } from "../../services/workingSet/view";
 export const NO_WORK = {
 	view: viewOf(),
 	actions: [],
+	completionDrafts: {},
 	snapshot: null,
 	online: true,
 	live: false,
