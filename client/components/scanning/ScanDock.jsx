@@ -1,11 +1,13 @@
 // The foot of a screen or a dialog: the last result, what to scan next, and the main actions.
-import { useNoticeStore } from "../../src/stores/noticeStore";
+import { useState } from "react";
+import { outdatedNotice, useNoticeStore } from "../../src/stores/noticeStore";
 import { Banner, Button, Stack } from "../ui";
 import ScanBar from "./ScanBar";
 import Wedge from "./Wedge";
 
 export default function ScanDock({ scan, inFront, style, children }) {
-	const notice = useNoticeStore((store) => (inFront ? store.notice : null));
+	const [outdated] = useState(outdatedNotice);
+	const notice = useNoticeStore(({ notice }) => (inFront && notice !== outdated ? notice : null));
 	const wedge = inFront && <Wedge />;
 	if (!notice && !scan && !children) return wedge;
 	return (

@@ -36,7 +36,7 @@ export default function Button({
 			label={label ?? title}
 			accessibilityHint={why || undefined}
 			disabled={Boolean(why || busy)}
-			onPress={() => onPress()}
+			onPress={onPress}
 			style={[styles.button, main && styles.main, grow && styles.grow, why && styles.off, style]}
 		>
 			{filled && <LinearGradient colors={colors.fills[fill]} style={StyleSheet.absoluteFill} />}

@@ -9,7 +9,7 @@ export default function IconButton({ icon, label, onPress, active, raised, tone 
 	return (
 		<Touch
 			label={label}
-			onPress={() => onPress()}
+			onPress={onPress}
 			style={[styles.button, raised && styles.raised, active && styles.active]}
 		>
 			<Icon name={icon} size={24} tone={active ? "onFill" : tone} />

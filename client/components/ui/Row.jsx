@@ -25,7 +25,7 @@ export default function Row({
 	const isCheck = checked !== undefined;
 	const Frame = onPress ? Touch : View;
 	const press = onPress && {
-		onPress: () => onPress(),
+		onPress,
 		onLongPress,
 		label,
 		...(isCheck && { role: "checkbox", "aria-checked": checked }),

@@ -4,7 +4,7 @@ import { signal } from "../../services/device/signals";
 import { topLayer, useScanStore } from "./scanStore";
 
 const FADE_MS = 3000;
-let fade;
+let fade, shownAtLastTap;
 
 /** A notice is `{tone, text, detail?, link?}`, with the tone "good", "bad" or "info". */
 export const useNoticeStore = create(() => ({ notice: null }));
@@ -20,6 +20,13 @@ function fadeAway() {
 	const inDialog = topLayer(useScanStore.getState())?.depth > 1;
 	showNotice(inDialog ? useNoticeStore.getState().notice : null);
 }
+
+export function noteTap() {
+	shownAtLastTap = useNoticeStore.getState().notice;
+}
+
+/** The notice that the worker has moved on from. What their tap opened does not repeat it. */
+export const outdatedNotice = () => shownAtLastTap;
 
 export function clearError() {
 	if (useNoticeStore.getState().notice?.tone === "bad") showNotice(null);

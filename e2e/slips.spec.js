@@ -1,0 +1,90 @@
+// Slips of the hand on an order: double taps, second thoughts, and scans that land in a field.
+import { openRunningOrder } from "../test/support/acceptance.js";
+import { expect, test } from "./support/fixtures.js";
+
+async function openBatch({ worker, plant }) {
+	const product = await plant.product({ tracking: "batch" });
+	const plan = { productId: product.id, outputLocationId: plant.shelf.id };
+	return { product, order: await openRunningOrder({ worker, plant }, plan) };
+}
+
+async function selectAll(worker) {
+	for (const button of ["Back", "Production", "Select orders", "All shown"])
+		await worker.tap(button);
+}
+
+test("a double tap does not press what its first tap uncovered, but types a digit twice", async ({
+	worker,
+	plant,
+}) => {
+	const { product } = await openBatch({ worker, plant });
+	await worker.tap("As planned");
+	await selectAll(worker);
+	await worker.button("Complete 1").dblclick({ delay: 50 });
+	await worker.tap(/^Quantity of/);
+	await worker.button("1").dblclick();
+	for (const button of ["Confirm", "Complete 1"]) await worker.tap(button);
+	await expect.poll(() => plant.balance(product)).toBe(11);
+});
+
+test("what is recorded after a look at Complete replaces what was entered there", async ({
+	worker,
+	plant,
+}) => {
+	const [, dock] = [await plant.location({ code: "COLD" }), await plant.location({ code: "DOCK" })];
+	const { product } = await openBatch({ worker, plant });
+	for (const button of ["Complete", "As planned: 10 pcs"]) await worker.tap(button);
+	await worker.scan("LC:COLD");
+	await worker.sees("COLD");
+	await worker.fill("Output lot", "NIGHT");
+	for (const button of ["Close", /^Output location/, /^DOCK/, "Add", "7", "Add"])
+		await worker.tap(button);
+	await worker.sees("Produced 7 pcs");
+	for (const button of ["Complete", "Complete"]) await worker.tap(button);
+	await expect
+		.poll(() => plant.list(`/stock-lines?productId=${product.id}`))
+		.toMatchObject([{ qtyBase: 7, locationId: dock.id, lot: "NIGHT" }]);
+});
+
+test("bulk Complete does not write over output that someone adds meanwhile", async ({
+	worker,
+	plant,
+}) => {
+	const { product, order } = await openBatch({ worker, plant });
+	await selectAll(worker);
+	for (const button of ["Complete 1", "As planned"]) await worker.tap(button);
+	await plant.post(`${order.path}/output`, { addQty: 12 });
+	await worker.sees("12 pcs");
+	await worker.tap("Complete 1");
+	await expect.poll(() => plant.balance(product)).toBe(12);
+});
+
+test("a code that lands in a text field is a scan, and what was typed stays", async ({
+	worker,
+	plant,
+}) => {
+	const dock = await plant.location({ code: "DOCK" });
+	const { product, order } = await openBatch({ worker, plant });
+	for (const button of ["Back", "Production"]) await worker.tap(button);
+	await worker.page.getByRole("searchbox").fill("part");
+	await worker.scan(order.kanbanCode);
+	for (const button of ["Complete", "As planned: 10 pcs"]) await worker.tap(button);
+	await worker.fill("Output lot", "ARC:7");
+	await worker.scan("]Q1LC:DOCK");
+	await worker.sees("DOCK");
+	await worker.tap("Complete");
+	await expect
+		.poll(() => plant.list(`/stock-lines?productId=${product.id}`))
+		.toMatchObject([{ locationId: dock.id, lot: "ARC:7" }]);
+});
+
+test("a dialog does not show the result of the step before it", async ({ worker, plant }) => {
+	await openBatch({ worker, plant });
+	await worker.scan("NONSENSE");
+	await worker.seesError("Code not recognised");
+	await worker.tap("Pause");
+	await worker.sees("Machine fault");
+	await worker.seesNo("Code not recognised");
+	await worker.scan("NONSENSE");
+	await worker.seesError("Finish or close this step before scanning");
+});
