@@ -72,6 +72,14 @@ test("a camera counts a code again only after it has left view", () => {
 	assert.deepEqual(seen("A", 20_000), ["A"]);
 });
 
+test("a scale that is bumped and settles again ends on its settled weight", () => {
+	const gate = cameraGate();
+	const [settled, bumped, other] = ["SC:S1;W:25;U:kg", "SC:S1;W:26.4;U:kg", "SC:S2;W:3;U:kg"];
+	const frames = [settled, other, bumped, other, settled, settled];
+	const scans = frames.filter((code, frame) => gate.admits(code, frame * 100));
+	assert.deepEqual(scans, [settled, other, bumped, settled]);
+});
+
 test("leading zeros do not change a product's barcode", () => {
 	for (const zeros of ["", "0", "00"]) assert.equal(scan(`${zeros}711719814153`).id, "game");
 });

@@ -8,7 +8,7 @@ import { cameraGate } from "../../services/cameraGate";
 import { cameraProblem, PERMISSION_HELP, prepareDecoder } from "../../services/device/camera";
 import { showNotice } from "../../src/stores/noticeStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
-import { deliverScan, setCameraOpen } from "../../src/stores/scanStore";
+import { deliverScan, setCameraOpen, useScanStore } from "../../src/stores/scanStore";
 import { IconButton } from "../ui";
 
 const SETTINGS = {
@@ -36,6 +36,9 @@ function fallBackToWedge(cause, help) {
 
 const onCameraFault = () => fallBackToWedge("The camera did not start");
 
+const onCameraGone = () =>
+	useScanStore.getState().cameraOpen ? gate.pause(Date.now()) : gate.forget();
+
 /** Gives whether the camera may be used. */
 async function openCamera() {
 	if (cameraProblem()) return fallBackToWedge(cameraProblem());
@@ -53,7 +56,7 @@ export default function Viewfinder() {
 
 	useEffect(() => {
 		openCamera().then(setOpen, onCameraFault);
-		return () => gate.pause(Date.now());
+		return onCameraGone;
 	}, []);
 
 	function onReady() {
