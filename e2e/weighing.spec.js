@@ -42,6 +42,8 @@ async function openBlend({ worker, plant }) {
 	return { oats, sugar, cocoa, blend, order: await openRunningOrder({ worker, plant }, plan) };
 }
 
+const printed = (worker) => worker.page.frameLocator("#print-frame").locator("body");
+
 async function weigh(worker, codes, result) {
 	for (const code of codes) await worker.scan(code);
 	await worker.tap("Confirm");
@@ -75,7 +77,6 @@ test("a three-ingredient batch is weighed with tare, an undo and no Wi-Fi, right
 	await worker.tap("Close");
 	await worker.sees("98.5%");
 	for (const button of ["Complete", "Complete", "Print batch record"]) await worker.tap(button);
-	const record = worker.page.frameLocator("#print-frame").locator("body");
 	for (const text of [
 		"Sugar <b>",
 		"O212.4 kg13.61.212.4S1operator",
@@ -83,7 +84,7 @@ test("a three-ingredient batch is weighed with tare, an undo and no Wi-Fi, right
 		"Undone by",
 		"Output lot: MO-",
 	]) {
-		await expect(record).toContainText(text);
+		await expect(printed(worker)).toContainText(text);
 	}
 
 	await worker.seesUnsynced(0);
@@ -121,6 +122,29 @@ test("a new reading replaces the last, and an excess is acknowledged once", asyn
 	await weigh(worker, [], "1 kg over target");
 	await worker.tap("Book 26 kg");
 	await expect.poll(() => plant.balance(sugar)).toBe(74);
+});
+
+test("a bin that was just used up is not taken for the weighing vessel", async ({
+	worker,
+	plant,
+}) => {
+	await openBlend({ worker, plant });
+	await weigh(worker, ["BIN-O1", scale(50)], "50 of 62.4 kg");
+	await worker.scan("BIN-O1");
+	await worker.seesError("is empty");
+	await weigh(worker, ["BIN-O2", scale(12.4)], "62.4 of 62.4 kg");
+});
+
+test("a batch record says when the server has not booked all of it", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	await openBlend({ worker, plant });
+	server.setNetwork("cut");
+	await weigh(worker, ["BIN-S1", scale(25)], "25 of 25 kg");
+	await worker.tap("Print batch record");
+	await expect(printed(worker)).toContainText("Not final: 1 action on this order");
 });
 
 test("a weight may come first, from a label or from the keypad", async ({ worker, plant }) => {

@@ -64,7 +64,9 @@ export function useWeighing(order) {
 			scale.take(match);
 		},
 		container(match, view) {
-			const isTare = task?.kind === "deduct" && isEmptyVessel(view, match.container);
+			// A bin that this order has used up is scanned out of habit, and is not on the scale.
+			const wasSource = order.uses.some(({ containerId }) => containerId === match.container.id);
+			const isTare = task?.kind === "deduct" && !wasSource && isEmptyVessel(view, match.container);
 			if (isTare || task?.kind === "output") return scale.takeVessel(match, view);
 			return scanPlace(view, { containerId: match.container.id });
 		},

@@ -7,7 +7,7 @@ import { useHasRole, useView } from "../../hooks/useWork";
 import { printPage } from "../../services/device/paper";
 import { batchRecordPage } from "../../services/printing/batchRecord";
 import { placeOutput, stepOrder } from "../../src/stores/orderSteps";
-import { currentView } from "../../src/stores/workStore";
+import { useWorkStore } from "../../src/stores/workStore";
 import { AfterPaint, Button, Card, Section, Txt } from "../ui";
 import { ComponentsSection, WeightSection } from "../weighing";
 import OrderSummary from "./OrderSummary";
@@ -15,6 +15,8 @@ import OutputLocationRow from "./OutputLocationRow";
 import QuantitySection from "./QuantitySection";
 import ReasonDialog from "./ReasonDialog";
 import Timeline from "./Timeline";
+
+const printRecord = (order) => printPage(batchRecordPage(useWorkStore.getState(), order));
 
 function CancelButton({ order }) {
 	const [asking, setAsking] = useState(false);
@@ -68,7 +70,7 @@ function OrderPane({ order, titled, onChooseComponent, onWeighOutput }) {
 				<Button
 					title="Print batch record"
 					icon="print-outline"
-					onPress={() => printPage(batchRecordPage(currentView(), order))}
+					onPress={() => printRecord(order)}
 				/>
 				{!isFinished(order) && <CancelButton order={order} />}
 			</AfterPaint>

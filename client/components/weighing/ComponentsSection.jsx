@@ -1,6 +1,6 @@
 // What an order needs, how much of each is deducted, and where more of it lies.
 import { useState } from "react";
-import { isUnderWay } from "../../../rules/production/order";
+import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { componentProgress } from "../../../rules/production/targets";
 import { isExpired } from "../../../rules/stock";
 import { amountText } from "../../../rules/wording";
@@ -24,7 +24,8 @@ function whereToFind(view, order, productId) {
 
 function ComponentCard({ order, component: { productId, target, used, standing }, onChoose }) {
 	const product = useView((view) => view.products.get(productId));
-	const place = useView((view) => standing === "under" && whereToFind(view, order, productId));
+	const isWanted = standing === "under" && !isFinished(order);
+	const place = useView((view) => isWanted && whereToFind(view, order, productId));
 	const { icon, tone, label } = STANDINGS[standing ?? "within"];
 	const value = target
 		? `${used} of ${amountText(product, target.qtyBase)}`

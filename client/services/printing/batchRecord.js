@@ -3,16 +3,18 @@ import { massBalance } from "../../../rules/production/massBalance.js";
 import { componentProgress, percentOf } from "../../../rules/production/targets.js";
 import { eventText, massFigures } from "../../../rules/production/wording.js";
 import { minus } from "../../../rules/quantities.js";
+import { plural } from "../../../rules/text.js";
 import { amountText, authorText } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { STANDINGS } from "../../constants/standings.js";
 import { meIn } from "../workingSet/view.js";
 import { markup, pageOf, qrMarkup } from "./html.js";
 
-const CSS = `@page{margin:14mm}body{font-size:9.5pt;overflow-wrap:anywhere}.qr{width:24mm;float:right}
+const CSS = `@page{margin:14mm}body{font-size:9pt;overflow-wrap:anywhere}.qr{width:24mm;float:right}
 h1{font-size:16pt;margin:0 0 2mm}h2{font-size:11pt;margin:6mm 0 1mm;break-after:avoid}p{margin:1mm 0}
 table{width:100%;border-collapse:collapse;table-layout:fixed}tr{break-inside:avoid}
-th,td{text-align:left;padding:1mm;border-bottom:.2mm solid gray}.undone td:not(:last-child){text-decoration:line-through}`;
+th,td{text-align:left;padding:1mm;border-bottom:.2mm solid gray}.undone td{text-decoration:line-through;border:0}
+th{font-size:8pt}th:last-child{width:36mm}th:nth-last-child(2){width:30mm}`;
 
 const WEIGHING_COLUMNS = ["Lot or serial", "Quantity", "Gross, kg", "Tare, kg", "Net, kg", "Scale"];
 
@@ -39,7 +41,15 @@ function deviationText(product, { target, used, standing }) {
 	);
 }
 
-export function batchRecordPage(view, order) {
+function unbookedNote(actions, order) {
+	const { length } = actions.filter(
+		({ status, touches }) => status !== "booked" && touches.includes(order.id),
+	);
+	const text = `Not final: ${plural(length, "action")} on this order not booked by the server yet`;
+	return length > 0 && markup`<h2>${text}</h2>`;
+}
+
+export function batchRecordPage({ view, actions }, order) {
 	const { timeZone } = meIn(view);
 	const clock = new Intl.DateTimeFormat("sv", {
 		timeZone,
@@ -52,12 +62,13 @@ export function batchRecordPage(view, order) {
 
 	function table(columns, entries, cellsOf) {
 		const rows = entries.map((entry) => {
+			const cells = [...cellsOf(entry), authorText(view.people, entry), when(entry.at)];
 			const undone =
-				entry.reversed && `Undone by ${who(entry.reversedBy)}, ${when(entry.reversedAt)}`;
-			const cells = [...cellsOf(entry), authorText(view.people, entry), when(entry.at), undone];
-			return markup`<tr class="${undone && "undone"}">${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
+				entry.reversed &&
+				markup`<tr><td colspan="${cells.length}">Undone by ${who(entry.reversedBy)}, ${when(entry.reversedAt)}</td></tr>`;
+			return markup`<tr class="${undone && "undone"}">${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>${undone}`;
 		});
-		const head = [...columns, "User", "Time", ""].map((name) => markup`<th>${name}</th>`);
+		const head = [...columns, "User", "Time"].map((name) => markup`<th>${name}</th>`);
 		return entries.length === 0
 			? markup`<p>No entries.</p>`
 			: markup`<table><thead><tr>${head}</tr></thead>${rows}</table>`;
@@ -82,7 +93,7 @@ export function batchRecordPage(view, order) {
 	];
 
 	const title = `Batch record ${order.number}`;
-	const body = markup`${qrMarkup(order.kanbanCode)}<h1>${title}</h1>${factList(facts)}${components}
+	const body = markup`${qrMarkup(order.kanbanCode)}<h1>${title}</h1>${unbookedNote(actions, order)}${factList(facts)}${components}
 		<h2>Output</h2>${table(WEIGHING_COLUMNS, order.outputs, weighingCells(product))}
 		${factList(mass.figures)}<p>${mass.note}</p>
 		<h2>Scrap</h2>${table(["Quantity", "Reason"], order.scraps, (scrap) => [amountText(product, scrap.qtyBase), scrap.reason])}
