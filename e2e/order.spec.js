@@ -45,6 +45,15 @@ test("the board polls where sockets do not get through", async ({ newWorker, pla
 	await desk.sees((await plant.order()).number);
 });
 
+test("a card that is scanned at the board opens its order", async ({ worker, plant }) => {
+	const order = await plant.order();
+	await worker.signIn(await plant.operator());
+	await worker.open("board");
+	await worker.sees(order.number);
+	await worker.scan(order.kanbanCode);
+	await worker.sees("Accept and start");
+});
+
 test("a second scan starts the order, but a scanner's bounce does not", async ({
 	worker,
 	plant,

@@ -148,6 +148,13 @@ test("other people's changes appear without moving the rows", async ({ worker, p
 	await expect(numbersOn(worker)).toHaveText(["MO-0", "MO-2"]);
 });
 
+test("long order numbers keep the ends that tell them apart", async ({ worker, plant }) => {
+	const number = "PLANT-NORTH/MO/2027/000123-001";
+	await plant.order({ number });
+	await openList({ worker, plant }, []);
+	await expect(worker.text("3-001")).toBeInViewport({ ratio: 1 });
+});
+
 test("a tablet shows the list beside the order, and follows rotation", async ({
 	newWorker,
 	plant,

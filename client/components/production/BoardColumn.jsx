@@ -18,9 +18,7 @@ const KanbanCard = memo(function KanbanCard({ order, onOpen, onPrint }) {
 		<Card tone={ORDER_STATES[order.status].tone} style={styles.card}>
 			<Stack row gap="none">
 				<Touch label={`Open ${order.number}`} onPress={() => onOpen(order.id)} style={styles.title}>
-					<Txt bold lines={1}>
-						{order.number}
-					</Txt>
+					<Txt bold>{order.number}</Txt>
 					<Txt size="small" lines={2}>
 						{product.name}
 					</Txt>

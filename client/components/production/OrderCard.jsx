@@ -3,7 +3,7 @@ import { memo } from "react";
 import { ORDER_STATES } from "../../constants/orderStates";
 import { SPACE } from "../../constants/theme";
 import { Card, Icon, Stack, Txt } from "../ui";
-import { DueFact, Fact, ProducedMeter, progressText, StatePill } from "./OrderFacts";
+import { DueFact, Fact, OrderNumber, ProducedMeter, progressText, StatePill } from "./OrderFacts";
 
 const GROW = { flex: 1 };
 const PILL_PADDING = 8;
@@ -55,9 +55,7 @@ function OrderCard({ order, product, operator, columns, height, checked, isOpen,
 			)}
 			<Stack grow gap="xs">
 				<Stack row>
-					<Txt bold size="strong" lines={1} style={GROW}>
-						{order.number}
-					</Txt>
+					<OrderNumber order={order} />
 					<StatePill order={order} />
 				</Stack>
 				{shows("product", "quantity") && (

@@ -6,10 +6,33 @@ import { useToday } from "../../hooks/useWork";
 import { dueText } from "../../services/times";
 import { Icon, Meter, Pill, Stack, Txt } from "../ui";
 
+const GROW = { flex: 1 };
 const SHRINK = { flexShrink: 1 };
+const FIXED = { flexShrink: 0 };
+const TAIL_LENGTH = 5;
 
 export const progressText = (order, product) =>
 	`${order.producedQty} of ${amountText(product, order.plannedQty)}`;
+
+/** On one line. A long number is cut in the middle, since orders differ at the end. */
+export function OrderNumber({ order: { number } }) {
+	if (number.length <= 2 * TAIL_LENGTH)
+		return (
+			<Txt bold size="strong" lines={1} style={GROW}>
+				{number}
+			</Txt>
+		);
+	return (
+		<Stack row grow gap="none">
+			<Txt bold size="strong" lines={1} style={SHRINK}>
+				{number.slice(0, -TAIL_LENGTH)}
+			</Txt>
+			<Txt bold size="strong" style={FIXED}>
+				{number.slice(-TAIL_LENGTH)}
+			</Txt>
+		</Stack>
+	);
+}
 
 export function StatePill({ order: { status } }) {
 	return <Pill tone={ORDER_STATES[status].tone} text={ORDER_STATES[status].label} />;

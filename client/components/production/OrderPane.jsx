@@ -16,6 +16,9 @@ import QuantitySection from "./QuantitySection";
 import ReasonDialog from "./ReasonDialog";
 import Timeline from "./Timeline";
 
+/** The characters that a phone's header shows in the largest text. */
+const FITS_HEADER = { number: 16, name: 26 };
+
 const printRecord = (order) => printPage(batchRecordPage(useWorkStore.getState(), order));
 
 function CancelButton({ order }) {
@@ -46,13 +49,21 @@ function CancelButton({ order }) {
 /** `titled` adds the number, where the header does not show it. */
 function OrderPane({ order, titled, onChooseComponent, onWeighOutput }) {
 	const product = useView((view) => view.products.get(order.productId));
+	const mayBeCut =
+		order.number.length > FITS_HEADER.number || product.name.length > FITS_HEADER.name;
 	return (
 		<ScrollView
 			keyboardShouldPersistTaps="handled"
 			style={styles.pane}
 			contentContainerStyle={styles.column}
 		>
-			{titled && <Txt role="heading" bold size="title">{`${order.number} · ${product.name}`}</Txt>}
+			{(titled || mayBeCut) && (
+				<Txt
+					role="heading"
+					bold
+					size={titled ? "title" : "body"}
+				>{`${order.number} · ${product.name}`}</Txt>
+			)}
 			<OrderSummary order={order} product={product} />
 			<ComponentsSection order={order} onChoose={onChooseComponent} />
 			<AfterPaint>

@@ -9,7 +9,7 @@ import { spanText } from "../../services/times";
 import { Button, Card, Stack, Txt } from "../ui";
 import { DueFact, Fact, ProducedMeter, progressText, StatePill } from "./OrderFacts";
 
-const GROW = { flex: 1 };
+const GROW = { flexGrow: 1, flexShrink: 1 };
 const NARROW = { paddingHorizontal: SPACE.xs };
 const IN_BRIEF = { accept_first: "Accept first", start_first: "Start first" };
 
@@ -49,7 +49,7 @@ export default function OrderSummary({ order, product }) {
 	const reason = order.events.findLast(({ step }) => step !== "set")?.reason;
 	return (
 		<Card tone={ORDER_STATES[order.status].tone}>
-			<Stack row>
+			<Stack row wrap>
 				<Txt bold size="heading" style={GROW}>
 					{progressText(order, product)}
 				</Txt>

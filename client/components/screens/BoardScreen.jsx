@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { isFinished, OPEN_STATUSES } from "../../../rules/production/order";
 import { amountText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
-import { useOpenOrder } from "../../hooks/useProductionScans";
+import { useOpenOrder, useProductionScans } from "../../hooks/useProductionScans";
 import { useLiveTopics, useView } from "../../hooks/useWork";
 import { sortOrders, workCentersInUse } from "../../services/orderList";
 import { momentText } from "../../services/times";
@@ -35,6 +35,7 @@ export default function BoardScreen({ navigation, route }) {
 	const live = useWorkStore((work) => work.live);
 	const [printing, setPrinting] = useState(null);
 	const open = useOpenOrder();
+	const scan = { prompt: "Scan a Kanban card", on: useProductionScans() };
 	useLiveTopics(workCenterId ? `workCenter:${workCenterId}` : "orders");
 
 	const orders = useMemo(
@@ -71,7 +72,7 @@ export default function BoardScreen({ navigation, route }) {
 		</>
 	);
 	return (
-		<Screen list icon="albums-outline" title="Kanban board" actions={actions}>
+		<Screen list icon="albums-outline" title="Kanban board" actions={actions} scan={scan}>
 			<Stack style={styles.top}>
 				{!online && <ConnectionLost />}
 				<Chips

@@ -1,11 +1,14 @@
 // One row of a card or a list: an icon, a title over a detail, and something on the right.
 import { View } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
 import Touch from "./Touch";
 import Txt from "./Txt";
+
+/** Characters times text size. A wider value goes under the title, which it would squeeze. */
+const WIDE_VALUE = 270;
 
 /** With `checked` true or false, the row is a checkbox. `value` is an amount at its end. */
 export default function Row({
@@ -30,6 +33,12 @@ export default function Row({
 		label,
 		...(isCheck && { role: "checkbox", "aria-checked": checked }),
 	};
+	const isWide = String(value).length * useLook().type.body > WIDE_VALUE;
+	const amount = value != null && (
+		<Txt bold tone={valueTone} style={!isWide && styles.value}>
+			{value}
+		</Txt>
+	);
 	return (
 		<Frame style={[styles.row, checked && styles.checked]} {...press}>
 			{isCheck && (
@@ -47,12 +56,9 @@ export default function Row({
 						{detail}
 					</Txt>
 				)}
+				{isWide && amount}
 			</Stack>
-			{value != null && (
-				<Txt bold tone={valueTone} style={styles.value}>
-					{value}
-				</Txt>
-			)}
+			{!isWide && amount}
 			{children}
 			{onPress && !isCheck && !children && <Icon name="chevron-forward" size={18} />}
 		</Frame>
