@@ -138,6 +138,27 @@ test("after a change of user, the first one's work is still sent in their name",
 		.toMatchObject([{ userId: order.operatorId }]);
 });
 
+test("refused work that stays behind at a change of user is pointed out to both", async ({
+	worker,
+	plant,
+	server,
+}) => {
+	const { order } = await openBoltOrder({ worker, plant });
+	server.setNetwork("cut");
+	await worker.tap("As planned");
+	await worker.seesUnsynced(1);
+	await plant.post(`${order.path}/cancel`);
+	server.setNetwork(null);
+	for (const button of ["Back", "Settings"]) await worker.tap(button);
+	await worker.sees(/^Some will not be sent/);
+	await worker.tap("Sign out");
+	await worker.signIn(await plant.operator());
+	await worker.sees(/They or a supervisor must sign in here$/);
+	await worker.tap(/^Unsynced actions: 0/);
+	await worker.sees("All your work is sent");
+	await worker.seesNo("Discard");
+});
+
 test("a full store rejects the action out loud, and keeps the queue", async ({
 	worker,
 	plant,

@@ -1,4 +1,4 @@
-// The queues that others left on this device. Only a supervisor sees any.
+// The queues that others left on this device. Only a supervisor may deal with them.
 import { useQuery } from "@tanstack/react-query";
 import { device } from "../services/device";
 import { queryKeys } from "../services/queryKeys";
@@ -10,13 +10,15 @@ import { useHasRole } from "./useWork";
 
 export function useLeftBehind() {
 	const { session, departed } = useAccountStore();
+	const mayHandle = useHasRole("supervisor");
 	const { data = [], refetch } = useQuery({
 		queryKey: queryKeys.leftBehind(useOwner(), departed.length),
 		queryFn: () => findLeftBehind(device.storage, session, departed),
-		enabled: useHasRole("supervisor") && Boolean(session),
+		enabled: Boolean(session),
 	});
 	return {
 		queues: data,
+		mayHandle,
 		send: (left) => takeOver(useWorkStore.getState().sync, left).finally(refetch),
 		discard: (left) => left.discard().finally(refetch),
 	};

@@ -8,10 +8,10 @@ import { Button, Card, Stack, Txt } from "../ui";
 import ActionNames from "./ActionNames";
 
 export default function LeftBehind() {
-	const { queues, send, discard } = useLeftBehind();
+	const { queues, mayHandle, send, discard } = useLeftBehind();
 	const [discarding, setDiscarding] = useState(null);
 	const once = useOnce();
-	if (queues.length === 0) return null;
+	if (!mayHandle || queues.length === 0) return null;
 
 	async function confirmDiscard() {
 		await once(() => discard(discarding));

@@ -1,14 +1,14 @@
 // The modules that this user's roles open.
 import { hasRole } from "../../../rules/roles";
 import { RADIUS, SPACE } from "../../constants/theme";
-import { useLeftBehind } from "../../hooks/useLeftBehind";
 import { themedStyles, useIsTablet, useLook } from "../../hooks/useLook";
 import { useProductionScans } from "../../hooks/useProductionScans";
 import { useLiveTopics, useMe, useView } from "../../hooks/useWork";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
 import { Screen } from "../layout";
-import { Banner, Button, Card, Chips, Icon, IconButton, Section, Stack, Txt } from "../ui";
+import { LeftBehindBanner } from "../queue";
+import { Card, Chips, Icon, IconButton, Section, Stack, Txt } from "../ui";
 
 const MODULES = [
 	{
@@ -91,7 +91,6 @@ export default function HubScreen({ navigation }) {
 	const { roles = [], workCenterId } = useMe() ?? {};
 	const workCenter = useView((view) => view.workCenters.get(workCenterId));
 	const productionScans = useProductionScans();
-	const leftBehind = useLeftBehind().queues.map(({ userName }) => userName);
 	useLiveTopics();
 
 	const opens = (role, route, name) =>
@@ -126,15 +125,7 @@ export default function HubScreen({ navigation }) {
 			}
 			scan={{ prompt: "Choose a module, or scan a code", on }}
 		>
-			{leftBehind.length > 0 && (
-				<Banner
-					tone="warn"
-					text="Unsent work on this device"
-					detail={`Left by ${leftBehind.join(", ")}`}
-				>
-					<Button title="Review" onPress={() => navigation.navigate("Unsynced")} />
-				</Banner>
-			)}
+			<LeftBehindBanner onReview={() => navigation.navigate("Unsynced")} />
 			<Stack row wrap gap="md" align="stretch">
 				{tiles.map((tile) => (
 					<Tile key={tile.title} {...tile} onPress={() => navigation.navigate(tile.route)} />

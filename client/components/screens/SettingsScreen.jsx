@@ -1,7 +1,7 @@
 // Theme, text size and sign-out.
 import { plural } from "../../../rules/text";
 import { TEXT_SCALES } from "../../constants/theme";
-import { isOpen } from "../../services/queue/decisions";
+import { isOpen, isStuck } from "../../services/queue/decisions";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
 import { signOut } from "../../src/stores/session";
@@ -14,10 +14,20 @@ const THEMES = [
 	{ value: "light", label: "Light" },
 ];
 
+const SENT_LATER = {
+	tone: "info",
+	detail: "You can sign out. This device keeps your work and sends it in your name.",
+};
+const STAYS_BEHIND = {
+	tone: "warn",
+	detail: "Some will not be sent until you Retry or Discard. Tap the badge before you sign out.",
+};
+
 export default function SettingsScreen({ navigation }) {
 	const { theme, textScale } = usePrefsStore();
 	const session = useAccountStore((account) => account.session);
 	const unsynced = useWorkStore(({ actions }) => actions.filter(isOpen).length);
+	const hasStuck = useWorkStore(({ actions }) => actions.some(isStuck));
 	return (
 		<Screen
 			icon="settings-outline"
@@ -57,9 +67,8 @@ export default function SettingsScreen({ navigation }) {
 			</Section>
 			{unsynced > 0 && (
 				<Banner
-					tone="info"
 					text={`${plural(unsynced, "action")} unsynced`}
-					detail="You can sign out. This device keeps your work and sends it in your name."
+					{...(hasStuck ? STAYS_BEHIND : SENT_LATER)}
 				/>
 			)}
 		</Screen>
