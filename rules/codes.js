@@ -18,11 +18,11 @@ const KINDS = new Map(Object.entries(PREFIXES).map(([kind, prefix]) => [fold(pre
 const TAGS = { lot: "L", serial: "S", email: "E" };
 
 /** The text of a label: `codeFor("product", "FLOUR", {lot: "L1"})` is `PR:FLOUR;L:L1`. */
-export function codeFor(kind, value, extras = {}) {
-	const tagged = Object.entries(TAGS)
-		.filter(([name]) => extras[name])
-		.map(([name, tag]) => `;${tag}:${extras[name]}`);
-	return `${PREFIXES[kind]}:${value}${tagged.join("")}`;
+export function codeFor(kind, value, extras) {
+	const code = `${PREFIXES[kind]}:${value}`;
+	if (!extras) return code;
+	const given = Object.entries(TAGS).filter(([name]) => extras[name]);
+	return code + given.map(([name, tag]) => `;${tag}:${extras[name]}`).join("");
 }
 
 function extrasOf(parts) {

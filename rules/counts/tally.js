@@ -11,6 +11,7 @@ import {
 	placeKey,
 	placeOf,
 } from "../stock.js";
+import { fold, sameText } from "../text.js";
 import { isKeptByWeight, measure, weighingOf } from "../weights.js";
 import { isAfter, oldestFirst } from "./moments.js";
 
@@ -142,11 +143,12 @@ export function withCountEntry(line, entry) {
 }
 
 export function withoutEntries(line, ids) {
-	const kept = line.entries.filter(({ id }) => !ids.includes(id));
+	const gone = new Set(ids.map(fold));
+	const kept = line.entries.filter(({ id }) => !gone.has(fold(id)));
 	if (kept.length === line.entries.length) throw countRefusals.entryGone();
 	return summed(line, kept);
 }
 
 /** Someone added to a tally that, unknown to them, someone else had already replaced. */
 export const isCrossed = ({ entries, tally }) =>
-	entries.some(({ mode, tallyId }) => mode === "add" && tallyId && tallyId !== tally?.id);
+	entries.some(({ mode, tallyId }) => mode === "add" && tallyId && !sameText(tallyId, tally?.id));

@@ -3,6 +3,7 @@ import Big from "big.js";
 import { roundQty } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
+import { sameText } from "../text.js";
 
 export const OPEN_STATUSES = ["released", "accepted", "running", "paused"];
 export const ORDER_STATUSES = [...OPEN_STATUSES, "completed", "cancelled"];
@@ -11,20 +12,22 @@ export const ORDER_STATUSES = [...OPEN_STATUSES, "completed", "cancelled"];
 export const ENTRY_LISTS = ["events", "uses", "outputs", "scraps"];
 
 const DEFAULT_TOLERANCE_PCT = 2;
+const LEAST_QTY = 0.001;
 
 export const isFinished = ({ status }) => status === "completed" || status === "cancelled";
 export const isUnderWay = ({ status }) => status === "running" || status === "paused";
 
 /** The order with one more entry, stamped with who acted and when. */
 export function withEntry(order, list, entry, { userId, originalUserId, at }) {
-	if (entry.id && order[list].some(({ id }) => id === entry.id)) throw generalRefusals.idTaken();
-	const stamped = { ...entry, userId, at, ...(originalUserId && { originalUserId }) };
+	if (entry.id && order[list].some(({ id }) => sameText(id, entry.id)))
+		throw generalRefusals.idTaken();
+	const stamped = { userId, at, ...entry, ...(originalUserId && { originalUserId }) };
 	return { ...order, [list]: [...order[list], stamped] };
 }
 
 /** Marks an entry of `list` as undone. Gives the order and the entry as it was. */
 export function reverseEntry(order, list, entryId, { userId, at }) {
-	const entry = order[list].find(({ id }) => id === entryId);
+	const entry = order[list].find(({ id }) => sameText(id, entryId));
 	if (!entry) throw generalRefusals.notFound("Entry");
 	if (entry.reversed) throw orderRefusals.alreadyUndone();
 	const undone = { ...entry, reversed: true, reversedBy: userId, reversedAt: at };
@@ -39,7 +42,9 @@ export function componentsFor(product, plannedQty, listed) {
 	const scaled = ({ qtyBase }) => new Big(qtyBase).times(plannedQty).div(product.recipe.perQty);
 	return (listed ?? product.recipe?.components ?? []).map((component) => ({
 		productId: component.productId,
-		qtyBase: roundQty(listed ? component.qtyBase : scaled(component)),
+		qtyBase: listed
+			? roundQty(component.qtyBase)
+			: Math.max(roundQty(scaled(component)), LEAST_QTY),
 		tolerancePct: component.tolerancePct ?? DEFAULT_TOLERANCE_PCT,
 	}));
 }

@@ -18,7 +18,7 @@ export const countPlaceSchema = z.object({
 });
 
 export const countEntrySchema = countPlaceSchema.extend({
-	id: field.entryId.optional(),
+	id: field.opId.optional(),
 	mode: z.enum(["set", "add"], "must be set or add"),
 	qty: field.quantity.nullish(),
 	unitCode: field.name.nullish(),

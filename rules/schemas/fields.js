@@ -27,7 +27,6 @@ export const opId = string().regex(
 	/^[A-Za-z0-9-]{8,64}$/,
 	"must be 8–64 letters, digits or hyphens",
 );
-export const entryId = opId.toLowerCase();
 
 export const quantity = number()
 	.min(0, "cannot be negative")

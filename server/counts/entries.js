@@ -13,6 +13,7 @@ import {
 import { countRefusals } from "../../rules/refusals/counts.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { holderKey, placeOf } from "../../rules/stock.js";
+import { fold } from "../../rules/text.js";
 import { byId, groupBy, insertAll, selectIn } from "../db/batches.js";
 import { floorUserId } from "../production/registrations.js";
 import { locations } from "../records/locations.js";
@@ -86,7 +87,7 @@ async function recordEntries(write, count, bodies) {
 	]);
 	const tracked = bodies.filter((body) => productsById.get(body.productId).tracking !== "none");
 	const knownOf = await loadKnown(write, count, tracked);
-	const userId = await floorUserId(write);
+	const userId = floorUserId(write);
 
 	const counted = bodies.map((body) => {
 		const product = productsById.get(body.productId);
@@ -97,7 +98,7 @@ async function recordEntries(write, count, bodies) {
 			entry: entryOf(count, product, body, { ...write, entryId: body.id, userId, locationId }),
 		};
 	});
-	const lineIds = new Map(counted.map(({ blank, entry }) => [entry.id, blank.id]));
+	const lineIds = new Map(counted.map(({ blank, entry }) => [fold(entry.id), blank.id]));
 	await claimIds(write, count, lineIds);
 	const lines = byId(await savedLines(write, count, "id", lineIds.values()));
 	for (const { blank, entry } of counted) {

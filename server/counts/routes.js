@@ -28,7 +28,7 @@ async function openCountAt(write, id, locationId) {
 async function addNote(write, { params, body: { locationId, note } }) {
 	const { companyId, entryId: id, at, rev } = write;
 	const count = await openCountAt(write, params.id, locationId);
-	const userId = await floorUserId(write);
+	const userId = floorUserId(write);
 	const added = await write.db
 		.insertInto("countNotes")
 		.values({ countId: count.id, id, companyId, rev, locationId, note, userId, at })
@@ -82,7 +82,7 @@ export function countRoutes(app) {
 		...givesTheCount,
 		path: "/counts/:id/missing",
 		summary: "Count lines as 0",
-		body: { id: field.entryId.optional(), lines: field.listOf(countPlaceSchema) },
+		body: { id: field.opId.optional(), lines: field.listOf(countPlaceSchema) },
 		run: markMissing,
 	});
 
@@ -90,7 +90,7 @@ export function countRoutes(app) {
 		...givesTheCount,
 		path: "/counts/:id/notes",
 		summary: "Tell the supervisor of something that nobody can identify. Stock does not change",
-		body: { id: field.entryId.optional(), locationId: field.id, ...countNoteSchema.shape },
+		body: { id: field.opId.optional(), locationId: field.id, ...countNoteSchema.shape },
 		run: addNote,
 	});
 

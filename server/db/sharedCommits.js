@@ -1,5 +1,5 @@
 // A company's writes run one at a time. Those that wait together share one commit to disk.
-import { setImmediate as afterArrivals } from "node:timers/promises";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { CompiledQuery } from "kysely";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { runPrepared } from "./prepared.js";
@@ -40,6 +40,15 @@ async function runTogether(db, companyId, writes) {
 	return endings;
 }
 
+/** Lets the requests that have already reached the server join the queue. */
+async function arrivalsIn(queue) {
+	let seen;
+	do {
+		seen = queue.length;
+		await nextTurn();
+	} while (queue.length > seen && queue.length < MOST_A_COMMIT);
+}
+
 /**
  * Gives `commit(companyId, work)`, which runs `work(db, rev)` in a transaction and gives its result
  * once that is on disk. Work that throws leaves nothing, and does not fail the work beside it.
@@ -49,7 +58,7 @@ export function sharedCommits(database) {
 
 	async function drain(companyId, queue) {
 		while (queue.length > 0) {
-			await afterArrivals();
+			await arrivalsIn(queue);
 			const writes = queue.splice(0, MOST_A_COMMIT);
 			try {
 				const transaction = database.transaction();

@@ -45,6 +45,8 @@ function connect(file) {
 	sqlite.pragma("journal_mode = WAL");
 	sqlite.pragma("synchronous = FULL");
 	sqlite.pragma("foreign_keys = ON");
+	// Otherwise each savepoint copies its pages to a file.
+	sqlite.pragma("temp_store = MEMORY");
 	const statements = new LRUCache({
 		max: 300,
 		maxSize: 1_000_000,

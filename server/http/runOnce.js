@@ -60,9 +60,9 @@ function commit(app, request, sent, work) {
 		const now = isoTime();
 		const at = sent.at ? isoTime(Math.min(Date.parse(sent.at), Date.parse(now))) : now;
 		const { clientOpId, originalUserId, fingerprint } = sent;
-		const entryId = request.body.id ?? clientOpId.toLowerCase();
+		const entryId = request.body.id ?? clientOpId;
 		const topics = new Set();
-		const write = { ...actor, db, rev, now, at, clientOpId, originalUserId, entryId, topics };
+		const write = { db, rev, now, at, clientOpId, originalUserId, entryId, topics, ...actor };
 
 		const { status, result } = await work(write);
 		const outcome = { status, result: JSON.stringify(result) };
@@ -78,7 +78,7 @@ function commit(app, request, sent, work) {
 				refusedRequest: status >= 400 ? sent.text : null,
 			},
 		]);
-		return { ...outcome, topics };
+		return { topics, ...outcome };
 	});
 }
 

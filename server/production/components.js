@@ -26,10 +26,10 @@ const readOrder = async (write, id, useId) =>
 async function deduct(write, { params, body }) {
 	const before = await readOrder(write, params.id, write.entryId);
 	const { product, lines } = await loadPlace(write, body);
-	const { order, draws, shortfall } = deductComponent(before, body, { ...write, product, lines });
+	const { order, draws, shortfall } = deductComponent(before, body, { product, lines, ...write });
 	const movements = draws.map(({ line, qtyBase }) => ({
-		...consumption(order, write.entryId, product, line, qtyBase),
 		shortfall,
+		...consumption(order, write.entryId, product, line, qtyBase),
 	}));
 	await bookMovements(write, movements);
 	return saveOrder(write, before, order);
@@ -56,7 +56,7 @@ export function componentRoutes(app) {
 		path: "/production-orders/:id/component-uses",
 		summary: "Deduct a component, by quantity or by weight",
 		body: {
-			id: field.entryId.optional(),
+			id: field.opId.optional(),
 			...field.place,
 			qty: field.quantity.nullish(),
 			unitCode: field.name.nullish(),

@@ -3,6 +3,7 @@
 import { ENTRY_LISTS } from "../../rules/production/order.js";
 import { groupBy, insertAll, rowsBy } from "../db/batches.js";
 import { runPrepared } from "../db/prepared.js";
+import { jsonWith } from "../http/json.js";
 
 /** Lifecycle steps cannot be undone, and need no id. */
 const NO_ID = "";
@@ -18,9 +19,9 @@ function listsOf(rows) {
 
 /** The order with the entries of `rows`. A lifecycle step is judged without any. */
 export function withLists(order, rows = []) {
-	const full = { ...order };
-	for (const [list, texts] of listsOf(rows)) full[list] = texts.map((text) => JSON.parse(text));
-	return full;
+	const lists = {};
+	for (const [list, texts] of listsOf(rows)) lists[list] = texts.map((text) => JSON.parse(text));
+	return Object.assign({}, order, lists);
 }
 
 export async function withAllEntries({ db }, orders) {
@@ -37,8 +38,11 @@ const entriesOf = (db, orderId) =>
 
 /** The order with its lifecycle steps and, if there is one, the entry with this id. */
 export async function withOneEntry({ db }, order, entryId) {
-	const rows = await runPrepared(db, "one entry", [order.id, entryId], ([orderId, id]) =>
-		entriesOf(db, orderId).where("entryId", "in", [NO_ID, id]),
+	const rows = await runPrepared(
+		db,
+		"one entry",
+		[order.id, entryId.toLowerCase()],
+		([orderId, id]) => entriesOf(db, orderId).where("entryId", "in", [NO_ID, id]),
 	);
 	return withLists(order, rows);
 }
@@ -50,8 +54,8 @@ export function saveEntries({ db, companyId, rev }, pairs) {
 		for (const list of ENTRY_LISTS) {
 			for (const [index, entry] of after[list].entries()) {
 				if (entry === before[list][index]) continue;
-				const key = { orderId: after.id, entryId: entry.id ?? NO_ID, rev };
-				rows.push({ ...key, companyId, list, entry: JSON.stringify(entry) });
+				const [entryId, text] = [entry.id?.toLowerCase() ?? NO_ID, JSON.stringify(entry)];
+				rows.push({ orderId: after.id, entryId, rev, companyId, list, entry: text });
 			}
 		}
 	}
@@ -68,7 +72,9 @@ export const ANSWER_WITH_ORDER = {
 		const rows = await runPrepared(db, "entries until", [order.id, rev], ([orderId, last]) =>
 			entriesOf(db, orderId).where("rev", "<=", last),
 		);
-		const lists = listsOf(rows).map(([list, texts]) => `"${list}":[${texts}]`);
-		return `${JSON.stringify(order).slice(0, -1)},${lists}}`;
+		return jsonWith(
+			order,
+			listsOf(rows).map(([list, texts]) => [list, `[${texts}]`]),
+		);
 	},
 };

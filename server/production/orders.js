@@ -86,7 +86,7 @@ async function toRow(write, order, before) {
 
 const LISTED_COLUMNS = [
 	...["number", "workCenterId", "productId", "plannedQty", "producedQty", "dueDate"],
-	...["outputLocationId", "components", "status"],
+	...["outputLocationId", "status"],
 ];
 
 const listedFields = (row) => ({
@@ -97,7 +97,6 @@ const listedFields = (row) => ({
 	producedQty: fromThousandths(row.producedQty),
 	dueDate: row.dueDate,
 	outputLocationId: row.outputLocationId,
-	components: JSON.parse(row.components),
 	kanbanCode: codeFor("order", row.id),
 	status: row.status,
 });
@@ -107,9 +106,10 @@ export const orders = {
 	noun: "production order",
 	keyField: "number",
 	topics: topicsOf,
-	listed: { columns: LISTED_COLUMNS, fromRow: listedFields },
+	listed: { columns: LISTED_COLUMNS, fromRow: listedFields, jsonColumns: ["components"] },
 	fromRow: (row) =>
 		Object.assign(listedFields(row), {
+			components: JSON.parse(row.components),
 			statusAt: row.statusAt,
 			runMs: row.runMs,
 			pausedMs: row.pausedMs,
@@ -130,18 +130,26 @@ export async function findOrders(scope, ids) {
 	return byId(await withAllEntries(scope, [...records.values()]));
 }
 
-/** Saves `[before, after]` pairs. Orders that end up alike, as in a bulk start, share one update. */
+function changedColumns([before, after]) {
+	const was = progressColumns(before);
+	return Object.entries(progressColumns(after)).filter(([name, value]) => value !== was[name]);
+}
+
+/** Saves `[before, after]` pairs. Orders that change alike, as in a bulk start, share one update. */
 export async function saveOrders(write, pairs) {
 	const { db, rev, now } = write;
-	const changed = pairs.map(([, after]) => after);
-	for (const alike of groupBy(changed, (order) =>
-		JSON.stringify(progressColumns(order)),
-	).values()) {
-		const ids = alike.map(({ id }) => id);
-		await updateRows(db, "orders", { ...progressColumns(alike[0]), rev, updatedAt: now }, ids);
+	const changed = pairs.map((pair) => ({ id: pair[0].id, columns: changedColumns(pair) }));
+	for (const alike of groupBy(changed, ({ columns }) => JSON.stringify(columns)).values()) {
+		const changes = { rev, updatedAt: now, ...Object.fromEntries(alike[0].columns) };
+		await updateRows(
+			db,
+			"orders",
+			changes,
+			alike.map(({ id }) => id),
+		);
 	}
 	await saveEntries(write, pairs);
-	for (const topic of changed.flatMap(topicsOf)) write.topics.add(topic);
+	for (const [, after] of pairs) for (const topic of topicsOf(after)) write.topics.add(topic);
 }
 
 export async function saveOrder(write, before, after) {

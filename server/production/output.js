@@ -9,7 +9,7 @@ export function outputRoutes(app) {
 		path: "/production-orders/:id/output",
 		summary: "Set the produced quantity, add to it, or name the output location",
 		body: {
-			id: field.entryId.optional(),
+			id: field.opId.optional(),
 			producedQty: field.quantity.nullish(),
 			seenQty: field.quantity.nullish(),
 			addQty: field.quantity.nullish(),
@@ -24,7 +24,7 @@ export function outputRoutes(app) {
 		path: "/production-orders/:id/scrap",
 		summary: "Record scrap, which never enters stock",
 		body: {
-			id: field.entryId.optional(),
+			id: field.opId.optional(),
 			qty: field.quantity,
 			unitCode: field.name.nullish(),
 			reason: field.name,

@@ -66,7 +66,7 @@ async function stepOrders(write, step, ids, bodyOf) {
 	const found = await findRecords(write, orders, ids);
 	const registration =
 		step === "accept" && (await registrationAt(write.db, floorUserId(write), write.at));
-	const context = { ...write, registeredAt: registration?.workCenterId };
+	const context = { registeredAt: registration?.workCenterId, ...write };
 	const take =
 		step === "complete"
 			? await completer(write, found, bodyOf)

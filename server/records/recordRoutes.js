@@ -1,8 +1,21 @@
 // The four routes that every kind of record has: list, read, create and change.
 import * as z from "zod";
+import { jsonWith } from "../http/json.js";
 import { flag, pageQuery, readPage, whereWords } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
 import { readRecord, requireRecord, rowsOf, saveRecord, toRecord } from "./store.js";
+
+async function shortPage(rows, query, listed) {
+	const { columns, jsonColumns } = listed;
+	const narrowed = rows.clearSelect().select(["id", "key", "archived", ...columns, ...jsonColumns]);
+	const toItem = (row) =>
+		jsonWith(
+			toRecord(listed, row),
+			jsonColumns.map((name) => [name, row[name]]),
+		);
+	const { items, nextCursor } = await readPage(narrowed, query, { by: "key", toItem });
+	return jsonWith({ nextCursor }, [["items", `[${items}]`]]);
+}
 
 /**
  * `schema` is the record's zod object, and `readRole` who may read (every member by default).
@@ -26,16 +39,13 @@ export function recordRoutes(app, kind, options) {
 		role: readRole,
 		summary: `List each ${kind.noun}, by ${kind.keyField}`,
 		query: pageQuery({ archived: flag.default(false), ...filters }),
-		run(scope, { query }) {
+		run(scope, { query }, reply) {
 			const rows = rowsOf(scope, kind).where("archived", "=", query.archived ? 1 : 0);
 			const matching = filter(whereWords(rows, "search", query.q), query);
-			const { listed } = kind;
-			const narrowed =
-				listed && matching.clearSelect().select(["id", "key", "archived", ...listed.columns]);
-			return readPage(narrowed ?? matching, query, {
-				by: "key",
-				toItem: (row) => toRecord(listed ?? kind, row),
-			});
+			if (!kind.listed)
+				return readPage(matching, query, { by: "key", toItem: (row) => toRecord(kind, row) });
+			reply.type("application/json");
+			return shortPage(matching, query, kind.listed);
 		},
 	});
 

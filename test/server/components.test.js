@@ -34,6 +34,9 @@ test("a recipe is scaled to the plan, and other products are refused", async () 
 	});
 	const order = await running({ productId: dough.id });
 	assert.deepEqual(order.components, [{ productId: flour.id, qtyBase: 6.667, tolerancePct: 2 }]);
+	const pinch = { perQty: 1e6, components: [{ productId: sand.id, qtyBase: 1 }] };
+	const tiny = await running({ productId: (await plant.product({ recipe: pinch })).id });
+	assert.equal(tiny.components[0].qtyBase, 0.001);
 	assert.deepEqual(await operator.refusal(order.uses, { productId: sand.id, locationId, qty: 1 }), [
 		422,
 		"This order does not need Sand",

@@ -29,8 +29,9 @@ test("a repeated clientOpId replays the first answer and books nothing more", as
 
 test("a replay shows the order as it was, whatever was added or undone since", async () => {
 	const { order, path, body } = await deduction(10);
-	const sent = { ...body, qty: 3, clientOpId: "first-of-several" };
+	const sent = { ...body, qty: 3, clientOpId: "First-Of-Several" };
 	const first = await operator.post(path, sent);
+	assert.equal(first.uses[0].id, sent.clientOpId);
 	assert.deepEqual(first, await operator.get(order.path));
 	await operator.post(path, { ...body, qty: 1 });
 	const last = await operator.post(`${path}/${sent.clientOpId}/reverse`);

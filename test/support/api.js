@@ -2,7 +2,6 @@
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { request } from "node:http";
-import { json } from "node:stream/consumers";
 
 /** `send` gives `{status, body}`. The others give the body, and throw on a refusal. */
 export function apiClient(url, token) {
@@ -13,7 +12,10 @@ export function apiClient(url, token) {
 		};
 		const text = body && JSON.stringify({ clientOpId: randomUUID(), ...body });
 		const [response] = await once(request(url + path, { method, headers }).end(text), "response");
-		return { status: response.statusCode, body: await json(response) };
+		return {
+			status: response.statusCode,
+			body: JSON.parse(Buffer.concat(await response.toArray())),
+		};
 	}
 
 	async function must(method, path, sent) {
