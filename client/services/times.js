@@ -5,6 +5,11 @@ import { daysBetween } from "../../rules/time.js";
 // Making a format costs far more than using one.
 const TIME = new Intl.DateTimeFormat(undefined, { hour: "2-digit", minute: "2-digit" });
 const DAY = new Intl.DateTimeFormat(undefined, { day: "numeric", month: "short" });
+const DATE = new Intl.DateTimeFormat(undefined, {
+	day: "numeric",
+	month: "short",
+	year: "numeric",
+});
 
 const two = (number) => String(number).padStart(2, "0");
 
@@ -13,7 +18,8 @@ export function momentText(at, now = Date.now()) {
 	const date = new Date(at);
 	const time = TIME.format(date);
 	if (date.toDateString() === new Date(now).toDateString()) return time;
-	return `${DAY.format(date)}, ${time}`;
+	const isThisYear = date.getFullYear() === new Date(now).getFullYear();
+	return `${(isThisYear ? DAY : DATE).format(date)}, ${time}`;
 }
 
 /** "1:05:09". */

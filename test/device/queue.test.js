@@ -144,3 +144,32 @@ for (const fields of [
 		await fc.assert(property, { seed: 4, numRuns: 40 });
 	});
 }
+
+test("steps that a colleague took first do not hold back the deductions behind them", async (t) => {
+	const { plant, part, handheld, deduct } = await atWork(t);
+	const [order, colleague] = [await plant.order(), await plant.operator()];
+	await handheld.settle();
+	handheld.fateOf = () => "lost";
+	for (const step of ["accept", "start"]) {
+		await handheld.sync.perform("step", { orderId: order.id, step });
+		await colleague.post(`${order.path}/${step}`);
+	}
+	await deduct({ orderId: order.id, qty: 4 });
+	await handheld.settle();
+	assert.equal(await plant.balance(part), 999_996);
+	assert.deepEqual(
+		handheld.unsynced.map(({ lastError }) => lastError),
+		Array(2).fill("The order is already running"),
+	);
+});
+
+test("what was queued in a tab that is then closed is sent from the other tab", async (t) => {
+	const { plant, member, part, handheld, deduct } = await atWork(t);
+	const other = await handheldOf(t, { server, plant, member });
+	handheld.fateOf = () => "lost";
+	await deduct({ qty: 4 });
+	await handheld.sync.stop();
+	for (const entry of handheld.saved) other.saved.set(...entry);
+	await other.settle();
+	assert.equal(await plant.balance(part), 999_996);
+});

@@ -22,6 +22,13 @@ export const isUnsure = ({ status, attempts }) =>
 /** What the badge counts. */
 export const isOpen = (action) => action.status !== "booked" || Boolean(action.skipped);
 
+/**
+ * A step that a colleague took first leaves nothing undone, so the deductions behind it go on.
+ * Otherwise they would wait for a user who may have gone home.
+ */
+const holdsOthers = (action) =>
+	isStuck(action) && !(action.kind === "step" && action.lastCode === "already_there");
+
 /** Walks the queue, and yields each pending action with whether a `blocks` action holds it back. */
 function* withHolds(actions, blocks) {
 	const blocked = new Set();
@@ -35,13 +42,14 @@ function* withHolds(actions, blocks) {
 
 /** The first pending action that shares nothing with an earlier stuck or held one. */
 export function nextToSend(actions) {
-	for (const { action, held } of withHolds(actions, isStuck)) if (!held) return action;
+	for (const { action, held } of withHolds(actions, holdsOthers)) if (!held) return action;
 	return null;
 }
 
 /** The pending actions that wait for a stuck one, or for the one given. */
 export function heldBack(actions, by) {
-	const holds = [...withHolds(actions, by ? (action) => action.key === by.key : isStuck)];
+	const blocks = (action) => holdsOthers(action) && (!by || action.key === by.key);
+	const holds = [...withHolds(actions, blocks)];
 	return holds.filter(({ held }) => held).map(({ action }) => action);
 }
 
@@ -52,7 +60,14 @@ export function heldBack(actions, by) {
 export function retried({ status, key, retries = 0 }) {
 	if (status !== "failed") return { status: "pending" };
 	const clientOpId = `${key}-${retries + 1}`;
-	return { status: "pending", clientOpId, retries: retries + 1, attempts: 0, lastError: null };
+	return {
+		status: "pending",
+		clientOpId,
+		retries: retries + 1,
+		attempts: 0,
+		lastError: null,
+		lastCode: null,
+	};
 }
 
 /** When an action is taken, on the server's clock, after all that the device has seen or done. */

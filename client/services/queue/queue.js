@@ -121,6 +121,13 @@ export async function openQueue(session, device, onChange) {
 		/** Takes on another user's actions, behind this user's own. */
 		adopt: (actions) => inTurn(() => adopt(actions)),
 
+		/** Takes on what this user queued in another tab of the browser, which may have been closed. */
+		pickUp: () =>
+			inTurn(async () => {
+				const actions = await stored.load(state.actions);
+				if (actions.length > state.actions.length) publish({ actions });
+			}),
+
 		/** Changes an action by `changesOf(action)`, unless that gives null. */
 		update: (key, changesOf) => inTurn(() => update(key, changesOf)),
 

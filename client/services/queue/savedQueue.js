@@ -15,10 +15,16 @@ function readAction(text) {
 export function savedQueue(storage, owner) {
 	const prefix = `${PREFIX}${owner}/`;
 	return {
-		async load() {
-			const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-			const actions = (await storage.multiGet(keys)).map(([, text]) => readAction(text));
-			return actions.sort((a, b) => a.position - b.position);
+		/** The `held` actions, with the saved ones that are not among them. */
+		async load(held = []) {
+			const known = new Set(held.map(({ key }) => prefix + key));
+			const keys = (await storage.getAllKeys()).filter(
+				(key) => key.startsWith(prefix) && !known.has(key),
+			);
+			const saved = (await storage.multiGet(keys)).flatMap(([, text]) =>
+				text ? readAction(text) : [],
+			);
+			return [...held, ...saved].sort((a, b) => a.position - b.position);
 		},
 		save: (action) =>
 			storage.setItem(prefix + action.key, JSON.stringify({ format: FORMAT, ...action })),

@@ -61,7 +61,7 @@ export function startSync({
 			);
 			outcome = { status: "booked", lastError: null, skipped: skippedIn(answer) };
 		} catch (error) {
-			outcome = { lastError: error.message, lastStatus: error.status };
+			outcome = { lastError: error.message, lastStatus: error.status, lastCode: error.code };
 			if (!isRefusedForGood(error)) {
 				await queue.update(key, () => outcome);
 				throw error;
@@ -109,6 +109,7 @@ export function startSync({
 
 		/** The connection may be back: tries at once, without waiting out the delay. */
 		async wake() {
+			await queue.pickUp();
 			timers.cancel("resend");
 			await drain();
 			return fetches.refresh();
