@@ -2,11 +2,13 @@
 import { randomBytes, scrypt, timingSafeEqual } from "node:crypto";
 import { promisify } from "node:util";
 
-const COST = { N: 2 ** 14, r: 8, p: 5 };
+// Just over 32 MB a hash. The C library keeps smaller blocks in each thread, and returns these.
+const COST = { N: 2 ** 15, r: 8, p: 3 };
+const MOST_BYTES = 64 * 1024 * 1024;
 const KEY_BYTES = 32;
 
 const derive = (password, salt, cost) =>
-	promisify(scrypt)(password.normalize("NFKC"), salt, KEY_BYTES, cost);
+	promisify(scrypt)(password.normalize("NFKC"), salt, KEY_BYTES, { maxmem: MOST_BYTES, ...cost });
 
 export async function hashPassword(password) {
 	const salt = randomBytes(16).toString("base64url");

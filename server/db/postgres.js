@@ -19,8 +19,26 @@ const settingsFor = (connectionString) => ({
 /** A dropped connection fails its query, where it is reported. Unheard, it would end the process. */
 const surviveDrops = (emitter) => emitter.on("error", () => {});
 
+const MOST_NAMED = 300;
+const statementNames = new Map();
+
+/** Each connection keeps the plan of a statement that has a name. */
+export function nameStatement(sql) {
+	if (statementNames.size < MOST_NAMED && !statementNames.has(sql))
+		statementNames.set(sql, `kept_${statementNames.size}`);
+}
+
+class Client extends pg.Client {
+	query(text, values) {
+		return super.query({ name: statementNames.get(text), text, values });
+	}
+}
+
 export function postgresDialect(url) {
-	const pool = surviveDrops(new pg.Pool(settingsFor(url))).on("connect", surviveDrops);
+	const pool = surviveDrops(new pg.Pool({ ...settingsFor(url), Client })).on(
+		"connect",
+		surviveDrops,
+	);
 	return new PostgresDialect({ pool });
 }
 

@@ -1,6 +1,8 @@
 // Queries that are built once, since building one costs more than running it.
 import { LRUCache } from "lru-cache";
-import { isPostgres } from "./postgres.js";
+import { isPostgres, nameStatement } from "./postgres.js";
+
+const FEW_VALUES = 25;
 
 class Slot {
 	constructor(index) {
@@ -24,6 +26,7 @@ export async function runPrepared(db, name, values, build) {
 	if (!query) {
 		query = build(values.map((_, index) => new Slot(index))).compile();
 		queries.set(key, query);
+		if (values.length <= FEW_VALUES) nameStatement(query.sql);
 	}
 	const parameters = query.parameters.map((part) =>
 		part instanceof Slot ? (values[part.index] ?? null) : part,

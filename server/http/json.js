@@ -1,5 +1,10 @@
 // JSON that the database holds goes into an answer as it is, without being parsed and written again.
 
-/** The JSON of a non-empty object, with more fields from `[name, json]` pairs. */
-export const jsonWith = (object, fields) =>
-	`${JSON.stringify(object).slice(0, -1)},${fields.map(([name, json]) => `"${name}":${json}`)}}`;
+/** The JSON of an object, with more fields from `[name, json]` pairs. */
+export function jsonWith(object, fields) {
+	let text = JSON.stringify(object).slice(0, -1);
+	for (const [name, json] of fields) text += `${text.length > 1 ? "," : ""}"${name}":${json}`;
+	return `${text}}`;
+}
+
+export const sendJson = (reply, json) => reply.type("application/json").send(json);

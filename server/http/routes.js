@@ -4,6 +4,7 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { hasRole } from "../../rules/roles.js";
 import * as field from "../../rules/schemas/fields.js";
 import { actorOfToken, bearerToken } from "../auth/tokens.js";
+import { sendJson } from "./json.js";
 import { runOnce } from "./runOnce.js";
 
 export const envelope = {
@@ -89,6 +90,6 @@ export function writeRoute(app, { method = "POST", status = 200, ...route }) {
 		const json = isPartial
 			? await route.fillIn(app.db, JSON.parse(outcome.result))
 			: outcome.result;
-		return reply.code(outcome.status).type("application/json").send(json);
+		return sendJson(reply.code(outcome.status), json);
 	});
 }

@@ -24,11 +24,22 @@ export function withLists(order, rows = []) {
 	return Object.assign({}, order, lists);
 }
 
-export async function withAllEntries({ db }, orders) {
+export async function rowsByOrder(db, orders) {
 	const ids = orders.map(({ id }) => id);
-	const rows = groupBy(await rowsBy(db, "orderEntries", "orderId", ids), (row) => row.orderId);
+	return groupBy(await rowsBy(db, "orderEntries", "orderId", ids), (row) => row.orderId);
+}
+
+export async function withAllEntries({ db }, orders) {
+	const rows = await rowsByOrder(db, orders);
 	return orders.map((order) => withLists(order, rows.get(order.id)));
 }
+
+/** The JSON of `withLists(order, rows)`. */
+export const jsonWithLists = (order, rows) =>
+	jsonWith(
+		order,
+		listsOf(rows).map(([list, texts]) => [list, `[${texts}]`]),
+	);
 
 const entriesOf = (db, orderId) =>
 	db
@@ -72,9 +83,6 @@ export const ANSWER_WITH_ORDER = {
 		const rows = await runPrepared(db, "entries until", [order.id, rev], ([orderId, last]) =>
 			entriesOf(db, orderId).where("rev", "<=", last),
 		);
-		return jsonWith(
-			order,
-			listsOf(rows).map(([list, texts]) => [list, `[${texts}]`]),
-		);
+		return jsonWithLists(order, rows);
 	},
 };

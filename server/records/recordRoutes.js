@@ -1,6 +1,6 @@
 // The four routes that every kind of record has: list, read, create and change.
 import * as z from "zod";
-import { jsonWith } from "../http/json.js";
+import { jsonWith, sendJson } from "../http/json.js";
 import { flag, pageQuery, readPage, whereWords } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
 import { readRecord, requireRecord, rowsOf, saveRecord, toRecord } from "./store.js";
@@ -39,13 +39,12 @@ export function recordRoutes(app, kind, options) {
 		role: readRole,
 		summary: `List each ${kind.noun}, by ${kind.keyField}`,
 		query: pageQuery({ archived: flag.default(false), ...filters }),
-		run(scope, { query }, reply) {
+		async run(scope, { query }, reply) {
 			const rows = rowsOf(scope, kind).where("archived", "=", query.archived ? 1 : 0);
 			const matching = filter(whereWords(rows, "search", query.q), query);
 			if (!kind.listed)
 				return readPage(matching, query, { by: "key", toItem: (row) => toRecord(kind, row) });
-			reply.type("application/json");
-			return shortPage(matching, query, kind.listed);
+			return sendJson(reply, await shortPage(matching, query, kind.listed));
 		},
 	});
 

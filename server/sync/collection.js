@@ -8,10 +8,13 @@ const RECENT_MS = 12 * 3_600_000;
 /** Finished work stays on a device for about a shift. */
 export const recently = () => isoTime(Date.now() - RECENT_MS);
 
+export const changedQuery = (db, table, companyId, since) =>
+	db.selectFrom(table).selectAll().where("companyId", "=", companyId).where("rev", ">", since);
+
 /** The company's rows of a table that changed after the revision `since`. */
 export const changedRows = ({ db, companyId }, table, since) =>
 	runPrepared(db, `changed ${table}`, [companyId, since], ([company, rev]) =>
-		db.selectFrom(table).selectAll().where("companyId", "=", company).where("rev", ">", rev),
+		changedQuery(db, table, company, rev),
 	);
 
 /**

@@ -1,9 +1,7 @@
-// What a device keeps for work without Wi-Fi.
-import { OPEN_STATUSES } from "../../rules/production/order.js";
+// What a device keeps for work without Wi-Fi, beside the orders.
 import { containers } from "../containers/containers.js";
 import { countCollections } from "../counts/collections.js";
 import { pickingCollections } from "../picking/collections.js";
-import { orders } from "../production/orders.js";
 import { putawayCollections } from "../putaway/collections.js";
 import { locations } from "../records/locations.js";
 import { memberships } from "../records/memberships.js";
@@ -11,22 +9,7 @@ import { products } from "../records/products.js";
 import { rowsOf } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { toLine } from "../stock/lines.js";
-import { changedRows, recently, recordCollection } from "./collection.js";
-
-const MOST_FINISHED_ORDERS = 200;
-
-/** The open orders, and those that were finished last. */
-const currentOrders = (query, { db, companyId }) => {
-	const own = db.selectFrom("orders").select("id").where("companyId", "=", companyId);
-	const finished = own
-		.where("status", "in", ["completed", "cancelled"])
-		.where("statusAt", ">", recently())
-		.orderBy("statusAt", "desc")
-		.limit(MOST_FINISHED_ORDERS);
-	const open = own.where("status", "in", OPEN_STATUSES);
-	const ids = open.unionAll(db.selectFrom(finished.as("finished")).select("id"));
-	return query.clearWhere().where("id", "in", ids);
-};
+import { changedRows, recordCollection } from "./collection.js";
 
 const stockLines = {
 	async read(scope, since) {
@@ -52,7 +35,6 @@ export const COLLECTIONS = {
 	containers: recordCollection(containers),
 	stockLines,
 	people,
-	orders: recordCollection(orders, { role: "operator", current: currentOrders, details: true }),
 	...countCollections,
 	...pickingCollections,
 	...putawayCollections,

@@ -3,22 +3,30 @@ import * as z from "zod";
 import * as field from "../../rules/schemas/fields.js";
 import { isoTime } from "../../rules/time.js";
 import { selectIn } from "../db/batches.js";
+import { runPrepared } from "../db/prepared.js";
 import { inSnapshot } from "../db/snapshot.js";
-import { whereEqual } from "../http/pages.js";
+import { jsonWith, sendJson } from "../http/json.js";
 import { permits, readRoute } from "../http/routes.js";
-import { orders } from "../production/orders.js";
 import { registrationAt } from "../production/registrations.js";
-import { rowsOf, toRecord, withDetails } from "../records/store.js";
 import { COLLECTIONS } from "./collections.js";
-
-const MOST_ORDERS = 1000;
+import {
+	changedAnywhere,
+	changedAt,
+	MOST_CHANGED_ORDERS,
+	orderChanges,
+	ordersJson,
+} from "./orders.js";
 
 /** A cursor holds only while the database's history and the user's roles are what they were. */
 const cursorBase = (company, roles) => `${company.epoch}_${roles.join("-")}_`;
 
-function revisionOf(cursor, base, latest) {
-	const rev = cursor?.startsWith(base) ? Number(cursor.slice(base.length)) : NaN;
-	return Number.isSafeInteger(rev) && rev <= latest ? rev : null;
+/** What a device holds by its cursor, or null when it has to start over. */
+function heldBy(cursor, base, latest) {
+	if (!cursor?.startsWith(base)) return null;
+	const [first, second, workCenterId] = cursor.slice(base.length).split("_");
+	const [rev, allOrdersRev] = [Number(first), Number(second)];
+	const isPast = (number) => Number.isSafeInteger(number) && number <= latest;
+	return isPast(rev) && isPast(allOrdersRev) ? { rev, allOrdersRev, workCenterId } : null;
 }
 
 async function bookedAmong({ db, companyId }, clientOpIds) {
@@ -30,55 +38,45 @@ async function bookedAmong({ db, companyId }, clientOpIds) {
 	return rows.map(({ clientOpId }) => clientOpId);
 }
 
-async function readChanges(scope, { cursor, unsure = [] }) {
-	const { db, companyId, userId, roles, timeZone } = scope;
-	const company = await db
-		.selectFrom("companies")
-		.select(["rev", "epoch"])
-		.where("id", "=", companyId)
-		.executeTakeFirstOrThrow();
-	const base = cursorBase(company, roles);
-	const since = revisionOf(cursor, base, company.rev);
-
+async function readCollections(scope, since) {
 	const changes = {};
 	for (const [name, collection] of Object.entries(COLLECTIONS)) {
-		if (since === company.rev || !permits(scope, collection.role)) continue;
-		const rows = await collection.read(scope, since);
+		const rows = permits(scope, collection.role) ? await collection.read(scope, since) : [];
 		if (rows.length > 0) changes[name] = rows;
 	}
-	const now = isoTime();
-	const workCenterId = (await registrationAt(db, userId, now))?.workCenterId ?? null;
-	return {
-		cursor: base + company.rev,
-		rev: company.rev,
-		whole: since === null,
+	return changes;
+}
+
+async function readChanges(scope, { cursor, unsure = [], workCenterId = "" }) {
+	const { db, companyId, userId, roles, timeZone } = scope;
+	const [company] = await runPrepared(db, "company's revision", [companyId], ([id]) =>
+		db.selectFrom("companies").select(["rev", "epoch"]).where("id", "=", id),
+	);
+	const [{ rev }, base, now] = [company, cursorBase(company, roles), isoTime()];
+	const held = heldBy(cursor, base, rev);
+	const changes = held?.rev === rev ? {} : await readCollections(scope, held?.rev ?? null);
+	const { rows, allOrdersRev } = permits(scope, "operator")
+		? await orderChanges(scope, held, rev, workCenterId)
+		: { rows: [], allOrdersRev: rev };
+	const registeredAt = (await registrationAt(db, userId, now))?.workCenterId ?? null;
+	const facts = {
+		cursor: `${base}${rev}_${allOrdersRev}_${workCenterId}`,
+		rev,
+		whole: !held,
 		now,
-		me: { id: "me", userId, roles, timeZone, workCenterId },
+		me: { id: "me", userId, roles, timeZone, workCenterId: registeredAt },
 		booked: await bookedAmong(scope, unsure),
-		changes,
 	};
+	const orders = rows.length > 0 ? [["orders", await ordersJson(scope, rows)]] : [];
+	return jsonWith(facts, [["changes", jsonWith(changes, orders)]]);
 }
 
 async function readOrderChanges(scope, { since, workCenterId }) {
-	const rows = await whereEqual(rowsOf(scope, orders).where("rev", ">", since), { workCenterId })
-		.limit(MOST_ORDERS + 1)
-		.execute();
-	if (rows.length > MOST_ORDERS) return { items: null };
-	return {
-		items: await withDetails(
-			scope,
-			orders,
-			rows.map((row) => toRecord(orders, row)),
-		),
-		rev: rows.reduce((latest, { rev }) => Math.max(latest, rev), since),
-		now: isoTime(),
-	};
+	const rows = await (workCenterId ? changedAt : changedAnywhere)(scope, since, workCenterId);
+	if (rows.length > MOST_CHANGED_ORDERS) return JSON.stringify({ items: null });
+	const rev = rows.reduce((latest, row) => Math.max(latest, row.rev), since);
+	return jsonWith({ rev, now: isoTime() }, [["items", await ordersJson(scope, rows)]]);
 }
-
-const atOneMoment =
-	(read) =>
-	(scope, { query }) =>
-		inSnapshot(scope.db, (db) => read({ ...scope, db }, query));
 
 export function syncRoutes(app) {
 	readRoute(app, {
@@ -86,7 +84,7 @@ export function syncRoutes(app) {
 		role: "operator",
 		summary: "Just the orders that changed after the revision `since`, or null for over 1,000",
 		query: z.object({ since: z.coerce.number().int().min(0), workCenterId: field.id.optional() }),
-		run: atOneMoment(readOrderChanges),
+		run: async (scope, { query }, reply) => sendJson(reply, await readOrderChanges(scope, query)),
 	});
 
 	readRoute(app, {
@@ -94,12 +92,16 @@ export function syncRoutes(app) {
 		summary: "What changed since the cursor, and which of the `unsure` clientOpIds that includes",
 		query: z.object({
 			cursor: field.name.optional(),
+			workCenterId: field.id
+				.optional()
+				.describe("In a busy plant, leaves out the work on orders elsewhere"),
 			unsure: z
 				.string()
 				.transform((text) => text.split(","))
 				.pipe(field.listOf(field.opId, 200))
 				.optional(),
 		}),
-		run: atOneMoment(readChanges),
+		run: async (scope, { query }, reply) =>
+			sendJson(reply, await inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query))),
 	});
 }

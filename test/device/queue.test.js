@@ -95,6 +95,36 @@ test("in a busy plant a hint fetches just the orders, and own work still shows o
 	assert.deepEqual([...fetched], ["/working-set/orders"]);
 });
 
+test("much work at other work centers is fetched only once the user turns to it", async (t) => {
+	const { plant, part, order, handheld } = await atWork(t);
+	const other = await plant.post("/work-centers", { code: "WC-B", name: "Line B" });
+	const [colleague, moved] = [await plant.operator(other), await plant.order()];
+	const rows = Array.from({ length: 60 }, (_, n) => `B${n},WC-B,${part.sku},1`);
+	await csvApi(server, plant).imports("production-orders", [
+		"number,workCenter,sku,plannedQty",
+		...rows,
+	]);
+	handheld.sync.watch([`workCenter:${order.workCenterId}`]);
+	await handheld.settle();
+	const atOther = (status) =>
+		handheld.view.orders.by("workCenter", other.id).filter((held) => held.status === status);
+
+	const orderIds = atOther("released").map(({ id }) => id);
+	await colleague.post("/production-orders/bulk", { action: "accept", orderIds });
+	await plant.patch(moved.path, { workCenterId: other.id });
+	await plant.post(`${order.path}/pause`);
+	await handheld.settle();
+	assert.deepEqual(
+		[handheld.view.orders.get(order.id).status, atOther("released").length],
+		["paused", 61],
+	);
+
+	await handheld.sync.perform("register", { workCenterId: other.id });
+	handheld.sync.watch([`workCenter:${other.id}`]);
+	await handheld.settle();
+	assert.equal(atOther("accepted").length, 60);
+});
+
 test("a clock that is set back never dates an action before what the device has seen", async (t) => {
 	const { order, handheld, deduct } = await atWork(t);
 	handheld.clockErrorMs = -86_400_000;

@@ -1,6 +1,7 @@
 // Keeps the snapshot fresh, at a pace that a busy plant's server and Wi-Fi can bear.
 import { ownerOf, queryKeys } from "../queryKeys.js";
 import { cursorAt, nextSnapshot, withFresherOrders } from "../workingSet/snapshot.js";
+import { meIn } from "../workingSet/view.js";
 import { isUnsure } from "./decisions.js";
 
 const POLL_MS = { withHints: 15_000, without: 3000 };
@@ -23,12 +24,26 @@ export function fetching(
 	{ session, queue, http, device, queryClient, hasHints },
 	{ timers, onTheLine },
 ) {
-	let [waiting, watched, isBehind, areOrdersBehind] = [null, null, false, false];
+	let [waiting, watched, fetchedOnly] = [null, null, null];
+	let [isBehind, areOrdersBehind] = [false, false];
+
+	/** The user's work center, unless the screen or the queue has orders of another one. */
+	function onlyWorkCenter({ view, actions }) {
+		const { workCenterId } = meIn(view);
+		const isElsewhere = (thing) => thing && thing.workCenterId !== workCenterId;
+		const worksElsewhere = ({ touches }) => touches.some((id) => isElsewhere(view.orders.get(id)));
+		return isElsewhere(watched) || actions.some(worksElsewhere) ? null : workCenterId;
+	}
 
 	async function fetchChanges() {
 		const { snapshot, actions } = queue.state();
 		const cursor = cursorAt(snapshot, device.now());
-		const params = { cursor, unsure: idsOf(actions.filter(isUnsure)).join(",") || undefined };
+		fetchedOnly = onlyWorkCenter(queue.state());
+		const params = {
+			cursor,
+			unsure: idsOf(actions.filter(isUnsure)).join(",") || undefined,
+			workCenterId: fetchedOnly,
+		};
 		const answer = await http.get("/working-set", {
 			params,
 			...(!cursor && { timeout: WHOLE_FETCH_TIMEOUT_MS }),
@@ -95,6 +110,8 @@ export function fetching(
 	function watch(topics) {
 		const [topic] = topics.filter((name) => /^(orders$|workCenter:)/.test(name));
 		watched = topic ? { topic, workCenterId: topic.split(":")[1] } : null;
+		// Orders elsewhere may be behind, and only a fetch of all changes brings them up.
+		if (watched && fetchedOnly && watched.workCenterId !== fetchedOnly) timers.cancel("rest");
 	}
 
 	return { refresh, catchUp, watch };
