@@ -1,8 +1,8 @@
 // Builds the HTTP server around an open database.
 import { createRequire } from "node:module";
 import compress from "@fastify/compress";
-import helmet from "@fastify/helmet";
 import Fastify from "fastify";
+import helmet from "helmet";
 import { LIMITS } from "../rules/limits.js";
 import { generalRefusals } from "../rules/refusals/general.js";
 import { sharedCommits } from "./db/sharedCommits.js";
@@ -20,7 +20,7 @@ export const { version } = createRequire(import.meta.url)("../package.json");
 
 const RECEIVE_WITHIN_MS = 5 * 60_000;
 
-const SECURITY_HEADERS = {
+const setSecurityHeaders = helmet({
 	contentSecurityPolicy: {
 		directives: {
 			scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
@@ -29,7 +29,7 @@ const SECURITY_HEADERS = {
 			upgradeInsecureRequests: null,
 		},
 	},
-};
+});
 
 /** Clients that name JSON on every request also do so when they sign out, with no body. */
 function acceptEmptyJson(app) {
@@ -73,7 +73,9 @@ export async function buildApp({
 	drainOnClose(app);
 	keepHouse(app);
 
-	await app.register(helmet, SECURITY_HEADERS);
+	app.addHook("onRequest", (request, reply, done) =>
+		setSecurityHeaders(request.raw, reply.raw, done),
+	);
 	await app.register(compress, {
 		globalDecompression: false,
 		threshold: 16_384,

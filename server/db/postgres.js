@@ -44,4 +44,9 @@ export function postgresDialect(url) {
 
 export const singleConnection = (url) => surviveDrops(new pg.Client(settingsFor(url)));
 
-export const isPostgres = (db) => db.introspection instanceof PostgresIntrospector;
+const dialects = new WeakMap();
+
+export function isPostgres(db) {
+	if (!dialects.has(db)) dialects.set(db, db.introspection instanceof PostgresIntrospector);
+	return dialects.get(db);
+}

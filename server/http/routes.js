@@ -56,7 +56,7 @@ export function openRoute(app, { method = "GET", ...route }) {
 export function readRoute(app, { method = "GET", ...route }) {
 	signedInRoute(app, { method, ...route }, (request, reply) => {
 		if (!permits(request.actor, route.role)) throw generalRefusals.roleMissing(route.role);
-		return route.run({ ...request.actor, db: app.db }, request, reply);
+		return route.run({ db: app.db, ...request.actor }, request, reply);
 	});
 }
 

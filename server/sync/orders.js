@@ -12,7 +12,7 @@ const FEW_CHANGES = 50;
 export const MOST_CHANGED_ORDERS = 1000;
 
 // All the devices at a work center ask for the same change.
-const texts = new LRUCache({ maxSize: 4_000_000, sizeCalculation: (text) => text.length });
+const texts = new LRUCache({ maxSize: 1_000_000, sizeCalculation: (text) => text.length });
 const versionOf = ({ id, rev }) => `${id} ${rev}`;
 
 /** A JSON list of these rows' orders, each with the entries that it had at its row's revision. */
