@@ -24,9 +24,13 @@ export async function openQueue(session, device, onChange) {
 		actions: await stored.load(),
 	};
 
-	function publish(changes) {
+	function keep(changes) {
 		state = { ...state, ...changes };
 		if (!changes.view) state.view = overlay(state.snapshot, state.actions);
+	}
+
+	function publish(changes) {
+		keep(changes);
 		onChange(state);
 	}
 
@@ -83,7 +87,7 @@ export async function openQueue(session, device, onChange) {
 		publish({ actions: [...state.actions, ...adopted] });
 	}
 
-	async function update(key, changesOf) {
+	async function update(key, changesOf, commit) {
 		const before = state.actions.find((action) => action.key === key);
 		const changes = before && changesOf(before);
 		if (!changes) return null;
@@ -94,7 +98,7 @@ export async function openQueue(session, device, onChange) {
 		});
 		const showsAsBefore = (before.status === "failed") === (action.status === "failed");
 		const actions = state.actions.map((other) => (other === before ? action : other));
-		publish({ actions, view: showsAsBefore ? state.view : null });
+		commit({ actions, view: showsAsBefore ? state.view : null });
 		return action;
 	}
 
@@ -129,7 +133,11 @@ export async function openQueue(session, device, onChange) {
 			}),
 
 		/** Changes an action by `changesOf(action)`, unless that gives null. */
-		update: (key, changesOf) => inTurn(() => update(key, changesOf)),
+		update: (key, changesOf) => inTurn(() => update(key, changesOf, publish)),
+
+		/** As `update`, but the change shows only with the next one, or with `show()`. */
+		updateUnseen: (key, changesOf) => inTurn(() => update(key, changesOf, keep)),
+		show: () => onChange(state),
 
 		/** Drops the actions that pass `test`. */
 		discard: (test) => inTurn(() => remove(state.actions.filter(test))),

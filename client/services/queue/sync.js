@@ -7,6 +7,8 @@ import { fetching } from "./fetching.js";
 import { namedTimers } from "./timers.js";
 
 const FETCH_AFTER_SEND_MS = 300;
+/** Drawing each step of a long queue would take ten times as long as sending it. */
+const PROGRESS_EVERY_MS = 1000;
 const NO_FETCHING = { refresh: async () => false, catchUp() {} };
 
 /** What the server skipped in a bulk action, if anything. */
@@ -44,11 +46,12 @@ export function startSync({
 	const fetches = parts.queryClient
 		? fetching({ ...parts, hasHints }, { timers, onTheLine })
 		: NO_FETCHING;
+	const fetchSoon = () => timers.later("fetch", FETCH_AFTER_SEND_MS, fetches.catchUp);
 
 	async function send({ key }) {
 		const countTry = ({ status, attempts }) =>
 			status === "pending" ? { attempts: attempts + 1 } : null;
-		const action = await queue.update(key, countTry);
+		const action = await queue.updateUnseen(key, countTry);
 		if (!action) return;
 		const { path, body, clientOpId, at, originalUserId } = action;
 		let outcome;
@@ -68,8 +71,9 @@ export function startSync({
 			}
 			outcome.status = "failed";
 		}
-		const settled = await queue.update(key, () => outcome);
-		if (settled && (outcome.status === "failed" || outcome.skipped)) onNews(settled);
+		const isNews = outcome.status === "failed" || outcome.skipped;
+		const settled = await (isNews ? queue.update : queue.updateUnseen)(key, () => outcome);
+		if (settled && isNews) onNews(settled);
 	}
 
 	async function sendAll() {
@@ -78,9 +82,12 @@ export function startSync({
 				return timers.later("resend", retryDelay(++failures), drain);
 			}
 			failures = 0;
+			timers.later("progress", PROGRESS_EVERY_MS, queue.show);
 			timers.cancel("fetch");
-			timers.later("fetch", FETCH_AFTER_SEND_MS, fetches.catchUp);
+			fetchSoon();
 		}
+		if (timers.has("progress")) queue.show();
+		timers.cancel("progress");
 	}
 
 	function drain() {
@@ -106,6 +113,9 @@ export function startSync({
 
 	return {
 		...fetches,
+
+		/** Each action sent brings a hint back, so hints wait for a pause in the sending. */
+		catchUp: () => (draining ? fetchSoon() : fetches.catchUp()),
 
 		/** The connection may be back: tries at once, without waiting out the delay. */
 		async wake() {
