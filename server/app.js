@@ -61,6 +61,7 @@ export async function buildApp({
 	app.decorate("db", db);
 	app.decorate("commit", sharedCommits(db));
 	app.decorate("settings", { demo });
+	app.decorate("batchable", []);
 	app.decorate("hints", startHints(app, databaseUrl));
 	app.decorateRequest("actor", null);
 	app.decorateRequest("prepared", null);

@@ -10,6 +10,7 @@ import { putawayRoutes } from "./putaway/routes.js";
 import { catalogueRoutes } from "./records/routes.js";
 import { reportRoutes } from "./reports/routes.js";
 import { stockRoutes } from "./stock/routes.js";
+import { batchRoute } from "./sync/batch.js";
 import { syncRoutes } from "./sync/routes.js";
 import { transferRoutes } from "./transfer/routes.js";
 
@@ -27,4 +28,6 @@ export const FEATURES = [
 	reportRoutes,
 	transferRoutes,
 	syncRoutes,
+	// Last, since it offers the writes of all the others.
+	batchRoute,
 ];

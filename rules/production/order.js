@@ -19,7 +19,8 @@ export const isUnderWay = ({ status }) => status === "running" || status === "pa
 
 /** The order with one more entry, stamped with who acted and when. */
 export function withEntry(order, list, entry, { userId, originalUserId, at }) {
-	if (entry.id && order[list].some(({ id }) => sameText(id, entry.id)))
+	const taken = entry.id?.toLowerCase();
+	if (taken && order[list].some(({ id }) => id?.toLowerCase() === taken))
 		throw generalRefusals.idTaken();
 	const stamped = { userId, at, ...entry, ...(originalUserId && { originalUserId }) };
 	return { ...order, [list]: [...order[list], stamped] };

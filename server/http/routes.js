@@ -60,6 +60,25 @@ export function readRoute(app, { method = "GET", ...route }) {
 	});
 }
 
+/** Gives the `status` and the `json` of a write's answer. */
+async function takeWrite(app, route, request) {
+	const { status = 200 } = route;
+	const allowed = permits(request.actor, route.role);
+	if (allowed) request.prepared = await route.prepare?.(request);
+	if (allowed && route.preview && request.query.dryRun)
+		return { status: 200, json: JSON.stringify(await route.preview(request)) };
+	const outcome = await runOnce(app, request, async (write) => {
+		if (!allowed) throw generalRefusals.roleMissing(route.role);
+		const result = await route.run(write, request);
+		if (!route.answer) return { status, result };
+		const minimal = request.headers.prefer === "return=minimal";
+		return { status, result: minimal ? {} : await route.answer(write, result) };
+	});
+	const isPartial = route.fillIn && outcome.status < 300 && outcome.result !== "{}";
+	const json = isPartial ? await route.fillIn(app.db, JSON.parse(outcome.result)) : outcome.result;
+	return { status: outcome.status, json };
+}
+
 /**
  * A write that happens once per `clientOpId`, in one transaction. See `runOnce` for `write`.
  *
@@ -71,25 +90,16 @@ export function readRoute(app, { method = "GET", ...route }) {
  *   `Prefer: return=minimal` gets `{}` instead.
  * - `fillIn(db, answer)`: gives the JSON of an answer with what is too long to store with each one.
  */
-export function writeRoute(app, { method = "POST", status = 200, ...route }) {
+export function writeRoute(app, { method = "POST", ...route }) {
 	const input = route.query
 		? { query: z.object({ ...envelope, ...route.query }) }
 		: { body: z.object({ ...envelope, ...route.body }) };
-	signedInRoute(app, { ...route, method, ...input }, async (request, reply) => {
-		const allowed = permits(request.actor, route.role);
-		if (allowed) request.prepared = await route.prepare?.(request);
-		if (allowed && route.preview && request.query.dryRun) return route.preview(request);
-		const outcome = await runOnce(app, request, async (write) => {
-			if (!allowed) throw generalRefusals.roleMissing(route.role);
-			const result = await route.run(write, request);
-			if (!route.answer) return { status, result };
-			const minimal = request.headers.prefer === "return=minimal";
-			return { status, result: minimal ? {} : await route.answer(write, result) };
-		});
-		const isPartial = route.fillIn && outcome.status < 300 && outcome.result !== "{}";
-		const json = isPartial
-			? await route.fillIn(app.db, JSON.parse(outcome.result))
-			: outcome.result;
-		return sendJson(reply.code(outcome.status), json);
+	const declared = { ...route, method, ...input };
+	const take = (request) => takeWrite(app, route, request);
+	signedInRoute(app, declared, async (request, reply) => {
+		const { status, json } = await take(request);
+		return sendJson(reply.code(status), json);
 	});
+	if (method === "POST" && input.body && !route.prepare)
+		app.batchable.push({ url: route.path, schema: schemaOf(declared), take });
 }

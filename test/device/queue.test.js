@@ -44,6 +44,36 @@ test("2,000 queued actions survive a restart, and drain in order", async (t) => 
 	);
 });
 
+test("in a batch, a refusal holds back only what depends on it, and a lost reply books once", async (t) => {
+	const { plant, member, part, order, place, handheld, deduct } = await atWork(t);
+	const other = await plant.runningOrder(member);
+	await handheld.settle();
+	handheld.fateOf = () => "lost";
+	for (const qty of [1, 2, 3, 900_000, 4]) await deduct({ qty });
+	await handheld.sync.perform("step", { orderId: other.id, step: "pause" });
+	await member.post(`${order.path}/component-uses`, { ...place, qty: 500_000 });
+	const sent = [];
+	handheld.fateOf = ({ method, url }) => (method === "post" && sent.push(url), "delivered");
+	await until(() => handheld.unsynced[0].lastError);
+	await handheld.sync.wake();
+	assert.deepEqual(sent, [`${order.path}/component-uses`, "/batch", `${other.path}/pause`]);
+	assert.deepEqual(
+		handheld.unsynced.map(({ status, attempts }) => [status, attempts]),
+		[
+			["failed", 1],
+			["pending", 0],
+		],
+	);
+
+	await deduct({ qty: 5 });
+	handheld.fateOf = ({ url }) => (url === "/batch" ? "replyLost" : "lost");
+	await handheld.sync.discard(handheld.unsynced[0].key);
+	await until(() => handheld.unsynced[0].lastError);
+	assert.equal(await plant.balance(part), 500_000 - 15);
+	await handheld.settle();
+	assert.deepEqual([await plant.balance(part), handheld.unsynced], [500_000 - 15, []]);
+});
+
 test("an action whose reply was lost shows once, also after a fetch and a restart", async (t) => {
 	const { plant, part, handheld, deduct, shownStock } = await atWork(t);
 	handheld.fateOf = ({ method }) => (method === "post" ? "replyLost" : "delivered");

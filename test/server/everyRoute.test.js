@@ -21,7 +21,7 @@ const OPEN_ROUTES = [
 
 /** The first rule that matches names the role. They are stated here, apart from the routes' own. */
 const ROLE_RULES = [
-	[/^POST \/auth\/(sign-out|password)$/, "any"],
+	[/^POST \/(auth\/sign-out|auth\/password|batch)$/, "any"],
 	[/^GET \/(products|locations|containers|work-centers|stock-lines|working-set)(\/{id})?$/, "any"],
 	[/^POST \/registrations$|^GET \/working-set\/orders$/, "operator"],
 	[/^(PATCH |POST \/[\w-]+$)|\/cancel$/, "supervisor"],

@@ -1,6 +1,7 @@
 // What the write wrapper and the ledger promise for every route.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { LIMITS } from "../../rules/limits.js";
 import { isoTime } from "../../rules/time.js";
 import { apiClient } from "../support/api.js";
 import { createPlant } from "../support/plant.js";
@@ -25,6 +26,38 @@ test("a repeated clientOpId replays the first answer and books nothing more", as
 	assert.equal(await plant.balance(part), 7);
 	assert.equal((await operator.refusal(path, { ...sent, qty: 4 }))[0], 422);
 	assert.equal((await plant.refusal(path, sent))[0], 422);
+});
+
+test("a batch takes writes in order, stops at a refusal, and replays as each would alone", async () => {
+	const { part, path, body } = await deduction(10);
+	const writes = [3, 4, 5, 1].map((qty) => ({
+		path,
+		body: { ...body, qty, clientOpId: `in-batch-${qty}` },
+	}));
+	const alone = await operator.send("POST", path, writes[0].body);
+	const { answers } = await operator.post("/batch", { writes });
+	assert.deepEqual(answers, [
+		alone,
+		await operator.send("POST", path, writes[1].body),
+		await operator.send("POST", path, writes[2].body),
+	]);
+	assert.ok(answers[2].status >= 400);
+	assert.equal(await plant.balance(part), 3);
+});
+
+test("a batch opens no door that is shut to a single write", async () => {
+	const { part, path, body } = await deduction(10);
+	const write = { path, body: { ...body, qty: 1, clientOpId: "shut-door" } };
+	const statusOf = async (sender, sent) =>
+		(await sender.post("/batch", { writes: [sent] })).answers[0].status;
+	assert.equal(await statusOf(await plant.member("picker"), write), 403);
+	assert.equal(await statusOf(await createPlant(server), write), 404);
+	assert.equal(await statusOf(operator, { path, body: { ...write.body, qty: "1" } }), 400);
+	for (const other of ["/batch", "/auth/sign-in", "/auth/password", "/imports/products"])
+		assert.equal(await statusOf(plant, { ...write, path: other }), 404);
+	const tooMany = Array(LIMITS.batchWrites + 1).fill(write);
+	assert.equal((await operator.refusal("/batch", { writes: tooMany }))[0], 400);
+	assert.equal(await plant.balance(part), 10);
 });
 
 test("a replay shows the order as it was, whatever was added or undone since", async () => {

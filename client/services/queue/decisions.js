@@ -3,6 +3,7 @@
 // An action's status is "pending" (to be sent), "booked" (until a saved snapshot includes it),
 // "failed" (refused: Retry or Discard) or "aside" (its outcome is unknown, and it waits for Retry).
 // A booked bulk action keeps its `skipped` list until the user has seen it.
+import { LIMITS } from "../../../rules/limits.js";
 
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 15_000;
@@ -40,11 +41,21 @@ function* withHolds(actions, blocks) {
 	}
 }
 
-/** The first pending action that shares nothing with an earlier stuck or held one. */
-export function nextToSend(actions) {
-	for (const { action, held } of withHolds(actions, holdsOthers)) if (!held) return action;
-	return null;
+/** The first pending actions that share nothing with an earlier stuck or held one. */
+function sendable(actions, most) {
+	const free = [];
+	for (const { action, held } of withHolds(actions, holdsOthers)) {
+		if (!held) free.push(action);
+		if (free.length === most) break;
+	}
+	return free;
 }
+
+export const nextToSend = (actions) => sendable(actions, 1)[0] ?? null;
+
+/** After a try without an answer, actions go one by one, so that a fault shows on its own action. */
+export const nextBatch = (actions) =>
+	sendable(actions, actions.some(isUnsure) ? 1 : LIMITS.batchWrites);
 
 /** The pending actions that wait for a stuck one, or for the one given. */
 export function heldBack(actions, by) {

@@ -2,17 +2,15 @@
 // unanswered actions it includes, so an action can never show twice.
 import { Refusal } from "../../../rules/refusal.js";
 import { oneAtATime } from "../oneAtATime.js";
-import { isRefusedForGood, isStuck, nextToSend, retried, retryDelay } from "./decisions.js";
+import { isStuck, nextToSend, retried, retryDelay } from "./decisions.js";
 import { fetching } from "./fetching.js";
+import { sendNext } from "./sending.js";
 import { namedTimers } from "./timers.js";
 
 const FETCH_AFTER_SEND_MS = 300;
 /** Drawing each step of a long queue would take ten times as long as sending it. */
 const PROGRESS_EVERY_MS = 1000;
 const NO_FETCHING = { refresh: async () => false, catchUp() {} };
-
-/** What the server skipped in a bulk action, if anything. */
-const skippedIn = (answer) => (answer.skipped?.length > 0 ? answer.skipped : undefined);
 
 /**
  * `onOnline(isOnline)` follows the connection, and `onNews(action)` hears of an action that the
@@ -25,7 +23,7 @@ export function startSync({
 	hasHints = () => true,
 	...parts
 }) {
-	const { queue, http } = parts;
+	const { queue } = parts;
 	const inTurn = oneAtATime();
 	const timers = namedTimers();
 	let [stopped, draining, failures] = [false, null, 0];
@@ -48,37 +46,9 @@ export function startSync({
 		: NO_FETCHING;
 	const fetchSoon = () => timers.later("fetch", FETCH_AFTER_SEND_MS, fetches.catchUp);
 
-	async function send({ key }) {
-		const countTry = ({ status, attempts }) =>
-			status === "pending" ? { attempts: attempts + 1 } : null;
-		const action = await queue.updateUnseen(key, countTry);
-		if (!action) return;
-		const { path, body, clientOpId, at, originalUserId } = action;
-		let outcome;
-		try {
-			const headers = { prefer: "return=minimal" };
-			const answer = await http.post(
-				path,
-				{ ...body, clientOpId, at, originalUserId },
-				{ headers },
-			);
-			outcome = { status: "booked", lastError: null, skipped: skippedIn(answer) };
-		} catch (error) {
-			outcome = { lastError: error.message, lastStatus: error.status, lastCode: error.code };
-			if (!isRefusedForGood(error)) {
-				await queue.update(key, () => outcome);
-				throw error;
-			}
-			outcome.status = "failed";
-		}
-		const isNews = outcome.status === "failed" || outcome.skipped;
-		const settled = await (isNews ? queue.update : queue.updateUnseen)(key, () => outcome);
-		if (settled && isNews) onNews(settled);
-	}
-
 	async function sendAll() {
-		for (let next; !stopped && (next = nextToSend(queue.state().actions));) {
-			if (!(await onTheLine(() => send(next)))) {
+		while (!stopped && nextToSend(queue.state().actions)) {
+			if (!(await onTheLine(() => sendNext(parts, onNews)))) {
 				return timers.later("resend", retryDelay(++failures), drain);
 			}
 			failures = 0;

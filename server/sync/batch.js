@@ -1,0 +1,54 @@
+// Takes several writes in one request, so that a long queue does not cost a round trip for each.
+import * as z from "zod";
+import { LIMITS } from "../../rules/limits.js";
+import { Refusal } from "../../rules/refusal.js";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import * as field from "../../rules/schemas/fields.js";
+import { actorOfToken, bearerToken } from "../auth/tokens.js";
+import { jsonWith, sendJson } from "../http/json.js";
+import { readRoute } from "../http/routes.js";
+import { parseInput } from "../http/validation.js";
+
+const write = z.object({ path: field.name, body: z.looseObject({}) });
+
+const patternOf = (url) => new RegExp(`^${url.replace(/:(\w+)/g, "(?<$1>[\\w-]+)")}$`);
+
+/** Gives the `status` and the `json` that the write would have got alone. */
+async function take(routes, { path, body }, sender) {
+	try {
+		const route = routes.find(({ pattern }) => pattern.test(path));
+		if (!route) throw generalRefusals.notFound("Route");
+		const { url, schema, pattern } = route;
+		return await route.take({
+			...sender,
+			method: "POST",
+			routeOptions: { url },
+			params: schema.params ? parseInput(schema.params, pattern.exec(path).groups) : {},
+			body: parseInput(schema.body, body),
+		});
+	} catch (error) {
+		if (!(error instanceof Refusal)) throw error;
+		return { status: error.status, json: JSON.stringify(error) };
+	}
+}
+
+export function batchRoute(app) {
+	const routes = app.batchable.map((route) => ({ ...route, pattern: patternOf(route.url) }));
+	readRoute(app, {
+		method: "POST",
+		path: "/batch",
+		summary: "Take POST writes in order, each as if sent alone, and stop after the first refusal",
+		body: z.object({ writes: field.listOf(write, LIMITS.batchWrites) }),
+		async run(_scope, request, reply) {
+			const answers = [];
+			for (const sent of request.body.writes) {
+				// A role or a token may be withdrawn between two writes.
+				const actor = await actorOfToken(app.db, bearerToken(request));
+				const { status, json } = await take(routes, sent, { actor, headers: request.headers });
+				answers.push(jsonWith({ status }, [["body", json]]));
+				if (status >= 400) break;
+			}
+			return sendJson(reply, `{"answers":[${answers.join(",")}]}`);
+		},
+	});
+}
