@@ -90,7 +90,7 @@ test("a conflict holds back Complete, until Retry goes through", async ({
 	await worker.tap("Discard");
 	await expect(worker.page.getByRole("dialog")).toContainText(`Complete ${order.number}`);
 	await worker.tap("Keep");
-	await Promise.all([worker.page.waitForResponse(/component-uses$/), worker.tap("Retry")]);
+	await Promise.all([worker.page.waitForResponse(/batch$/), worker.tap("Retry")]);
 	await worker.sees("Failed");
 	await expect(worker.page.getByRole("alert")).toHaveCount(0);
 	expect(await movements()).toEqual([]);
