@@ -1,12 +1,12 @@
 // A centred card on a dark scrim. Render it only while it is open.
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles } from "../../hooks/useLook";
 import { LayerDepth, useScanLayer } from "../../hooks/useScanLayer";
 import { clearError } from "../../src/stores/noticeStore";
 import { ScanDock } from "../scanning";
-import { IconButton, Stack, Txt } from "../ui";
+import { Box, IconButton, Stack, Txt } from "../ui";
 
 /**
  * `scan`, `footer` and `list` are as on a Screen. A dialog on top of this one goes among its
@@ -32,7 +32,7 @@ export default function Dialog({ title, subtitle, onClose, scan, footer, list, w
 		>
 			<LayerDepth value={depth}>
 				<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-					<View style={[styles.card, margins, wide && styles.wide, list && styles.tall]}>
+					<Box style={[styles.card, margins, wide && styles.wide, list && styles.tall]}>
 						<Stack row style={styles.head}>
 							<Stack grow gap="none">
 								<Txt role="heading" bold size="title" lines={2}>
@@ -47,7 +47,7 @@ export default function Dialog({ title, subtitle, onClose, scan, footer, list, w
 							<IconButton icon="close" label="Close" onPress={close} />
 						</Stack>
 						{list ? (
-							<View style={styles.list}>{children}</View>
+							<Box style={styles.list}>{children}</Box>
 						) : (
 							<ScrollView
 								keyboardShouldPersistTaps="handled"
@@ -60,7 +60,7 @@ export default function Dialog({ title, subtitle, onClose, scan, footer, list, w
 						<ScanDock scan={scan} inFront={inFront} style={styles.foot}>
 							{footer}
 						</ScanDock>
-					</View>
+					</Box>
 				</KeyboardAvoidingView>
 			</LayerDepth>
 		</Modal>

@@ -1,12 +1,13 @@
 // A screen's header: the way back or an amber icon, the title, and icon actions.
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useIsTablet } from "../../hooks/useLook";
 import { Icon, IconButton, Pill, Stack, Txt } from "../ui";
 import SyncBadge from "./SyncBadge";
 
 /** `onBack` replaces going back, and `root` hides it. */
-export default function Header({ icon, title, subtitle, count, actions, root, onBack }) {
+function Header({ icon, title, subtitle, count, actions, root, onBack }) {
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const roomy = useIsTablet() || root;
@@ -34,6 +35,8 @@ export default function Header({ icon, title, subtitle, count, actions, root, on
 		</Stack>
 	);
 }
+
+export default memo(Header);
 
 const useStyles = themedStyles(({ colors }) => ({
 	header: {

@@ -1,11 +1,11 @@
 // The virtualized cards of the order list.
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
 import { useLineHeights } from "../../hooks/useLook";
 import { useOpenOrder } from "../../hooks/useProductionScans";
 import { useView } from "../../hooks/useWork";
-import { Button, Empty, List } from "../ui";
+import { Box, Button, Empty, List } from "../ui";
 import DragStrip from "./DragStrip";
 import OrderCard, { orderCardHeight } from "./OrderCard";
 
@@ -34,7 +34,7 @@ export default function OrderCards({ list, selection, openId }) {
 	const pitch = height + SPACE.sm;
 
 	const card = ({ item: order }) => (
-		<View style={styles.slot}>
+		<Box style={styles.slot}>
 			<OrderCard
 				order={order}
 				product={products.get(order.productId)}
@@ -46,11 +46,11 @@ export default function OrderCards({ list, selection, openId }) {
 				onOpen={open}
 				onMark={selection.mark}
 			/>
-		</View>
+		</Box>
 	);
 
 	return (
-		<View style={styles.frame}>
+		<Box style={styles.frame}>
 			<List
 				rows
 				data={rows}
@@ -83,7 +83,7 @@ export default function OrderCards({ list, selection, openId }) {
 					style={styles.floating}
 				/>
 			)}
-		</View>
+		</Box>
 	);
 }
 

@@ -1,5 +1,5 @@
 // All the sections of one order.
-import { memo, useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
@@ -46,8 +46,7 @@ function CancelButton({ order }) {
 	);
 }
 
-/** `titled` adds the number, where the header does not show it. */
-function OrderPane({ order, titled, onChooseComponent, onWeighOutput }) {
+const Sections = memo(function Sections({ order, titled, onChooseComponent, onWeighOutput }) {
 	const product = useView((view) => view.products.get(order.productId));
 	const mayBeCut =
 		order.number.length > FITS_HEADER.number || product.name.length > FITS_HEADER.name;
@@ -87,9 +86,16 @@ function OrderPane({ order, titled, onChooseComponent, onWeighOutput }) {
 			</AfterPaint>
 		</ScrollView>
 	);
-}
+});
 
-export default memo(OrderPane);
+/**
+ * `titled` adds the number, where the header does not show it. While `covered` by a dialog, the
+ * pane shows a change after the dialog has.
+ */
+export default function OrderPane({ order, covered, ...rest }) {
+	const earlier = useDeferredValue(order);
+	return <Sections order={covered ? earlier : order} {...rest} />;
+}
 
 const styles = StyleSheet.create({
 	pane: { flex: 1 },

@@ -111,6 +111,7 @@ export default function OrdersScreen({ navigation, route }) {
 						key={id}
 						order={order}
 						titled={isSplit}
+						covered={Boolean(weighing.task)}
 						onChooseComponent={weighing.chooseProduct}
 						onWeighOutput={weighing.weighOutput}
 					/>

@@ -1,9 +1,10 @@
 // A button: filled with a gradient when it has a `fill`, and quiet otherwise.
 import { LinearGradient } from "expo-linear-gradient";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
 import Icon from "./Icon";
+import { Box } from "./still";
 import Touch from "./Touch";
 import Txt from "./Txt";
 
@@ -40,7 +41,7 @@ export default function Button({
 			style={[styles.button, main && styles.main, grow && styles.grow, why && styles.off, style]}
 		>
 			{filled && <LinearGradient colors={colors.fills[fill]} style={StyleSheet.absoluteFill} />}
-			<View style={styles.face}>
+			<Box style={styles.face}>
 				{busy ? (
 					<ActivityIndicator color={filled ? colors.onFill : colors.text} />
 				) : (
@@ -49,7 +50,7 @@ export default function Button({
 				<Txt bold center size={main ? "strong" : "body"} tone={ink} style={styles.title}>
 					{keptTogether(title)}
 				</Txt>
-			</View>
+			</Box>
 			{Boolean(why) && (
 				<Txt center size="small" tone="soft">
 					{why}

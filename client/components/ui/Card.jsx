@@ -1,7 +1,7 @@
 // A rounded card, with a strip in a state's `tone` on top. With `onPress` it is a button.
-import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
+import { Box } from "./still";
 import Touch from "./Touch";
 
 /**
@@ -11,7 +11,7 @@ import Touch from "./Touch";
 export default function Card({ tone, selected, current, flush, style, children, ...press }) {
 	const styles = useStyles();
 	const { colors } = useLook();
-	const Frame = press.onPress ? Touch : View;
+	const Frame = press.onPress ? Touch : Box;
 	return (
 		<Frame
 			style={[
@@ -23,7 +23,7 @@ export default function Card({ tone, selected, current, flush, style, children, 
 			]}
 			{...press}
 		>
-			{tone && <View style={[styles.strip, { backgroundColor: colors.tones[tone].ink }]} />}
+			{tone && <Box style={[styles.strip, { backgroundColor: colors.tones[tone].ink }]} />}
 			{children}
 		</Frame>
 	);

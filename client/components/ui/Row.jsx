@@ -1,9 +1,9 @@
 // One row of a card or a list: an icon, a title over a detail, and something on the right.
-import { View } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
+import { Box } from "./still";
 import Touch from "./Touch";
 import Txt from "./Txt";
 
@@ -26,7 +26,7 @@ export default function Row({
 }) {
 	const styles = useStyles();
 	const isCheck = checked !== undefined;
-	const Frame = onPress ? Touch : View;
+	const Frame = onPress ? Touch : Box;
 	const press = onPress && {
 		onPress,
 		onLongPress,

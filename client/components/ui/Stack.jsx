@@ -1,7 +1,8 @@
 // Children in a column or a row, with a gap from the spacing scale.
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { stylesFor } from "../../hooks/useLook";
+import { Box } from "./still";
 
 export default function Stack({ row, wrap, grow, gap = "sm", align, style, ...rest }) {
 	const own = [
@@ -11,7 +12,7 @@ export default function Stack({ row, wrap, grow, gap = "sm", align, style, ...re
 		gaps[gap],
 		aligns[align],
 	];
-	return <View style={[...own, style]} {...rest} />;
+	return <Box style={[...own, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,14 @@
 // Text in the theme's sizes and colours.
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet } from "react-native";
 import { LARGEST_FONT_SCALE, LINE_HEIGHT } from "../../constants/theme";
 import { stylesFor, themedStyles } from "../../hooks/useLook";
+import { Words } from "./still";
 
 /** `tone` is "text", "soft", "accent", "onFill", or a state's tone such as "emerald". */
 export default function Txt({ size = "body", tone = "text", bold, center, lines, style, ...rest }) {
 	const themed = useStyles();
 	return (
-		<Text
+		<Words
 			numberOfLines={lines}
 			maxFontSizeMultiplier={LARGEST_FONT_SCALE}
 			style={[themed[size], themed[tone], bold && styles.bold, center && styles.center, style]}

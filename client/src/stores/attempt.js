@@ -26,15 +26,22 @@ function dataAge() {
 		: "Offline, with no data yet";
 }
 
+/** A job that saves nothing is accepted at once, so that the beep comes before the drawing. */
+function run(job) {
+	const announce = (result) => accept(typeof result === "string" ? result : null);
+	const result = job(currentView());
+	return result?.then ? result.then(announce) : announce(result);
+}
+
 /** A stale cache must not refuse good work, so such a refusal first asks the server. */
 async function runOnFreshData(job, notes) {
 	try {
-		return await job(currentView());
+		return await run(job);
 	} catch (error) {
 		const { sync, online } = useWorkStore.getState();
 		if (!error.stale || !sync) throw error;
 		if (online) showNotice({ tone: "info", text: "Checking with the server…" });
-		if (online && (await refreshed(sync))) return job(currentView());
+		if (online && (await refreshed(sync))) return run(job);
 		notes.push(dataAge());
 		throw error;
 	}
@@ -47,8 +54,7 @@ async function runOnFreshData(job, notes) {
 export async function attempt(job) {
 	const notes = [];
 	try {
-		const result = await runOnFreshData(job, notes);
-		accept(typeof result === "string" ? result : null);
+		await runOnFreshData(job, notes);
 		return true;
 	} catch (error) {
 		if (!(error instanceof Refusal)) console.error(error);
