@@ -5,6 +5,7 @@ import { productionOrderSchema } from "../../rules/schemas/records.js";
 import { whereEqual } from "../http/pages.js";
 import { statusFilter } from "../records/documents.js";
 import { recordRoutes } from "../records/recordRoutes.js";
+import { rowsOf } from "../records/store.js";
 import { componentRoutes } from "./components.js";
 import { lotTraceRoutes } from "./lotTrace.js";
 import { orders } from "./orders.js";
@@ -14,14 +15,25 @@ import { stepRoutes } from "./steps.js";
 
 const byStatus = statusFilter(ORDER_STATUSES);
 
+/** Open orders are set apart first. SQLite would walk years of completed ones to avoid a sort. */
+function rowsWithStatus(scope, kind, { status }) {
+	const rows = byStatus.filter(rowsOf(scope, kind), { status });
+	if (!status || status.includes("completed")) return rows;
+	const apart = (name) => name("few").materialized();
+	return scope.db
+		.with(apart, () => rows)
+		.selectFrom("few")
+		.selectAll();
+}
+
 export function productionRoutes(app) {
 	recordRoutes(app, orders, {
 		path: "/production-orders",
 		schema: productionOrderSchema,
 		readRole: "operator",
 		filters: { workCenterId: field.id.optional(), ...byStatus.filters },
-		filter: (query, { workCenterId, status }) =>
-			whereEqual(byStatus.filter(query, { status }), { workCenterId }),
+		source: rowsWithStatus,
+		filter: (query, { workCenterId }) => whereEqual(query, { workCenterId }),
 	});
 	registrationRoutes(app);
 	stepRoutes(app);

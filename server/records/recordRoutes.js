@@ -20,10 +20,12 @@ async function shortPage(rows, query, listed) {
 /**
  * `schema` is the record's zod object, and `readRole` who may read (every member by default).
  * `filters` are the list's extra query fields, which `filter(query, values)` applies.
+ * `source(scope, kind, values)` gives the rows that the list starts from.
  * `detailQuery` are those of GET by id. `prepare(request)` gives fields that are slow to work out.
  */
 export function recordRoutes(app, kind, options) {
 	const { path, schema, readRole, filters, filter = (query) => query, detailQuery } = options;
+	const { source = rowsOf } = options;
 	const fieldsOf = ({ body: { clientOpId, at, originalUserId, ...fields }, prepared }) => ({
 		...fields,
 		...prepared,
@@ -40,7 +42,7 @@ export function recordRoutes(app, kind, options) {
 		summary: `List each ${kind.noun}, by ${kind.keyField}`,
 		query: pageQuery({ archived: flag.default(false), ...filters }),
 		async run(scope, { query }, reply) {
-			const rows = rowsOf(scope, kind).where("archived", "=", query.archived ? 1 : 0);
+			const rows = source(scope, kind, query).where("archived", "=", query.archived ? 1 : 0);
 			const matching = filter(whereWords(rows, "search", query.q), query);
 			if (!kind.listed)
 				return readPage(matching, query, { by: "key", toItem: (row) => toRecord(kind, row) });

@@ -164,3 +164,28 @@ test("a bulk action changes what it can, and lists the rest with reasons", async
 	assert.deepEqual([ended.done, ended.skipped[0].id], [[accepted.id], running.id]);
 	assert.equal(await stockOf(accepted), 7);
 });
+
+test("the list narrows by status and work center, a page at a time", async () => {
+	const own = await createPlant(server);
+	const [worker, other] = [
+		await own.operator(),
+		await own.post("/work-centers", { code: "B", name: "B" }),
+	];
+	await own.order({ number: "MO-0", workCenterId: other.id });
+	const stepsOf = { "MO-3": [], "MO-1": ["accept"], "MO-2": ["accept", "start", "complete"] };
+	for (const [number, steps] of Object.entries(stepsOf)) {
+		const { path } = await own.order({ number, outputLocationId: own.shelf.id });
+		for (const step of steps)
+			await worker.post(`${path}/${step}`, step === "complete" ? { producedQty: 1 } : {});
+	}
+	async function page(query) {
+		const { items, nextCursor } = await worker.get(`/production-orders?${query}`);
+		return { numbers: items.map(({ number }) => number), nextCursor };
+	}
+	const open = "status=released,accepted&limit=2";
+	const first = await page(open);
+	assert.deepEqual(first.numbers, ["MO-0", "MO-1"]);
+	assert.deepEqual((await page(`${open}&cursor=${first.nextCursor}`)).numbers, ["MO-3"]);
+	assert.deepEqual((await page(`${open}&workCenterId=${other.id}`)).numbers, ["MO-0"]);
+	assert.deepEqual((await page("status=accepted,completed")).numbers, ["MO-1", "MO-2"]);
+});
