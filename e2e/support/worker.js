@@ -4,7 +4,8 @@ import { PASSWORD } from "../../test/support/plant.js";
 
 const KEY_NAMES = { ".": "Decimal point" };
 
-export function workerAt(page, server) {
+/** `pressMs` is how long a finger stays down. */
+export function workerAt(page, server, { pressMs = 0 } = {}) {
 	const steps = { scans: 0, taps: 0 };
 
 	/** The dialog in front, or else the page. */
@@ -35,7 +36,7 @@ export function workerAt(page, server) {
 		/** Taps a button by its name, a pattern or a locator. */
 		async tap(target) {
 			steps.taps++;
-			await (target.click ? target : worker.button(target)).click();
+			await (target.click ? target : worker.button(target)).click({ delay: pressMs });
 		},
 
 		/** Types a number on the keypad. Its digits do not count as taps. */
