@@ -20,5 +20,7 @@ export function useScanLayer(scan, active = true) {
 		() => (active ? addLayer({ id, depth, scan: latest }) : undefined),
 		[active, id, depth],
 	);
-	return { depth, inFront: useScanStore((store) => topLayer(store)?.id === id) };
+	return { depth, id };
 }
+
+export const useIsInFront = (layerId) => useScanStore((store) => topLayer(store)?.id === layerId);

@@ -41,9 +41,13 @@ export function useLiveTopics(...topics) {
 	const hints = useWorkStore((work) => work.hints);
 	const wanted = topics.join(" ");
 	useEffect(() => {
-		if (!focused || !hints) return;
+		if (!focused || !hints) return undefined;
 		const { sync } = useWorkStore.getState();
-		for (const watcher of [hints, sync]) watcher.watch(["catalogue", ...wanted.split(" ")]);
-		sync.catchUp();
+		// A timer, so that the screen is drawn before any request is made.
+		const timer = setTimeout(() => {
+			for (const watcher of [hints, sync]) watcher.watch(["catalogue", ...wanted.split(" ")]);
+			sync.catchUp();
+		});
+		return () => clearTimeout(timer);
 	}, [focused, hints, wanted]);
 }

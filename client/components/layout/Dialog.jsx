@@ -15,7 +15,7 @@ import { Box, IconButton, Stack, Txt } from "../ui";
 export default function Dialog({ title, subtitle, onClose, scan, footer, list, wide, children }) {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
-	const { depth, inFront } = useScanLayer(scan);
+	const { depth, id } = useScanLayer(scan);
 	const margins = { marginTop: insets.top + SPACE.sm, marginBottom: insets.bottom + SPACE.sm };
 	function close() {
 		clearError();
@@ -57,7 +57,7 @@ export default function Dialog({ title, subtitle, onClose, scan, footer, list, w
 								{children}
 							</ScrollView>
 						)}
-						<ScanDock scan={scan} inFront={inFront} style={styles.foot}>
+						<ScanDock scan={scan} layerId={id} style={styles.foot}>
 							{footer}
 						</ScanDock>
 					</Box>

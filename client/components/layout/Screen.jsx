@@ -15,7 +15,7 @@ import Header from "./Header";
  */
 export default function Screen({ scan, footer, list, centered, children, ...header }) {
 	const styles = useStyles();
-	const { depth, inFront } = useScanLayer(scan, useIsFocused());
+	const { depth, id } = useScanLayer(scan, useIsFocused());
 	return (
 		<LayerDepth value={depth}>
 			<SafeAreaView style={styles.page}>
@@ -31,7 +31,7 @@ export default function Screen({ scan, footer, list, centered, children, ...head
 							{children}
 						</ScrollView>
 					)}
-					<ScanDock scan={scan} inFront={inFront} style={styles.foot}>
+					<ScanDock scan={scan} layerId={id} style={styles.foot}>
 						{footer}
 					</ScanDock>
 				</KeyboardAvoidingView>

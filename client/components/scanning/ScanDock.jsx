@@ -1,11 +1,13 @@
 // The foot of a screen or a dialog: the last result, what to scan next, and the main actions.
 import { useState } from "react";
+import { useIsInFront } from "../../hooks/useScanLayer";
 import { outdatedNotice, useNoticeStore } from "../../src/stores/noticeStore";
 import { Banner, Button, Stack } from "../ui";
 import ScanBar from "./ScanBar";
 import Wedge from "./Wedge";
 
-export default function ScanDock({ scan, inFront, style, children }) {
+export default function ScanDock({ scan, layerId, style, children }) {
+	const inFront = useIsInFront(layerId);
 	const [outdated] = useState(outdatedNotice);
 	const notice = useNoticeStore(({ notice }) => (inFront && notice !== outdated ? notice : null));
 	const wedge = inFront && <Wedge />;
