@@ -52,7 +52,7 @@ export function countRoutes(app) {
 		path: "/counts",
 		schema: countSchema,
 		readRole: "counter",
-		...statusFilter(["open", "posted"]),
+		...statusFilter(["open", "posted"], "posted"),
 		detailQuery: { lines: z.enum(["all", "review"]).optional() },
 	});
 	const givesItsResult = { role: "counter", answer: (_write, result) => result };

@@ -101,7 +101,7 @@ export function pickingRoutes(app) {
 		path: "/pick-orders",
 		schema: pickOrderSchema,
 		readRole: "picker",
-		...statusFilter(["open", "in_progress", "done"]),
+		...statusFilter(["open", "in_progress", "done"], "done"),
 		detailQuery: {
 			rule: z.enum(Object.keys(LOT_ORDERS)).optional(),
 			zone: field.text(200).optional(),

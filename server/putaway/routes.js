@@ -51,7 +51,7 @@ export function putawayRoutes(app) {
 		path: "/receipts",
 		schema: receiptSchema,
 		readRole: "handler",
-		...statusFilter(["pending", "stored"]),
+		...statusFilter(["pending", "stored"], "stored"),
 	});
 
 	writeRoute(app, {

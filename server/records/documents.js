@@ -4,7 +4,7 @@ import * as field from "../../rules/schemas/fields.js";
 import { newId } from "../db/ids.js";
 import { locations } from "./locations.js";
 import { products } from "./products.js";
-import { requireInUse } from "./store.js";
+import { requireInUse, rowsOf } from "./store.js";
 
 /**
  * `revise(before, edited, {productOf, newId})` gives the lines after a supervisor's edit, and
@@ -41,13 +41,25 @@ export async function saveProgress({ db, rev, now, topics }, { table }, { id, st
 	topics.add(table);
 }
 
-/** The options of `recordRoutes` that filter a list by a comma-separated `status`. */
-export const statusFilter = (statuses) => ({
+/**
+ * The options of `recordRoutes` that filter a list by a comma-separated `status`. Records pile up in
+ * the status `final`. The others are set apart first, or SQLite would walk the pile to avoid a sort.
+ */
+export const statusFilter = (statuses, final) => ({
 	filters: {
 		status: field.name
 			.transform((text) => text.split(","))
 			.pipe(z.array(z.enum(statuses)))
 			.optional(),
 	},
-	filter: (query, { status }) => (status ? query.where("status", "in", status) : query),
+	source(scope, kind, { status }) {
+		if (!status) return rowsOf(scope, kind);
+		const rows = rowsOf(scope, kind).where("status", "in", status);
+		if (status.includes(final)) return rows;
+		const apart = (name) => name("few").materialized();
+		return scope.db
+			.with(apart, () => rows)
+			.selectFrom("few")
+			.selectAll();
+	},
 });
