@@ -1,7 +1,13 @@
 // Finding a product by what a counter types.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { MOST_RESULTS, ProductIndex } from "../../client/services/search/productIndex.js";
+import {
+	MOST_RESULTS,
+	ProductIndex,
+	productText,
+} from "../../client/services/search/productIndex.js";
+import { MISFIT, misfitOf, typedWords } from "../../client/services/search/words.js";
+import { seeded } from "../support/seeded.js";
 
 const CATALOGUE = Object.entries({
 	"B-830": "Hex bolt M8 × 30",
@@ -68,4 +74,24 @@ test("a large catalogue is taken in bit by bit, and its best matches are kept", 
 	await index.ready;
 	const found = index.search("pin 1");
 	assert.deepEqual([found.length, found[0].sku], [MOST_RESULTS, "P1"]);
+});
+
+test("the best fits are those that reading every name finds", async () => {
+	const { pick, between } = seeded(11);
+	const word = () => Array.from({ length: between(1, 5) }, () => pick("abé12")).join("");
+	const words = (most) => Array.from({ length: between(1, most) }, word).join(" ");
+	const products = Array.from({ length: 1000 }, () => ({ sku: word(), name: words(4) }));
+	const index = new ProductIndex(products);
+	await index.ready;
+	for (let round = 0; round < 300; round++) {
+		const query = words(2);
+		const typed = typedWords(query);
+		const misfits = (list) =>
+			list
+				.map((product) => typed.reduce((sum, w) => sum + misfitOf(productText(product), w), 0))
+				.filter((misfit) => misfit < MISFIT.none);
+		const among = round % 3 === 0 ? products.slice(500) : undefined;
+		const best = misfits(among ?? products).sort((a, b) => a - b);
+		assert.deepEqual(misfits(index.search(query, { among })), best.slice(0, MOST_RESULTS), query);
+	}
 });

@@ -1,14 +1,14 @@
 // Finds products as a name is typed, without a connection.
 //
-// MiniSearch holds the catalogue's words and corrects a mistyped one. The products are then ranked
-// in one pass that keeps only the best, since a first key can match most of a large catalogue.
+// MiniSearch holds the catalogue's words and corrects a mistyped one. The products are then sieved
+// and only the best are ranked, since a first key can match most of a large catalogue.
 import MiniSearch from "minisearch";
 import { ascending } from "../../../rules/text.js";
+import { holds, narrow, nextIn, Sieve, widen } from "./sieve.js";
 import { MISFIT, misfitOf, searchText, typedWords } from "./words.js";
 
 export const MOST_RESULTS = 50;
 const FEW_RESULTS = 5;
-const REMEMBERED_WORDS = 64;
 const SLICE_MS = 6;
 const CORRECTED_LENGTH = { least: 3, most: 24 };
 const SPELT_WORDS = /[^ \d]+/g;
@@ -36,48 +36,66 @@ const swapsOf = (word) =>
 		(_, i) => word.slice(0, i) + word[i + 1] + word[i] + word.slice(i + 2),
 	);
 
-/** Each judge gives how badly an entry fits one typed word. All words have to fit. */
-function totalMisfit(entry, judges) {
+/**
+ * A judge stands for one typed word, and all words have to fit. It has `misfitOf(text)`, the `least`
+ * misfit that any product can have, and `within(misfit)`, the set that may fit that well.
+ */
+function totalMisfit({ text }, judges) {
 	let total = 0;
 	for (let i = 0; i < judges.length; i++) {
-		const misfit = judges[i](entry);
+		const misfit = judges[i].misfitOf(text);
 		if (misfit === MISFIT.none) return Infinity;
 		total += misfit;
 	}
 	return total;
 }
 
+/** The set of those that may fit no worse than the best possible plus `slack`. */
+const candidatesOf = (judges, slack = Infinity) =>
+	judges
+		.map(({ within, least }) => within(least + slack))
+		.reduce((set, other) => narrow(set.slice(), other));
+
 function firstOf(entries, judges) {
+	const candidates = candidatesOf(judges);
 	const found = [];
 	for (let i = 0; i < entries.length && found.length < MOST_RESULTS; i++) {
-		if (totalMisfit(entries[i], judges) < Infinity) found.push(entries[i]);
+		const entry = entries[i];
+		if (holds(candidates, entry.position) && totalMisfit(entry, judges) < Infinity)
+			found.push(entry);
 	}
 	return found;
 }
 
-/** The pass ends early once enough entries fit as well as any can, which is `least`. */
-function bestOf(entries, judges, least) {
+const byText = (a, b) => ascending(a.text, b.text);
+
+/** Once enough entries fit equally well, only those that may fit better are read. */
+function bestOf(entries, judges, among) {
+	const least = judges.reduce((sum, judge) => sum + judge.least, 0);
 	const byMisfit = [];
-	for (let i = 0; i < entries.length && byMisfit[least]?.length !== MOST_RESULTS; i++) {
-		const misfit = totalMisfit(entries[i], judges);
+	let candidates = candidatesOf(judges);
+	for (let at = nextIn(candidates, 0); at >= 0; at = nextIn(candidates, at + 1)) {
+		const misfit = !among || among.has(entries[at]) ? totalMisfit(entries[at], judges) : Infinity;
 		const equals = misfit < Infinity && (byMisfit[misfit] ??= []);
-		if (equals && equals.length < MOST_RESULTS) equals.push(entries[i]);
+		if (!equals || equals.length === MOST_RESULTS) continue;
+		if (equals.push(entries[at]) < MOST_RESULTS) continue;
+		if (misfit <= least) break;
+		candidates = narrow(candidates.slice(), candidatesOf(judges, misfit - least - 1));
 	}
-	return byMisfit.flatMap((equals) => equals.sort((a, b) => ascending(a.text, b.text)));
+	return byMisfit.flatMap((equals) => equals.sort(byText));
 }
 
 export class ProductIndex {
-	#size;
+	#sieve;
 	#entries = [];
 	#entriesByProduct = new Map();
 	#entriesByList = new WeakMap();
-	#misfitsByWord = new Map();
 	#spellings = new Set();
 	#vocabulary = new MiniSearch({ fields: ["id"], tokenize: beginningsOf });
 
 	/** `ready` resolves once all are taken in, which happens in slices too short to hold up a tap. */
 	constructor(products) {
-		this.#size = products.length;
+		this.#sieve = new Sieve(products.length);
 		this.isReady = false;
 		this.ready = this.#takeIn(products);
 	}
@@ -87,6 +105,7 @@ export class ProductIndex {
 		if (!entry) {
 			entry = { product, text: productText(product), position: this.#entries.length };
 			this.#entries.push(entry);
+			this.#sieve.add(entry.position, entry.text);
 			this.#entriesByProduct.set(product, entry);
 		}
 		return entry;
@@ -118,24 +137,17 @@ export class ProductIndex {
 		this.isReady = true;
 	}
 
-	/** A key changes one word, so verdicts are kept. What a word's beginning missed, it misses too. */
 	#judgeOf(word) {
-		const kept = this.#misfitsByWord;
-		if (!kept.has(word.inside)) {
-			const before = kept.get(word.inside.slice(0, -1).trim());
-			if (kept.size === REMEMBERED_WORDS) kept.clear();
-			kept.set(
-				word.inside,
-				before?.map((misfit) => (misfit === MISFIT.none ? misfit : 0)) ??
-					new Uint8Array(this.#size),
-			);
-		}
-		const misfits = kept.get(word.inside);
-		return ({ position, text }) => (misfits[position] ||= misfitOf(text, word));
-	}
-
-	#bestFitOf({ inside }) {
-		return /\d/.test(inside) || this.#spellings.has(inside) ? MISFIT.whole : MISFIT.start;
+		const inside = this.#sieve.mayHold(word.inside);
+		const start = narrow(this.#sieve.mayHold(word.start), inside);
+		const whole = narrow(this.#sieve.mayHold(word.whole), start);
+		const isSpelt = /[ \d]/.test(word.inside) || this.#spellings.has(word.inside);
+		return {
+			least: isSpelt ? MISFIT.whole : MISFIT.start,
+			misfitOf: (text) => misfitOf(text, word),
+			within: (misfit) =>
+				misfit >= MISFIT.inside ? inside : misfit >= MISFIT.start ? start : whole,
+		};
 	}
 
 	/** A wrong digit means another product, so only words of letters are corrected. */
@@ -153,27 +165,41 @@ export class ProductIndex {
 		if (corrections.length === 0) return judge;
 		// Searched text has no punctuation left, so its words are safe in a pattern.
 		const corrected = new RegExp(` (?:${corrections.join("|")})`);
-		return (entry) => {
-			const misfit = judge(entry);
-			return misfit === MISFIT.none && corrected.test(entry.text) ? MISFIT.typo : misfit;
+		const forgiven = corrections
+			.map((correction) => this.#sieve.mayHold(` ${correction}`))
+			.reduce(widen, judge.within(MISFIT.inside).slice());
+		return {
+			least: judge.least,
+			misfitOf(text) {
+				const misfit = judge.misfitOf(text);
+				return misfit === MISFIT.none && corrected.test(text) ? MISFIT.typo : misfit;
+			},
+			within: (misfit) => (misfit >= MISFIT.typo ? forgiven : judge.within(misfit)),
 		};
+	}
+
+	#matches(words, leading, among) {
+		if (words.length === 0)
+			return [
+				...leading.slice(0, MOST_RESULTS),
+				...(among ?? this.#entries).slice(0, MOST_RESULTS).sort(byText),
+			];
+		const allowed = among && new Set(among);
+		const matching = (judges) => {
+			const leaders = firstOf(leading, judges);
+			const rest = leaders.length < MOST_RESULTS ? bestOf(this.#entries, judges, allowed) : [];
+			return [...leaders, ...rest];
+		};
+		const found = matching(words.map((word) => this.#judgeOf(word)));
+		if (new Set(found).size >= FEW_RESULTS) return found;
+		return [...found, ...matching(words.map((word) => this.#forgivingJudgeOf(word)))];
 	}
 
 	/** The best matches, of all products or of those `among`. Those in `first` lead, in their order. */
 	search(query, { first = [], among } = {}) {
 		const leading = this.#entriesOf(this.isReady ? first : first.slice(0, MOST_RESULTS));
-		const entries = among ? this.#entriesOf(among) : this.#entries;
-		const words = typedWords(query);
-		const least = words.reduce((sum, word) => sum + this.#bestFitOf(word), 0);
-		const matching = (judges) => {
-			const leaders = firstOf(leading, judges);
-			const rest = leaders.length < MOST_RESULTS ? bestOf(entries, judges, least) : [];
-			return [...leaders, ...rest].map(({ product }) => product);
-		};
-		const found = new Set(matching(words.map((word) => this.#judgeOf(word))));
-		const forgiven =
-			found.size < FEW_RESULTS ? matching(words.map((word) => this.#forgivingJudgeOf(word))) : [];
-		return [...new Set([...found, ...forgiven])].slice(0, MOST_RESULTS);
+		const found = this.#matches(typedWords(query), leading, among && this.#entriesOf(among));
+		return [...new Set(found)].slice(0, MOST_RESULTS).map(({ product }) => product);
 	}
 }
 
