@@ -15,7 +15,8 @@ import TargetGauge from "./TargetGauge";
 
 /**
  * `by` is how it starts: on the "keypad", waiting for the "scale", or "scaleOnly". A weight whose
- * standing is in `asksWhen` needs an acknowledgement. `onBook(body, sum, view)` runs in `attempt`.
+ * standing is in `asksWhen` needs an acknowledgement. `onBook(body, sum, view)` runs in `attempt`,
+ * and clears the scale.
  */
 export default function AmountDialog(props) {
 	const { product, target, booked, offered, by, asksWhen, scale, on, onBook, children, ...dialog } =
@@ -33,11 +34,7 @@ export default function AmountDialog(props) {
 
 	function book() {
 		setAsking(false);
-		once(async (view) => {
-			const message = await onBook(body, sum, view);
-			scale.clear();
-			return message;
-		});
+		once((view) => onBook(body, sum, view));
 	}
 
 	function weighAgain() {

@@ -27,9 +27,11 @@ export default function DeductDialog({ order, weighing }) {
 
 	async function deduct(amount, sum, fresh) {
 		const seenQty = availableAt(fresh, source);
-		await perform("deduct", { orderId: order.id, ...placeOf(source), ...amount, seenQty });
 		const weighsOn = amount.qty == null && target && standing(target, sum) === "under";
-		if (!weighsOn) weighing.close();
+		await perform("deduct", { orderId: order.id, ...placeOf(source), ...amount, seenQty }, () => {
+			weighing.scale.clear();
+			if (!weighsOn) weighing.close();
+		});
 		return `Deducted ${amountText(product, minus(sum, booked))} ${product.name}`;
 	}
 

@@ -15,7 +15,7 @@ export default function WeighOutputDialog({ order, weighing: { scale, on, close 
 	const adds = kgPerUnit(product) !== null;
 
 	async function record(weight) {
-		await perform("output", { orderId: order.id, ...weight });
+		await perform("output", { orderId: order.id, ...weight }, scale.clear);
 		return `Weighed ${kgText(scale.weighing.weightKg)} of output`;
 	}
 

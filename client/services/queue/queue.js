@@ -54,7 +54,7 @@ export async function openQueue(session, device, onChange) {
 
 	const nextPosition = () => (state.actions.at(-1)?.position ?? 0) + 1;
 
-	async function perform(kind, input) {
+	async function perform(kind, input, onSaved) {
 		const { role, create } = ACTIONS[kind];
 		if (!hasRole(meIn(state.view).roles, role)) throw generalRefusals.roleMissing(role);
 		const clientOpId = device.newId();
@@ -73,6 +73,7 @@ export async function openQueue(session, device, onChange) {
 		const view = draftOf(state.view);
 		const report = applyAction(view, action);
 		await save(action);
+		onSaved?.();
 		publish({ actions: [...state.actions, action], view });
 		return { ...action, report };
 	}
@@ -119,8 +120,11 @@ export async function openQueue(session, device, onChange) {
 	return {
 		state: () => state,
 
-		/** Judges an action, saves it, and only then shows it. A refusal is thrown, and leaves no trace. */
-		perform: (kind, input) => inTurn(() => perform(kind, input)),
+		/**
+		 * Judges an action, saves it, and only then shows it. A refusal is thrown, and leaves no trace.
+		 * What `onSaved()` changes on screen is drawn together with the action.
+		 */
+		perform: (kind, input, onSaved) => inTurn(() => perform(kind, input, onSaved)),
 
 		/** Takes on another user's actions, behind this user's own. */
 		adopt: (actions) => inTurn(() => adopt(actions)),

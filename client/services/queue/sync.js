@@ -95,7 +95,13 @@ export function startSync({
 			return fetches.refresh();
 		},
 
-		perform: (kind, input) => thenDrain(queue.perform(kind, input)),
+		/** The request waits for a timer, so that the screen is drawn first. */
+		async perform(kind, input, onSaved) {
+			const action = await queue.perform(kind, input, onSaved);
+			timers.later("send", 0, drain);
+			return action;
+		},
+
 		adopt: (actions) => thenDrain(queue.adopt(actions)),
 		retry: (key) => decide(key, (action) => (isStuck(action) ? retried(action) : null)),
 		setAside: (key) =>

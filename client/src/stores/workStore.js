@@ -20,7 +20,8 @@ export const useWorkStore = create(() => NO_WORK);
 export const currentView = () => useWorkStore.getState().view;
 
 /** Judges, saves and queues an action. See services/actions. */
-export const perform = (kind, input) => useWorkStore.getState().sync.perform(kind, input);
+export const perform = (kind, input, onSaved) =>
+	useWorkStore.getState().sync.perform(kind, input, onSaved);
 
 /** The server's clock, as well as this device knows it. */
 export const serverNow = () => Date.now() + (useWorkStore.getState().snapshot?.clockOffset ?? 0);
