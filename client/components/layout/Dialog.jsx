@@ -1,12 +1,12 @@
 // A centred card on a dark scrim. Render it only while it is open.
-import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles } from "../../hooks/useLook";
 import { LayerDepth, useScanLayer } from "../../hooks/useScanLayer";
 import { clearError } from "../../src/stores/noticeStore";
 import { ScanDock } from "../scanning";
-import { Box, IconButton, Stack, Txt } from "../ui";
+import { Box, IconButton, Scroll, Stack, Txt } from "../ui";
+import Overlay from "./Overlay";
 
 /**
  * `scan`, `footer` and `list` are as on a Screen. A dialog on top of this one goes among its
@@ -15,55 +15,42 @@ import { Box, IconButton, Stack, Txt } from "../ui";
 export default function Dialog({ title, subtitle, onClose, scan, footer, list, wide, children }) {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
-	const { depth, id } = useScanLayer(scan);
+	const layer = useScanLayer(scan);
 	const margins = { marginTop: insets.top + SPACE.sm, marginBottom: insets.bottom + SPACE.sm };
 	function close() {
 		clearError();
 		onClose();
 	}
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={title}
-			onRequestClose={close}
-			supportedOrientations={["portrait", "landscape"]}
-		>
-			<LayerDepth value={depth}>
-				<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-					<Box style={[styles.card, margins, wide && styles.wide, list && styles.tall]}>
-						<Stack row style={styles.head}>
-							<Stack grow gap="none">
-								<Txt role="heading" bold size="title" lines={2}>
-									{title}
+		<Overlay layer={layer} label={title} onRequestClose={close} style={styles.scrim}>
+			<LayerDepth value={layer.depth}>
+				<Box style={[styles.card, margins, wide && styles.wide, list && styles.tall]}>
+					<Stack row style={styles.head}>
+						<Stack grow gap="none">
+							<Txt role="heading" bold size="title" lines={2}>
+								{title}
+							</Txt>
+							{Boolean(subtitle) && (
+								<Txt size="small" tone="soft">
+									{subtitle}
 								</Txt>
-								{Boolean(subtitle) && (
-									<Txt size="small" tone="soft">
-										{subtitle}
-									</Txt>
-								)}
-							</Stack>
-							<IconButton icon="close" label="Close" onPress={close} />
+							)}
 						</Stack>
-						{list ? (
-							<Box style={styles.list}>{children}</Box>
-						) : (
-							<ScrollView
-								keyboardShouldPersistTaps="handled"
-								style={styles.scroll}
-								contentContainerStyle={styles.body}
-							>
-								{children}
-							</ScrollView>
-						)}
-						<ScanDock scan={scan} layerId={id} style={styles.foot}>
-							{footer}
-						</ScanDock>
-					</Box>
-				</KeyboardAvoidingView>
+						<IconButton icon="close" label="Close" onPress={close} />
+					</Stack>
+					{list ? (
+						<Box style={styles.list}>{children}</Box>
+					) : (
+						<Scroll style={styles.scroll} contentContainerStyle={styles.body}>
+							{children}
+						</Scroll>
+					)}
+					<ScanDock prompt={scan?.prompt} layerId={layer.id} style={styles.foot}>
+						{footer}
+					</ScanDock>
+				</Box>
 			</LayerDepth>
-		</Modal>
+		</Overlay>
 	);
 }
 

@@ -1,19 +1,18 @@
 // Finds a product by any words of its name or SKU, forgiving a typo.
-import { memo, useCallback, useState } from "react";
-import { FlatList } from "react-native";
+import { memo, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { SPACE } from "../../constants/theme";
 import { useLatest } from "../../hooks/useLatest";
 import { useProductSearch } from "../../hooks/useProductSearch";
 import { MOST_RESULTS } from "../../services/search/productIndex";
-import { Empty, Row, SearchBox, Txt } from "../ui";
+import { Empty, Row, Scroll, SearchBox, Txt } from "../ui";
 import Dialog from "./Dialog";
 
 const SEARCH_BOX = { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
 const REMARK = { padding: SPACE.lg };
 
-/** By position, so that a key changes the rows' text instead of building them anew. */
-const positionOf = (_, index) => String(index);
+/** More than the tallest dialog shows, so that the list can be scrolled. */
+const FIRST_ROWS = 11;
 
 const ProductRow = memo(function ProductRow({ product, onChoose }) {
 	return <Row title={product.name} detail={product.sku} onPress={() => onChoose(product)} />;
@@ -45,21 +44,15 @@ const showsTheSame = ({ products: before, ...rest }, { products: after, ...next 
 const Results = memo(function Results({ products, onChoose, ...remark }) {
 	// Each key redraws every row there is, so those out of sight wait until the list is scrolled.
 	const [scrolled, setScrolled] = useState(false);
-	const row = useCallback(
-		({ item }) => <ProductRow product={item} onChoose={onChoose} />,
-		[onChoose],
-	);
+	const shown = scrolled ? products : products.slice(0, FIRST_ROWS);
 	return (
-		<FlatList
-			data={products}
-			keyExtractor={positionOf}
-			renderItem={row}
-			initialNumToRender={6}
-			windowSize={scrolled ? 5 : 1.3}
-			onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-			keyboardShouldPersistTaps="handled"
-			ListFooterComponent={<Remark found={products.length} {...remark} />}
-		/>
+		<Scroll onScrolled={setScrolled}>
+			{shown.map((product, position) => (
+				// By position, so that a key changes the rows' text instead of building them anew.
+				<ProductRow key={position} product={product} onChoose={onChoose} />
+			))}
+			<Remark found={products.length} {...remark} />
+		</Scroll>
 	);
 }, showsTheSame);
 

@@ -1,11 +1,12 @@
 // The frame of every screen: header, content, and a foot with the scan bar and the main action.
 import { useIsFocused } from "@react-navigation/native";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
 import { themedStyles } from "../../hooks/useLook";
 import { LayerDepth, useScanLayer } from "../../hooks/useScanLayer";
 import { ScanDock } from "../scanning";
+import { Box, Scroll } from "../ui";
 import Header from "./Header";
 
 /**
@@ -22,16 +23,13 @@ export default function Screen({ scan, footer, list, centered, children, ...head
 				<KeyboardAvoidingView behavior="padding" style={styles.fill}>
 					{Boolean(header.title) && <Header {...header} />}
 					{list ? (
-						<View style={styles.fill}>{children}</View>
+						<Box style={styles.fill}>{children}</Box>
 					) : (
-						<ScrollView
-							keyboardShouldPersistTaps="handled"
-							contentContainerStyle={[styles.column, centered && styles.centered]}
-						>
+						<Scroll contentContainerStyle={[styles.column, centered && styles.centered]}>
 							{children}
-						</ScrollView>
+						</Scroll>
 					)}
-					<ScanDock scan={scan} layerId={id} style={styles.foot}>
+					<ScanDock prompt={scan?.prompt} layerId={id} style={styles.foot}>
 						{footer}
 					</ScanDock>
 				</KeyboardAvoidingView>

@@ -88,7 +88,7 @@ export default function OrderCards({ list, selection, openId }) {
 }
 
 const styles = StyleSheet.create({
-	frame: { flex: 1, minHeight: 0 },
+	frame: { position: "relative", flex: 1, minHeight: 0 },
 	cards: { paddingBottom: TOUCH.main },
 	slot: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 	floating: { position: "absolute", bottom: SPACE.sm, alignSelf: "center" },

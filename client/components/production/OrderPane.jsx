@@ -1,6 +1,6 @@
 // All the sections of one order.
 import { memo, useDeferredValue, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
 import { useHasRole, useView } from "../../hooks/useWork";
@@ -8,7 +8,7 @@ import { printPage } from "../../services/device/paper";
 import { batchRecordPage } from "../../services/printing/batchRecord";
 import { placeOutput, stepOrder } from "../../src/stores/orderSteps";
 import { useWorkStore } from "../../src/stores/workStore";
-import { AfterPaint, Button, Card, Section, Txt } from "../ui";
+import { AfterPaint, Button, Card, Scroll, Section, Txt } from "../ui";
 import { ComponentsSection, WeightSection } from "../weighing";
 import OrderSummary from "./OrderSummary";
 import OutputLocationRow from "./OutputLocationRow";
@@ -51,11 +51,7 @@ const Sections = memo(function Sections({ order, titled, onChooseComponent, onWe
 	const mayBeCut =
 		order.number.length > FITS_HEADER.number || product.name.length > FITS_HEADER.name;
 	return (
-		<ScrollView
-			keyboardShouldPersistTaps="handled"
-			style={styles.pane}
-			contentContainerStyle={styles.column}
-		>
+		<Scroll style={styles.pane} contentContainerStyle={styles.column}>
 			{(titled || mayBeCut) && (
 				<Txt
 					role="heading"
@@ -84,7 +80,7 @@ const Sections = memo(function Sections({ order, titled, onChooseComponent, onWe
 				/>
 				{!isFinished(order) && <CancelButton order={order} />}
 			</AfterPaint>
-		</ScrollView>
+		</Scroll>
 	);
 });
 

@@ -6,12 +6,12 @@ import { Banner, Button, Stack } from "../ui";
 import ScanBar from "./ScanBar";
 import Wedge from "./Wedge";
 
-export default function ScanDock({ scan, layerId, style, children }) {
+export default function ScanDock({ prompt, layerId, style, children }) {
 	const inFront = useIsInFront(layerId);
 	const [outdated] = useState(outdatedNotice);
 	const notice = useNoticeStore(({ notice }) => (inFront && notice !== outdated ? notice : null));
 	const wedge = inFront && <Wedge />;
-	if (!notice && !scan && !children) return wedge;
+	if (!notice && !prompt && !children) return wedge;
 	return (
 		<Stack style={style}>
 			{notice && (
@@ -19,7 +19,7 @@ export default function ScanDock({ scan, layerId, style, children }) {
 					{notice.link && <Button title={notice.link.title} onPress={notice.link.open} />}
 				</Banner>
 			)}
-			{scan && <ScanBar prompt={scan.prompt} inFront={inFront} />}
+			{Boolean(prompt) && <ScanBar prompt={prompt} inFront={inFront} />}
 			{children}
 			{wedge}
 		</Stack>

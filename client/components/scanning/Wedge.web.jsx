@@ -1,5 +1,6 @@
 // Catches a wedge scanner's keys in a browser, before any focused button can see them.
 import { useEffect, useRef } from "react";
+import { afterPaint } from "../../services/afterPaint";
 import { wedgeReader } from "../../services/wedgeStream";
 import { deliverScan } from "../../src/stores/scanStore";
 
@@ -47,6 +48,12 @@ window.addEventListener(
 	true,
 );
 
+// A tapped button leaves the focus with the wedge.
+window.addEventListener("mousedown", (event) => {
+	const hasFocus = document.activeElement?.matches("[data-wedge]");
+	if (hasFocus && event.target.closest("button")) event.preventDefault();
+});
+
 /** Some scanners insert a code whole instead of typing it, which only a focused field receives. */
 function onInput({ target, timeStamp }) {
 	lastKeyAt = timeStamp;
@@ -65,10 +72,10 @@ export default function Wedge() {
 			field.current?.focus({ preventScroll: true });
 		};
 		const afterTap = () => setTimeout(take);
-		const frame = requestAnimationFrame(afterTap);
+		const cancel = afterPaint(take);
 		window.addEventListener("pointerup", afterTap, true);
 		return () => {
-			cancelAnimationFrame(frame);
+			cancel();
 			window.removeEventListener("pointerup", afterTap, true);
 		};
 	}, []);

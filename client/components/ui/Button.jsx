@@ -1,10 +1,9 @@
 // A button: filled with a gradient when it has a `fill`, and quiet otherwise.
-import { LinearGradient } from "expo-linear-gradient";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
 import Icon from "./Icon";
-import { Box } from "./still";
+import { Box } from "./bare";
 import Touch from "./Touch";
 import Txt from "./Txt";
 
@@ -38,9 +37,9 @@ export default function Button({
 			accessibilityHint={why || undefined}
 			disabled={Boolean(why || busy)}
 			onPress={onPress}
+			gradient={filled && colors.fills[fill]}
 			style={[styles.button, main && styles.main, grow && styles.grow, why && styles.off, style]}
 		>
-			{filled && <LinearGradient colors={colors.fills[fill]} style={StyleSheet.absoluteFill} />}
 			<Box style={styles.face}>
 				{busy ? (
 					<ActivityIndicator color={filled ? colors.onFill : colors.text} />

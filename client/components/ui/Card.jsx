@@ -1,7 +1,7 @@
 // A rounded card, with a strip in a state's `tone` on top. With `onPress` it is a button.
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
-import { Box } from "./still";
+import { Box } from "./bare";
 import Touch from "./Touch";
 
 /**
@@ -31,6 +31,7 @@ export default function Card({ tone, selected, current, flush, style, children, 
 
 const useStyles = themedStyles(({ colors }) => ({
 	card: {
+		position: "relative",
 		backgroundColor: colors.card,
 		borderRadius: RADIUS.xl,
 		borderWidth: 1,

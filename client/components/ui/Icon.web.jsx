@@ -1,7 +1,7 @@
 // An Ionicon as one bare element. A browser draws it once the font has arrived.
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { stylesFor, themedStyles } from "../../hooks/useLook";
-import { Words } from "./still";
+import { Words } from "./bare";
 
 // This rejects on a slow network, while the browser goes on loading.
 Ionicons.loadFont().catch(() => {});

@@ -1,7 +1,7 @@
 // A thin bar that shows how much of something is done.
 import { RADIUS } from "../../constants/theme";
 import { useLook } from "../../hooks/useLook";
-import { Box } from "./still";
+import { Box } from "./bare";
 
 export default function Meter({ label, value, of, tone = "amber" }) {
 	const { colors } = useLook();

@@ -1,7 +1,7 @@
 // A tinted pill: a state in capitals behind a dot, or with `plain` a count or a quantity.
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
-import { Box } from "./still";
+import { Box } from "./bare";
 import Txt from "./Txt";
 
 export default function Pill({ text, tone = "amber", plain }) {

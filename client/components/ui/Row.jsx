@@ -3,7 +3,7 @@ import { SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
-import { Box } from "./still";
+import { Box } from "./bare";
 import Touch from "./Touch";
 import Txt from "./Txt";
 

@@ -2,7 +2,7 @@
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { stylesFor } from "../../hooks/useLook";
-import { Box } from "./still";
+import { Box } from "./bare";
 
 export default function Stack({ row, wrap, grow, gap = "sm", align, style, ...rest }) {
 	const own = [

@@ -1,27 +1,15 @@
-// Anything that can be pressed. It shows the press, and a scanner's Enter never triggers it.
-import { Platform, Pressable } from "react-native";
+// Anything that can be pressed.
 import { isStrayTap } from "../../services/doubleTap";
 import { noteTap } from "../../src/stores/noticeStore";
+import { Tap } from "./bare";
+import Press from "./Press";
 
-const PRESSED = { opacity: 0.6 };
-
-/** On a phone a focused control would take the wedge's keys. A browser captures them first. */
-const FOCUS = Platform.OS === "web" ? {} : { focusable: false };
-
-export default function Touch({ role = "button", label, style, onPress, ...rest }) {
+export default function Touch({ role = "button", label, onPress, ...rest }) {
 	function press(event) {
 		if (isStrayTap(event)) return;
 		noteTap();
 		onPress?.();
 	}
-	return (
-		<Pressable
-			role={role}
-			aria-label={label}
-			style={({ pressed }) => [style, pressed && PRESSED]}
-			onPress={press}
-			{...FOCUS}
-			{...rest}
-		/>
-	);
+	const Control = rest.onLongPress ? Press : Tap;
+	return <Control role={role} aria-label={label} onPress={press} {...rest} />;
 }

@@ -2,7 +2,7 @@
 import { StyleSheet } from "react-native";
 import { LARGEST_FONT_SCALE, LINE_HEIGHT } from "../../constants/theme";
 import { stylesFor, themedStyles } from "../../hooks/useLook";
-import { Words } from "./still";
+import { Words } from "./bare";
 
 /** `tone` is "text", "soft", "accent", "onFill", or a state's tone such as "emerald". */
 export default function Txt({ size = "body", tone = "text", bold, center, lines, style, ...rest }) {

@@ -22,6 +22,6 @@ export { default as SearchBox } from "./SearchBox";
 export { default as Section } from "./Section";
 export { default as Select } from "./Select";
 export { default as Stack } from "./Stack";
-export { Box } from "./still";
+export { Box, Scroll } from "./bare";
 export { default as Touch } from "./Touch";
 export { default as Txt } from "./Txt";

@@ -48,7 +48,13 @@ export default function TargetGauge({ target, unit, booked, pending }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	track: { height: 28, borderRadius: RADIUS.sm, backgroundColor: colors.line, overflow: "hidden" },
+	track: {
+		position: "relative",
+		height: 28,
+		borderRadius: RADIUS.sm,
+		backgroundColor: colors.line,
+		overflow: "hidden",
+	},
 	part: { position: "absolute", top: 0, bottom: 0, left: 0 },
 	band: { minWidth: 4, borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.text },
 	legend: { justifyContent: "space-between" },

@@ -1,0 +1,45 @@
+// Covers the whole page, and keeps the keyboard inside. The web's Modal is drawn twice as it opens,
+// and a <dialog> restyles all that it covers. Either makes such a scan about a third slower.
+import { createFocusTrap } from "focus-trap";
+import { useEffect, useEffectEvent, useRef } from "react";
+import { createPortal } from "react-dom";
+import { useIsInFront } from "../../hooks/useScanLayer";
+import { afterPaint } from "../../services/afterPaint";
+import { Box } from "../ui";
+
+const COVER = { position: "fixed", inset: 0, display: "flex", contain: "strict" };
+const TRAP = {
+	// The wedge takes the focus, in the dialog and after it.
+	initialFocus: false,
+	returnFocusOnDeactivate: false,
+	escapeDeactivates: false,
+	// Downloads and file pickers click an element of their own.
+	allowOutsideClick: true,
+};
+
+export default function Overlay({ layer, label, onRequestClose, style, children }) {
+	const cover = useRef(null);
+	const inFront = useIsInFront(layer.id);
+	const onKeyUp = useEffectEvent(({ key }) => key === "Escape" && onRequestClose());
+
+	useEffect(() => {
+		if (!inFront) return undefined;
+		if (!cover.current.contains(document.activeElement)) document.activeElement?.blur();
+		const trap = createFocusTrap(cover.current, TRAP);
+		const cancel = afterPaint(() => trap.activate());
+		document.addEventListener("keyup", onKeyUp);
+		return () => {
+			document.removeEventListener("keyup", onKeyUp);
+			cancel();
+			trap.deactivate();
+		};
+	}, [inFront]);
+
+	const frame = { ...COVER, zIndex: layer.depth };
+	return createPortal(
+		<div ref={cover} role="dialog" aria-modal aria-label={label} style={frame}>
+			<Box style={style}>{children}</Box>
+		</div>,
+		document.body,
+	);
+}
