@@ -5,13 +5,22 @@ import { countRefusals } from "../../rules/refusals/counts.js";
 import { placeOf } from "../../rules/stock.js";
 import { itemText } from "../../rules/wording.js";
 import { moveContainer } from "../containers/nesting.js";
+import { byId, selectIn } from "../db/batches.js";
+import { jsonJoined } from "../http/json.js";
 import { locations } from "../records/locations.js";
-import { products } from "../records/products.js";
 import { findRecords } from "../records/store.js";
 import { bookObservations } from "../stock/ledger.js";
 import { openCount, updateCount } from "./counts.js";
+import { storedResult } from "./details.js";
 import { notesOf, writeLines } from "./lines.js";
 import { reviewCount, withUncounted } from "./review.js";
+
+/** Only what the ledger checks and a refusal names. */
+async function productsOf({ db }, lines) {
+	const products = db.selectFrom("products").select(["id", "sku", "name", "baseUnit", "tracking"]);
+	const ids = lines.map(({ productId }) => productId);
+	return byId(await selectIn(products, "id", ids));
+}
 
 async function checkNoRecount(write, lines, productsById) {
 	const blocked = lines.filter(({ recount }) => recount);
@@ -42,8 +51,7 @@ function observationsOf(line, product, source) {
 export async function postCount(write, { params }) {
 	const count = await openCount(write, params.id);
 	const { saved, judged, containerMoves, serialSources } = await reviewCount(write, count);
-	const productIds = judged.map(({ productId }) => productId);
-	const productsById = await findRecords(write, products, productIds);
+	const productsById = await productsOf(write, judged);
 	await checkNoRecount(write, judged, productsById);
 
 	const observations = judged
@@ -65,5 +73,8 @@ export async function postCount(write, { params }) {
 	await writeLines(write, reworked);
 	const posted = { status: "posted", postedAt: write.at, postedBy: write.userId };
 	await updateCount(write, count, posted);
-	return { ...count, ...posted, ...result, notes: await notesOf(write, count) };
+	return { ...count, ...posted, notes: await notesOf(write, count) };
 }
+
+/** The JSON of what `postCount` gives, with the lines and container moves that it stored. */
+export const postedJson = async (db, count) => jsonJoined(count, await storedResult(db, count));

@@ -44,6 +44,8 @@ function connect(file) {
 	const sqlite = new Database(file);
 	sqlite.pragma("journal_mode = WAL");
 	sqlite.pragma("synchronous = FULL");
+	// In pages. At the default of 1,000, each large write waits for a checkpoint of its own.
+	sqlite.pragma("wal_autocheckpoint = 4000");
 	sqlite.pragma("foreign_keys = ON");
 	// Otherwise each savepoint copies its pages to a file.
 	sqlite.pragma("temp_store = MEMORY");

@@ -7,4 +7,8 @@ export function jsonWith(object, fields) {
 	return `${text}}`;
 }
 
+/** The JSON of an object, with the fields of the object in `json`. Neither is empty. */
+export const jsonJoined = (object, json) =>
+	`${JSON.stringify(object).slice(0, -1)},${json.slice(1)}`;
+
 export const sendJson = (reply, json) => reply.type("application/json").send(json);

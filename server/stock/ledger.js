@@ -131,7 +131,7 @@ export async function bookObservations(write, given) {
 	const [rows, adjusts] = [[], []];
 
 	for (const observation of observations) {
-		const { product, qtyBase, at, rev, countId = null } = observation;
+		const { product, qtyBase, at, rev, note, shortfall, countId = null } = observation;
 		const row = lines.at(observation.place);
 		checkTracking(product, row, qtyBase);
 		lines.setExpiry(row, observation.expiry);
@@ -142,10 +142,9 @@ export async function bookObservations(write, given) {
 		row.observedAt = at;
 		const qty = toThousandths(qtyBase) - history.balanceAt(row, observation);
 		if (qty === 0) continue;
-		changeBalance(row, qty, { seenQty: Infinity, ...observation });
-		adjusts.push(
-			movementRow(write, { ...observation, type: "adjust", qty, observationId: id }, null, row),
-		);
+		changeBalance(row, qty, { product, seenQty: Infinity, shortfall, at });
+		const adjust = { type: "adjust", qty, at, rev, note, countId, observationId: id };
+		adjusts.push(movementRow(write, adjust, null, row));
 	}
 	await lines.save();
 	await insertAll(write.db, "observations", rows);

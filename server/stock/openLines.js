@@ -97,11 +97,8 @@ export async function openLines(write, places) {
 		},
 
 		async save() {
-			const changed = [...rows.values()].map((row) => ({
-				...row,
-				expiry: expiryOf(row),
-				rev,
-			}));
+			const changed = [...rows.values()];
+			for (const row of changed) Object.assign(row, { expiry: expiryOf(row), rev });
 			await upsertAll(db, "stockLines", changed, SAVED_COLUMNS);
 			const alsoElsewhere = [...expiries.values()].filter(({ row }) => !newLots.has(lotOf(row)));
 			const byDateAndProduct = ({ row, expiry }) => expiry + row.productId;
