@@ -1,7 +1,7 @@
 // Finds a product by any words of its name or SKU, forgiving a typo.
 import { memo, useState } from "react";
 import { shallow } from "zustand/shallow";
-import { SPACE } from "../../constants/theme";
+import { SPACE, TOUCH } from "../../constants/theme";
 import { useLatest } from "../../hooks/useLatest";
 import { useProductSearch } from "../../hooks/useProductSearch";
 import { MOST_RESULTS } from "../../services/search/productIndex";
@@ -11,8 +11,9 @@ import Dialog from "./Dialog";
 const SEARCH_BOX = { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
 const REMARK = { padding: SPACE.lg };
 
-/** More than the tallest dialog shows, so that the list can be scrolled. */
+/** As many as the tallest dialog shows. */
 const FIRST_ROWS = 11;
+const ROOM_FOR_MORE = { paddingBottom: TOUCH.main };
 
 const ProductRow = memo(function ProductRow({ product, onChoose }) {
 	return <Row title={product.name} detail={product.sku} onPress={() => onChoose(product)} />;
@@ -46,7 +47,10 @@ const Results = memo(function Results({ products, onChoose, ...remark }) {
 	const [scrolled, setScrolled] = useState(false);
 	const shown = scrolled ? products : products.slice(0, FIRST_ROWS);
 	return (
-		<Scroll onScrolled={setScrolled}>
+		<Scroll
+			onScrolled={setScrolled}
+			contentContainerStyle={shown.length < products.length && ROOM_FOR_MORE}
+		>
 			{shown.map((product, position) => (
 				// By position, so that a key changes the rows' text instead of building them anew.
 				<ProductRow key={position} product={product} onChoose={onChoose} />

@@ -25,7 +25,9 @@ export default function Row({
 	children,
 }) {
 	const styles = useStyles();
+	const { type } = useLook();
 	const isCheck = checked !== undefined;
+	const leadsOn = Boolean(onPress) && !isCheck && !children;
 	const Frame = onPress ? Touch : Box;
 	const press = onPress && {
 		onPress,
@@ -33,7 +35,7 @@ export default function Row({
 		label,
 		...(isCheck && { role: "checkbox", "aria-checked": checked }),
 	};
-	const isWide = String(value).length * useLook().type.body > WIDE_VALUE;
+	const isWide = String(value).length * type.body > WIDE_VALUE;
 	const amount = value != null && (
 		<Txt bold tone={valueTone} style={!isWide && styles.value}>
 			{value}
@@ -60,7 +62,7 @@ export default function Row({
 			</Stack>
 			{!isWide && amount}
 			{children}
-			{onPress && !isCheck && !children && <Icon name="chevron-forward" size={18} />}
+			{leadsOn && <Icon name="chevron-forward" size={18} />}
 		</Frame>
 	);
 }

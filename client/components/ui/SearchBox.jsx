@@ -14,6 +14,9 @@ export default function SearchBox({
 	scans = true,
 	style,
 }) {
+	const clear = (
+		<IconButton icon="close-circle" label="Clear search" onPress={() => onChange("")} />
+	);
 	return (
 		<Stack row gap="xs" style={style}>
 			<Input
@@ -27,9 +30,7 @@ export default function SearchBox({
 				enterKeyHint="search"
 				style={GROW}
 			/>
-			{value !== "" && (
-				<IconButton icon="close-circle" label="Clear search" onPress={() => onChange("")} />
-			)}
+			{value !== "" && clear}
 		</Stack>
 	);
 }

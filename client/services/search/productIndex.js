@@ -11,6 +11,8 @@ export const MOST_RESULTS = 50;
 const FEW_RESULTS = 5;
 const SLICE_MS = 6;
 const CORRECTED_LENGTH = { least: 3, most: 24 };
+/** Code is slowest on its first run, so that is over before the first key. */
+const REHEARSAL = ["e 1", "rehearsal"];
 const SPELT_WORDS = /[^ \d]+/g;
 
 const texts = new WeakMap();
@@ -135,6 +137,7 @@ export class ProductIndex {
 			sliceEnd = Date.now() + SLICE_MS;
 		}
 		this.isReady = true;
+		for (const query of REHEARSAL) this.search(query);
 	}
 
 	#judgeOf(word) {
