@@ -3,6 +3,7 @@ import { planTransfer, transferEnds } from "../../rules/containers.js";
 import { stockRefusals } from "../../rules/refusals/stock.js";
 import * as field from "../../rules/schemas/fields.js";
 import { containerSchema } from "../../rules/schemas/records.js";
+import { withLateNews } from "../counts/lateNews.js";
 import { writeRoute } from "../http/routes.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
@@ -36,7 +37,9 @@ async function move(write, { params, body: { locationId, parentId } }) {
 	const container = await requireRecord(write, containers, params.id);
 	await requireInUse(write, locations, [locationId]);
 	await requireInUse(write, containers, [parentId]);
-	await moveContainer(write, container.id, { locationId, parentId });
+	await withLateNews(write, container.id, () =>
+		moveContainer(write, container.id, { locationId, parentId }),
+	);
 	return container;
 }
 

@@ -21,6 +21,7 @@ import { products } from "../records/products.js";
 import { requireRecords } from "../records/store.js";
 import { serialKey } from "../stock/lines.js";
 import { openCount } from "./counts.js";
+import { withLateNews } from "./lateNews.js";
 import { savedLines, saveTallies } from "./lines.js";
 import { rowsOfSerials } from "./serials.js";
 import { loadWhereabouts } from "./whereabouts.js";
@@ -109,7 +110,8 @@ async function recordEntries(write, count, bodies) {
 
 export async function addEntry(write, { params, body }) {
 	const count = await openCount(write, params.id);
-	return (await recordEntries(write, count, [{ ...body, id: write.entryId }]))[0];
+	const record = () => recordEntries(write, count, [{ ...body, id: write.entryId }]);
+	return (await withLateNews(write, body.containerId, record))[0];
 }
 
 export async function markMissing(write, { params, body }) {

@@ -1,7 +1,7 @@
 // The one module that changes stock. Every balance stays the sum of its movements.
 import { checkLargest, fromThousandths, toThousandths } from "../../rules/quantities.js";
 import { checkTracking, expiryOnArrival, shortfallRefusal } from "../../rules/stock.js";
-import { insertAll } from "../db/batches.js";
+import { insertAll, updateRows } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 import { loadHistory } from "./history.js";
 import { toLine } from "./lines.js";
@@ -149,4 +149,29 @@ export async function bookObservations(write, given) {
 	await lines.save();
 	await insertAll(write.db, "observations", rows);
 	await insertAll(write.db, "movements", adjusts);
+}
+
+/** Takes back a count's observation of a stock row, and the loss that it booked. A gain stands. */
+export async function withdrawObservation(write, row, { product, countId, at, rev, note }) {
+	const { db } = write;
+	const ofLine = db.selectFrom("observations").where("lineId", "=", row.id);
+	const all = await ofLine.select(["id", "countId", "at"]).orderBy("at").execute();
+	const observation = all.find((other) => other.countId === countId && other.at === at);
+	if (!observation) return;
+	const adjusts = await db
+		.selectFrom("movements")
+		.select("qty")
+		.where("toLineId", "=", row.id)
+		.where("at", "=", at)
+		.where("observationId", "=", observation.id)
+		.execute();
+	const lost = adjusts.reduce((sum, { qty }) => sum - qty, 0);
+	if (lost < 0) return;
+
+	const observedAt = all.findLast((other) => other !== observation)?.at ?? null;
+	await db.deleteFrom("observations").where("id", "=", observation.id).execute();
+	await updateRows(db, "stockLines", { observedAt, rev: write.rev }, [row.id]);
+	const back = { type: "adjust", product, to: row, qtyBase: fromThousandths(lost), at, rev };
+	if (lost > 0)
+		await bookMovements(write, [{ ...back, countId, observationId: observation.id, note }]);
 }

@@ -56,9 +56,18 @@ function queue(
 ) {
 	const { locationId, containerId } = line;
 	const body = { productId: world.product.id, locationId, containerId, at: world.now(), ...fields };
-	world.queues[device].push(async () =>
-		onAnswer((await plant.send("POST", path, body)).status, body.at),
-	);
+	const send = async () => (await plant.send("POST", path, body)).status;
+	world.queues[device].push(async () => {
+		// A backdated adjustment books nothing while a later "missing" covers it.
+		if (device === "supervisor" && line.wasMissed) await sync(world, "handler");
+		let status = await send();
+		if (device === "operator" && status !== 200) {
+			// The bin was posted as missing. Retry works once its move is known.
+			await sync(world, "handler");
+			status = await send();
+		}
+		onAnswer(status, body.at);
+	});
 }
 
 async function sync({ queues }, device) {
@@ -98,7 +107,12 @@ async function post(world, shelf) {
 	count.isPosted = true;
 	met.skipped += body.lines.filter(({ skipped }) => skipped).length;
 	met.differences += body.lines.filter(({ differenceQty }) => differenceQty).length;
-	for (const [line, { at, observes }] of count.lastWords) if (observes) observe(line, at);
+	// A later "missing" covers a line for good, even if a late move then takes that mark back.
+	const isCovered = ({ wasMissed, containerId }) =>
+		wasMissed &&
+		body.lines.some((line) => line.containerId === containerId && /later/.test(line.skipped));
+	for (const [line, { at, observes }] of count.lastWords)
+		if (observes && !isCovered(line)) observe(line, at);
 	await reopen(world, shelf);
 }
 
@@ -143,13 +157,13 @@ const STEPS = {
 		}
 		enter(world, counter, count, line, { mode: "add", qty });
 	},
-	/** A bin is looked for where it is not. Posting can tell only if it knows of the bin's moves. */
+	/** A bin is looked for where it is not. Its move may reach the books only after posting. */
 	miss(world, { line, counter }) {
 		if (!line.containerId) return;
 		const { id: locationId, count } = otherShelf(world, line);
 		const lines = [{ productId: world.product.id, containerId: line.containerId, locationId }];
 		queue(world, counter, `${count.path}/missing`, {}, { lines }, heardBy(count, line, false));
-		count.awaits.add("handler");
+		line.wasMissed = true;
 	},
 	sync: (world, { device }) => sync(world, device),
 	async post(world, { line, counter }) {

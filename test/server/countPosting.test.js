@@ -1,41 +1,12 @@
 // What a count posts while work goes on around it.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isoTime } from "../../rules/time.js";
+import { busyShelf, minute } from "../support/busyShelf.js";
 import { openCount } from "../support/counting.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
 
 const server = await serverForSuite();
-const START = Date.now() - 3_600_000;
-const minute = (n) => ({ at: isoTime(START + n * 60_000) });
-
-/** Ten bolts, loose or in a bin, an open count of their shelf, and an order that draws on them. */
-async function busyShelf({ inBin } = {}) {
-	const plant = await createPlant(server);
-	const bolt = await plant.product({ name: "Bolt", sku: "BOLT" });
-	const bin = inBin && (await plant.container());
-	const place = bin ? { containerId: bin.id } : { locationId: plant.shelf.id };
-	await plant.stock(bolt, 10, { ...place, ...minute(0) });
-	await plant.post("/registrations", { workCenterId: plant.workCenter.id });
-	const order = await plant.runningOrder(plant);
-	const uses = `${order.path}/component-uses`;
-	const far = await plant.location();
-	return {
-		plant,
-		bolt,
-		place,
-		far,
-		count: await openCount(plant, minute(1)),
-		farCount: await openCount(plant, { locationIds: [far.id], ...minute(1) }),
-		consume: async (qty, more) =>
-			(await plant.post(uses, { productId: bolt.id, ...place, qty, ...more })).uses.at(-1),
-		undo: (use) => plant.post(`${uses}/${use.id}/reverse`),
-		moveBin: (more) => plant.post(`/containers/${bin.id}/move`, { locationId: far.id, ...more }),
-		binIsAt: async () => (await plant.get(`/containers/${bin.id}`)).locationId,
-		balance: () => plant.balance(bolt),
-	};
-}
 
 async function assertRecount(count, reason) {
 	const { status, body } = await count.tryPost();
@@ -52,7 +23,7 @@ async function assertRecount(count, reason) {
 }
 
 test("what was consumed before or after a line was counted is no difference", async () => {
-	const { bolt, count, consume, balance } = await busyShelf();
+	const { bolt, count, consume, balance } = await busyShelf(server);
 	await consume(1);
 	assert.equal((await count.lineOf(bolt)).expectedQty, 9);
 	await count.enter(bolt, 9);
@@ -63,7 +34,7 @@ test("what was consumed before or after a line was counted is no difference", as
 });
 
 test("a deduction that syncs before posting changes what the line expected", async () => {
-	const { bolt, count, consume, balance } = await busyShelf();
+	const { bolt, count, consume, balance } = await busyShelf(server);
 	await count.enter(bolt, 7, minute(5));
 	await consume(3, minute(4));
 	assert.equal((await count.post()).lines[0].expectedQty, 7);
@@ -71,7 +42,7 @@ test("a deduction that syncs before posting changes what the line expected", asy
 });
 
 test("a deduction that syncs after posting is already in the counted balance", async () => {
-	const { bolt, count, consume, balance } = await busyShelf();
+	const { bolt, count, consume, balance } = await busyShelf(server);
 	await count.enter(bolt, 2, minute(5));
 	await count.post();
 	await consume(8, minute(4));
@@ -83,7 +54,7 @@ for (const [name, moment] of [
 	[", also within one millisecond", minute(5)],
 ]) {
 	test(`undoing a mistaken deduction that a count has corrected adds nothing${name}`, async () => {
-		const { bolt, count, consume, undo, balance } = await busyShelf();
+		const { bolt, count, consume, undo, balance } = await busyShelf(server);
 		const mistake = await consume(4, moment);
 		await count.enter(bolt, 10, moment);
 		await count.post();
@@ -92,7 +63,7 @@ for (const [name, moment] of [
 	});
 
 	test(`a line that a later adjustment covers posts nothing${name}`, async () => {
-		const { plant, bolt, count, balance } = await busyShelf();
+		const { plant, bolt, count, balance } = await busyShelf(server);
 		await count.enter(bolt, 8, moment);
 		await plant.stock(bolt, 8, moment);
 		assert.equal((await count.post()).lines[0].skipped, "a later count or adjustment covers it");
@@ -101,7 +72,7 @@ for (const [name, moment] of [
 }
 
 test("an entry is never dated before its count", async () => {
-	const { bolt, count } = await busyShelf();
+	const { bolt, count } = await busyShelf(server);
 	const { entries, expectedQty } = await count.enter(bolt, 10, minute(-60));
 	assert.deepEqual([entries[0].at, expectedQty], [minute(1).at, 10]);
 });
@@ -115,9 +86,12 @@ for (const order of [
 	};
 
 	test(`a bin counted at A, moved and counted at B loses its difference once (${order})`, async () => {
-		const { bolt, place, count, farCount, far, moveBin, binIsAt, balance } = await busyShelf({
-			inBin: true,
-		});
+		const { bolt, place, count, farCount, far, moveBin, binIsAt, balance } = await busyShelf(
+			server,
+			{
+				inBin: true,
+			},
+		);
 		await count.enter(bolt, 8, place);
 		await moveBin();
 		await farCount.enter(bolt, 8, place);
@@ -126,7 +100,7 @@ for (const order of [
 	});
 
 	test(`a bin found at B and then missed at A moves to B with its stock (${order})`, async () => {
-		const { bolt, place, count, farCount, far, binIsAt, balance } = await busyShelf({
+		const { bolt, place, count, farCount, far, binIsAt, balance } = await busyShelf(server, {
 			inBin: true,
 		});
 		await farCount.enter(bolt, 9, place);
@@ -137,7 +111,9 @@ for (const order of [
 }
 
 test("a bin that had left before it was marked missing keeps its stock", async () => {
-	const { bolt, place, count, far, moveBin, binIsAt, balance } = await busyShelf({ inBin: true });
+	const { bolt, place, count, far, moveBin, binIsAt, balance } = await busyShelf(server, {
+		inBin: true,
+	});
 	await count.missing(bolt, { ...place, locationId: null, ...minute(5) });
 	await moveBin(minute(4));
 	assert.equal(
@@ -148,7 +124,9 @@ test("a bin that had left before it was marked missing keeps its stock", async (
 });
 
 test("what is missing from a bin that was found elsewhere is booked as lost", async () => {
-	const { plant, bolt, place, farCount, far, binIsAt, balance } = await busyShelf({ inBin: true });
+	const { plant, bolt, place, farCount, far, binIsAt, balance } = await busyShelf(server, {
+		inBin: true,
+	});
 	await farCount.enter(await plant.product(), 1, place);
 	await farCount.missing(bolt, place);
 	await farCount.post();
@@ -156,7 +134,7 @@ test("what is missing from a bin that was found elsewhere is booked as lost", as
 });
 
 test("a bin that was taken away half counted keeps what was then marked missing", async () => {
-	const { plant, bolt, place, count, far, moveBin, binIsAt, balance } = await busyShelf({
+	const { plant, bolt, place, count, far, moveBin, binIsAt, balance } = await busyShelf(server, {
 		inBin: true,
 	});
 	await count.enter(await plant.product(), 1, place);
@@ -167,7 +145,7 @@ test("a bin that was taken away half counted keeps what was then marked missing"
 });
 
 test("a bin that was found and then moved on keeps what was then marked missing", async () => {
-	const { plant, bolt, place, farCount, moveBin, binIsAt, balance } = await busyShelf({
+	const { plant, bolt, place, farCount, moveBin, binIsAt, balance } = await busyShelf(server, {
 		inBin: true,
 	});
 	const found = { ...place, carrierId: place.containerId };
@@ -204,7 +182,7 @@ test("a pallet found elsewhere moves with its packages, except one that was foun
 });
 
 test("a serial found elsewhere moves there with its lot, unless it has been used since", async () => {
-	const { plant, far, farCount, count, consume } = await busyShelf();
+	const { plant, far, farCount, count, consume } = await busyShelf(server);
 	const motor = await plant.product({ tracking: "serial" });
 	for (const serial of ["S1", "S2", "S3"]) {
 		await plant.stock(motor, 1, { serial, lot: "MO-7", ...minute(0) });
@@ -233,7 +211,7 @@ test("a serial found elsewhere moves there with its lot, unless it has been used
 });
 
 test("a line that would make stock negative blocks the whole posting until it is recounted", async () => {
-	const { plant, bolt, count, consume, balance } = await busyShelf();
+	const { plant, bolt, count, consume, balance } = await busyShelf(server);
 	await count.enter(await plant.product(), 1);
 	await count.enter(bolt, 2);
 	await consume(5);
@@ -244,7 +222,7 @@ test("a line that would make stock negative blocks the whole posting until it is
 });
 
 test("a tally whose stock moved between its entries is recounted, unless the move was undone", async () => {
-	const { bolt, count, consume, undo, balance } = await busyShelf();
+	const { bolt, count, consume, undo, balance } = await busyShelf(server);
 	await count.enter(bolt, 6, minute(2));
 	await count.add(bolt, 3, minute(4));
 	const use = await consume(1, minute(3));
@@ -255,7 +233,7 @@ test("a tally whose stock moved between its entries is recounted, unless the mov
 });
 
 test("two tallies that crossed without Wi-Fi are recounted, not added up", async () => {
-	const { bolt, count } = await busyShelf();
+	const { bolt, count } = await busyShelf(server);
 	const { tally } = await count.enter(bolt, 5, minute(2));
 	await count.add(bolt, 5, { tallyId: tally.id, ...minute(4) });
 	await count.enter(bolt, 10, minute(3));
@@ -263,7 +241,7 @@ test("two tallies that crossed without Wi-Fi are recounted, not added up", async
 });
 
 test("a surplus that may be an order's unbooked output is recounted, also once it is booked", async () => {
-	const { plant, bolt, count, farCount, balance } = await busyShelf();
+	const { plant, bolt, count, farCount, balance } = await busyShelf(server);
 	const order = await plant.runningOrder(plant, {
 		productId: bolt.id,
 		outputLocationId: plant.shelf.id,
