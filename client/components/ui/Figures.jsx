@@ -1,13 +1,16 @@
 // Numbers side by side under their names.
+import { useLook } from "../../hooks/useLook";
 import Stack from "./Stack";
 import Txt from "./Txt";
 
-const LONG_FIGURE = 6;
+/** Characters times text size. Wider numbers run together, and read as one. */
+const WIDEST = 150;
 
 /** `figures` are `{name, text, tone?}`. `large` ones read at arm's length. */
 export default function Figures({ figures, large }) {
-	const roomy = figures.every(({ text }) => String(text).length <= LONG_FIGURE);
-	const size = large ? (roomy ? "figure" : "title") : "strong";
+	const { type } = useLook();
+	const fits = (name) => figures.every(({ text }) => String(text).length * type[name] <= WIDEST);
+	const size = large ? (["figure", "heading"].find(fits) ?? "title") : "strong";
 	return (
 		<Stack row wrap align="flex-start" style={SPREAD}>
 			{figures.map(({ name, text, tone }) => (
