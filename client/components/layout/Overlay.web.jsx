@@ -1,10 +1,11 @@
 // Covers the whole page, and keeps the keyboard inside. The web's Modal is drawn twice as it opens,
 // and a <dialog> restyles all that it covers. Either makes such a scan about a third slower.
 import { createFocusTrap } from "focus-trap";
-import { useEffect, useEffectEvent, useRef } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { createPortal } from "react-dom";
 import { useIsInFront } from "../../hooks/useScanLayer";
 import { afterPaint } from "../../services/afterPaint";
+import { isTyping } from "../../services/pageFocus";
 import { Box } from "../ui";
 
 const COVER = { position: "fixed", inset: 0, display: "flex", contain: "strict" };
@@ -21,6 +22,15 @@ export default function Overlay({ layer, label, onRequestClose, style, children 
 	const cover = useRef(null);
 	const inFront = useIsInFront(layer.id);
 	const onKeyUp = useEffectEvent(({ key }) => key === "Escape" && onRequestClose());
+
+	// Whoever was typing carries on there, or the wedge would read their keys as a code.
+	const [opener] = useState(() => document.activeElement);
+	useEffect(
+		() => () => {
+			if (isTyping(opener) && document.activeElement === document.body) opener.focus();
+		},
+		[opener],
+	);
 
 	useEffect(() => {
 		if (!inFront) return undefined;

@@ -42,13 +42,12 @@ function Remark({ isSearching, found, isReady }) {
 const showsTheSame = ({ products: before, ...rest }, { products: after, ...next }) =>
 	shallow(before, after) && shallow(rest, next);
 
-const Results = memo(function Results({ products, onChoose, ...remark }) {
+const Results = memo(function Results({ products, scrolled, onScrolled, onChoose, ...remark }) {
 	// Each key redraws every row there is, so those out of sight wait until the list is scrolled.
-	const [scrolled, setScrolled] = useState(false);
 	const shown = scrolled ? products : products.slice(0, FIRST_ROWS);
 	return (
 		<Scroll
-			onScrolled={setScrolled}
+			onScrolled={onScrolled}
 			contentContainerStyle={shown.length < products.length && ROOM_FOR_MORE}
 		>
 			{shown.map((product, position) => (
@@ -62,16 +61,27 @@ const Results = memo(function Results({ products, onChoose, ...remark }) {
 
 function Matches({ firstIds, onlyIds, scans, onChoose }) {
 	const [query, setQuery] = useState("");
+	const [scrolled, setScrolled] = useState(false);
+	const [listKey, setListKey] = useState(0);
 	const { products, isReady, remember } = useProductSearch(query, firstIds, onlyIds);
 	const choose = useLatest((product) => {
 		onChoose(product);
 		remember(product);
 	});
+	function search(text) {
+		setQuery(text);
+		// A new list starts at its top, where the best matches are.
+		if (scrolled) setListKey(listKey + 1);
+		setScrolled(false);
+	}
 	return (
 		<>
-			<SearchBox autoFocus value={query} onChange={setQuery} scans={scans} style={SEARCH_BOX} />
+			<SearchBox autoFocus value={query} onChange={search} scans={scans} style={SEARCH_BOX} />
 			<Results
+				key={listKey}
 				products={products}
+				scrolled={scrolled}
+				onScrolled={setScrolled}
 				isSearching={query.trim() !== ""}
 				isReady={isReady}
 				onChoose={choose}

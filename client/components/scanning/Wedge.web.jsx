@@ -1,6 +1,5 @@
 // Catches a wedge scanner's keys in a browser, before any focused button can see them.
-import { useEffect, useRef } from "react";
-import { afterPaint } from "../../services/afterPaint";
+import { isTyping, keepFocusIn } from "../../services/pageFocus";
 import { wedgeReader } from "../../services/wedgeStream";
 import { deliverScan } from "../../src/stores/scanStore";
 
@@ -20,8 +19,6 @@ const SECOND_END_MS = 100;
 // One reader for the page, so that a scan survives a change of screen halfway through.
 const reader = wedgeReader(deliverScan);
 let lastKeyAt = -Infinity;
-
-const isTyping = (element) => element?.matches?.("input, textarea:not([data-wedge])");
 
 function textOf({ key, ctrlKey, altKey, metaKey }) {
 	// Scanners type the GS1 separator as Ctrl+]. Ctrl with Alt is AltGr, which types characters.
@@ -48,12 +45,6 @@ window.addEventListener(
 	true,
 );
 
-// A tapped button leaves the focus with the wedge.
-window.addEventListener("mousedown", (event) => {
-	const hasFocus = document.activeElement?.matches("[data-wedge]");
-	if (hasFocus && event.target.closest("button")) event.preventDefault();
-});
-
 /** Some scanners insert a code whole instead of typing it, which only a focused field receives. */
 function onInput({ target, timeStamp }) {
 	lastKeyAt = timeStamp;
@@ -62,27 +53,9 @@ function onInput({ target, timeStamp }) {
 }
 
 export default function Wedge() {
-	const field = useRef(null);
-
-	useEffect(() => {
-		const take = () => {
-			const active = document.activeElement;
-			if (isTyping(active) || active?.matches("select") || !document.getSelection().isCollapsed)
-				return;
-			field.current?.focus({ preventScroll: true });
-		};
-		const afterTap = () => setTimeout(take);
-		const cancel = afterPaint(take);
-		window.addEventListener("pointerup", afterTap, true);
-		return () => {
-			cancel();
-			window.removeEventListener("pointerup", afterTap, true);
-		};
-	}, []);
-
 	return (
 		<textarea
-			ref={field}
+			ref={keepFocusIn}
 			data-wedge
 			aria-hidden
 			tabIndex={-1}

@@ -2,10 +2,13 @@
 import { Platform, Pressable } from "react-native";
 
 const PRESSED = { opacity: 0.6 };
-
-/** On a phone a focused control would take the wedge's keys. A browser captures them first. */
-const FOCUS = Platform.OS === "web" ? {} : { focusable: false };
+const SHOWN_BY_CSS = { press: true };
 
 export default function Press({ style, ...rest }) {
-	return <Pressable style={({ pressed }) => [style, pressed && PRESSED]} {...FOCUS} {...rest} />;
+	// In a browser, `pressed` never ends if the role changes under the finger.
+	if (Platform.OS === "web") return <Pressable dataSet={SHOWN_BY_CSS} style={style} {...rest} />;
+	// On a phone a focused control would take the wedge's keys. A browser captures them first.
+	return (
+		<Pressable focusable={false} style={({ pressed }) => [style, pressed && PRESSED]} {...rest} />
+	);
 }

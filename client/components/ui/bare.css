@@ -28,7 +28,8 @@
 	cursor: auto;
 }
 
-.tap:enabled:active {
+.tap:enabled:active,
+[data-press]:active {
 	opacity: 0.6;
 }
 

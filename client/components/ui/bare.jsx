@@ -1,4 +1,5 @@
 // The parts that a browser draws as bare elements. They take no ref, layout event or long press.
+// A Box with an absolute child needs `position: "relative"`.
 import { LinearGradient } from "expo-linear-gradient";
 import { ScrollView, StyleSheet } from "react-native";
 import Press from "./Press";
