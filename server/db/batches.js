@@ -2,8 +2,9 @@
 import { runPrepared } from "./prepared.js";
 
 const CHUNK_ROWS = 500;
-/** A longer insert takes more time to build than to run, and its size seldom comes again. */
-const INSERTED_ROWS = 32;
+
+/** A long insert takes more time to build than to run, so it pays only when it runs many times. */
+const rowsAnInsert = (rows) => (rows.length < 4 * CHUNK_ROWS ? 32 : CHUNK_ROWS);
 
 export function* chunks(items, size = CHUNK_ROWS) {
 	for (let i = 0; i < items.length; i += size) yield items.slice(i, i + size);
@@ -50,7 +51,7 @@ async function insertChunks(db, table, rows, variant, finish) {
 		finish(
 			db.insertInto(table).values([...chunks(slots, names.length)].map((row) => rowOf(names, row))),
 		);
-	for (const chunk of chunks(rows, INSERTED_ROWS)) {
+	for (const chunk of chunks(rows, rowsAnInsert(rows))) {
 		const values = [];
 		for (const row of chunk) for (const name of names) values.push(row[name]);
 		await runPrepared(db, `${variant} ${table} ${names}`, values, insert);

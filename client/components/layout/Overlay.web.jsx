@@ -4,7 +4,6 @@ import { createFocusTrap } from "focus-trap";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { createPortal } from "react-dom";
 import { useIsInFront } from "../../hooks/useScanLayer";
-import { afterPaint } from "../../services/afterPaint";
 import { isTyping } from "../../services/pageFocus";
 import { Box } from "../ui";
 
@@ -36,11 +35,13 @@ export default function Overlay({ layer, label, onRequestClose, style, children 
 		if (!inFront) return undefined;
 		if (!cover.current.contains(document.activeElement)) document.activeElement?.blur();
 		const trap = createFocusTrap(cover.current, TRAP);
-		const cancel = afterPaint(() => trap.activate());
-		document.addEventListener("keyup", onKeyUp);
+		// Setting the trap reads every control's layout, so it waits until someone needs it.
+		const onKeyDown = ({ key }) => key === "Tab" && trap.activate();
+		window.addEventListener("keydown", onKeyDown, true);
+		window.addEventListener("keyup", onKeyUp);
 		return () => {
-			document.removeEventListener("keyup", onKeyUp);
-			cancel();
+			window.removeEventListener("keydown", onKeyDown, true);
+			window.removeEventListener("keyup", onKeyUp);
 			trap.deactivate();
 		};
 	}, [inFront]);
