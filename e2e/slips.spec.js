@@ -88,3 +88,32 @@ test("a dialog does not show the result of the step before it", async ({ worker,
 	await worker.scan("NONSENSE");
 	await worker.seesError("Finish or close this step before scanning");
 });
+
+test("a quantity, a unit or a weight does not follow a scan to the next component", async ({
+	worker,
+	plant,
+}) => {
+	const boxed = { units: [{ code: "box", factor: 12 }] };
+	const parts = [];
+	for (const [code, fields] of Object.entries({
+		BOLTS: boxed,
+		OATS: { baseUnit: "kg" },
+		NUTS: boxed,
+	})) {
+		parts.push(await plant.product(fields));
+		await plant.stock(parts.at(-1), 100, { containerId: (await plant.container({ code })).id });
+	}
+	const components = parts.map(({ id }) => ({ productId: id, qtyBase: 4 }));
+	await openRunningOrder({ worker, plant }, { components });
+	await worker.scan("BOLTS");
+	await worker.keyIn(7);
+	await worker.page.getByRole("combobox", { name: "Unit" }).selectOption("box");
+	await worker.scan("OATS");
+	await worker.sees("Waiting for the scale");
+	for (const code of ["SC:S1;W:2;U:kg", "NUTS"]) await worker.scan(code);
+	await worker.sees("0 of 4 pcs deducted");
+	await worker.tap("Confirm");
+	await expect
+		.poll(() => Promise.all(parts.map((part) => plant.balance(part))))
+		.toEqual([100, 100, 96]);
+});

@@ -26,6 +26,16 @@ export default function AmountDialog(props) {
 	const [asking, setAsking] = useState(false);
 	const once = useOnce();
 
+	// The dialog stays from one product to the next, since a new one takes twice as long to show.
+	const [productId, setProductId] = useState(product.id);
+	if (productId !== product.id) {
+		setProductId(product.id);
+		entry.setTyped(null);
+		entry.setUnitCode(product.baseUnit);
+		setWaitsForScale(by !== "keypad");
+		setAsking(false);
+	}
+
 	const weighs = waitsForScale || (Boolean(scale.reading) && kgPerUnit(product) !== null);
 	const body = weighs ? scale.body : { qty: entry.qty, unitCode: entry.unitCode, ...scale.body };
 	const pending = outcomeOf(() => measure(product, body)).value?.qtyBase ?? 0;

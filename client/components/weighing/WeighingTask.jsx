@@ -16,5 +16,5 @@ const DIALOGS = {
 export default function WeighingTask({ order, weighing }) {
 	const { task } = weighing;
 	const TaskDialog = DIALOGS[task?.kind];
-	return task && <TaskDialog key={task.source?.productId} order={order} weighing={weighing} />;
+	return task && <TaskDialog order={order} weighing={weighing} />;
 }
