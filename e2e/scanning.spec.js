@@ -54,6 +54,9 @@ test("a code is one scan however it ends, inserted whole or typed by hand", asyn
 	plant,
 }) => {
 	await openRunningOrder({ worker, plant });
+	await expect(worker.page.locator("[data-wedge]")).toBeFocused();
+	for (const kg of [8, 9]) await worker.page.keyboard.insertText(`SC:S1;W:${kg};U:kg\n`);
+	await worker.sees("9 kg");
 	await worker.scan("SC:S1;W:1;U:kg", "Tab");
 	await worker.sees("1 kg");
 	await worker.page.keyboard.type("]Q1sc:s1;w:+002.500;u:KG\r\n");

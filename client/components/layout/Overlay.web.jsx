@@ -4,12 +4,12 @@ import { createFocusTrap } from "focus-trap";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { createPortal } from "react-dom";
 import { useIsInFront } from "../../hooks/useScanLayer";
-import { isTyping } from "../../services/pageFocus";
+import { isTyping, wedgeField } from "../../services/pageFocus";
 import { Box } from "../ui";
 
 const COVER = { position: "fixed", inset: 0, display: "flex", contain: "strict" };
 const TRAP = {
-	// The wedge takes the focus, in the dialog and after it.
+	// The focus stays with the wedge.
 	initialFocus: false,
 	returnFocusOnDeactivate: false,
 	escapeDeactivates: false,
@@ -26,15 +26,20 @@ export default function Overlay({ layer, label, onRequestClose, style, children 
 	const [opener] = useState(() => document.activeElement);
 	useEffect(
 		() => () => {
-			if (isTyping(opener) && document.activeElement === document.body) opener.focus();
+			if (isTyping(opener) && !isTyping(document.activeElement)) opener.focus();
 		},
 		[opener],
 	);
 
 	useEffect(() => {
 		if (!inFront) return undefined;
-		if (!cover.current.contains(document.activeElement)) document.activeElement?.blur();
-		const trap = createFocusTrap(cover.current, TRAP);
+		const focused = document.activeElement;
+		if (focused !== wedgeField && !cover.current.contains(focused)) {
+			// A keyboard or a screen reader goes from its button into the dialog.
+			if (focused.matches("button")) cover.current.querySelector("button").focus();
+			else focused.blur();
+		}
+		const trap = createFocusTrap([cover.current, wedgeField], TRAP);
 		// Setting the trap reads every control's layout, so it waits until someone needs it.
 		const onKeyDown = ({ key }) => key === "Tab" && trap.activate();
 		window.addEventListener("keydown", onKeyDown, true);

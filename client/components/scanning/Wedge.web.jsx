@@ -1,24 +1,17 @@
 // Catches a wedge scanner's keys in a browser, before any focused button can see them.
-import { isTyping, keepFocusIn } from "../../services/pageFocus";
+import { useEffect } from "react";
+import { isTyping, takeFreeFocus, wedgeField } from "../../services/pageFocus";
 import { wedgeReader } from "../../services/wedgeStream";
 import { deliverScan } from "../../src/stores/scanStore";
 
-const HIDDEN = {
-	position: "absolute",
-	width: 1,
-	height: 1,
-	opacity: 0,
-	pointerEvents: "none",
-	border: 0,
-	padding: 0,
-};
 const ENDS = { Enter: "\n", Tab: "\t" };
 const STRAY_KEY_MS = 1500;
 const SECOND_END_MS = 100;
 
 // One reader for the page, so that a scan survives a change of screen halfway through.
-const reader = wedgeReader(deliverScan);
+const reader = wedgeReader((code) => mounted > 0 && deliverScan(code));
 let lastKeyAt = -Infinity;
+let mounted = 0;
 
 function textOf({ key, ctrlKey, altKey, metaKey }) {
 	// Scanners type the GS1 separator as Ctrl+]. Ctrl with Alt is AltGr, which types characters.
@@ -39,29 +32,19 @@ function onKeyDown(event) {
 	reader.add(text);
 }
 
-window.addEventListener(
-	"keydown",
-	(event) => document.querySelector("[data-wedge]") && onKeyDown(event),
-	true,
-);
-
 /** Some scanners insert a code whole instead of typing it, which only a focused field receives. */
-function onInput({ target, timeStamp }) {
+wedgeField.addEventListener("input", ({ timeStamp }) => {
 	lastKeyAt = timeStamp;
-	reader.add(target.value);
-	target.value = "";
-}
+	reader.add(wedgeField.value);
+	wedgeField.value = "";
+});
+window.addEventListener("keydown", onKeyDown, true);
 
 export default function Wedge() {
-	return (
-		<textarea
-			ref={keepFocusIn}
-			data-wedge
-			aria-hidden
-			tabIndex={-1}
-			inputMode="none"
-			onInput={onInput}
-			style={HIDDEN}
-		/>
-	);
+	useEffect(() => {
+		mounted++;
+		takeFreeFocus();
+		return () => void mounted--;
+	}, []);
+	return null;
 }
