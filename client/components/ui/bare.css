@@ -63,3 +63,10 @@
 	overflow: clip;
 	-webkit-box-orient: vertical;
 }
+
+/* A double tap would select a word, and keep the focus from the wedge. */
+@media (pointer: coarse) {
+	.words {
+		user-select: none;
+	}
+}
