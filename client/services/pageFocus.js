@@ -1,5 +1,4 @@
 // In a browser, the focus belongs to the wedge's hidden field unless someone is typing.
-import { afterPaint } from "./afterPaint";
 
 export const isTyping = (element) => element?.matches?.("input, textarea:not([data-wedge])");
 
@@ -21,8 +20,10 @@ function take() {
 	if (document.getSelection().isCollapsed) wedgeField.focus({ preventScroll: true });
 }
 
-export const takeFreeFocus = () =>
-	afterPaint(() => !isHeld && document.activeElement === document.body && take());
+const takeIfFree = () => !isHeld && document.activeElement === document.body && take();
+
+/** Waits until the next frame is on screen. */
+export const takeFreeFocus = () => requestAnimationFrame(() => setTimeout(takeIfFree));
 
 function onRelease() {
 	isHeld = false;
