@@ -1,8 +1,8 @@
 // Numbers and dates as people type them in a form. What could be read in two ways is refused.
 import Big from "big.js";
 import { typedRefusals } from "./refusals/typed.js";
-import { dateReadings } from "./transfer/dates.js";
-import { numberReadings } from "./transfer/numbers.js";
+import { dateReadings } from "./files/dates.js";
+import { numberReadings } from "./files/numbers.js";
 
 const DOTTED_DAY = /^\d\d?\. ?\d\d?\. ?\d{4}/;
 

@@ -1,5 +1,5 @@
 // The shift that fills a release's device: every kind of action and every state, on the demo's data.
-import { ownerOf } from "../client/services/queryKeys.js";
+import { ownerOf } from "../client/services/server/queryKeys.js";
 import { fold } from "../rules/text.js";
 
 const TABLES = ["workCenters", "locations", "products", "containers", "orders", "counts"];

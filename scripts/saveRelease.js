@@ -4,7 +4,7 @@ import assert from "node:assert/strict";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { gzipSync } from "node:zlib";
 import * as prettier from "prettier";
-import { access } from "../client/services/access.js";
+import { access } from "../client/services/server/access.js";
 import { version } from "../server/app.js";
 import { databaseFile } from "../server/db/open.js";
 import { apiClient } from "../test/support/api.js";

@@ -12,7 +12,7 @@ import { reportRoutes } from "./reports/routes.js";
 import { stockRoutes } from "./stock/routes.js";
 import { batchRoute } from "./sync/batch.js";
 import { syncRoutes } from "./sync/routes.js";
-import { transferRoutes } from "./transfer/routes.js";
+import { fileRoutes } from "./files/routes.js";
 
 export const FEATURES = [
 	authRoutes,
@@ -26,7 +26,7 @@ export const FEATURES = [
 	pickingRoutes,
 	putawayRoutes,
 	reportRoutes,
-	transferRoutes,
+	fileRoutes,
 	syncRoutes,
 	// Last, since it offers the writes of all the others.
 	batchRoute,

@@ -7,13 +7,13 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import CrashScreen from "../components/screens/CrashScreen";
 import { lookFor } from "../constants/theme";
-import { LookContext } from "../hooks/useLook";
-import { useScanPump } from "../hooks/useScanPump";
+import { LookContext } from "../hooks/ui/useLook";
+import { useScanPump } from "../hooks/scanning/useScanPump";
 import { prepareSignals } from "../services/device/signals";
-import { queryClient } from "../services/queryClient";
+import { queryClient } from "../services/server/queryClient";
 import { useAccountStore } from "../src/stores/accountStore";
 import { usePrefsStore } from "../src/stores/prefsStore";
-import { resume, suspend } from "../src/stores/session";
+import { resume, suspend } from "../src/session";
 import Navigation from "./Navigation";
 
 /** Draws nothing, so that its work re-renders nothing else. */

@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Platform } from "react-native";
 import { hasRole } from "../../rules/roles";
-import { useLook } from "../hooks/useLook";
+import { useLook } from "../hooks/ui/useLook";
 import { meIn } from "../services/workingSet/view";
 import { useAccountStore } from "../src/stores/accountStore";
 import { clearError } from "../src/stores/noticeStore";

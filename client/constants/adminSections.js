@@ -44,7 +44,7 @@ export const SECTION_GROUPS = [
 		title: "Tools",
 		sections: [
 			screen("LotTrace", "Lot trace", "git-network-outline"),
-			screen("Transfer", "Import and export", "document-text-outline"),
+			screen("Files", "Import and export", "document-text-outline"),
 			screen("TestScale", "Test scale", "scale-outline"),
 		],
 	},

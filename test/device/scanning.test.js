@@ -3,8 +3,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { cameraGate } from "../../client/services/cameraGate.js";
-import { fieldReader } from "../../client/services/wedgeStream.js";
+import { cameraGate } from "../../client/services/scanning/cameraGate.js";
+import { fieldReader } from "../../client/services/scanning/wedgeStream.js";
 import { viewOf } from "../../client/services/workingSet/view.js";
 import { outcomeOf } from "../../rules/refusal.js";
 import { resolveScan } from "../../rules/resolveScan.js";

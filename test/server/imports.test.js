@@ -1,7 +1,7 @@
 // Importing each kind of CSV file.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { planImport, saveImport } from "../../server/transfer/plan.js";
+import { planImport, saveImport } from "../../server/files/plan.js";
 import { csvApi } from "../support/csvApi.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";

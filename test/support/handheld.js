@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { QueryClient } from "@tanstack/react-query";
 import axios, { getAdapter } from "axios";
-import { createHttp } from "../../client/services/http.js";
+import { createHttp } from "../../client/services/server/http.js";
 import { isOpen, nextToSend } from "../../client/services/queue/decisions.js";
 import { seeOff } from "../../client/services/queue/departure.js";
 import { openQueue } from "../../client/services/queue/queue.js";

@@ -8,7 +8,7 @@ import RecordScreen from "../../components/screens/admin/RecordScreen";
 import RecordsScreen from "../../components/screens/admin/RecordsScreen";
 import RefusedScreen from "../../components/screens/admin/RefusedScreen";
 import SetStockScreen from "../../components/screens/admin/SetStockScreen";
-import TransferScreen from "../../components/screens/admin/TransferScreen";
+import FilesScreen from "../../components/screens/admin/FilesScreen";
 
 const role = "supervisor";
 
@@ -21,6 +21,6 @@ export const ADMIN_ROUTES = [
 	{ name: "Correction", path: "admin/stock/correct", component: CorrectionScreen, role },
 	{ name: "Movements", path: "admin/movements", component: MovementsScreen, role },
 	{ name: "Refused", path: "admin/refused", component: RefusedScreen, role },
-	{ name: "Transfer", path: "admin/transfer", component: TransferScreen, role },
+	{ name: "Files", path: "admin/files", component: FilesScreen, role },
 	{ name: "Password", path: "password", component: PasswordScreen },
 ];

@@ -1,8 +1,8 @@
 // The frame of a supervisor's screen: a Screen, beside the sidebar where there is room for one.
 import { useRoute } from "@react-navigation/native";
 import { sectionOf } from "../../constants/adminSections";
-import { useIsTablet } from "../../hooks/useLook";
-import { useHasRole } from "../../hooks/useWork";
+import { useIsTablet } from "../../hooks/ui/useLook";
+import { useHasRole } from "../../hooks/queue/useWork";
 import { Screen } from "../layout";
 import { Stack } from "../ui";
 import Sidebar from "./Sidebar";

@@ -1,5 +1,5 @@
 // The QR code that gives a phone this server and company.
-import { connectCode } from "../../services/access";
+import { connectCode } from "../../services/server/access";
 import { Banner, Card, QrCode, Section, Stack, Txt } from "../ui";
 
 const OWN_MACHINE = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\]|0\.0\.0\.0)(:|$)/;

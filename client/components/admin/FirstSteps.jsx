@@ -1,6 +1,6 @@
 // The checklist that leads an empty company to its first released order.
 import { useNavigation } from "@react-navigation/native";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { Card, Pill, Row, Section } from "../ui";
 
 const create = (kind) => ["Record", { kind, id: "new" }];

@@ -2,7 +2,7 @@
 import { getIn } from "formik";
 import { useState } from "react";
 import { View } from "react-native";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { applies, formValues } from "../../services/forms/values";
 import {
 	Button,

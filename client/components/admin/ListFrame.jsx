@@ -1,6 +1,6 @@
 // The one list pattern: tabs and a search box over rows, with their loading, failed and empty states.
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import { Chips, Empty, List, SearchBox, Skeletons, Stack } from "../ui";
 import AdminFrame from "./AdminFrame";
 import LoadFailure from "./LoadFailure";

@@ -2,8 +2,8 @@
 import { getIn } from "formik";
 import { useMemo, useState } from "react";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
-import { useView } from "../../hooks/useWork";
+import { themedStyles } from "../../hooks/ui/useLook";
+import { useView } from "../../hooks/queue/useWork";
 import { nameIn } from "../../services/admin/names";
 import { Chooser, LocationChooser, ProductChooser } from "../layout";
 import { Button, errorOf, Icon, IconButton, Labelled, Stack, Touch, Txt } from "../ui";

@@ -1,7 +1,7 @@
 // One refused action: what was tried, why it failed, by whom and when.
 import { useNavigation } from "@react-navigation/native";
 import { dotted } from "../../../rules/wording";
-import { momentText } from "../../services/times";
+import { momentText } from "../../services/ui/times";
 import { Row } from "../ui";
 
 /** It opens its product's stock, which is what a supervisor checks next. */

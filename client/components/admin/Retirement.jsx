@@ -1,7 +1,7 @@
 // Archives or deactivates a record after a question, or brings it back.
 import { useState } from "react";
-import { useOnce } from "../../hooks/useOnce";
-import { useServerWrite } from "../../hooks/useServer";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { useServerWrite } from "../../hooks/admin/useServer";
 import { linesMatching } from "../../services/admin/balances";
 import { currentView } from "../../src/stores/workStore";
 import { Confirm } from "../layout";

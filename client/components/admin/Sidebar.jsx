@@ -5,7 +5,7 @@ import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { OVERVIEW, SECTION_GROUPS } from "../../constants/adminSections";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import { Icon, Stack, Touch, Txt } from "../ui";
 
 const EDGES = ["top", "left", "bottom"];

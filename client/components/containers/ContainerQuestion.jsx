@@ -2,9 +2,9 @@
 import { useCallback, useMemo } from "react";
 import { familyOf } from "../../../rules/containers";
 import { inWalkingOrder } from "../../../rules/picking/route";
-import { useOnce } from "../../hooks/useOnce";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { childrenIn } from "../../services/workingSet/stock";
-import { attempt } from "../../src/stores/attempt";
+import { attempt } from "../../hooks/queue/attempt";
 import { Chooser } from "../layout";
 import { containerRow, productEntries, sortedBy } from "./contentRows";
 import TransferDialog from "./TransferDialog";

@@ -1,8 +1,8 @@
 // One container: what it holds, and adding, removing and moving.
 import { useNavigation } from "@react-navigation/native";
-import { useContainerActions } from "../../hooks/useContainerActions";
+import { useContainerActions } from "../../hooks/containers/useContainerActions";
 import { linesAt } from "../../services/workingSet/stock";
-import { attempt } from "../../src/stores/attempt";
+import { attempt } from "../../hooks/queue/attempt";
 import { Screen } from "../layout";
 import { Button, Stack } from "../ui";
 import ContainerQuestion from "./ContainerQuestion";

@@ -1,7 +1,7 @@
 // What a container holds: each line and nested package, or the totals by product.
 import { memo, useCallback, useMemo } from "react";
 import { SPACE } from "../../constants/theme";
-import { usePersonalPref } from "../../hooks/usePersonalPref";
+import { usePersonalPref } from "../../hooks/ui/usePersonalPref";
 import { linesAt } from "../../services/workingSet/stock";
 import { Chips, Empty, List, Stack } from "../ui";
 import { LineRow } from "../warehouse";

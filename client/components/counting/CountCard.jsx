@@ -2,7 +2,7 @@
 import { useMemo } from "react";
 import { plural } from "../../../rules/text";
 import { dotted } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { countProgress } from "../../services/counting/lines";
 import { progressText, stampText } from "../../services/counting/words";
 import { Card, Meter, Pill, Stack, Txt } from "../ui";

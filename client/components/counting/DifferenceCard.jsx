@@ -1,7 +1,7 @@
 // One line of a review: what was expected, what was counted, and what posting makes of it.
 import { isLarge, LARGE_PCT } from "../../../rules/counts/review";
 import { amountText, dotted, itemText } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import {
 	countersText,
 	pctText,

@@ -1,8 +1,8 @@
 // What is still uncounted at a location, to mark missing or to leave.
 import { isCounted } from "../../../rules/counts/tally";
 import { plural } from "../../../rules/text";
-import { useOnce } from "../../hooks/useOnce";
-import { useTicks } from "../../hooks/useTicks";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { useTicks } from "../../hooks/ui/useTicks";
 import { Dialog } from "../layout";
 import { Button, Stack } from "../ui";
 import LineList from "./LineList";

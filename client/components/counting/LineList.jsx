@@ -1,6 +1,6 @@
 // Count lines as rows, to open or, with `ticks`, to tick.
-import { useLatest } from "../../hooks/useLatest";
-import { useView } from "../../hooks/useWork";
+import { useLatest } from "../../hooks/ui/useLatest";
+import { useView } from "../../hooks/queue/useWork";
 import { lineRow } from "../../services/counting/rows";
 import { List } from "../ui";
 import { LineRow } from "../warehouse";

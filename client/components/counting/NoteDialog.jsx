@@ -2,8 +2,8 @@
 import { useState } from "react";
 import { countNoteSchema } from "../../../rules/schemas/counts";
 import { SPACE, TOUCH } from "../../constants/theme";
-import { useOnce } from "../../hooks/useOnce";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { useSchemaForm } from "../../hooks/ui/useSchemaForm";
 import { perform } from "../../src/stores/workStore";
 import { Dialog } from "../layout";
 import { Button, Field } from "../ui";

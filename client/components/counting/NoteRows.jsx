@@ -1,6 +1,6 @@
 // Notes about things that nobody could identify.
 import { dotted } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { stampText, whereText } from "../../services/counting/words";
 import { Row } from "../ui";
 

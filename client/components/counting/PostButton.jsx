@@ -1,8 +1,8 @@
 // Posts a count after one question, or says why it cannot be posted yet.
 import { useState } from "react";
 import { plural } from "../../../rules/text";
-import { useOnce } from "../../hooks/useOnce";
-import { useServerWrite } from "../../hooks/useServer";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { useServerWrite } from "../../hooks/admin/useServer";
 import { Confirm } from "../layout";
 import { Button } from "../ui";
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { inWalkingOrder } from "../../../rules/picking/route";
 import { dotted } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { inShelfOrder } from "../../services/counting/rows";
 import { seenAt } from "../../services/counting/scans";
 import { remarkText, stampText, whereText } from "../../services/counting/words";

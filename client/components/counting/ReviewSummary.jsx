@@ -1,10 +1,10 @@
 // The head of a review: its figures, the file and labels, and what the supervisor should read.
 import { isLarge, LARGE_PCT } from "../../../rules/counts/review";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { reviewCsv } from "../../services/counting/reviewFile";
 import { whereText } from "../../services/counting/words";
 import { saveCsv } from "../../services/device/paper";
-import { attempt } from "../../src/stores/attempt";
+import { attempt } from "../../hooks/queue/attempt";
 import { Button, Card, Figures, Row, Section, Stack } from "../ui";
 import NoteRows from "./NoteRows";
 

@@ -2,7 +2,7 @@
 import { memo } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { SPACE } from "../../constants/theme";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { Banner, Button, Empty, SearchBox, Stack } from "../ui";
 import NoteRows from "./NoteRows";
 import LineList from "./LineList";

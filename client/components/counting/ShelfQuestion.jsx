@@ -2,8 +2,8 @@
 import { useMemo } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { ascending, sortable } from "../../../rules/text";
-import { useOnce } from "../../hooks/useOnce";
-import { useView } from "../../hooks/useWork";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { useView } from "../../hooks/queue/useWork";
 import { countLineAt } from "../../services/counting/lines";
 import { lineRow } from "../../services/counting/rows";
 import { strayText } from "../../services/counting/words";

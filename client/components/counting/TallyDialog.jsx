@@ -2,9 +2,9 @@
 import { useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { dotted, itemText } from "../../../rules/wording";
-import { useOnce } from "../../hooks/useOnce";
-import { markMissing } from "../../hooks/useShelfActions";
-import { useView } from "../../hooks/useWork";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { markMissing } from "../../hooks/counting/useShelfActions";
+import { useView } from "../../hooks/queue/useWork";
 import {
 	countedText,
 	entryText,

@@ -1,8 +1,8 @@
 // A centred card on a dark scrim. Render it only while it is open.
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADIUS, SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
-import { LayerDepth, useScanLayer } from "../../hooks/useScanLayer";
+import { themedStyles } from "../../hooks/ui/useLook";
+import { LayerDepth, useScanLayer } from "../../hooks/scanning/useScanLayer";
 import { clearError } from "../../src/stores/noticeStore";
 import { ScanDock } from "../scanning";
 import { Box, IconButton, Scroll, Stack, Txt } from "../ui";

@@ -1,6 +1,6 @@
 // The centred card of the screens that come before a session.
 import { RADIUS, SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import { Banner, Card, Icon, Stack, Txt } from "../ui";
 import Screen from "./Screen";
 

@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles, useIsTablet } from "../../hooks/useLook";
+import { themedStyles, useIsTablet } from "../../hooks/ui/useLook";
 import { Icon, IconButton, Pill, Stack, Txt } from "../ui";
 import SyncBadge from "./SyncBadge";
 

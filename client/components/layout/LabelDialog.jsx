@@ -1,6 +1,6 @@
 // Prints QR labels on sheets or a roll.
 import { plural } from "../../../rules/text";
-import { useLabelRun } from "../../hooks/useLabelRun";
+import { useLabelRun } from "../../hooks/printing/useLabelRun";
 import { PAPERS } from "../../services/printing/labels";
 import { Banner, Button, Chips, Field, Labelled, Stack } from "../ui";
 import LabelPreview from "../ui/LabelPreview";

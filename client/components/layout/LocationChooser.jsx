@@ -1,8 +1,8 @@
 // Scans or picks a location.
 import { useMemo } from "react";
 import { inWalkingOrder } from "../../../rules/picking/route";
-import { useView } from "../../hooks/useWork";
-import { attempt } from "../../src/stores/attempt";
+import { useView } from "../../hooks/queue/useWork";
+import { attempt } from "../../hooks/queue/attempt";
 import Chooser from "./Chooser";
 
 const describe = ({ code, zone }) => ({ icon: "location-outline", title: code, detail: zone });

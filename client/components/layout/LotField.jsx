@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { LIMITS } from "../../../rules/limits";
 import { LOT_ORDERS } from "../../../rules/lotChoice";
 import { fold } from "../../../rules/text";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { Input, Labelled, Select } from "../ui";
 
 const KINDS = {

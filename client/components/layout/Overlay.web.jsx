@@ -3,8 +3,8 @@
 import { createFocusTrap } from "focus-trap";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { createPortal } from "react-dom";
-import { useIsInFront } from "../../hooks/useScanLayer";
-import { isTyping, wedgeField } from "../../services/pageFocus";
+import { useIsInFront } from "../../hooks/scanning/useScanLayer";
+import { isTyping, wedgeField } from "../../services/scanning/pageFocus";
 import { Box } from "../ui";
 
 const COVER = { position: "fixed", inset: 0, display: "flex", contain: "strict" };

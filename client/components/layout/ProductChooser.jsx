@@ -2,8 +2,8 @@
 import { memo, useState } from "react";
 import { shallow } from "zustand/shallow";
 import { SPACE, TOUCH } from "../../constants/theme";
-import { useLatest } from "../../hooks/useLatest";
-import { useProductSearch } from "../../hooks/useProductSearch";
+import { useLatest } from "../../hooks/ui/useLatest";
+import { useProductSearch } from "../../hooks/search/useProductSearch";
 import { MOST_RESULTS } from "../../services/search/productIndex";
 import { Empty, Row, Scroll, SearchBox, Txt } from "../ui";
 import Dialog from "./Dialog";

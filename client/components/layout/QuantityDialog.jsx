@@ -1,6 +1,6 @@
 // Asks for one quantity of a product on the keypad.
-import { useTypedQty } from "../../hooks/useTypedQty";
-import { useOnce } from "../../hooks/useOnce";
+import { useTypedQty } from "../../hooks/ui/useTypedQty";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { Button, QuantityPad } from "../ui";
 import Dialog from "./Dialog";
 

@@ -1,7 +1,7 @@
 // How many actions have not reached the server, and whether it is in reach.
 import { useNavigation } from "@react-navigation/native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import { isOpen, isStuck } from "../../services/queue/decisions";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Icon, Touch, Txt } from "../ui";

@@ -1,7 +1,7 @@
 // The line in hand: where to go, what to take and how much.
 import { leftToPick } from "../../../rules/picking/order";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
-import { attempt } from "../../src/stores/attempt";
+import { attempt } from "../../hooks/queue/attempt";
 import { Banner, Button, Card, Icon, Pill, Stack, Txt } from "../ui";
 import { expiryText, insideText } from "../warehouse";
 

@@ -2,9 +2,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { plural } from "../../../rules/text";
 import { dotted } from "../../../rules/wording";
-import { usePickActions } from "../../hooks/usePickActions";
-import { usePickWalk } from "../../hooks/usePickWalk";
-import { attempt } from "../../src/stores/attempt";
+import { usePickActions } from "../../hooks/picking/usePickActions";
+import { usePickWalk } from "../../hooks/picking/usePickWalk";
+import { attempt } from "../../hooks/queue/attempt";
 import { Screen } from "../layout";
 import { Button } from "../ui";
 import PickQuestion from "./PickQuestion";

@@ -5,7 +5,7 @@ import { isOpenLine } from "../../../rules/picking/order";
 import { plural } from "../../../rules/text";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
-import { themedStyles, useIsTablet } from "../../hooks/useLook";
+import { themedStyles, useIsTablet } from "../../hooks/ui/useLook";
 import { Empty, List, Stack } from "../ui";
 import { LineRow } from "../warehouse";
 import NextLine from "./NextLine";

@@ -1,8 +1,8 @@
 // The picker's route settings in brief, and the dialog that changes them.
 import { useState } from "react";
 import { dotted } from "../../../rules/wording";
-import { useRouteSettings } from "../../hooks/usePickRoute";
-import { useView } from "../../hooks/useWork";
+import { useRouteSettings } from "../../hooks/picking/usePickRoute";
+import { useView } from "../../hooks/queue/useWork";
 import { Dialog } from "../layout";
 import { Button, Card, Chips, Labelled, Row } from "../ui";
 

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { ORDER_STATES } from "../../constants/orderStates";
 import { SPACE } from "../../constants/theme";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { Card, Icon, IconButton, List, Pill, QrCode, Stack, Touch, Txt } from "../ui";
 import { DueFact, Fact, ProducedMeter, progressText } from "./OrderFacts";
 

@@ -5,11 +5,11 @@ import { toBaseQty } from "../../../rules/quantities";
 import { plural } from "../../../rules/text";
 import { amountText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
-import { useOnce } from "../../hooks/useOnce";
-import { useView } from "../../hooks/useWork";
-import { draftBody, draftWith } from "../../services/completionDraft";
-import { bulkTitle } from "../../services/orderList";
+import { themedStyles } from "../../hooks/ui/useLook";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { useView } from "../../hooks/queue/useWork";
+import { draftBody, draftWith } from "../../services/production/completionDraft";
+import { bulkTitle } from "../../services/production/orderList";
 import { Dialog, LocationChooser, QuantityDialog } from "../layout";
 import { Button, List, Stack, Txt } from "../ui";
 

@@ -1,6 +1,6 @@
 // How this user's order list looks on this device. Each change is saved at once.
 import { ORDER_STATES } from "../../constants/orderStates";
-import { DEFAULT_DISPLAY, ORDER_COLUMNS, ORDER_SORTS } from "../../services/orderList";
+import { DEFAULT_DISPLAY, ORDER_COLUMNS, ORDER_SORTS } from "../../services/production/orderList";
 import { Dialog } from "../layout";
 import { Button, Chips, Section, Stack } from "../ui";
 

@@ -2,9 +2,9 @@
 import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
-import { useLineHeights } from "../../hooks/useLook";
-import { useOpenOrder } from "../../hooks/useProductionScans";
-import { useView } from "../../hooks/useWork";
+import { useLineHeights } from "../../hooks/ui/useLook";
+import { useOpenOrder } from "../../hooks/production/useProductionScans";
+import { useView } from "../../hooks/queue/useWork";
 import { Box, Button, Empty, List } from "../ui";
 import DragStrip from "./DragStrip";
 import OrderCard, { orderCardHeight } from "./OrderCard";

@@ -2,8 +2,8 @@
 import { isFinished } from "../../../rules/production/order";
 import { amountText } from "../../../rules/wording";
 import { ORDER_STATES } from "../../constants/orderStates";
-import { useToday } from "../../hooks/useWork";
-import { dueText } from "../../services/times";
+import { useToday } from "../../hooks/queue/useWork";
+import { dueText } from "../../services/ui/times";
 import { Icon, Meter, Pill, Stack, Txt } from "../ui";
 
 const GROW = { flex: 1 };

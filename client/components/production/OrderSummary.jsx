@@ -4,8 +4,8 @@ import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { isoTime } from "../../../rules/time";
 import { ORDER_STATES, STEP_ICONS, STEP_LABELS } from "../../constants/orderStates";
 import { SPACE } from "../../constants/theme";
-import { useNow } from "../../hooks/useNow";
-import { spanText } from "../../services/times";
+import { useNow } from "../../hooks/ui/useNow";
+import { spanText } from "../../services/ui/times";
 import { Button, Card, Stack, Txt } from "../ui";
 import { DueFact, Fact, ProducedMeter, progressText, StatePill } from "./OrderFacts";
 

@@ -1,6 +1,6 @@
 // Where an order's output goes. A tap chooses another location.
 import { useState } from "react";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { LocationChooser } from "../layout";
 import { Row } from "../ui";
 

@@ -4,7 +4,7 @@ import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { scrapQty } from "../../../rules/production/scrap";
 import { amountText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
-import { useOnce } from "../../hooks/useOnce";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { currentView, perform } from "../../src/stores/workStore";
 import { QuantityDialog } from "../layout";
 import { Button, Card, Row, Section, Stack } from "../ui";

@@ -1,7 +1,7 @@
 // Takes a step with one tap on its reason, or on going without one.
 import { REASONS, STEP_LABELS } from "../../constants/orderStates";
 import { TOUCH } from "../../constants/theme";
-import { useOnce } from "../../hooks/useOnce";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { Dialog } from "../layout";
 import { Button, Stack } from "../ui";
 

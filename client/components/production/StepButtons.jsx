@@ -2,8 +2,8 @@
 import { useState } from "react";
 import { isUnderWay } from "../../../rules/production/order";
 import { STEP_ICONS, STEP_LABELS } from "../../constants/orderStates";
-import { useOnce } from "../../hooks/useOnce";
-import { acceptAndStart, stepOrder } from "../../src/stores/orderSteps";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { acceptAndStart, stepOrder } from "../../hooks/production/orderSteps";
 import { Button, Stack } from "../ui";
 import CompleteDialog from "./CompleteDialog";
 import ReasonDialog from "./ReasonDialog";

@@ -2,8 +2,8 @@
 import { useState } from "react";
 import { timelineOf } from "../../../rules/production/wording";
 import { authorText } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
-import { momentText } from "../../services/times";
+import { useView } from "../../hooks/queue/useWork";
+import { momentText } from "../../services/ui/times";
 import { Card, Row, Section } from "../ui";
 
 const SHOWN_AT_FIRST = 4;

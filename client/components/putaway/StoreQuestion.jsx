@@ -1,7 +1,7 @@
 // The dialogs of put-away: which line, which location, the warning off target, and what was skipped.
 import { plural } from "../../../rules/text";
 import { itemText } from "../../../rules/wording";
-import { useOnce } from "../../hooks/useOnce";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { Chooser, Confirm, LocationChooser, SkippedDialog } from "../layout";
 import { Banner } from "../ui";
 import { receiptRow } from "./receiptRow";

@@ -1,8 +1,8 @@
 // For a supervisor: the work that others left unsent on this device.
 import { useState } from "react";
 import { plural } from "../../../rules/text";
-import { useLeftBehind } from "../../hooks/useLeftBehind";
-import { useOnce } from "../../hooks/useOnce";
+import { useLeftBehind } from "../../hooks/queue/useLeftBehind";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { Confirm } from "../layout";
 import { Button, Card, Stack, Txt } from "../ui";
 import ActionNames from "./ActionNames";

@@ -1,5 +1,5 @@
 // Tells whoever holds this device that others' work is stuck on it.
-import { useLeftBehind } from "../../hooks/useLeftBehind";
+import { useLeftBehind } from "../../hooks/queue/useLeftBehind";
 import { Banner, Button } from "../ui";
 
 export default function LeftBehindBanner({ onReview }) {

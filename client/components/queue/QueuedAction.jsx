@@ -1,6 +1,6 @@
 // One unsynced action, with what can be done about it.
 import { isStuck } from "../../services/queue/decisions";
-import { momentText } from "../../services/times";
+import { momentText } from "../../services/ui/times";
 import { Button, Card, Pill, Stack, Txt } from "../ui";
 
 const STATES = {

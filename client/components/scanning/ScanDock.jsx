@@ -1,6 +1,6 @@
 // The foot of a screen or a dialog: the last result, what to scan next, and the main actions.
 import { useState } from "react";
-import { useIsInFront } from "../../hooks/useScanLayer";
+import { useIsInFront } from "../../hooks/scanning/useScanLayer";
 import { outdatedNotice, useNoticeStore } from "../../src/stores/noticeStore";
 import { Banner, Button, Stack } from "../ui";
 import ScanBar from "./ScanBar";

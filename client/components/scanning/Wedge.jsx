@@ -1,7 +1,7 @@
 // Catches a wedge scanner's keys on a phone, in a hidden field that raises no keyboard.
 import { useEffect, useRef, useState } from "react";
 import { Keyboard, StyleSheet, TextInput } from "react-native";
-import { fieldReader } from "../../services/wedgeStream";
+import { fieldReader } from "../../services/scanning/wedgeStream";
 import { deliverScan } from "../../src/stores/scanStore";
 
 const REFOCUS_MS = 300;

@@ -1,7 +1,7 @@
 // Catches a wedge scanner's keys in a browser, before any focused button can see them.
 import { useEffect } from "react";
-import { isTyping, takeFreeFocus, wedgeField } from "../../services/pageFocus";
-import { wedgeReader } from "../../services/wedgeStream";
+import { isTyping, takeFreeFocus, wedgeField } from "../../services/scanning/pageFocus";
+import { wedgeReader } from "../../services/scanning/wedgeStream";
 import { deliverScan } from "../../src/stores/scanStore";
 
 const ENDS = { Enter: "\n", Tab: "\t" };

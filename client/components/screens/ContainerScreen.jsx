@@ -1,6 +1,6 @@
 // A container's contents or, until one is scanned, the containers to choose from.
 import { useCallback } from "react";
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { ContainerFinder, ContainerWork } from "../containers";
 import { NotOnDevice } from "../warehouse";
 

@@ -1,6 +1,6 @@
 // The review of a count, once it has loaded.
-import { useCountReview } from "../../hooks/useCountReview";
-import { useLiveTopics } from "../../hooks/useWork";
+import { useCountReview } from "../../hooks/counting/useCountReview";
+import { useLiveTopics } from "../../hooks/queue/useWork";
 import { Review } from "../counting";
 import { Screen } from "../layout";
 import { Button, Empty, Skeletons } from "../ui";

@@ -1,8 +1,8 @@
 // One count: its progress, location by location.
 import { isCountOpen } from "../../../rules/counts/scope";
-import { useCountScans } from "../../hooks/useCountScans";
-import { useProductIndexAhead } from "../../hooks/useProductSearch";
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { useCountScans } from "../../hooks/counting/useCountScans";
+import { useProductIndexAhead } from "../../hooks/search/useProductSearch";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { CountFacts, CountGone, LocationList } from "../counting";
 import { Screen } from "../layout";
 import { Button, Card } from "../ui";

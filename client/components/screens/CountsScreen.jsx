@@ -1,6 +1,6 @@
 // The open counts, and those that were posted in this shift.
 import { ascending, sortable } from "../../../rules/text";
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { CountCard } from "../counting";
 import { Screen } from "../layout";
 import { Empty, List } from "../ui";

@@ -1,7 +1,7 @@
 // Stands in for the app after an error in a screen. The queue is on the device, and keeps sending.
 import { Component } from "react";
 import { SPACE } from "../../constants/theme";
-import { useLook } from "../../hooks/useLook";
+import { useLook } from "../../hooks/ui/useLook";
 import { Button, Icon, Stack, Txt } from "../ui";
 
 function Apology({ error, onRestart }) {

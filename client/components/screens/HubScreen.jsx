@@ -1,9 +1,9 @@
 // The modules that this user's roles open.
 import { hasRole } from "../../../rules/roles";
 import { RADIUS, SPACE } from "../../constants/theme";
-import { themedStyles, useIsTablet, useLook } from "../../hooks/useLook";
-import { useProductionScans } from "../../hooks/useProductionScans";
-import { useLiveTopics, useMe, useView } from "../../hooks/useWork";
+import { themedStyles, useIsTablet, useLook } from "../../hooks/ui/useLook";
+import { useProductionScans } from "../../hooks/production/useProductionScans";
+import { useLiveTopics, useMe, useView } from "../../hooks/queue/useWork";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
 import { Screen } from "../layout";

@@ -1,12 +1,12 @@
 // A work center's orders and the open one: side by side on a tablet, one at a time on a phone.
 import { StyleSheet } from "react-native";
-import { useIsTablet } from "../../hooks/useLook";
-import { useOrder } from "../../hooks/useOrder";
-import { useOrderList } from "../../hooks/useOrderList";
-import { useOrderScans } from "../../hooks/useOrderScans";
-import { useOrderSelection } from "../../hooks/useOrderSelection";
-import { useWeighing } from "../../hooks/useWeighing";
-import { useLiveTopics, useMe, useView } from "../../hooks/useWork";
+import { useIsTablet } from "../../hooks/ui/useLook";
+import { useOrder } from "../../hooks/production/useOrder";
+import { useOrderList } from "../../hooks/production/useOrderList";
+import { useOrderScans } from "../../hooks/production/useOrderScans";
+import { useOrderSelection } from "../../hooks/production/useOrderSelection";
+import { useWeighing } from "../../hooks/weighing/useWeighing";
+import { useLiveTopics, useMe, useView } from "../../hooks/queue/useWork";
 import { Screen, SkippedDialog } from "../layout";
 import { BulkBar, OrderCards, OrderFilterBar, OrderPane, StepButtons } from "../production";
 import { Button, Empty, IconButton, Skeletons, Stack } from "../ui";

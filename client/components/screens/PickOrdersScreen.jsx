@@ -2,8 +2,8 @@
 import { useMemo } from "react";
 import { isOpenLine } from "../../../rules/picking/order";
 import { PICK_STATES } from "../../constants/warehouseStates";
-import { routeIn, useRouteSettings } from "../../hooks/usePickRoute";
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { routeIn, useRouteSettings } from "../../hooks/picking/usePickRoute";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { Screen } from "../layout";
 import { RouteSettings } from "../picking";
 import { DocumentList } from "../warehouse";

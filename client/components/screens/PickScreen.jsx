@@ -1,5 +1,5 @@
 // One picking order.
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { PickWalk } from "../picking";
 import { NotOnDevice } from "../warehouse";
 

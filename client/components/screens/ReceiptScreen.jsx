@@ -1,5 +1,5 @@
 // One receipt to put away.
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { ReceiptWork } from "../putaway";
 import { NotOnDevice } from "../warehouse";
 

@@ -1,7 +1,7 @@
 // The receipts that wait to be put away.
 import { isPending } from "../../../rules/putaway/receipt";
 import { RECEIPT_STATES } from "../../constants/warehouseStates";
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { Screen } from "../layout";
 import { DocumentList } from "../warehouse";
 

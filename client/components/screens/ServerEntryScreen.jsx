@@ -3,10 +3,10 @@ import { useState } from "react";
 import * as z from "zod";
 import { codeRefusals } from "../../../rules/refusals/codes";
 import * as field from "../../../rules/schemas/fields";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { access, normalAddress, readConnectCode } from "../../services/access";
+import { useSchemaForm } from "../../hooks/ui/useSchemaForm";
+import { access, normalAddress, readConnectCode } from "../../services/server/access";
 import { FIXED_ADDRESS, useAccountStore } from "../../src/stores/accountStore";
-import { beginSession } from "../../src/stores/session";
+import { beginSession } from "../../src/session";
 import { EntryCard } from "../layout";
 import { Button, Field } from "../ui";
 

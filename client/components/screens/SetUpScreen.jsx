@@ -1,9 +1,9 @@
 // Creates the first company and its supervisor, from the link that the server printed.
 import { companySchema } from "../../../rules/schemas/access";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { access } from "../../services/access";
+import { useSchemaForm } from "../../hooks/ui/useSchemaForm";
+import { access } from "../../services/server/access";
 import { serverAddress } from "../../src/stores/accountStore";
-import { beginSession } from "../../src/stores/session";
+import { beginSession } from "../../src/session";
 import { EntryCard } from "../layout";
 import { Button, Field } from "../ui";
 

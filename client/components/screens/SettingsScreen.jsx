@@ -4,7 +4,7 @@ import { TEXT_SCALES } from "../../constants/theme";
 import { isOpen, isStuck } from "../../services/queue/decisions";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
-import { signOut } from "../../src/stores/session";
+import { signOut } from "../../src/session";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Screen } from "../layout";
 import { Banner, Button, Card, Chips, Row, Section } from "../ui";

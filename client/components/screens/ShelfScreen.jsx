@@ -1,6 +1,6 @@
 // One location of a count.
-import { useProductIndexAhead } from "../../hooks/useProductSearch";
-import { useLiveTopics, useView } from "../../hooks/useWork";
+import { useProductIndexAhead } from "../../hooks/search/useProductSearch";
+import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { CountGone, Shelf } from "../counting";
 
 export default function ShelfScreen({ route }) {

@@ -2,10 +2,10 @@
 import { useRef } from "react";
 import { generalRefusals } from "../../../rules/refusals/general";
 import { signInSchema } from "../../../rules/schemas/access";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { access } from "../../services/access";
+import { useSchemaForm } from "../../hooks/ui/useSchemaForm";
+import { access } from "../../services/server/access";
 import { serverAddress, useAccountStore } from "../../src/stores/accountStore";
-import { beginSession } from "../../src/stores/session";
+import { beginSession } from "../../src/session";
 import { EntryCard } from "../layout";
 import { Button, Field } from "../ui";
 

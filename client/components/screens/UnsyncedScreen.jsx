@@ -1,9 +1,9 @@
 // The actions that have not reached the server, with Retry and Discard for those that it refused.
 import { useLayoutEffect, useState } from "react";
 import { heldBack, isOpen } from "../../services/queue/decisions";
-import { momentText } from "../../services/times";
+import { momentText } from "../../services/ui/times";
 import { clearError, useNoticeStore } from "../../src/stores/noticeStore";
-import { SEE_UNSYNCED } from "../../src/stores/session";
+import { SEE_UNSYNCED } from "../../src/session";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Confirm, Screen } from "../layout";
 import { ActionNames, LeftBehind, QueuedAction } from "../queue";

@@ -1,8 +1,8 @@
 // Registers the operator at a work center, by scan or by tap.
-import { useProductionScans } from "../../hooks/useProductionScans";
-import { useMe, useView } from "../../hooks/useWork";
-import { workCentersInUse } from "../../services/orderList";
-import { attempt } from "../../src/stores/attempt";
+import { useProductionScans } from "../../hooks/production/useProductionScans";
+import { useMe, useView } from "../../hooks/queue/useWork";
+import { workCentersInUse } from "../../services/production/orderList";
+import { attempt } from "../../hooks/queue/attempt";
 import { Screen } from "../layout";
 import { Card, Empty, Pill, Row } from "../ui";
 

@@ -1,6 +1,6 @@
 // A message in a tinted strip, with an icon so that colour is not the only sign.
 import { RADIUS, SPACE } from "../../constants/theme";
-import { useLook } from "../../hooks/useLook";
+import { useLook } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
 import Txt from "./Txt";

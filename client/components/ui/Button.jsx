@@ -1,7 +1,7 @@
 // A button: filled with a gradient when it has a `fill`, and quiet otherwise.
 import { ActivityIndicator } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import { Box } from "./bare";
 import Touch from "./Touch";

@@ -1,6 +1,6 @@
 // A rounded card, with a strip in a state's `tone` on top. With `onPress` it is a button.
 import { RADIUS, SPACE } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import { Box } from "./bare";
 import Touch from "./Touch";
 

@@ -1,7 +1,7 @@
 // Short choices as pills, the active one amber.
 import { ScrollView, View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import Touch from "./Touch";
 import Txt from "./Txt";
 

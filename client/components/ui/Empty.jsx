@@ -1,7 +1,7 @@
 // An empty list: a large outline icon, a title and the next step. Before any data, skeletons.
 import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import { useWorkStore } from "../../src/stores/workStore";
 import Icon from "./Icon";
 import Stack from "./Stack";

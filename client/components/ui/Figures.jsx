@@ -1,5 +1,5 @@
 // Numbers side by side under their names.
-import { useLook } from "../../hooks/useLook";
+import { useLook } from "../../hooks/ui/useLook";
 import Stack from "./Stack";
 import Txt from "./Txt";
 

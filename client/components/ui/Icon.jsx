@@ -1,6 +1,6 @@
 // An Ionicon in a theme colour. It is decoration: its control carries the name.
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { useLook } from "../../hooks/useLook";
+import { useLook } from "../../hooks/ui/useLook";
 
 export default function Icon({ name, size = 22, tone = "soft" }) {
 	return <Ionicons name={name} size={size} color={useLook().inks[tone]} aria-hidden />;

@@ -1,6 +1,6 @@
 // An Ionicon as one bare element. A browser draws it once the font has arrived.
 import Ionicons from "@expo/vector-icons/Ionicons";
-import { stylesFor, themedStyles } from "../../hooks/useLook";
+import { stylesFor, themedStyles } from "../../hooks/ui/useLook";
 import { Words } from "./bare";
 
 // This rejects on a slow network, while the browser goes on loading.

@@ -1,6 +1,6 @@
 // A square button with only an icon. `label` is its accessible name.
 import { RADIUS, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import Touch from "./Touch";
 

@@ -1,8 +1,8 @@
 // A filled text box.
 import { TextInput } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
-import { scanInField } from "../../src/stores/fieldScan";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
+import { scanInField } from "../../hooks/scanning/fieldScan";
 import { deliverScan } from "../../src/stores/scanStore";
 
 /** With `scans`, true or "bare" (see `scanInField`), a code that lands in it is taken as a scan. */

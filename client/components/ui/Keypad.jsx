@@ -1,6 +1,6 @@
 // A large on-screen keypad, so that a gloved thumb can type and a scan never lands in a number.
 import { RADIUS, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
 import Touch from "./Touch";

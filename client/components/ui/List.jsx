@@ -1,7 +1,7 @@
 // A virtualized list in a readable column. It takes FlatList's props.
 import { FlatList } from "react-native";
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 
 /** Its items are spaced cards or, with `rows`, Rows that follow each other without a gap. */
 export default function List({ rows, contentContainerStyle, ...list }) {

@@ -1,6 +1,6 @@
 // A thin bar that shows how much of something is done.
 import { RADIUS } from "../../constants/theme";
-import { useLook } from "../../hooks/useLook";
+import { useLook } from "../../hooks/ui/useLook";
 import { Box } from "./bare";
 
 export default function Meter({ label, value, of, tone = "amber" }) {

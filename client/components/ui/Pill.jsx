@@ -1,6 +1,6 @@
 // A tinted pill: a state in capitals behind a dot, or with `plain` a count or a quantity.
 import { RADIUS, SPACE } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import { Box } from "./bare";
 import Txt from "./Txt";
 

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { RADIUS, SPACE } from "../../constants/theme";
-import { useLook } from "../../hooks/useLook";
+import { useLook } from "../../hooks/ui/useLook";
 
 function QrCode({ code, size = 160 }) {
 	const { colors } = useLook();

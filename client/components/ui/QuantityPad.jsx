@@ -3,7 +3,7 @@ import { toBaseQty, unitsOf } from "../../../rules/quantities";
 import { outcomeOf } from "../../../rules/refusal";
 import { amountText } from "../../../rules/wording";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import Keypad, { afterKey } from "./Keypad";
 import Select from "./Select";
 import Stack from "./Stack";

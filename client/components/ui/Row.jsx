@@ -1,6 +1,6 @@
 // One row of a card or a list: an icon, a title over a detail, and something on the right.
 import { SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
 import { Box } from "./bare";

@@ -2,7 +2,7 @@
 import { Picker } from "@react-native-picker/picker";
 import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
 
 /** `options` are `{value, label}`, with strings as values. */
 export default function Select({ label, options, value, onChange, style }) {

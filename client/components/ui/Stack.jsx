@@ -1,7 +1,7 @@
 // Children in a column or a row, with a gap from the spacing scale.
 import { StyleSheet } from "react-native";
 import { SPACE } from "../../constants/theme";
-import { stylesFor } from "../../hooks/useLook";
+import { stylesFor } from "../../hooks/ui/useLook";
 import { Box } from "./bare";
 
 export default function Stack({ row, wrap, grow, gap = "sm", align, style, ...rest }) {

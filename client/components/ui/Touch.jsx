@@ -1,5 +1,5 @@
 // Anything that can be pressed.
-import { isStrayTap } from "../../services/doubleTap";
+import { isStrayTap } from "../../services/ui/doubleTap";
 import { noteTap } from "../../src/stores/noticeStore";
 import { Tap } from "./bare";
 import Press from "./Press";

@@ -1,7 +1,7 @@
 // Text in the theme's sizes and colours.
 import { StyleSheet } from "react-native";
 import { LARGEST_FONT_SCALE, LINE_HEIGHT } from "../../constants/theme";
-import { stylesFor, themedStyles } from "../../hooks/useLook";
+import { stylesFor, themedStyles } from "../../hooks/ui/useLook";
 import { Words } from "./bare";
 
 /** `tone` is "text", "soft", "accent", "onFill", or a state's tone such as "emerald". */

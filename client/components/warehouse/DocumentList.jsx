@@ -1,6 +1,6 @@
 // The picking orders or receipts that wait, as cards.
 import { ascending, plural, sortable } from "../../../rules/text";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { Card, Empty, List, Meter, Pill, Stack, Txt } from "../ui";
 
 const NAMED_PRODUCTS = 6;

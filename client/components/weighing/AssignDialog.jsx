@@ -1,8 +1,8 @@
 // Shows a weight that was scanned with nothing selected, and asks what it belongs to.
 import { componentProgress } from "../../../rules/production/targets";
 import { kgText } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
-import { attempt } from "../../src/stores/attempt";
+import { useView } from "../../hooks/queue/useWork";
+import { attempt } from "../../hooks/queue/attempt";
 import { Dialog } from "../layout";
 import { Card, Row, Txt } from "../ui";
 

@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { amountText, itemText } from "../../../rules/wording";
 import { ORDER_STATES } from "../../constants/orderStates";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { Button, Card, Row, Section, Stack, Txt } from "../ui";
 
 /** `trace` is an item of `GET /lot-trace`. */

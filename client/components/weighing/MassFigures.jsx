@@ -1,7 +1,7 @@
 // An order's mass in, mass out and yield.
 import { massBalance } from "../../../rules/production/massBalance";
 import { massFigures } from "../../../rules/production/wording";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { Figures, Txt } from "../ui";
 
 export default function MassFigures({ order }) {

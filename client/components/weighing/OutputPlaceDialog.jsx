@@ -1,6 +1,6 @@
 // Asks whether a scanned shelf that holds none of the components is where the output goes.
-import { useOnce } from "../../hooks/useOnce";
-import { placeOutput } from "../../src/stores/orderSteps";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { placeOutput } from "../../hooks/production/orderSteps";
 import { Confirm } from "../layout";
 
 export default function OutputPlaceDialog({ order, weighing: { task, close } }) {

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { toKg } from "../../../rules/weights";
 import { kgText } from "../../../rules/wording";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles } from "../../hooks/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import { QuantityDialog } from "../layout";
 import { Banner, Button, Stack, Touch, Txt } from "../ui";
 

@@ -1,10 +1,10 @@
 // Chooses among the stock lines that fit a scan. A further scan narrows them.
 import { isExpiredOn } from "../../../rules/stock";
 import { amountText, trackingText } from "../../../rules/wording";
-import { useToday, useView } from "../../hooks/useWork";
-import { sourcesFor } from "../../services/componentSources";
+import { useToday, useView } from "../../hooks/queue/useWork";
+import { sourcesFor } from "../../services/weighing/componentSources";
 import { placeText } from "../../services/workingSet/stock";
-import { attempt } from "../../src/stores/attempt";
+import { attempt } from "../../hooks/queue/attempt";
 import { Chooser } from "../layout";
 
 export default function SourceChooser({ order, weighing: { task, on, select, close } }) {

@@ -3,7 +3,7 @@ import { remainingOf, standing, toleranceBand } from "../../../rules/production/
 import { minus, plus } from "../../../rules/quantities";
 import { STANDINGS } from "../../constants/standings";
 import { RADIUS } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/useLook";
+import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import { Box, Figures, Stack, Txt } from "../ui";
 
 /** The bar goes on past the band, so that an excess shows. */

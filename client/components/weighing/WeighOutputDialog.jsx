@@ -1,7 +1,7 @@
 // Weighs produced items, one vessel after another.
 import { kgPerUnit } from "../../../rules/weights";
 import { kgText } from "../../../rules/wording";
-import { useView } from "../../hooks/useWork";
+import { useView } from "../../hooks/queue/useWork";
 import { perform } from "../../src/stores/workStore";
 import { Txt } from "../ui";
 import AmountDialog from "./AmountDialog";

@@ -3,7 +3,7 @@ import { differencePct } from "../../../rules/counts/review.js";
 import { gramsText } from "../../../rules/counts/sample.js";
 import { isCounted } from "../../../rules/counts/tally.js";
 import { amountText, dotted, kgText, qtyText } from "../../../rules/wording.js";
-import { momentText } from "../times.js";
+import { momentText } from "../ui/times.js";
 
 const MOST_TERMS = 6;
 

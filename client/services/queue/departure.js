@@ -1,5 +1,5 @@
 // Sends a signed-out user's queue with their own token, and then revokes that token.
-import { createHttp } from "../http.js";
+import { createHttp } from "../server/http.js";
 import { nextToSend } from "./decisions.js";
 import { openQueue } from "./queue.js";
 import { startSync } from "./sync.js";

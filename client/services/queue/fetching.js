@@ -1,5 +1,5 @@
 // Keeps the snapshot fresh, at a pace that a busy plant's server and Wi-Fi can bear.
-import { ownerOf, queryKeys } from "../queryKeys.js";
+import { ownerOf, queryKeys } from "../server/queryKeys.js";
 import { cursorAt, nextSnapshot, withFresherOrders } from "../workingSet/snapshot.js";
 import { meIn } from "../workingSet/view.js";
 import { isUnsure } from "./decisions.js";

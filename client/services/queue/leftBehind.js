@@ -1,5 +1,5 @@
 // Queues whose users can no longer send them, as a supervisor on that device deals with them.
-import { ownerOf } from "../queryKeys.js";
+import { ownerOf } from "../server/queryKeys.js";
 import { queueOwners, savedQueue } from "./savedQueue.js";
 
 /**

@@ -1,7 +1,7 @@
 // Sends a queue in order, and fetches what changed. The two never overlap, and a fetch asks which
 // unanswered actions it includes, so an action can never show twice.
 import { Refusal } from "../../../rules/refusal.js";
-import { oneAtATime } from "../oneAtATime.js";
+import { oneAtATime } from "./oneAtATime.js";
 import { isStuck, nextToSend, retried, retryDelay } from "./decisions.js";
 import { fetching } from "./fetching.js";
 import { sendNext } from "./sending.js";

@@ -1,6 +1,6 @@
 // Who is signed in, and where. `departed` are signed-out sessions whose queues are still being sent.
 import { Platform } from "react-native";
-import { persistedStore } from "./persisted";
+import { persistedStore } from "../../services/device/persistedStore";
 
 /** The web client talks to its own origin. A phone is built with an address, or is told one. */
 export const FIXED_ADDRESS = Platform.OS === "web" ? window.location.origin : null;

@@ -1,5 +1,5 @@
 // This device's preferences. `personal` holds each user's own, by owner and name.
-import { persistedStore } from "./persisted";
+import { persistedStore } from "../../services/device/persistedStore";
 
 export const usePrefsStore = persistedStore("preferences", {
 	theme: "dark",

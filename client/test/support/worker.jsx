@@ -11,12 +11,12 @@ import {
 } from "@testing-library/react-native/pure";
 import { Modal } from "react-native";
 import App from "../../app/App";
-import { queryClient } from "../../services/queryClient";
+import { queryClient } from "../../services/server/queryClient";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { showNotice } from "../../src/stores/noticeStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
 import { setCameraOpen } from "../../src/stores/scanStore";
-import { suspend } from "../../src/stores/session";
+import { suspend } from "../../src/session";
 import { NO_WORK, useWorkStore } from "../../src/stores/workStore";
 
 configure({ asyncUtilTimeout: 20_000 });

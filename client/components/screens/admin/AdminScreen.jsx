@@ -1,9 +1,9 @@
 // The supervisor's home: first steps, open work, the latest refusals, and on a phone the menu.
 import { useIsFocused } from "@react-navigation/native";
 import { SECTION_GROUPS } from "../../../constants/adminSections";
-import { useIsTablet } from "../../../hooks/useLook";
-import { useServerData, useServerPages } from "../../../hooks/useServer";
-import { useHasData, useLiveTopics, useView } from "../../../hooks/useWork";
+import { useIsTablet } from "../../../hooks/ui/useLook";
+import { useServerData, useServerPages } from "../../../hooks/admin/useServer";
+import { useHasData, useLiveTopics, useView } from "../../../hooks/queue/useWork";
 import { openCount } from "../../../services/admin/kinds";
 import { useAccountStore } from "../../../src/stores/accountStore";
 import { useWorkStore } from "../../../src/stores/workStore";

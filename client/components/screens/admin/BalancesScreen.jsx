@@ -4,7 +4,7 @@ import { useMemo, useState } from "react";
 import { total } from "../../../../rules/quantities";
 import { placeOf } from "../../../../rules/stock";
 import { amountText } from "../../../../rules/wording";
-import { useLiveTopics, useView } from "../../../hooks/useWork";
+import { useLiveTopics, useView } from "../../../hooks/queue/useWork";
 import {
 	describeGroup,
 	STOCK_FILTERS,

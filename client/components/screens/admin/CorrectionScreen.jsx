@@ -1,6 +1,6 @@
 // Corrects the balance of one stock line, and prints its label.
-import { useStockForm } from "../../../hooks/useStockForm";
-import { useView } from "../../../hooks/useWork";
+import { useStockForm } from "../../../hooks/admin/useStockForm";
+import { useView } from "../../../hooks/queue/useWork";
 import { correctionFields } from "../../../services/admin/adjustment";
 import { historyLink } from "../../../services/admin/balances";
 import { productLabel } from "../../../services/printing/labels";

@@ -1,12 +1,12 @@
 // The history of stock, newest first. Its route may narrow it to a product, lot, place or order.
 import { useState } from "react";
 import { amountText, dotted, itemText } from "../../../../rules/wording";
-import { useServerPages } from "../../../hooks/useServer";
-import { useSettled } from "../../../hooks/useSettled";
-import { useView } from "../../../hooks/useWork";
+import { useServerPages } from "../../../hooks/admin/useServer";
+import { useDebounced } from "../../../hooks/ui/useDebounced";
+import { useView } from "../../../hooks/queue/useWork";
 import { STOCK_FILTERS } from "../../../services/admin/balances";
 import { nameIn } from "../../../services/admin/names";
-import { momentText } from "../../../services/times";
+import { momentText } from "../../../services/ui/times";
 import { ListFrame } from "../../admin";
 import { IconButton, Row } from "../../ui";
 
@@ -57,7 +57,7 @@ export default function MovementsScreen({ navigation, route: { params: filter = 
 	const view = useView();
 	const [type, setType] = useState();
 	const [query, setQuery] = useState("");
-	const q = useSettled(query.trim()) || undefined;
+	const q = useDebounced(query.trim()) || undefined;
 	const params = { ...filter, type, q, newestFirst: true, named: true };
 	const narrowedTo = Object.entries(STOCK_FILTERS).map(([name, table]) =>
 		nameIn(view, table, filter[name]),
@@ -82,7 +82,7 @@ export default function MovementsScreen({ navigation, route: { params: filter = 
 				<IconButton
 					icon="document-text-outline"
 					label="Export CSV"
-					onPress={() => navigation.navigate("Transfer", { kind: "movements" })}
+					onPress={() => navigation.navigate("Files", { kind: "movements" })}
 				/>
 			}
 		/>

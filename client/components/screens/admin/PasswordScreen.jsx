@@ -1,8 +1,8 @@
 // Changes the signed-in member's own password.
 import * as z from "zod";
 import { passwordChangeSchema } from "../../../../rules/schemas/access";
-import { useAdminForm } from "../../../hooks/useAdminForm";
-import { useServerWrite } from "../../../hooks/useServer";
+import { useAdminForm } from "../../../hooks/admin/useAdminForm";
+import { useServerWrite } from "../../../hooks/admin/useServer";
 import { FormFrame } from "../../admin";
 
 const FIELDS = [

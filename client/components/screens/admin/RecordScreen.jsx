@@ -1,7 +1,7 @@
 // The form of any kind of record: a new one, a copy, or a saved one.
-import { useAdminForm } from "../../../hooks/useAdminForm";
-import { useServerData, useServerWrite } from "../../../hooks/useServer";
-import { useHasData, useView } from "../../../hooks/useWork";
+import { useAdminForm } from "../../../hooks/admin/useAdminForm";
+import { useServerData, useServerWrite } from "../../../hooks/admin/useServer";
+import { useHasData, useView } from "../../../hooks/queue/useWork";
 import { stockLinks } from "../../../services/admin/balances";
 import { keyAfter, nextNumber } from "../../../services/admin/kinds";
 import { editedFields } from "../../../services/forms/values";

@@ -3,10 +3,10 @@ import { useState } from "react";
 import { generalRefusals } from "../../../../rules/refusals/general";
 import { plural } from "../../../../rules/text";
 import { sectionOf } from "../../../constants/adminSections";
-import { useLabelSelection } from "../../../hooks/useLabelSelection";
-import { useServerPages } from "../../../hooks/useServer";
-import { useSettled } from "../../../hooks/useSettled";
-import { useLiveTopics, useView } from "../../../hooks/useWork";
+import { useLabelSelection } from "../../../hooks/admin/useLabelSelection";
+import { useServerPages } from "../../../hooks/admin/useServer";
+import { useDebounced } from "../../../hooks/ui/useDebounced";
+import { useLiveTopics, useView } from "../../../hooks/queue/useWork";
 import { ListFrame, screenOfKind } from "../../admin";
 import { LabelDialog } from "../../layout";
 import { Button, IconButton, Pill, Row, Stack } from "../../ui";
@@ -16,7 +16,7 @@ function RecordsScreen({ kind, session, navigation }) {
 	const [tab, setTab] = useState(0);
 	const [query, setQuery] = useState("");
 	const [labels, setLabels] = useState(null);
-	const params = { ...kind.tabs[tab].params, q: useSettled(query.trim()) || undefined };
+	const params = { ...kind.tabs[tab].params, q: useDebounced(query.trim()) || undefined };
 	useLiveTopics(kind.table);
 	const pages = useServerPages(kind.path, params, view[kind.table]);
 	const { chosen, ...selection } = useLabelSelection(kind.path, params);
@@ -99,7 +99,7 @@ function RecordsScreen({ kind, session, navigation }) {
 							icon="document-text-outline"
 							title="CSV"
 							label="Import or export CSV"
-							onPress={() => navigation.navigate("Transfer", { kind: kind.id })}
+							onPress={() => navigation.navigate("Files", { kind: kind.id })}
 						/>
 					)}
 					<Button

@@ -1,5 +1,5 @@
 // Work that the server refused, newest first.
-import { useServerPages } from "../../../hooks/useServer";
+import { useServerPages } from "../../../hooks/admin/useServer";
 import { useWorkStore } from "../../../src/stores/workStore";
 import { ListFrame, RefusedRow } from "../../admin";
 import { Txt } from "../../ui";

@@ -1,5 +1,5 @@
 // Opening stock: sets the balance of any product in any place.
-import { useStockForm } from "../../../hooks/useStockForm";
+import { useStockForm } from "../../../hooks/admin/useStockForm";
 import { OPENING_FIELDS } from "../../../services/admin/adjustment";
 import { FormFrame } from "../../admin";
 

@@ -1,7 +1,7 @@
 // Shows the QR code that a scale would show for a typed weight, for training and for the demo.
 import { outcomeOf } from "../../../../rules/refusal";
 import { readScaleCode, scaleCodeFor } from "../../../../rules/weights";
-import { useTypedQty } from "../../../hooks/useTypedQty";
+import { useTypedQty } from "../../../hooks/ui/useTypedQty";
 import { AdminFrame } from "../../admin";
 import { Card, QrCode, QuantityPad, Stack, Txt } from "../../ui";
 import { WEIGHT_UNITS } from "../../weighing";

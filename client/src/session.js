@@ -1,0 +1,130 @@
+// Starts and ends a user's work on this device.
+import { device } from "../services/device";
+import { watchConnection } from "../services/device/connection";
+import { listenForHints } from "../services/server/hints";
+import { createHttp } from "../services/server/http";
+import { oneAtATime } from "../services/queue/oneAtATime";
+import { queryClient } from "../services/server/queryClient";
+import { ownerOf } from "../services/server/queryKeys";
+import { seeOff } from "../services/queue/departure";
+import { openQueue } from "../services/queue/queue";
+import { startSync } from "../services/queue/sync";
+import { plural } from "../../rules/text";
+import { useAccountStore } from "./stores/accountStore";
+import { reject, showNotice } from "./stores/noticeStore";
+import { usePrefsStore } from "./stores/prefsStore";
+import { setCameraOpen } from "./stores/scanStore";
+import { NO_WORK, useWorkStore } from "./stores/workStore";
+
+const inTurn = oneAtATime();
+const departures = new Map();
+let stopWork = null;
+
+export const SEE_UNSYNCED = "Open the unsynced list to deal with it";
+
+function tellNews({ label, lastError, skipped }) {
+	reject(
+		skipped ? `${label}: ${plural(skipped.length, "item")} skipped` : `${label}: ${lastError}`,
+		SEE_UNSYNCED,
+	);
+}
+
+async function startWork(session) {
+	let current = true;
+	const set = (changes) => current && useWorkStore.setState(changes);
+	const http = createHttp({ ...session, onUnauthorized: () => current && expire(session) });
+	const queue = await openQueue(session, device, set);
+	const sync = startSync({
+		session,
+		queue,
+		http,
+		device,
+		queryClient,
+		onOnline: (online) => set({ online }),
+		onNews: tellNews,
+		hasHints: () => useWorkStore.getState().live,
+	});
+	const hints = listenForHints(session, {
+		onHint: sync.catchUp,
+		onLive(live) {
+			set({ live });
+			sync.wake();
+		},
+	});
+	const stopWatching = watchConnection(sync.wake);
+	set({ sync, http, hints });
+	sync.wake();
+
+	stopWork = () => {
+		current = false;
+		stopWork = null;
+		stopWatching();
+		hints.close();
+		queryClient.removeQueries({ queryKey: [ownerOf(session)] });
+		return sync.stop();
+	};
+}
+
+/** Leaves the screens at once. Gives the end of the last request, which may take a while. */
+function leave(departed) {
+	const stopped = stopWork?.();
+	useAccountStore.setState((account) => ({
+		session: null,
+		departed: [...account.departed, ...departed],
+	}));
+	useWorkStore.setState(NO_WORK);
+	setCameraOpen(false);
+	showNotice(null);
+	return stopped;
+}
+
+/** After a 401 the queue stays on the device, and waits for its user. */
+function expire(session) {
+	if (useAccountStore.getState().session?.token !== session.token) return;
+	leave([]);
+	showNotice({ tone: "bad", text: "You were signed out. Sign in again to send what is waiting" });
+}
+
+function depart(session, after) {
+	function onGone() {
+		departures.delete(session.token);
+		useAccountStore.setState(({ departed }) => ({
+			departed: departed.filter(({ token }) => token !== session.token),
+		}));
+	}
+	departures.set(session.token, seeOff({ session, device, after, onGone }));
+}
+
+/** Loads what the device remembers, and carries on where it stopped. */
+export const resume = () =>
+	inTurn(async () => {
+		await Promise.all([useAccountStore, usePrefsStore].map((store) => store.persist.rehydrate()));
+		const { session, departed } = useAccountStore.getState();
+		for (const gone of departed) if (!departures.has(gone.token)) depart(gone);
+		if (session && !stopWork) await startWork(session);
+	});
+
+export const beginSession = (session) =>
+	inTurn(async () => {
+		if (stopWork) signOut();
+		for (const gone of useAccountStore.getState().departed) {
+			if (ownerOf(gone) === ownerOf(session)) departures.get(gone.token)();
+		}
+		await startWork(session);
+		const { address, company } = session;
+		useAccountStore.setState({
+			session,
+			address,
+			serverName: company.serverName,
+			companyName: company.name,
+		});
+		showNotice(null);
+	});
+
+export function signOut() {
+	const { session } = useAccountStore.getState();
+	depart(session, leave([session]));
+}
+
+/** Stops all background work, as closing the app does. */
+export const suspend = () => inTurn(() => stopWork?.());
