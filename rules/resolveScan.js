@@ -2,7 +2,7 @@
 import { parseCode } from "./codes.js";
 import { readGs1 } from "./gs1.js";
 import { barcodeKey } from "./gtin.js";
-import { matchingLines } from "./stock.js";
+import { matchingLines } from "./stock/lines.js";
 import { fold } from "./text.js";
 
 /** `byId` kinds carry the record's id after their prefix; the others carry its code. */

@@ -1,5 +1,5 @@
 // Every feature's routes.
-import { authRoutes } from "./auth/routes.js";
+import { authRoutes } from "./companies/signInRoutes.js";
 import { companyRoutes } from "./companies/routes.js";
 import { containerRoutes } from "./containers/routes.js";
 import { countRoutes } from "./counts/routes.js";

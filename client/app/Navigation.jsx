@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Platform } from "react-native";
 import { hasRole } from "../../rules/roles";
 import { useLook } from "../hooks/ui/useLook";
-import { meIn } from "../services/workingSet/view";
+import { meIn } from "../../rules/facts/view";
 import { useAccountStore } from "../src/stores/accountStore";
 import { clearError } from "../src/stores/noticeStore";
 import { useWorkStore } from "../src/stores/workStore";

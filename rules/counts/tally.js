@@ -10,10 +10,10 @@ import {
 	matchingLines,
 	placeKey,
 	placeOf,
-} from "../stock.js";
+} from "../stock/lines.js";
 import { fold, sameText } from "../text.js";
 import { isKeptByWeight, measure, weighingOf } from "../weights.js";
-import { isAfter, oldestFirst } from "./moments.js";
+import { isAfter, oldestFirst } from "../stock/moments.js";
 
 const MOST_REPLACED = 10;
 

@@ -1,10 +1,10 @@
 // What a scan at a location offers for a routed line, and how a quantity is taken from that.
-import { spreadOver } from "../draws.js";
+import { spreadOver } from "../stock/draws.js";
 import { LIMITS } from "../limits.js";
-import { LOT_ORDERS } from "../lotChoice.js";
+import { LOT_ORDERS } from "../stock/lotChoice.js";
 import { checkAboveZero, total } from "../quantities.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
-import { isExpired, shortfallRefusal } from "../stock.js";
+import { isExpired, shortfallRefusal } from "../stock/lines.js";
 import { leftToPick } from "./order.js";
 import { replacedBy } from "./picks.js";
 

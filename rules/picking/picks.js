@@ -1,9 +1,9 @@
 // Picking part or all of a line, and closing one short.
 import { lineOf } from "../documents.js";
-import { planDraws } from "../draws.js";
+import { planDraws } from "../stock/draws.js";
 import { checkAboveZero, plus, roundQty } from "../quantities.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
-import { checkUsable } from "../stock.js";
+import { checkUsable } from "../stock/lines.js";
 import { sameText } from "../text.js";
 import { leftToPick, pickStatus } from "./order.js";
 

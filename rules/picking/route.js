@@ -1,7 +1,7 @@
 // Where each line of a picking order is picked, which lot, and in what order.
-import { LOT_ORDERS } from "../lotChoice.js";
+import { LOT_ORDERS } from "../stock/lotChoice.js";
 import { minus } from "../quantities.js";
-import { holderKey, isExpired } from "../stock.js";
+import { holderKey, isExpired } from "../stock/lines.js";
 import { sameText } from "../text.js";
 import { isOpenLine, leftToPick } from "./order.js";
 

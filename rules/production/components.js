@@ -1,8 +1,8 @@
 // Deducting components for an order, and undoing a deduction.
-import { planDraws } from "../draws.js";
+import { planDraws } from "../stock/draws.js";
 import { total } from "../quantities.js";
 import { orderRefusals } from "../refusals/orders.js";
-import { checkUsable, placeOf } from "../stock.js";
+import { checkUsable, placeOf } from "../stock/lines.js";
 import { measure } from "../weights.js";
 import { inEffect, isFinished, isUnderWay, reverseEntry, withEntry } from "./order.js";
 

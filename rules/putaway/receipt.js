@@ -5,7 +5,7 @@ import { refusalOf } from "../refusal.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
 import { hasRole } from "../roles.js";
-import { checkTracking } from "../stock.js";
+import { checkTracking } from "../stock/lines.js";
 
 const NOT_STORED = { status: "pending", storedLocationId: null, storedAt: null, storedBy: null };
 

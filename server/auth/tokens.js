@@ -3,7 +3,7 @@ import { createHash, randomBytes } from "node:crypto";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { isoTime } from "../../rules/time.js";
 import { selectIn } from "../db/batches.js";
-import { runPrepared } from "../db/prepared.js";
+import { prepared } from "../db/prepared.js";
 
 const IDLE_LIMIT_MS = 30 * 86_400_000;
 // Noting each use would cost every request a write to disk.
@@ -69,13 +69,13 @@ export async function validAmong(db, hashes) {
 	return new Set(found.filter(isValid).map(({ hash }) => hash));
 }
 
+const holderOf = prepared((db, [hash]) => withHolders(db).where("hash", "=", hash));
+
 /** Who a token speaks for, read afresh so that a change of roles holds from the next request. */
 export async function actorOfToken(db, token) {
 	if (typeof token !== "string") throw generalRefusals.notSignedIn();
 	const hash = hashToken(token);
-	const [found] = await runPrepared(db, "token", [hash], ([slot]) =>
-		withHolders(db).where("hash", "=", slot),
-	);
+	const [found] = await holderOf(db, [hash]);
 	if (!isValid(found)) throw generalRefusals.notSignedIn();
 	if (idleMs(found) > TOUCH_EVERY_MS) {
 		await db

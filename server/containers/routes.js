@@ -1,5 +1,5 @@
 // Containers and packages, and the work on them.
-import { planTransfer, transferEnds } from "../../rules/containers.js";
+import { planTransfer, transferEnds } from "../../rules/stock/containers.js";
 import { stockRefusals } from "../../rules/refusals/stock.js";
 import * as field from "../../rules/schemas/fields.js";
 import { containerSchema } from "../../rules/schemas/records.js";
@@ -11,8 +11,8 @@ import { recordRoutes } from "../records/recordRoutes.js";
 import { readRecord, requireInUse, requireRecord } from "../records/store.js";
 import { bookMovements } from "../stock/ledger.js";
 import { linesAt } from "../stock/lines.js";
-import { containers } from "./containers.js";
-import { asItStood, moveContainer } from "./nesting.js";
+import { containers } from "../stock/containers.js";
+import { asItStood, moveContainer } from "../stock/nesting.js";
 
 const TRANSFERS = {
 	add: "Move loose stock at a container's location into it",

@@ -1,5 +1,5 @@
 // What a device keeps of counts. Lines travel one by one, so an entry never resends its count.
-import { recently, recordCollection } from "../sync/collection.js";
+import { recently, recordCollection } from "../records/collection.js";
 import { counts } from "./counts.js";
 import { NOTE_COLUMNS, toCountLine } from "./lines.js";
 

@@ -3,14 +3,14 @@ import { needsReview } from "../../rules/counts/review.js";
 import { notesOf } from "./lines.js";
 import { reviewCount, withUncounted } from "./review.js";
 
-/** A posted count's `{lines, containerMoves}`, as JSON. */
+/** A posted count's `{lines, containerMoves}`. */
 export async function storedResult(db, count) {
 	const stored = db.selectFrom("countResults").select("result").where("id", "=", count.id);
-	return (await stored.executeTakeFirstOrThrow()).result;
+	return JSON.parse((await stored.executeTakeFirstOrThrow()).result);
 }
 
 async function resultOf(scope, count, onlyReview) {
-	if (count.status === "posted") return JSON.parse(await storedResult(scope.db, count));
+	if (count.status === "posted") return storedResult(scope.db, count);
 	const { judged, containerMoves } = await reviewCount(scope, count);
 	return { lines: onlyReview ? judged : await withUncounted(scope, count, judged), containerMoves };
 }

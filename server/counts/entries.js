@@ -12,7 +12,7 @@ import {
 } from "../../rules/counts/tally.js";
 import { countRefusals } from "../../rules/refusals/counts.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
-import { holderKey, placeOf } from "../../rules/stock.js";
+import { holderKey, placeOf } from "../../rules/stock/lines.js";
 import { fold } from "../../rules/text.js";
 import { byId, groupBy, insertAll, selectIn } from "../db/batches.js";
 import { floorUserId } from "../production/registrations.js";

@@ -1,6 +1,6 @@
 // News of where a container was, which arrives after a count has posted its content as missing.
 import { isCounted, lastEntry } from "../../rules/counts/tally.js";
-import { familyIds } from "../containers/nesting.js";
+import { familyIds } from "../stock/nesting.js";
 import { groupBy, selectIn } from "../db/batches.js";
 import { products } from "../records/products.js";
 import { requireRecord } from "../records/store.js";

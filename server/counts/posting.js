@@ -1,12 +1,12 @@
 // Posting a count: each counted line becomes an observation of the books at its own moment.
-import { oldestFirst } from "../../rules/counts/moments.js";
+import { oldestFirst } from "../../rules/stock/moments.js";
 import { lastEntry } from "../../rules/counts/tally.js";
 import { countRefusals } from "../../rules/refusals/counts.js";
-import { placeOf } from "../../rules/stock.js";
+import { placeOf } from "../../rules/stock/lines.js";
 import { itemText } from "../../rules/wording.js";
-import { moveContainer } from "../containers/nesting.js";
+import { moveContainer } from "../stock/nesting.js";
 import { byId, selectIn } from "../db/batches.js";
-import { jsonJoined } from "../http/json.js";
+
 import { locations } from "../records/locations.js";
 import { findRecords } from "../records/store.js";
 import { bookObservations } from "../stock/ledger.js";
@@ -76,5 +76,8 @@ export async function postCount(write, { params }) {
 	return { ...count, ...posted, notes: await notesOf(write, count) };
 }
 
-/** The JSON of what `postCount` gives, with the lines and container moves that it stored. */
-export const postedJson = async (db, count) => jsonJoined(count, await storedResult(db, count));
+/** What `postCount` gives, with the lines and container moves that it stored. */
+export const withPostedLines = async (db, count) => ({
+	...count,
+	...(await storedResult(db, count)),
+});

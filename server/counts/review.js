@@ -1,5 +1,5 @@
 // Holds a count's tallies against the stock history. Reading a count and posting it share this.
-import { isAfter } from "../../rules/counts/moments.js";
+import { isAfter } from "../../rules/stock/moments.js";
 import { judgeLine } from "../../rules/counts/review.js";
 import { blankLine, isCounted, lastEntry } from "../../rules/counts/tally.js";
 import { fromThousandths } from "../../rules/quantities.js";

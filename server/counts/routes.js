@@ -17,7 +17,7 @@ import { recordRoutes } from "../records/recordRoutes.js";
 import { readRecord, requireRecord } from "../records/store.js";
 import { counts, openCount, updateCount } from "./counts.js";
 import { addEntry, markMissing, removeEntries } from "./entries.js";
-import { postCount, postedJson } from "./posting.js";
+import { postCount, withPostedLines } from "./posting.js";
 
 async function openCountAt(write, id, locationId) {
 	const count = await openCount(write, id);
@@ -107,6 +107,6 @@ export function countRoutes(app) {
 		path: "/counts/:id/post",
 		summary: "Book the differences, or answer 409 with the `lines` to recount",
 		run: postCount,
-		fillIn: postedJson,
+		fillIn: withPostedLines,
 	});
 }

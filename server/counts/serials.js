@@ -1,5 +1,5 @@
 // Serials that were counted where the books do not have them.
-import { oldestFirst } from "../../rules/counts/moments.js";
+import { oldestFirst } from "../../rules/stock/moments.js";
 import { lastEntry } from "../../rules/counts/tally.js";
 import { groupBy, selectIn } from "../db/batches.js";
 import { loadHistory } from "../stock/history.js";

@@ -1,9 +1,9 @@
 // Where the books have containers, and where counters found them.
-import { familyOf } from "../../rules/containers.js";
-import { isAfter, oldestFirst } from "../../rules/counts/moments.js";
+import { familyOf } from "../../rules/stock/containers.js";
+import { isAfter, oldestFirst } from "../../rules/stock/moments.js";
 import { isCounted, lastEntry } from "../../rules/counts/tally.js";
-import { containers } from "../containers/containers.js";
-import { loadNesting } from "../containers/nesting.js";
+import { containers } from "../stock/containers.js";
+import { loadNesting } from "../stock/nesting.js";
 import { byId, groupBy, selectIn } from "../db/batches.js";
 import { requireRecords } from "../records/store.js";
 import { toCountLine } from "./lines.js";

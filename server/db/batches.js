@@ -1,5 +1,5 @@
 // Queries over many rows, in chunks that stay under both databases' limits on parameters.
-import { runPrepared } from "./prepared.js";
+import { prepared } from "./prepared.js";
 
 const CHUNK_ROWS = 500;
 
@@ -23,51 +23,47 @@ export const selectIn = (query, column, values) =>
 
 export const updateIn = selectIn;
 
+const selectWhereIn = prepared((db, slots, table, column) =>
+	db.selectFrom(table).selectAll().where(column, "in", slots),
+);
+
 /** As `selectIn` for the whole rows of a table, and quicker. */
 export const rowsBy = (db, table, column, values) =>
-	inChunks(values, (chunk) =>
-		runPrepared(db, `${table} by ${column}`, chunk, (slots) =>
-			db.selectFrom(table).selectAll().where(column, "in", slots),
-		),
-	);
+	inChunks(values, (chunk) => selectWhereIn(db, chunk, table, column));
 
 const rowOf = (names, values) => Object.fromEntries(names.map((name, i) => [name, values[i]]));
 
-/** Gives the rows with these ids the same `changes`. */
-export function updateRows(db, table, changes, ids) {
-	const names = Object.keys(changes);
-	return inChunks(ids, (chunk) =>
-		runPrepared(db, `update ${table} ${names}`, [...Object.values(changes), ...chunk], (slots) =>
-			db.updateTable(table).set(rowOf(names, slots)).where("id", "in", slots.slice(names.length)),
-		),
-	);
-}
+const updateByIds = prepared((db, slots, table, names) =>
+	db.updateTable(table).set(rowOf(names, slots)).where("id", "in", slots.slice(names.length)),
+);
 
-async function insertChunks(db, table, rows, variant, finish) {
+/** Gives the rows with these ids the same `changes`. */
+export const updateRows = (db, table, changes, ids) =>
+	inChunks(ids, (chunk) =>
+		updateByIds(db, [...Object.values(changes), ...chunk], table, Object.keys(changes)),
+	);
+
+const insertRows = prepared((db, slots, table, names, columns, keys) => {
+	const rows = [...chunks(slots, names.length)].map((row) => rowOf(names, row));
+	const insert = db.insertInto(table).values(rows);
+	if (!columns) return insert;
+	const excluded = (eb) => Object.fromEntries(columns.map((c) => [c, eb.ref(`excluded.${c}`)]));
+	return insert.onConflict((conflict) => conflict.columns(keys).doUpdateSet(excluded));
+});
+
+/** Inserts rows. One that is already there, by `keys`, takes the new values of `columns`. */
+export async function upsertAll(db, table, rows, columns, keys = ["id"]) {
 	const found = new Set();
 	for (const row of rows) for (const name in row) found.add(name);
 	const names = [...found];
-	const insert = (slots) =>
-		finish(
-			db.insertInto(table).values([...chunks(slots, names.length)].map((row) => rowOf(names, row))),
-		);
 	for (const chunk of chunks(rows, rowsAnInsert(rows))) {
 		const values = [];
 		for (const row of chunk) for (const name of names) values.push(row[name]);
-		await runPrepared(db, `${variant} ${table} ${names}`, values, insert);
+		await insertRows(db, values, table, names, columns, keys);
 	}
 }
 
-export const insertAll = (db, table, rows) =>
-	insertChunks(db, table, rows, "insert", (insert) => insert);
-
-/** Inserts rows. One that is already there, by `keys`, takes the new values of `columns`. */
-export function upsertAll(db, table, rows, columns, keys = ["id"]) {
-	const excluded = (eb) => Object.fromEntries(columns.map((c) => [c, eb.ref(`excluded.${c}`)]));
-	return insertChunks(db, table, rows, `upsert ${columns} by ${keys}`, (insert) =>
-		insert.onConflict((conflict) => conflict.columns(keys).doUpdateSet(excluded)),
-	);
-}
+export const insertAll = (db, table, rows) => upsertAll(db, table, rows, null);
 
 export function groupBy(items, keyOf) {
 	const groups = new Map();

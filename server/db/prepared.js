@@ -10,26 +10,27 @@ class Slot {
 	}
 }
 
-const queries = new LRUCache({
-	max: 1000,
-	maxSize: 100_000,
-	sizeCalculation: ({ parameters }) => parameters.length + 1,
-});
-
 /**
- * The rows of the query `build(slots)`, with each of `values` in the place of its slot. Queries
- * that differ in more than those values and their number need different names.
+ * Gives `run(db, values, ...names)`, which gives the rows of `build(db, slots, ...names)` with each
+ * value in the place of its slot. `names` are the tables or columns that the query differs by.
  */
-export async function runPrepared(db, name, values, build) {
-	const key = `${name} ${values.length} ${isPostgres(db)}`;
-	let query = queries.get(key);
-	if (!query) {
-		query = build(values.map((_, index) => new Slot(index))).compile();
-		queries.set(key, query);
-		if (values.length <= FEW_VALUES) nameStatement(query.sql);
-	}
-	const parameters = query.parameters.map((part) =>
-		part instanceof Slot ? (values[part.index] ?? null) : part,
-	);
-	return (await db.executeQuery({ ...query, parameters })).rows;
+export function prepared(build) {
+	const queries = new LRUCache({
+		maxSize: 100_000,
+		sizeCalculation: ({ parameters }) => parameters.length + 100,
+	});
+	return async (db, values, ...names) => {
+		const key = `${values.length} ${isPostgres(db)} ${names.join(" ")}`;
+		let query = queries.get(key);
+		if (!query) {
+			const slots = values.map((_, index) => new Slot(index));
+			query = build(db, slots, ...names).compile();
+			queries.set(key, query);
+			if (values.length <= FEW_VALUES) nameStatement(query.sql);
+		}
+		const parameters = query.parameters.map((part) =>
+			part instanceof Slot ? (values[part.index] ?? null) : part,
+		);
+		return (await db.executeQuery({ ...query, parameters })).rows;
+	};
 }

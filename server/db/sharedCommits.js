@@ -2,22 +2,24 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { CompiledQuery } from "kysely";
 import { generalRefusals } from "../../rules/refusals/general.js";
-import { runPrepared } from "./prepared.js";
+import { prepared } from "./prepared.js";
 
 // PostgreSQL slows down beyond 64 savepoints in one transaction.
 const MOST_A_COMMIT = 32;
 const SAVEPOINT = CompiledQuery.raw("savepoint one_write");
 const UNDO = CompiledQuery.raw("rollback to savepoint one_write");
 
+const raiseRevision = prepared((db, [id, step]) =>
+	db
+		.updateTable("companies")
+		.set((eb) => ({ rev: eb("rev", "+", step) }))
+		.where("id", "=", id)
+		.returning("rev"),
+);
+
 /** Takes `count` revisions and gives the first. That also locks the company for other processes. */
 async function lockCompany(db, companyId, count) {
-	const [company] = await runPrepared(db, "lock company", [companyId, count], ([id, step]) =>
-		db
-			.updateTable("companies")
-			.set((eb) => ({ rev: eb("rev", "+", step) }))
-			.where("id", "=", id)
-			.returning("rev"),
-	);
+	const [company] = await raiseRevision(db, [companyId, count]);
 	if (!company) throw generalRefusals.notSignedIn();
 	return company.rev - count + 1;
 }

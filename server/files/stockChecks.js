@@ -1,7 +1,7 @@
 // What the rows of a stock file must agree on, among themselves and with the lines that it omits.
 import { stockRefusals } from "../../rules/refusals/stock.js";
 import { fileRefusals } from "../../rules/refusals/files.js";
-import { placeKey } from "../../rules/stock.js";
+import { placeKey } from "../../rules/stock/lines.js";
 import { fold } from "../../rules/text.js";
 import { selectIn } from "../db/batches.js";
 import { whereEqual } from "../http/pages.js";

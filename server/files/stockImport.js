@@ -1,9 +1,9 @@
 // Imports balances. Each row is a stock adjustment.
-import { judgeAdjustment } from "../../rules/adjustment.js";
+import { judgeAdjustment } from "../../rules/stock/adjustment.js";
 import { fromThousandths } from "../../rules/quantities.js";
 import { fileRefusals } from "../../rules/refusals/files.js";
-import { placeKey, placeOf } from "../../rules/stock.js";
-import { containers } from "../containers/containers.js";
+import { placeKey, placeOf } from "../../rules/stock/lines.js";
+import { containers } from "../stock/containers.js";
 import { groupBy } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";

@@ -4,7 +4,7 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { hasRole } from "../../rules/roles.js";
 import * as field from "../../rules/schemas/fields.js";
 import { actorOfToken, bearerToken } from "../auth/tokens.js";
-import { sendJson } from "./json.js";
+
 import { runOnce } from "./runOnce.js";
 
 export const envelope = {
@@ -60,23 +60,24 @@ export function readRoute(app, { method = "GET", ...route }) {
 	});
 }
 
-/** Gives the `status` and the `json` of a write's answer. */
+/** Gives the `status` and the `body` of a write's answer. */
 async function takeWrite(app, route, request) {
 	const { status = 200 } = route;
 	const allowed = permits(request.actor, route.role);
 	if (allowed) request.prepared = await route.prepare?.(request);
 	if (allowed && route.preview && request.query.dryRun)
-		return { status: 200, json: JSON.stringify(await route.preview(request)) };
+		return { status: 200, body: await route.preview(request) };
+	const minimal = request.headers.prefer === "return=minimal";
 	const outcome = await runOnce(app, request, async (write) => {
 		if (!allowed) throw generalRefusals.roleMissing(route.role);
 		const result = await route.run(write, request);
 		if (!route.answer) return { status, result };
-		const minimal = request.headers.prefer === "return=minimal";
+
 		return { status, result: minimal ? {} : await route.answer(write, result) };
 	});
+	const body = JSON.parse(outcome.result);
 	const isPartial = route.fillIn && outcome.status < 300 && outcome.result !== "{}";
-	const json = isPartial ? await route.fillIn(app.db, JSON.parse(outcome.result)) : outcome.result;
-	return { status: outcome.status, json };
+	return { status: outcome.status, body: isPartial ? await route.fillIn(app.db, body) : body };
 }
 
 /**
@@ -88,7 +89,7 @@ async function takeWrite(app, route, request) {
  * - `run(write, request)`: judges and books, and gives the answer.
  * - `answer(write, result)`: turns the result into a record. A client that sends
  *   `Prefer: return=minimal` gets `{}` instead.
- * - `fillIn(db, answer)`: gives the JSON of an answer with what is too long to store with each one.
+ * - `fillIn(db, answer)`: gives an answer with what is too long to store with each one.
  */
 export function writeRoute(app, { method = "POST", ...route }) {
 	const input = route.query
@@ -97,8 +98,8 @@ export function writeRoute(app, { method = "POST", ...route }) {
 	const declared = { ...route, method, ...input };
 	const take = (request) => takeWrite(app, route, request);
 	signedInRoute(app, declared, async (request, reply) => {
-		const { status, json } = await take(request);
-		return sendJson(reply.code(status), json);
+		const { status, body } = await take(request);
+		return reply.code(status).send(body);
 	});
 	if (method === "POST" && input.body && !route.prepare)
 		app.batchable.push({ url: route.path, schema: schemaOf(declared), take });

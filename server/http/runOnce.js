@@ -4,10 +4,8 @@ import { Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { hasRole } from "../../rules/roles.js";
 import { isoTime } from "../../rules/time.js";
-import { insertAll } from "../db/batches.js";
-import { runPrepared } from "../db/prepared.js";
-import { memberships } from "../records/memberships.js";
-import { requireRecord } from "../records/store.js";
+import { insertAll, rowsBy } from "../db/batches.js";
+import { prepared } from "../db/prepared.js";
 
 const REPLAYED_REFUSALS = [409, 422];
 
@@ -34,15 +32,21 @@ function describeRequest({ method, routeOptions, params, query, body, actor }) {
 	};
 }
 
+const operationOf = prepared((db, [companyId, clientOpId]) =>
+	db
+		.selectFrom("operations")
+		.select(["userId", "originalUserId", "fingerprint", "status", "result"])
+		.where("companyId", "=", companyId)
+		.where("clientOpId", "=", clientOpId),
+);
+
+async function checkIsMember({ db, companyId }, userId) {
+	const [member] = await rowsBy(db, "members", "id", [userId]);
+	if (member?.companyId !== companyId) throw generalRefusals.notFound("Member");
+}
+
 async function firstOutcome(db, actor, sent) {
-	const key = [actor.companyId, sent.clientOpId];
-	const [first] = await runPrepared(db, "first outcome", key, ([companyId, clientOpId]) =>
-		db
-			.selectFrom("operations")
-			.select(["userId", "originalUserId", "fingerprint", "status", "result"])
-			.where("companyId", "=", companyId)
-			.where("clientOpId", "=", clientOpId),
-	);
+	const [first] = await operationOf(db, [actor.companyId, sent.clientOpId]);
 	if (!first) return null;
 	const sameOwner =
 		(first.originalUserId ?? first.userId) === (sent.originalUserId ?? actor.userId);
@@ -93,7 +97,7 @@ export async function runOnce(app, request, work) {
 	const sent = describeRequest(request);
 	try {
 		const outcome = await commit(app, request, sent, async (write) => {
-			if (sent.originalUserId) await requireRecord(write, memberships, sent.originalUserId);
+			if (sent.originalUserId) await checkIsMember(write, sent.originalUserId);
 			return work(write);
 		});
 		if (outcome.topics) app.hints.send(request.actor.companyId, outcome.topics);

@@ -1,5 +1,5 @@
 // The picking orders that a device keeps. It plans their routes itself, from its own stock.
-import { recordCollection } from "../sync/collection.js";
+import { recordCollection } from "../records/collection.js";
 import { pickOrders } from "./pickOrders.js";
 
 const current = (query) =>

@@ -1,14 +1,14 @@
 // Picking orders, and the work on their lines.
 import * as z from "zod";
 import { lineOf } from "../../rules/documents.js";
-import { LOT_ORDERS } from "../../rules/lotChoice.js";
+import { LOT_ORDERS } from "../../rules/stock/lotChoice.js";
 import { closeShort, pickLine, replacedBy } from "../../rules/picking/picks.js";
 import { suggestStock } from "../../rules/picking/route.js";
 import * as field from "../../rules/schemas/fields.js";
 import { pickOrderSchema } from "../../rules/schemas/warehouse.js";
-import { holderKey, placeOf } from "../../rules/stock.js";
-import { containers } from "../containers/containers.js";
-import { asItStood } from "../containers/nesting.js";
+import { holderKey, placeOf } from "../../rules/stock/lines.js";
+import { containers } from "../stock/containers.js";
+import { asItStood } from "../stock/nesting.js";
 import { groupBy } from "../db/batches.js";
 import { writeRoute } from "../http/routes.js";
 import { saveProgress, statusFilter } from "../records/documents.js";

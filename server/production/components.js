@@ -1,7 +1,7 @@
 // Deducting components, and undoing a deduction.
 import { deductComponent, undoComponent } from "../../rules/production/components.js";
 import * as field from "../../rules/schemas/fields.js";
-import { placeOf } from "../../rules/stock.js";
+import { placeOf } from "../../rules/stock/lines.js";
 import { writeRoute } from "../http/routes.js";
 import { products } from "../records/products.js";
 import { requireRecord } from "../records/store.js";

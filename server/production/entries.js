@@ -2,26 +2,21 @@
 // So a write reads just the entry that it names, and an order can be read as it was at any revision.
 import { ENTRY_LISTS } from "../../rules/production/order.js";
 import { groupBy, insertAll, rowsBy } from "../db/batches.js";
-import { runPrepared } from "../db/prepared.js";
-import { jsonWith } from "../http/json.js";
+import { prepared } from "../db/prepared.js";
 
 /** Lifecycle steps cannot be undone, and need no id. */
 const NO_ID = "";
 
-/** `[list, texts]` for each list, where `texts` is the JSON of its entries as they last were. */
-function listsOf(rows) {
-	const lists = ENTRY_LISTS.map(() => new Map());
-	for (const { list, entryId, rev, entry } of rows.sort((a, b) => a.rev - b.rev)) {
-		lists[ENTRY_LISTS.indexOf(list)].set(entryId || rev, entry);
-	}
-	return ENTRY_LISTS.map((list, index) => [list, [...lists[index].values()]]);
-}
-
-/** The order with the entries of `rows`. A lifecycle step is judged without any. */
+/** The order with the entries of `rows`, as they last were. A lifecycle step is judged without any. */
 export function withLists(order, rows = []) {
-	const lists = {};
-	for (const [list, texts] of listsOf(rows)) lists[list] = texts.map((text) => JSON.parse(text));
-	return Object.assign({}, order, lists);
+	const lists = Object.fromEntries(ENTRY_LISTS.map((list) => [list, new Map()]));
+	for (const { list, entryId, rev, entry } of rows.sort((a, b) => a.rev - b.rev)) {
+		lists[list].set(entryId || rev, entry);
+	}
+	const whole = { ...order };
+	for (const list of ENTRY_LISTS)
+		whole[list] = [...lists[list].values()].map((text) => JSON.parse(text));
+	return whole;
 }
 
 export async function rowsByOrder(db, orders) {
@@ -34,29 +29,23 @@ export async function withAllEntries({ db }, orders) {
 	return orders.map((order) => withLists(order, rows.get(order.id)));
 }
 
-/** The JSON of `withLists(order, rows)`. */
-export const jsonWithLists = (order, rows) =>
-	jsonWith(
-		order,
-		listsOf(rows).map(([list, texts]) => [list, `[${texts}]`]),
-	);
-
 const entriesOf = (db, orderId) =>
 	db
 		.selectFrom("orderEntries")
 		.select(["list", "entryId", "rev", "entry"])
 		.where("orderId", "=", orderId);
 
+const stepsAndEntry = prepared((db, [orderId, entryId]) =>
+	entriesOf(db, orderId).where("entryId", "in", [NO_ID, entryId]),
+);
+
+const entriesUntil = prepared((db, [orderId, rev]) =>
+	entriesOf(db, orderId).where("rev", "<=", rev),
+);
+
 /** The order with its lifecycle steps and, if there is one, the entry with this id. */
-export async function withOneEntry({ db }, order, entryId) {
-	const rows = await runPrepared(
-		db,
-		"one entry",
-		[order.id, entryId.toLowerCase()],
-		([orderId, id]) => entriesOf(db, orderId).where("entryId", "in", [NO_ID, id]),
-	);
-	return withLists(order, rows);
-}
+export const withOneEntry = async ({ db }, order, entryId) =>
+	withLists(order, await stepsAndEntry(db, [order.id, entryId.toLowerCase()]));
 
 /** Saves the entry that each `[before, after]` pair of orders differs by. */
 export function saveEntries({ db, companyId, rev }, pairs) {
@@ -79,10 +68,5 @@ export const ANSWER_WITH_ORDER = {
 		order: { ...order, updatedAt: now },
 		rev,
 	}),
-	async fillIn(db, { order, rev }) {
-		const rows = await runPrepared(db, "entries until", [order.id, rev], ([orderId, last]) =>
-			entriesOf(db, orderId).where("rev", "<=", last),
-		);
-		return jsonWithLists(order, rows);
-	},
+	fillIn: async (db, { order, rev }) => withLists(order, await entriesUntil(db, [order.id, rev])),
 };

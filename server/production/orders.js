@@ -86,7 +86,7 @@ async function toRow(write, order, before) {
 
 const LISTED_COLUMNS = [
 	...["number", "workCenterId", "productId", "plannedQty", "producedQty", "dueDate"],
-	...["outputLocationId", "status"],
+	...["outputLocationId", "status", "components"],
 ];
 
 const listedFields = (row) => ({
@@ -99,6 +99,7 @@ const listedFields = (row) => ({
 	outputLocationId: row.outputLocationId,
 	kanbanCode: codeFor("order", row.id),
 	status: row.status,
+	components: JSON.parse(row.components),
 });
 
 export const orders = {
@@ -106,10 +107,9 @@ export const orders = {
 	noun: "production order",
 	keyField: "number",
 	topics: topicsOf,
-	listed: { columns: LISTED_COLUMNS, fromRow: listedFields, jsonColumns: ["components"] },
+	listed: { columns: LISTED_COLUMNS, fromRow: listedFields },
 	fromRow: (row) =>
 		Object.assign(listedFields(row), {
-			components: JSON.parse(row.components),
 			statusAt: row.statusAt,
 			runMs: row.runMs,
 			pausedMs: row.pausedMs,

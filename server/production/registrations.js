@@ -1,7 +1,7 @@
 // Who is at which work center, and since when.
 import * as field from "../../rules/schemas/fields.js";
 import { newId } from "../db/ids.js";
-import { runPrepared } from "../db/prepared.js";
+import { prepared } from "../db/prepared.js";
 import { writeRoute } from "../http/routes.js";
 import { requireInUse } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
@@ -11,16 +11,16 @@ const COLUMNS = ["id", "userId", "workCenterId", "startedAt", "endedAt"];
 const registrationsOf = (db, userId) =>
 	db.selectFrom("registrations").select(COLUMNS).where("userId", "=", userId).limit(1);
 
+const latestRegistration = prepared((db, [userId, at]) =>
+	registrationsOf(db, userId)
+		.where("startedAt", "<=", at)
+		.orderBy("startedAt", "desc")
+		.orderBy("rev", "desc"),
+);
+
 /** The user's registration as it stood at the moment `at`. */
-export async function registrationAt(db, userId, at) {
-	const [latest] = await runPrepared(db, "registration", [userId, at], ([user, moment]) =>
-		registrationsOf(db, user)
-			.where("startedAt", "<=", moment)
-			.orderBy("startedAt", "desc")
-			.orderBy("rev", "desc"),
-	);
-	return latest;
-}
+export const registrationAt = async (db, userId, at) =>
+	(await latestRegistration(db, [userId, at]))[0];
 
 async function register(write, { body: { workCenterId } }) {
 	const { db, companyId, at, rev } = write;

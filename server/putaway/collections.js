@@ -1,5 +1,5 @@
 // The receipts that a device keeps.
-import { recordCollection } from "../sync/collection.js";
+import { recordCollection } from "../records/collection.js";
 import { receipts } from "./receipts.js";
 
 const current = (query) => query.where("status", "=", "pending").where("archived", "=", 0);

@@ -1,21 +1,9 @@
 // The four routes that every kind of record has: list, read, create and change.
 import * as z from "zod";
-import { jsonWith, sendJson } from "../http/json.js";
+
 import { flag, pageQuery, readPage, whereWords } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
 import { readRecord, requireRecord, rowsOf, saveRecord, toRecord } from "./store.js";
-
-async function shortPage(rows, query, listed) {
-	const { columns, jsonColumns } = listed;
-	const narrowed = rows.clearSelect().select(["id", "key", "archived", ...columns, ...jsonColumns]);
-	const toItem = (row) =>
-		jsonWith(
-			toRecord(listed, row),
-			jsonColumns.map((name) => [name, row[name]]),
-		);
-	const { items, nextCursor } = await readPage(narrowed, query, { by: "key", toItem });
-	return jsonWith({ nextCursor }, [["items", `[${items}]`]]);
-}
 
 /**
  * `schema` is the record's zod object, and `readRole` who may read (every member by default).
@@ -41,12 +29,14 @@ export function recordRoutes(app, kind, options) {
 		role: readRole,
 		summary: `List each ${kind.noun}, by ${kind.keyField}`,
 		query: pageQuery({ archived: flag.default(false), ...filters }),
-		async run(scope, { query }, reply) {
+		run(scope, { query }) {
 			const rows = source(scope, kind, query).where("archived", "=", query.archived ? 1 : 0);
 			const matching = filter(whereWords(rows, "search", query.q), query);
-			if (!kind.listed)
-				return readPage(matching, query, { by: "key", toItem: (row) => toRecord(kind, row) });
-			return sendJson(reply, await shortPage(matching, query, kind.listed));
+			const { listed } = kind;
+			const read = listed
+				? matching.clearSelect().select(["id", "key", "archived", ...listed.columns])
+				: matching;
+			return readPage(read, query, { by: "key", toItem: (row) => toRecord(listed ?? kind, row) });
 		},
 	});
 

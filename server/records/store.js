@@ -3,7 +3,7 @@
 // A kind is `{table, noun, keyField, fromRow(row), toRow(write, record, before)}`. It may add
 // `searchText(record)`, `topics(record)`, `afterSave(write, record, before, fields)`, and
 // `withDetails(scope, records, query)` for what lives in other tables. With `listed`, which is
-// `{columns, fromRow, jsonColumns}`, its list gives fewer fields.
+// `{columns, fromRow}`, its list gives fewer fields.
 //
 // One record is saved by `saveRecord`. Many are each judged by `draftRow`, which runs the same
 // `toRow`, and then written together by `saveRows`.

@@ -1,5 +1,5 @@
 // What people call the records that a movement or an action refers to by id alone.
-import { containers } from "../containers/containers.js";
+import { containers } from "../stock/containers.js";
 import { counts } from "../counts/counts.js";
 import { selectIn } from "../db/batches.js";
 import { pickOrders } from "../picking/pickOrders.js";

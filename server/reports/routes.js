@@ -1,9 +1,11 @@
 // What a supervisor looks up about past work.
 import { pageQuery } from "../http/pages.js";
 import { readRoute } from "../http/routes.js";
+import { movementRoutes } from "./movements.js";
 import { listRefusedActions } from "./refusedActions.js";
 
 export function reportRoutes(app) {
+	movementRoutes(app);
 	readRoute(app, {
 		path: "/refused-actions",
 		role: "supervisor",

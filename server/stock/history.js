@@ -1,7 +1,7 @@
 // What happened on stock lines after a given moment.
-import { isAfter } from "../../rules/counts/moments.js";
+import { isAfter } from "../../rules/stock/moments.js";
 import { fromThousandths } from "../../rules/quantities.js";
-import { placeKey } from "../../rules/stock.js";
+import { placeKey } from "../../rules/stock/lines.js";
 import { groupBy, selectIn } from "../db/batches.js";
 import { storedLines } from "./openLines.js";
 

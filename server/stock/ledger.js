@@ -1,6 +1,6 @@
 // The one module that changes stock. Every balance stays the sum of its movements.
 import { checkLargest, fromThousandths, toThousandths } from "../../rules/quantities.js";
-import { checkTracking, expiryOnArrival, shortfallRefusal } from "../../rules/stock.js";
+import { checkTracking, expiryOnArrival, shortfallRefusal } from "../../rules/stock/lines.js";
 import { insertAll, updateRows } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 import { loadHistory } from "./history.js";

@@ -1,9 +1,9 @@
 // Reads stock lines.
 import { fromThousandths } from "../../rules/quantities.js";
 import { fold } from "../../rules/text.js";
-import { familyIds } from "../containers/nesting.js";
+import { familyIds } from "./nesting.js";
 import { inChunks, selectIn } from "../db/batches.js";
-import { runPrepared } from "../db/prepared.js";
+import { prepared } from "../db/prepared.js";
 
 export const toLine = (row) => ({
 	id: row.id,
@@ -25,15 +25,15 @@ export async function linesInContainer(scope, containerId) {
 	return (await selectIn(inStock(scope), "containerId", family)).map(toLine);
 }
 
+const stockHeldBy = prepared((db, [productId, ...holders], column) =>
+	inStock({ db }).where("productId", "=", productId).where(column, "in", holders),
+);
+
 /** The stock of a product in a container and its nested packages, or else loose at a location. */
-export async function linesAt(scope, { productId, locationId, containerId }) {
+export async function linesAt({ db }, { productId, locationId, containerId }) {
 	const column = containerId ? "containerId" : "locationId";
-	const holders = containerId ? await familyIds(scope.db, containerId) : [locationId];
-	const rows = await inChunks(holders, (some) =>
-		runPrepared(scope.db, `stock by ${column}`, [productId, ...some], ([product, ...slots]) =>
-			inStock(scope).where("productId", "=", product).where(column, "in", slots),
-		),
-	);
+	const holders = containerId ? await familyIds(db, containerId) : [locationId];
+	const rows = await inChunks(holders, (some) => stockHeldBy(db, [productId, ...some], column));
 	return rows.map(toLine);
 }
 

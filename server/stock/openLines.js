@@ -1,6 +1,6 @@
 // The stock lines that one booking works on: loaded together, changed in memory, saved together.
 import { stockRefusals } from "../../rules/refusals/stock.js";
-import { placeKey, placeOf } from "../../rules/stock.js";
+import { placeKey, placeOf } from "../../rules/stock/lines.js";
 import { fold } from "../../rules/text.js";
 import { groupBy, rowsBy, selectIn, updateIn, upsertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";

@@ -1,6 +1,6 @@
 // Checks the place that a request names.
-import { placeOf } from "../../rules/stock.js";
-import { containers } from "../containers/containers.js";
+import { placeOf } from "../../rules/stock/lines.js";
+import { containers } from "./containers.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
 import { requireRecord } from "../records/store.js";

@@ -5,7 +5,7 @@ import { Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import * as field from "../../rules/schemas/fields.js";
 import { actorOfToken, bearerToken } from "../auth/tokens.js";
-import { jsonWith, sendJson } from "../http/json.js";
+
 import { readRoute } from "../http/routes.js";
 import { parseInput } from "../http/validation.js";
 
@@ -13,7 +13,7 @@ const write = z.object({ path: field.name, body: z.looseObject({}) });
 
 const patternOf = (url) => new RegExp(`^${url.replace(/:(\w+)/g, "(?<$1>[\\w-]+)")}$`);
 
-/** Gives the `status` and the `json` that the write would have got alone. */
+/** Gives the `status` and the `body` that the write would have got alone. */
 async function take(routes, { path, body }, sender) {
 	try {
 		const route = routes.find(({ pattern }) => pattern.test(path));
@@ -28,7 +28,7 @@ async function take(routes, { path, body }, sender) {
 		});
 	} catch (error) {
 		if (!(error instanceof Refusal)) throw error;
-		return { status: error.status, json: JSON.stringify(error) };
+		return { status: error.status, body: error };
 	}
 }
 
@@ -39,16 +39,15 @@ export function batchRoute(app) {
 		path: "/batch",
 		summary: "Take POST writes in order, each as if sent alone, and stop after the first refusal",
 		body: z.object({ writes: field.listOf(write, LIMITS.batchWrites) }),
-		async run(_scope, request, reply) {
+		async run(_scope, request) {
 			const answers = [];
 			for (const sent of request.body.writes) {
 				// A role or a token may be withdrawn between two writes.
 				const actor = await actorOfToken(app.db, bearerToken(request));
-				const { status, json } = await take(routes, sent, { actor, headers: request.headers });
-				answers.push(jsonWith({ status }, [["body", json]]));
-				if (status >= 400) break;
+				answers.push(await take(routes, sent, { actor, headers: request.headers }));
+				if (answers.at(-1).status >= 400) break;
 			}
-			return sendJson(reply, `{"answers":[${answers.join(",")}]}`);
+			return { answers };
 		},
 	});
 }

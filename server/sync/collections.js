@@ -1,5 +1,5 @@
 // What a device keeps for work without Wi-Fi, beside the orders.
-import { containers } from "../containers/containers.js";
+import { containers } from "../stock/containers.js";
 import { countCollections } from "../counts/collections.js";
 import { pickingCollections } from "../picking/collections.js";
 import { putawayCollections } from "../putaway/collections.js";
@@ -9,7 +9,7 @@ import { products } from "../records/products.js";
 import { rowsOf } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { toLine } from "../stock/lines.js";
-import { changedRows, recordCollection } from "./collection.js";
+import { changedRows, recordCollection } from "../records/collection.js";
 
 const stockLines = {
 	async read(scope, since) {

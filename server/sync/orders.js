@@ -1,34 +1,25 @@
 // The production orders of a working set. In a busy plant, work at other work centers is left out.
-import { LRUCache } from "lru-cache";
+
 import { OPEN_STATUSES } from "../../rules/production/order.js";
-import { runPrepared } from "../db/prepared.js";
-import { jsonWithLists, rowsByOrder } from "../production/entries.js";
+import { prepared } from "../db/prepared.js";
+import { rowsByOrder, withLists } from "../production/entries.js";
 import { orders } from "../production/orders.js";
 import { toRecord } from "../records/store.js";
-import { changedQuery, changedRows, recently } from "./collection.js";
+import { changedQuery, changedRows, recently } from "../records/collection.js";
 
 const MOST_FINISHED = 200;
 const FEW_CHANGES = 50;
 export const MOST_CHANGED_ORDERS = 1000;
 
-// All the devices at a work center ask for the same change.
-const texts = new LRUCache({ maxSize: 1_000_000, sizeCalculation: (text) => text.length });
-const versionOf = ({ id, rev }) => `${id} ${rev}`;
-
-/** A JSON list of these rows' orders, each with the entries that it had at its row's revision. */
-export async function ordersJson({ db }, rows) {
-	const known = rows.map((row) => texts.get(versionOf(row)));
-	const entries = await rowsByOrder(
-		db,
-		rows.filter((_, index) => !known[index]),
+/** These rows' orders, each with the entries that it had at its row's revision. */
+export async function ordersOf({ db }, rows) {
+	const entries = await rowsByOrder(db, rows);
+	return rows.map((row) =>
+		withLists(
+			toRecord(orders, row),
+			entries.get(row.id)?.filter(({ rev }) => rev <= row.rev),
+		),
 	);
-	function write(row) {
-		const own = (entries.get(row.id) ?? []).filter(({ rev }) => rev <= row.rev);
-		const text = jsonWithLists(toRecord(orders, row), own);
-		texts.set(versionOf(row), text);
-		return text;
-	}
-	return `[${rows.map((row, index) => known[index] ?? write(row))}]`;
 }
 
 /** The open orders, and those that were finished last. */
@@ -45,24 +36,20 @@ function currentRows({ db, companyId }) {
 }
 
 /** `narrow(query, workCenterId)` picks among the orders that changed after the revision `since`. */
-const changedOrders =
-	(name, narrow) =>
-	({ db, companyId }, since, workCenterId) =>
-		runPrepared(
-			db,
-			`changed orders, ${name}`,
-			[companyId, since, workCenterId],
-			([company, rev, center]) => narrow(changedQuery(db, "orders", company, rev), center),
-		);
+function changedOrders(narrow) {
+	const select = prepared((db, [companyId, since, workCenterId]) =>
+		narrow(changedQuery(db, "orders", companyId, since), workCenterId),
+	);
+	return ({ db, companyId }, since, workCenterId) => select(db, [companyId, since, workCenterId]);
+}
 
-const oneBeyondFew = changedOrders("beyond few", (query) => query.limit(1).offset(FEW_CHANGES));
-const hereOrReleased = changedOrders("here or released", (query, center) =>
+const changedPastTheFew = changedOrders((query) => query.limit(1).offset(FEW_CHANGES));
+const haveManyChanged = async (scope, since) => (await changedPastTheFew(scope, since)).length > 0;
+const changedHereOrReleased = changedOrders((query, center) =>
 	query.where((eb) => eb("workCenterId", "=", center).or("status", "=", "released")),
 );
-export const changedAnywhere = changedOrders("anywhere", (query) =>
-	query.limit(MOST_CHANGED_ORDERS + 1),
-);
-export const changedAt = changedOrders("here", (query, center) =>
+export const changedAnywhere = changedOrders((query) => query.limit(MOST_CHANGED_ORDERS + 1));
+export const changedAt = changedOrders((query, center) =>
 	query.where("workCenterId", "=", center).limit(MOST_CHANGED_ORDERS + 1),
 );
 
@@ -76,8 +63,8 @@ export async function orderChanges(scope, held, rev, workCenterId) {
 	const { allOrdersRev } = held;
 	if (allOrdersRev === rev) return { rows: [], allOrdersRev };
 	const hasOwn = allOrdersRev === held.rev || workCenterId === held.workCenterId;
-	if (workCenterId && hasOwn && (await oneBeyondFew(scope, allOrdersRev)).length > 0) {
-		return { rows: await hereOrReleased(scope, held.rev, workCenterId), allOrdersRev };
+	if (workCenterId && hasOwn && (await haveManyChanged(scope, allOrdersRev))) {
+		return { rows: await changedHereOrReleased(scope, held.rev, workCenterId), allOrdersRev };
 	}
 	return { rows: await changedRows(scope, "orders", allOrdersRev), allOrdersRev: rev };
 }

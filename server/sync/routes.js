@@ -3,9 +3,9 @@ import * as z from "zod";
 import * as field from "../../rules/schemas/fields.js";
 import { isoTime } from "../../rules/time.js";
 import { selectIn } from "../db/batches.js";
-import { runPrepared } from "../db/prepared.js";
+import { prepared } from "../db/prepared.js";
 import { inSnapshot } from "../db/snapshot.js";
-import { jsonWith, sendJson } from "../http/json.js";
+
 import { permits, readRoute } from "../http/routes.js";
 import { registrationAt } from "../production/registrations.js";
 import { COLLECTIONS } from "./collections.js";
@@ -14,7 +14,7 @@ import {
 	changedAt,
 	MOST_CHANGED_ORDERS,
 	orderChanges,
-	ordersJson,
+	ordersOf,
 } from "./orders.js";
 
 /** A cursor holds only while the database's history and the user's roles are what they were. */
@@ -47,11 +47,13 @@ async function readCollections(scope, since) {
 	return changes;
 }
 
+const companyRevision = prepared((db, [id]) =>
+	db.selectFrom("companies").select(["rev", "epoch"]).where("id", "=", id),
+);
+
 async function readChanges(scope, { cursor, unsure = [], workCenterId = "" }) {
 	const { db, companyId, userId, roles, timeZone } = scope;
-	const [company] = await runPrepared(db, "company's revision", [companyId], ([id]) =>
-		db.selectFrom("companies").select(["rev", "epoch"]).where("id", "=", id),
-	);
+	const [company] = await companyRevision(db, [companyId]);
 	const [{ rev }, base, now] = [company, cursorBase(company, roles), isoTime()];
 	const held = heldBy(cursor, base, rev);
 	const changes = held?.rev === rev ? {} : await readCollections(scope, held?.rev ?? null);
@@ -59,23 +61,23 @@ async function readChanges(scope, { cursor, unsure = [], workCenterId = "" }) {
 		? await orderChanges(scope, held, rev, workCenterId)
 		: { rows: [], allOrdersRev: rev };
 	const registeredAt = (await registrationAt(db, userId, now))?.workCenterId ?? null;
-	const facts = {
+	if (rows.length > 0) changes.orders = await ordersOf(scope, rows);
+	return {
 		cursor: `${base}${rev}_${allOrdersRev}_${workCenterId}`,
 		rev,
 		whole: !held,
 		now,
 		me: { id: "me", userId, roles, timeZone, workCenterId: registeredAt },
 		booked: await bookedAmong(scope, unsure),
+		changes,
 	};
-	const orders = rows.length > 0 ? [["orders", await ordersJson(scope, rows)]] : [];
-	return jsonWith(facts, [["changes", jsonWith(changes, orders)]]);
 }
 
 async function readOrderChanges(scope, { since, workCenterId }) {
 	const rows = await (workCenterId ? changedAt : changedAnywhere)(scope, since, workCenterId);
-	if (rows.length > MOST_CHANGED_ORDERS) return JSON.stringify({ items: null });
+	if (rows.length > MOST_CHANGED_ORDERS) return { items: null };
 	const rev = rows.reduce((latest, row) => Math.max(latest, row.rev), since);
-	return jsonWith({ rev, now: isoTime() }, [["items", await ordersJson(scope, rows)]]);
+	return { rev, now: isoTime(), items: await ordersOf(scope, rows) };
 }
 
 export function syncRoutes(app) {
@@ -84,7 +86,7 @@ export function syncRoutes(app) {
 		role: "operator",
 		summary: "Just the orders that changed after the revision `since`, or null for over 1,000",
 		query: z.object({ since: z.coerce.number().int().min(0), workCenterId: field.id.optional() }),
-		run: async (scope, { query }, reply) => sendJson(reply, await readOrderChanges(scope, query)),
+		run: (scope, { query }) => readOrderChanges(scope, query),
 	});
 
 	readRoute(app, {
@@ -101,7 +103,6 @@ export function syncRoutes(app) {
 				.pipe(field.listOf(field.opId, 200))
 				.optional(),
 		}),
-		run: async (scope, { query }, reply) =>
-			sendJson(reply, await inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query))),
+		run: (scope, { query }) => inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query)),
 	});
 }

@@ -5,7 +5,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { cameraGate } from "../../client/services/scanning/cameraGate.js";
 import { fieldReader } from "../../client/services/scanning/wedgeStream.js";
-import { viewOf } from "../../client/services/workingSet/view.js";
+import { viewOf } from "../../rules/facts/view.js";
 import { outcomeOf } from "../../rules/refusal.js";
 import { resolveScan } from "../../rules/resolveScan.js";
 

@@ -1,7 +1,7 @@
 // What must hold once a simulation has settled.
 import assert from "node:assert/strict";
-import { TABLES } from "../../client/services/workingSet/tables.js";
-import { viewOf } from "../../client/services/workingSet/view.js";
+import { TABLES } from "../../rules/facts/tables.js";
+import { viewOf } from "../../rules/facts/view.js";
 import { groupBy } from "../../server/db/batches.js";
 import { findImbalances } from "../../server/stock/verify.js";
 import { apiClient } from "../support/api.js";

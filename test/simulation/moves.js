@@ -1,8 +1,8 @@
 // What a simulated worker may try, by kind of action. Each gives the action's input from what the
 // device shows, or nothing when there is no such work. Many are refused, as real tries are.
 import { isFinished, isUnderWay } from "../../rules/production/order.js";
-import { placeOf } from "../../rules/stock.js";
-import { locationIdOf } from "../../client/services/workingSet/stock.js";
+import { placeOf } from "../../rules/stock/lines.js";
+import { locationIdOf } from "../../rules/facts/stock.js";
 
 const STEPS = ["accept", "start", "start", "pause", "complete"];
 

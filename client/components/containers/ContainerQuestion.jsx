@@ -1,9 +1,9 @@
 // The dialogs of a container: which product, how much of it, and where the container goes.
 import { useCallback, useMemo } from "react";
-import { familyOf } from "../../../rules/containers";
+import { familyOf } from "../../../rules/stock/containers";
 import { inWalkingOrder } from "../../../rules/picking/route";
 import { useOnce } from "../../hooks/ui/useOnce";
-import { childrenIn } from "../../services/workingSet/stock";
+import { childrenIn } from "../../../rules/facts/stock";
 import { attempt } from "../../hooks/queue/attempt";
 import { Chooser } from "../layout";
 import { containerRow, productEntries, sortedBy } from "./contentRows";

@@ -1,7 +1,7 @@
 // One container: what it holds, and adding, removing and moving.
 import { useNavigation } from "@react-navigation/native";
 import { useContainerActions } from "../../hooks/containers/useContainerActions";
-import { linesAt } from "../../services/workingSet/stock";
+import { linesAt } from "../../../rules/facts/stock";
 import { attempt } from "../../hooks/queue/attempt";
 import { Screen } from "../layout";
 import { Button, Stack } from "../ui";

@@ -2,7 +2,7 @@
 import { memo, useCallback, useMemo } from "react";
 import { SPACE } from "../../constants/theme";
 import { usePersonalPref } from "../../hooks/ui/usePersonalPref";
-import { linesAt } from "../../services/workingSet/stock";
+import { linesAt } from "../../../rules/facts/stock";
 import { Chips, Empty, List, Stack } from "../ui";
 import { LineRow } from "../warehouse";
 import { nestedEntries, productEntries } from "./contentRows";

@@ -1,10 +1,10 @@
 // Asks which lot goes into or out of a container, and how much of it.
 import { useState } from "react";
-import { LOT_ORDERS } from "../../../rules/lotChoice";
+import { LOT_ORDERS } from "../../../rules/stock/lotChoice";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
-import { matchingLines, placeKey } from "../../../rules/stock";
+import { matchingLines, placeKey } from "../../../rules/stock/lines";
 import { amountText, dotted } from "../../../rules/wording";
-import { lineAt } from "../../services/workingSet/stock";
+import { lineAt } from "../../../rules/facts/stock";
 import { LotField, QuantityDialog } from "../layout";
 import { Labelled, Select } from "../ui";
 import { insideText } from "../warehouse";

@@ -1,10 +1,10 @@
 // How containers and their contents read, as Rows' props.
-import { LOT_ORDERS } from "../../../rules/lotChoice";
+import { LOT_ORDERS } from "../../../rules/stock/lotChoice";
 import { total } from "../../../rules/quantities";
-import { holderKey, placeKey } from "../../../rules/stock";
+import { holderKey, placeKey } from "../../../rules/stock/lines";
 import { ascending, plural, sortable } from "../../../rules/text";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
-import { childrenIn, placeText } from "../../services/workingSet/stock";
+import { childrenIn, placeText } from "../../../rules/facts/stock";
 import { aboveExpiry, insideText } from "../warehouse";
 
 const KINDS = {

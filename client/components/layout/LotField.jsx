@@ -1,7 +1,7 @@
 // A product's lot or serial: chosen among the known ones, or typed.
 import { useMemo, useState } from "react";
 import { LIMITS } from "../../../rules/limits";
-import { LOT_ORDERS } from "../../../rules/lotChoice";
+import { LOT_ORDERS } from "../../../rules/stock/lotChoice";
 import { fold } from "../../../rules/text";
 import { useView } from "../../hooks/queue/useWork";
 import { Input, Labelled, Select } from "../ui";

@@ -1,10 +1,10 @@
 // The dialogs of a line: which item, how much of it, whether to replace a lot, and closing short.
-import { spreadOver } from "../../../rules/draws";
+import { spreadOver } from "../../../rules/stock/draws";
 import { isSuggested, offeredQty } from "../../../rules/picking/offers";
 import { leftToPick } from "../../../rules/picking/order";
 import { replacedBy } from "../../../rules/picking/picks";
 import { toBaseQty, total } from "../../../rules/quantities";
-import { isExpired } from "../../../rules/stock";
+import { isExpired } from "../../../rules/stock/lines";
 import { amountText, dotted, itemText, trackingText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { judgedNow } from "../../hooks/picking/usePickRoute";

@@ -4,7 +4,7 @@ import { remainingOf, shortComponents } from "../../../rules/production/targets"
 import { toBaseQty } from "../../../rules/quantities";
 import { generalRefusals } from "../../../rules/refusals/general";
 import { stockRefusals } from "../../../rules/refusals/stock";
-import { checkTracking } from "../../../rules/stock";
+import { checkTracking } from "../../../rules/stock/lines";
 import { sameText } from "../../../rules/text";
 import { amountText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/ui/useOnce";

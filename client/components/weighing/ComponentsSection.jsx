@@ -2,12 +2,12 @@
 import { useState } from "react";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { componentProgress } from "../../../rules/production/targets";
-import { isExpired } from "../../../rules/stock";
+import { isExpired } from "../../../rules/stock/lines";
 import { amountText } from "../../../rules/wording";
 import { STANDINGS } from "../../constants/standings";
 import { useView } from "../../hooks/queue/useWork";
 import { sourcesFor } from "../../services/weighing/componentSources";
-import { placeText } from "../../services/workingSet/stock";
+import { placeText } from "../../../rules/facts/stock";
 import { attempt } from "../../hooks/queue/attempt";
 import { actorNow } from "../../src/stores/workStore";
 import { ProductChooser } from "../layout";

@@ -2,12 +2,12 @@
 import { usedQty } from "../../../rules/production/components";
 import { remainingOf, standing } from "../../../rules/production/targets";
 import { minus } from "../../../rules/quantities";
-import { isExpiredOn, placeOf } from "../../../rules/stock";
+import { isExpiredOn, placeOf } from "../../../rules/stock/lines";
 import { isKeptByWeight } from "../../../rules/weights";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { useToday, useView } from "../../hooks/queue/useWork";
 import { availableAt } from "../../services/weighing/componentSources";
-import { placeText } from "../../services/workingSet/stock";
+import { placeText } from "../../../rules/facts/stock";
 import { attempt } from "../../hooks/queue/attempt";
 import { perform } from "../../src/stores/workStore";
 import { Banner, Button } from "../ui";

@@ -1,9 +1,9 @@
 // Chooses among the stock lines that fit a scan. A further scan narrows them.
-import { isExpiredOn } from "../../../rules/stock";
+import { isExpiredOn } from "../../../rules/stock/lines";
 import { amountText, trackingText } from "../../../rules/wording";
 import { useToday, useView } from "../../hooks/queue/useWork";
 import { sourcesFor } from "../../services/weighing/componentSources";
-import { placeText } from "../../services/workingSet/stock";
+import { placeText } from "../../../rules/facts/stock";
 import { attempt } from "../../hooks/queue/attempt";
 import { Chooser } from "../layout";
 

@@ -1,12 +1,12 @@
 // What scans and taps do to a container, and the question that is open about it.
 import { useCallback, useState } from "react";
-import { transferEnds } from "../../../rules/containers";
+import { transferEnds } from "../../../rules/stock/containers";
 import { toBaseQty } from "../../../rules/quantities";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
-import { matchingLines } from "../../../rules/stock";
+import { matchingLines } from "../../../rules/stock/lines";
 import { amountText, itemText } from "../../../rules/wording";
-import { lineAt, linesAt, placeText } from "../../services/workingSet/stock";
-import { need } from "../../services/workingSet/view";
+import { lineAt, linesAt, placeText } from "../../../rules/facts/stock";
+import { need } from "../../../rules/facts/view";
 import { attempt } from "../queue/attempt";
 import { perform } from "../../src/stores/workStore";
 

@@ -5,7 +5,7 @@ import { inReviewOrder, judgeLine, needsReview } from "../../../rules/counts/rev
 import { isCounted } from "../../../rules/counts/tally";
 import { countedLines, countProgress, progressOf } from "../../services/counting/lines";
 import { isOpen } from "../../services/queue/decisions";
-import { lineAt } from "../../services/workingSet/stock";
+import { lineAt } from "../../../rules/facts/stock";
 import { useWorkStore } from "../../src/stores/workStore";
 import { useServerData } from "../admin/useServer";
 import { useView } from "../queue/useWork";

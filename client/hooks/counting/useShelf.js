@@ -1,11 +1,11 @@
 // The lines of one location in a count, and which of them the counter is looking at.
 import { useMemo, useState } from "react";
-import { familyOf } from "../../../rules/containers";
+import { familyOf } from "../../../rules/stock/containers";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { isCounted } from "../../../rules/counts/tally";
 import { expectedAt, strayIdsAt, withCounts } from "../../services/counting/lines";
 import { inShelfOrder, linesMatching } from "../../services/counting/rows";
-import { childrenIn } from "../../services/workingSet/stock";
+import { childrenIn } from "../../../rules/facts/stock";
 import { useView } from "../queue/useWork";
 
 const familyAt = (view, id) =>

@@ -8,9 +8,9 @@ import {
 	replacedBy,
 } from "../../../rules/picking/picks";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
-import { checkUsable, matchingLines } from "../../../rules/stock";
+import { checkUsable, matchingLines } from "../../../rules/stock/lines";
 import { amountText, itemText } from "../../../rules/wording";
-import { lineAt, linesAt, linesAtLocation } from "../../services/workingSet/stock";
+import { lineAt, linesAt, linesAtLocation } from "../../../rules/facts/stock";
 import { currentView, perform } from "../../src/stores/workStore";
 import { judgedNow } from "./usePickRoute";
 

@@ -1,8 +1,8 @@
 // A picker's route settings, and the routes that follow from them on this device's stock.
 import { planRoute } from "../../../rules/picking/route";
 import { isoTime } from "../../../rules/time";
-import { locationIdOf } from "../../services/workingSet/stock";
-import { meIn } from "../../services/workingSet/view";
+import { locationIdOf } from "../../../rules/facts/stock";
+import { meIn } from "../../../rules/facts/view";
 import { serverNow } from "../../src/stores/workStore";
 import { usePersonalPref } from "../ui/usePersonalPref";
 

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from "react";
 import { plural } from "../../../rules/text";
 import { STEPS_TAKEN } from "../../../rules/production/wording";
 import { applyBulkStep } from "../../services/actions/orders";
-import { draftOf } from "../../services/workingSet/view";
+import { draftOf } from "../../../rules/facts/view";
 import { actorNow, perform } from "../../src/stores/workStore";
 import { useView } from "../queue/useWork";
 

@@ -3,7 +3,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback } from "react";
 import { isFinished } from "../../../rules/production/order";
 import { orderRefusals } from "../../../rules/refusals/orders";
-import { meIn } from "../../services/workingSet/view";
+import { meIn } from "../../../rules/facts/view";
 import { acceptAndStart } from "./orderSteps";
 import { perform } from "../../src/stores/workStore";
 import { useIsTablet } from "../ui/useLook";

@@ -2,7 +2,7 @@
 import { useCallback, useMemo, useState } from "react";
 import { isPending } from "../../../rules/putaway/receipt";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
-import { matchingLines } from "../../../rules/stock";
+import { matchingLines } from "../../../rules/stock/lines";
 import { plural } from "../../../rules/text";
 import { itemText } from "../../../rules/wording";
 import { judgeStoring } from "../../services/actions/putaway";

@@ -3,7 +3,7 @@ import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { hasRole } from "../../../rules/roles";
 import { dayAt } from "../../../rules/time";
-import { meIn } from "../../services/workingSet/view";
+import { meIn } from "../../../rules/facts/view";
 import { currentView, serverNow, useWorkStore } from "../../src/stores/workStore";
 
 /**

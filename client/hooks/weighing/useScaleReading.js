@@ -4,7 +4,7 @@ import { outcomeOf } from "../../../rules/refusal";
 import { codeRefusals } from "../../../rules/refusals/codes";
 import { weighingOf } from "../../../rules/weights";
 import { kgText } from "../../../rules/wording";
-import { linesAt } from "../../services/workingSet/stock";
+import { linesAt } from "../../../rules/facts/stock";
 import { usePersonalPref } from "../ui/usePersonalPref";
 
 const NO_TARES = {};

@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { checkTakesComponents } from "../../../rules/production/components";
 import { isUnderWay } from "../../../rules/production/order";
-import { checkUsable } from "../../../rules/stock";
+import { checkUsable } from "../../../rules/stock/lines";
 import { noSourceRefusal, sourcesFor } from "../../services/weighing/componentSources";
 import { actorNow } from "../../src/stores/workStore";
 import { useLatest } from "../ui/useLatest";

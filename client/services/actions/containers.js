@@ -1,10 +1,15 @@
 // Adding to a container, removing from it, and moving it.
-import { checkNesting, familyOf, planTransfer, transferEnds } from "../../../rules/containers.js";
+import {
+	checkNesting,
+	familyOf,
+	planTransfer,
+	transferEnds,
+} from "../../../rules/stock/containers.js";
 import { total } from "../../../rules/quantities.js";
-import { placeKey } from "../../../rules/stock.js";
+import { placeKey } from "../../../rules/stock/lines.js";
 import { amountText, itemText } from "../../../rules/wording.js";
-import { childrenIn, linesAt, moveStock } from "../workingSet/stock.js";
-import { need } from "../workingSet/view.js";
+import { childrenIn, linesAt, moveStock } from "../../../rules/facts/stock.js";
+import { need } from "../../../rules/facts/view.js";
 
 const containerIn = (view, id) => need(view.containers, id, "Container");
 

@@ -6,13 +6,13 @@ import {
 	withCountEntry,
 	withoutEntries,
 } from "../../../rules/counts/tally.js";
-import { placeKey } from "../../../rules/stock.js";
+import { placeKey } from "../../../rules/stock/lines.js";
 import { plural } from "../../../rules/text.js";
 import { amountText, itemText } from "../../../rules/wording.js";
 import { countLineAt } from "../counting/lines.js";
-import { lineAt } from "../workingSet/stock.js";
-import { keyInCount } from "../workingSet/tables.js";
-import { need } from "../workingSet/view.js";
+import { lineAt } from "../../../rules/facts/stock.js";
+import { keyInCount } from "../../../rules/facts/tables.js";
+import { need } from "../../../rules/facts/view.js";
 
 const countIn = (view, countId) => checkCountOpen(need(view.counts, countId, "Count"));
 const productOf = (view, { productId }) => need(view.products, productId, "Product");

@@ -4,8 +4,8 @@ import { refusalOf } from "../../../rules/refusal.js";
 import { stockRefusals } from "../../../rules/refusals/stock.js";
 import { fold, plural } from "../../../rules/text.js";
 import { STEP_LABELS } from "../../constants/orderStates.js";
-import { moveStock } from "../workingSet/stock.js";
-import { meIn, need } from "../workingSet/view.js";
+import { moveStock } from "../../../rules/facts/stock.js";
+import { meIn, need } from "../../../rules/facts/view.js";
 
 export const orderIn = (view, orderId) => need(view.orders, orderId, "Order");
 

@@ -2,10 +2,10 @@
 import { lineOf } from "../../../rules/documents.js";
 import { closeShort, pickLine } from "../../../rules/picking/picks.js";
 import { total } from "../../../rules/quantities.js";
-import { placeKey } from "../../../rules/stock.js";
+import { placeKey } from "../../../rules/stock/lines.js";
 import { amountText, itemText } from "../../../rules/wording.js";
-import { linesAt, moveStock } from "../workingSet/stock.js";
-import { need } from "../workingSet/view.js";
+import { linesAt, moveStock } from "../../../rules/facts/stock.js";
+import { need } from "../../../rules/facts/view.js";
 
 function lineIn(view, { orderId, lineId }) {
 	const order = need(view.pickOrders, orderId, "Picking order");

@@ -1,11 +1,11 @@
 // Storing the lines of a receipt.
 import { lineOf } from "../../../rules/documents.js";
 import { arrivalOf, storeLines } from "../../../rules/putaway/receipt.js";
-import { placeKey } from "../../../rules/stock.js";
+import { placeKey } from "../../../rules/stock/lines.js";
 import { plural, sameText } from "../../../rules/text.js";
 import { itemText } from "../../../rules/wording.js";
-import { moveStock } from "../workingSet/stock.js";
-import { meIn, need } from "../workingSet/view.js";
+import { moveStock } from "../../../rules/facts/stock.js";
+import { meIn, need } from "../../../rules/facts/view.js";
 
 const receiptIn = (view, id) => need(view.receipts, id, "Receipt");
 

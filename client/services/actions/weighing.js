@@ -1,10 +1,10 @@
 // Deducting components for an order, and undoing that.
 import { deductComponent, undoComponent } from "../../../rules/production/components.js";
-import { placeKey } from "../../../rules/stock.js";
+import { placeKey } from "../../../rules/stock/lines.js";
 import { measure } from "../../../rules/weights.js";
 import { amountText, itemText } from "../../../rules/wording.js";
-import { linesAt, moveStock } from "../workingSet/stock.js";
-import { need } from "../workingSet/view.js";
+import { linesAt, moveStock } from "../../../rules/facts/stock.js";
+import { need } from "../../../rules/facts/view.js";
 import { onOrder, orderIn } from "./orders.js";
 
 const productIn = (view, { productId }) => need(view.products, productId, "Product");

@@ -1,7 +1,7 @@
 // The fields of opening stock and of a correction. Both set a balance.
 import { minus, total } from "../../../rules/quantities.js";
 import { Refusal } from "../../../rules/refusal.js";
-import { holderKey, matchingLines } from "../../../rules/stock.js";
+import { holderKey, matchingLines } from "../../../rules/stock/lines.js";
 import { amountText } from "../../../rules/wording.js";
 import {
 	locationField,

@@ -1,10 +1,10 @@
 // Stock by product, location or container, from the working set.
 import { total } from "../../../rules/quantities.js";
 import { fold, plural, searchable, searchWords } from "../../../rules/text.js";
-import { isExpired, placeKey } from "../../../rules/stock.js";
+import { isExpired, placeKey } from "../../../rules/stock/lines.js";
 import { amountText, dotted } from "../../../rules/wording.js";
-import { linesAt, linesAtLocation, locationIdOf, placeText } from "../workingSet/stock.js";
-import { meIn } from "../workingSet/view.js";
+import { linesAt, linesAtLocation, locationIdOf, placeText } from "../../../rules/facts/stock.js";
+import { meIn } from "../../../rules/facts/view.js";
 
 /** The table behind each filter that the stock screens take. */
 export const STOCK_FILTERS = {

@@ -1,10 +1,10 @@
 // A count's lines on a device: those that someone has counted, and a blank one for all other stock.
 import { blankLine, countedPlace, isCounted } from "../../../rules/counts/tally.js";
 import { inWalkingOrder } from "../../../rules/picking/route.js";
-import { placeKey } from "../../../rules/stock.js";
+import { placeKey } from "../../../rules/stock/lines.js";
 import { fold } from "../../../rules/text.js";
-import { lineAt, linesAt, linesAtLocation, locationIdOf } from "../workingSet/stock.js";
-import { keyInCount } from "../workingSet/tables.js";
+import { lineAt, linesAt, linesAtLocation, locationIdOf } from "../../../rules/facts/stock.js";
+import { keyInCount } from "../../../rules/facts/tables.js";
 import { carrierOf } from "./scans.js";
 
 const blanks = new WeakMap();

@@ -1,10 +1,10 @@
 // What a product's code means on a shelf.
 import { isCounted, lastEntry } from "../../../rules/counts/tally.js";
-import { matchingLines } from "../../../rules/stock.js";
+import { matchingLines } from "../../../rules/stock/lines.js";
 import { fold } from "../../../rules/text.js";
 import { isKeptByWeight, qtyFromWeight } from "../../../rules/weights.js";
-import { lineAt } from "../workingSet/stock.js";
-import { meIn } from "../workingSet/view.js";
+import { lineAt } from "../../../rules/facts/stock.js";
+import { meIn } from "../../../rules/facts/view.js";
 
 const PIECE_UNITS = ["pcs", "pc", "piece", "pieces", "ea", "each"];
 

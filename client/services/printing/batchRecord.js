@@ -7,7 +7,7 @@ import { plural } from "../../../rules/text.js";
 import { amountText, authorText } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { STANDINGS } from "../../constants/standings.js";
-import { meIn } from "../workingSet/view.js";
+import { meIn } from "../../../rules/facts/view.js";
 import { markup, pageOf, qrMarkup } from "./html.js";
 
 const CSS = `@page{margin:14mm}body{font-size:9pt;overflow-wrap:anywhere}.qr{width:24mm;float:right}

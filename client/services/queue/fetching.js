@@ -1,7 +1,7 @@
 // Keeps the snapshot fresh, at a pace that a busy plant's server and Wi-Fi can bear.
 import { ownerOf, queryKeys } from "../server/queryKeys.js";
 import { cursorAt, nextSnapshot, withFresherOrders } from "../workingSet/snapshot.js";
-import { meIn } from "../workingSet/view.js";
+import { meIn } from "../../../rules/facts/view.js";
 import { isUnsure } from "./decisions.js";
 
 const POLL_MS = { withHints: 15_000, without: 3000 };

@@ -1,7 +1,7 @@
 // What a screen shows: the server's state with the queued actions applied.
 import { refusalOf } from "../../../rules/refusal.js";
 import { ACTIONS } from "../actions/index.js";
-import { draftOf, meIn } from "../workingSet/view.js";
+import { draftOf, meIn } from "../../../rules/facts/view.js";
 
 /** Judges one action and puts its effect into the draft. Gives what the action reports. */
 export function applyAction(draft, action) {

@@ -8,7 +8,7 @@ import { oneAtATime } from "./oneAtATime.js";
 import { ownerOf } from "../server/queryKeys.js";
 import { savedSnapshot } from "../workingSet/savedSnapshot.js";
 import { changesIn, firstSnapshot } from "../workingSet/snapshot.js";
-import { draftOf, meIn } from "../workingSet/view.js";
+import { draftOf, meIn } from "../../../rules/facts/view.js";
 import { isOpen, momentOf } from "./decisions.js";
 import { applyAction, overlay } from "./overlay.js";
 import { savedQueue } from "./savedQueue.js";

@@ -1,11 +1,11 @@
 // Where an order's components can be taken from, narrowed by what the worker has scanned.
-import { LOT_ORDERS } from "../../../rules/lotChoice.js";
+import { LOT_ORDERS } from "../../../rules/stock/lotChoice.js";
 import { needsProduct } from "../../../rules/production/components.js";
 import { plus, total } from "../../../rules/quantities.js";
 import { orderRefusals } from "../../../rules/refusals/orders.js";
-import { matchingLines, placeKey } from "../../../rules/stock.js";
+import { matchingLines, placeKey } from "../../../rules/stock/lines.js";
 import { itemText } from "../../../rules/wording.js";
-import { linesAt, linesAtLocation, placeText } from "../workingSet/stock.js";
+import { linesAt, linesAtLocation, placeText } from "../../../rules/facts/stock.js";
 
 /** A scanned container offers each lot once, whichever of its packages hold it. */
 function lotsInContainer(view, containerId) {

@@ -1,6 +1,6 @@
 // Keeps a snapshot on the device in chunks, and rewrites only those that changed.
-import { chunkOf, TABLES } from "./tables.js";
-import { viewOf } from "./view.js";
+import { chunkOf, TABLES } from "../../../rules/facts/tables.js";
+import { viewOf } from "../../../rules/facts/view.js";
 
 const FORMAT = 1;
 const PREFIX = "workingSet/";

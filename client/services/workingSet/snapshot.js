@@ -1,7 +1,7 @@
 // A snapshot is the server's state as a device last fetched it, with the facts of that fetch:
 // `{view, cursor, rev, included, fetchedAt, loadedAt, serverNow, clockOffset}`. `included` lists
 // the queued actions whose effect the view already holds.
-import { meIn, mergeChanges, viewOf } from "./view.js";
+import { meIn, mergeChanges, viewOf } from "../../../rules/facts/view.js";
 
 /** Starting over once a shift drops the finished work that changes alone would pile up. */
 const RELOAD_AFTER_MS = 12 * 3_600_000;

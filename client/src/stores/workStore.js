@@ -1,7 +1,7 @@
 // The signed-in user's working set, active registration and queue, as the screens read them.
 import { create } from "zustand";
 import { isoTime } from "../../../rules/time";
-import { meIn, viewOf } from "../../services/workingSet/view";
+import { meIn, viewOf } from "../../../rules/facts/view";
 
 export const NO_WORK = {
 	view: viewOf(),

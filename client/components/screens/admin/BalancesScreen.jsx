@@ -2,7 +2,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { total } from "../../../../rules/quantities";
-import { placeOf } from "../../../../rules/stock";
+import { placeOf } from "../../../../rules/stock/lines";
 import { amountText } from "../../../../rules/wording";
 import { useLiveTopics, useView } from "../../../hooks/queue/useWork";
 import {

@@ -4,7 +4,7 @@ import { useView } from "../../../hooks/queue/useWork";
 import { correctionFields } from "../../../services/admin/adjustment";
 import { historyLink } from "../../../services/admin/balances";
 import { productLabel } from "../../../services/printing/labels";
-import { placeText } from "../../../services/workingSet/stock";
+import { placeText } from "../../../../rules/facts/stock";
 import { FormFrame, RecordSummary } from "../../admin";
 
 export default function CorrectionScreen({ route: { params: place = {} } }) {

@@ -2,7 +2,7 @@
 import { isoTime } from "../../rules/time.js";
 import { locations } from "../records/locations.js";
 import { requireInUse } from "../records/store.js";
-import { linesInContainer } from "../stock/lines.js";
+import { linesInContainer } from "./lines.js";
 import { moveContainer } from "./nesting.js";
 
 const NEVER_MOVED = isoTime(0);

@@ -1,9 +1,9 @@
 // Stock lines: which one a request means, and whether it may be drawn from.
-import { LIMITS } from "./limits.js";
-import { stockRefusals } from "./refusals/stock.js";
-import { hasRole } from "./roles.js";
-import { fold, LABEL_TEXT, sameText } from "./text.js";
-import { dayAt } from "./time.js";
+import { LIMITS } from "../limits.js";
+import { stockRefusals } from "../refusals/stock.js";
+import { hasRole } from "../roles.js";
+import { fold, LABEL_TEXT, sameText } from "../text.js";
+import { dayAt } from "../time.js";
 
 /** Where stock lies: in a container, or else loose at a location. */
 export const holderKey = ({ containerId, locationId }) =>

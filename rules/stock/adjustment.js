@@ -1,7 +1,7 @@
 // A supervisor's setting of one balance, from a form or from a row of a file.
-import { roundQty } from "./quantities.js";
-import { stockRefusals } from "./refusals/stock.js";
-import { checkTracking, chooseLine, holderKey, placeOf } from "./stock.js";
+import { roundQty } from "../quantities.js";
+import { stockRefusals } from "../refusals/stock.js";
+import { checkTracking, chooseLine, holderKey, placeOf } from "./lines.js";
 
 /** Gives the observation for the ledger. `lines` are the product's non-empty lines at that place. */
 export function judgeAdjustment(product, lines, { qtyBase: given, expiry, note, ...named }) {

@@ -1,7 +1,7 @@
 // The tables of the working set. Their names and rows are those of `GET /working-set`.
-import { barcodeKey } from "../../../rules/gtin.js";
-import { holderKey, placeKey } from "../../../rules/stock.js";
-import { fold } from "../../../rules/text.js";
+import { barcodeKey } from "../gtin.js";
+import { holderKey, placeKey } from "../stock/lines.js";
+import { fold } from "../text.js";
 
 const CHUNKS = 64;
 

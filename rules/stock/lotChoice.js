@@ -1,5 +1,5 @@
 // Which stock goes first. Lines of one lot compare as equal, wherever they lie.
-import { ascending, sortable } from "./text.js";
+import { ascending, sortable } from "../text.js";
 
 /** Earlier first, and what has no date last. */
 const byDate = (a, b) => (a && b ? ascending(a, b) : Number(!a) - Number(!b));

@@ -1,8 +1,8 @@
 // A member changes their own password.
 import { generalRefusals } from "../../rules/refusals/general.js";
-import { hashPassword, passwordMatches } from "./passwords.js";
-import { throttled } from "./throttle.js";
-import { bearerToken, revokeTokensOf } from "./tokens.js";
+import { hashPassword, passwordMatches } from "../auth/passwords.js";
+import { throttled } from "../auth/throttle.js";
+import { bearerToken, revokeTokensOf } from "../auth/tokens.js";
 
 /** The old and the new hash, or null for a wrong current password, which a replay also carries. */
 export async function prepareChange(db, { actor, body }) {

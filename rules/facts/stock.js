@@ -1,6 +1,6 @@
 // Stock as a device sees it, and the movements that queued actions make on it.
-import { familyOf } from "../../../rules/containers.js";
-import { minus, plus } from "../../../rules/quantities.js";
+import { familyOf } from "../stock/containers.js";
+import { minus, plus } from "../quantities.js";
 import {
 	checkTracking,
 	expiryOnArrival,
@@ -8,8 +8,8 @@ import {
 	placeKey,
 	placeOf,
 	shortfallRefusal,
-} from "../../../rules/stock.js";
-import { sameText } from "../../../rules/text.js";
+} from "../stock/lines.js";
+import { sameText } from "../text.js";
 
 export const childrenIn = (view) => (id) => view.containers.by("parent", id);
 

@@ -1,6 +1,6 @@
 // Taking a quantity out of a place, where a container's stock includes its nested packages'.
-import { minus, total } from "./quantities.js";
-import { checkTracking, chooseLine, matchingLines, shortfallRefusal } from "./stock.js";
+import { minus, total } from "../quantities.js";
+import { checkTracking, chooseLine, matchingLines, shortfallRefusal } from "./lines.js";
 
 /** Takes up to `qtyBase` from the lines in turn. Gives `[{line, qtyBase}]`. */
 export function spreadOver(lines, qtyBase) {

@@ -3,7 +3,7 @@ import { passwordChangeSchema, signInSchema } from "../../rules/schemas/access.j
 import { openRoute, readRoute, writeRoute } from "../http/routes.js";
 import { changePassword, prepareChange } from "./changePassword.js";
 import { signIn } from "./signIn.js";
-import { bearerToken, revokeToken } from "./tokens.js";
+import { bearerToken, revokeToken } from "../auth/tokens.js";
 
 export function authRoutes(app) {
 	openRoute(app, {

@@ -1,5 +1,5 @@
 // A view is the working set's tables by name. Screens read one, and never change it.
-import { generalRefusals } from "../../../rules/refusals/general.js";
+import { generalRefusals } from "../refusals/general.js";
 import { Table } from "./table.js";
 import { TABLES } from "./tables.js";
 

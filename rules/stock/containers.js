@@ -1,11 +1,11 @@
 // Containers and packages: their nesting, and stock that goes into or out of one.
 import { planDraws } from "./draws.js";
-import { LIMITS } from "./limits.js";
-import { checkAboveZero, toBaseQty } from "./quantities.js";
-import { generalRefusals } from "./refusals/general.js";
-import { stockRefusals } from "./refusals/stock.js";
-import { warehouseRefusals } from "./refusals/warehouse.js";
-import { placeOf } from "./stock.js";
+import { LIMITS } from "../limits.js";
+import { checkAboveZero, toBaseQty } from "../quantities.js";
+import { generalRefusals } from "../refusals/general.js";
+import { stockRefusals } from "../refusals/stock.js";
+import { warehouseRefusals } from "../refusals/warehouse.js";
+import { placeOf } from "./lines.js";
 
 /** A container and all that it holds, outermost first. `childrenOf(id)` gives one level. */
 export function familyOf(container, childrenOf) {

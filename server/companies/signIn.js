@@ -1,10 +1,10 @@
 // Checks an e-mail and password against one company.
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { isoTime } from "../../rules/time.js";
-import { findCompany } from "../companies/companies.js";
-import { hashPassword, passwordMatches } from "./passwords.js";
-import { throttled } from "./throttle.js";
-import { issueToken } from "./tokens.js";
+import { findCompany } from "./companies.js";
+import { hashPassword, passwordMatches } from "../auth/passwords.js";
+import { throttled } from "../auth/throttle.js";
+import { issueToken } from "../auth/tokens.js";
 
 const MOST_OTHER_ACCOUNTS = 5;
 

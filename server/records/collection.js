@@ -1,7 +1,7 @@
 // How a kind of record joins a device's working set.
 import { isoTime } from "../../rules/time.js";
-import { runPrepared } from "../db/prepared.js";
-import { rowsOf, toRecord, withDetails } from "../records/store.js";
+import { prepared } from "../db/prepared.js";
+import { rowsOf, toRecord, withDetails } from "./store.js";
 
 const RECENT_MS = 12 * 3_600_000;
 
@@ -11,11 +11,13 @@ export const recently = () => isoTime(Date.now() - RECENT_MS);
 export const changedQuery = (db, table, companyId, since) =>
 	db.selectFrom(table).selectAll().where("companyId", "=", companyId).where("rev", ">", since);
 
+const selectChanged = prepared((db, [companyId, since], table) =>
+	changedQuery(db, table, companyId, since),
+);
+
 /** The company's rows of a table that changed after the revision `since`. */
 export const changedRows = ({ db, companyId }, table, since) =>
-	runPrepared(db, `changed ${table}`, [companyId, since], ([company, rev]) =>
-		changedQuery(db, table, company, rev),
-	);
+	selectChanged(db, [companyId, since], table);
 
 /**
  * A collection is `{role?, read(scope, since)}`. It gives the rows changed after the revision

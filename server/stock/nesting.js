@@ -1,5 +1,5 @@
 // Where containers are: inside which, at which location, and since when.
-import { checkNesting, familyOf } from "../../rules/containers.js";
+import { checkNesting, familyOf } from "../../rules/stock/containers.js";
 import { groupBy, insertAll, rowsBy, updateIn } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 
