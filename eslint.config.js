@@ -2,6 +2,7 @@
 import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
+import { hermesRules } from "./scripts/hermesLint.js";
 
 const zone = (target, from) => ({ target, from });
 const client = (...folders) => folders.map((folder) => `client/${folder}`);
@@ -45,6 +46,11 @@ export default [
 			"import/no-named-as-default": "off",
 			"import/no-named-as-default-member": "off",
 		},
+	},
+	{
+		files: ["{client,rules}/**/*.{js,jsx}"],
+		ignores: ["**/*.test.js", "client/test/**", "**/*.web.{js,jsx}"],
+		rules: hermesRules,
 	},
 	{ files: ["client/test/**"], languageOptions: { globals: globals.jest } },
 	{
