@@ -1,15 +1,51 @@
 // Calendar days in a company's time zone. Moments are ISO strings in UTC, which sort as text.
+import { sameText } from "./text.js";
 
 const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
 const calendars = new Map();
 
+/** The zones that are newer than Android 7, each with an older name that keeps the same time. */
+export const OLDER_ZONE_NAMES = {
+	"America/Ciudad_Juarez": "America/Denver",
+	"America/Coyhaique": "Etc/GMT+3",
+	"America/Nuuk": "America/Godthab",
+	"America/Punta_Arenas": "Etc/GMT+3",
+	"Asia/Atyrau": "Etc/GMT-5",
+	"Asia/Famagusta": "Asia/Nicosia",
+	"Asia/Qostanay": "Etc/GMT-5",
+	"Asia/Yangon": "Asia/Rangoon",
+	"Europe/Kyiv": "Europe/Kiev",
+	"Europe/Saratov": "Etc/GMT-4",
+	"Pacific/Kanton": "Pacific/Enderbury",
+};
+
 export const isoTime = (ms = Date.now()) => new Date(ms).toISOString();
+
+function isKnownHere(timeZone) {
+	try {
+		new Intl.DateTimeFormat("en-US", { timeZone });
+		return true;
+	} catch {
+		return false;
+	}
+}
+
+/**
+ * The name under which this device knows a zone. Without one it is undefined, which to `Intl` is
+ * the device's own zone: a handheld stands in its plant.
+ */
+export function zoneNameHere(timeZone) {
+	const older = Object.entries(OLDER_ZONE_NAMES).find(([name]) => sameText(name, timeZone))?.[1];
+	return [timeZone, older].find((name) => name && isKnownHere(name));
+}
+
+export const isTimeZone = (name) => zoneNameHere(name) !== undefined;
 
 /** Formatting is slow, and a day begins on a full minute, so the last minute's day is kept. */
 function calendarOf(timeZone) {
 	const fields = { year: "numeric", month: "2-digit", day: "2-digit" };
-	const format = new Intl.DateTimeFormat("en-US", { timeZone, ...fields });
+	const format = new Intl.DateTimeFormat("en-US", { timeZone: zoneNameHere(timeZone), ...fields });
 	let last = {};
 	return (date) => {
 		const minute = Math.floor(date / MINUTE_MS);
@@ -30,12 +66,3 @@ export function dayAt(at, timeZone) {
 export const addDays = (day, days) => isoTime(Date.parse(day) + days * DAY_MS).slice(0, 10);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
-
-export function isTimeZone(name) {
-	try {
-		dayAt(0, name);
-		return true;
-	} catch {
-		return false;
-	}
-}

@@ -4,6 +4,7 @@ import { componentProgress, percentOf } from "../../../rules/production/targets.
 import { eventText, massFigures } from "../../../rules/production/wording.js";
 import { minus } from "../../../rules/quantities.js";
 import { plural } from "../../../rules/text.js";
+import { zoneNameHere } from "../../../rules/time.js";
 import { amountText, authorText } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { STANDINGS } from "../../constants/standings.js";
@@ -51,8 +52,9 @@ function unbookedNote(actions, order) {
 
 export function batchRecordPage({ view, actions }, order) {
 	const { timeZone } = meIn(view);
+	const zoneHere = zoneNameHere(timeZone);
 	const clock = new Intl.DateTimeFormat("sv", {
-		timeZone,
+		timeZone: zoneHere,
 		dateStyle: "short",
 		timeStyle: "medium",
 	});
@@ -98,6 +100,6 @@ export function batchRecordPage({ view, actions }, order) {
 		${factList(mass.figures)}<p>${mass.note}</p>
 		<h2>Scrap</h2>${table(["Quantity", "Reason"], order.scraps, (scrap) => [amountText(product, scrap.qtyBase), scrap.reason])}
 		<h2>Steps</h2>${table(["Step"], order.events, (event) => [eventText(product, event)])}
-		<p>Times are in ${timeZone}.</p>`;
+		<p>Times are in ${zoneHere ? timeZone : clock.resolvedOptions().timeZone}.</p>`;
 	return pageOf({ title, css: CSS, body });
 }
