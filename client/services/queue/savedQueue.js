@@ -14,6 +14,25 @@ function readAction(text) {
 /** `storage` is AsyncStorage. An action's `key` stays the same through every Retry. */
 export function savedQueue(storage, owner) {
 	const prefix = `${PREFIX}${owner}/`;
+	const savedTexts = new Map();
+
+	/**
+	 * After a write that failed on a full disk, iOS keeps the text in memory, and saves it with the
+	 * next write that succeeds. An action that was "Not saved" would then be booked, so it is undone.
+	 */
+	async function write(key, text) {
+		const before = savedTexts.get(key);
+		// Never shorter than before: iOS deletes a long text's file before it saves a short one.
+		const padded = text.padEnd(before?.length ?? 0);
+		try {
+			await storage.setItem(key, padded);
+			savedTexts.set(key, padded);
+		} catch (error) {
+			await (before ? storage.setItem(key, before) : storage.multiRemove([key])).catch(() => {});
+			throw error;
+		}
+	}
+
 	return {
 		/** The `held` actions, with the saved ones that are not among them. */
 		async load(held = []) {
@@ -21,14 +40,17 @@ export function savedQueue(storage, owner) {
 			const keys = (await storage.getAllKeys()).filter(
 				(key) => key.startsWith(prefix) && !known.has(key),
 			);
-			const saved = (await storage.multiGet(keys)).flatMap(([, text]) =>
-				text ? readAction(text) : [],
-			);
+			const entries = (await storage.multiGet(keys)).filter(([, text]) => text);
+			for (const [key, text] of entries) savedTexts.set(key, text);
+			const saved = entries.map(([, text]) => readAction(text));
 			return [...held, ...saved].sort((a, b) => a.position - b.position);
 		},
-		save: (action) =>
-			storage.setItem(prefix + action.key, JSON.stringify({ format: FORMAT, ...action })),
-		remove: (actions) => storage.multiRemove(actions.map(({ key }) => prefix + key)),
+		save: (action) => write(prefix + action.key, JSON.stringify({ format: FORMAT, ...action })),
+		async remove(actions) {
+			const keys = actions.map(({ key }) => prefix + key);
+			await storage.multiRemove(keys);
+			for (const key of keys) savedTexts.delete(key);
+		},
 	};
 }
 
