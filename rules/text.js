@@ -8,8 +8,13 @@ export const fold = (text) => (text ?? "").trim().toLowerCase();
 
 export const sameText = (a, b) => fold(a) === fold(b);
 
-/** The form in which text is searched: folded, and without accents. */
-export const searchable = (text) => fold(text?.normalize("NFD").replace(/[\u0300-\u036f]/g, ""));
+/** Letters that Unicode does not take apart. The server stores searched text, so a change here needs a migration. */
+const PLAIN_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", ł: "l", đ: "d", ı: "i", ς: "σ" };
+const NOT_PLAIN = new RegExp(`[\\u0300-\\u036f${Object.keys(PLAIN_LETTERS).join("")}]`, "g");
+
+/** The form in which text is searched: folded, and without accents, so "grosse" finds "Größe". */
+export const searchable = (text) =>
+	fold(text?.normalize("NFD")).replace(NOT_PLAIN, (letter) => PLAIN_LETTERS[letter] ?? "");
 
 export const searchWords = (query) => searchable(query).split(/\s+/).filter(Boolean);
 

@@ -17,6 +17,7 @@ const CATALOGUE = Object.entries({
 	"E-1": "Écrou à oreilles",
 	"S-1": "Sechskantschraube",
 	"K-1": "六角ボルト",
+	"G-1": "Handschuh Größe L",
 }).map(([sku, name]) => ({ sku, name }));
 
 async function skusFor(query, options, products = CATALOGUE) {
@@ -28,6 +29,7 @@ async function skusFor(query, options, products = CATALOGUE) {
 for (const [behaviour, queries, skus] of [
 	["words match in any order, whole ones first", ["m8 30", "30 M8", "m8x30"], ["B-830", "B-8300"]],
 	["case and accents do not matter", ["ECROU", "oreilles écrou"], ["E-1"]],
+	["nor does ß", ["grosse", "GRÖSSE", "größe"], ["G-1"]],
 	["a SKU matches with or without its punctuation", ["w-00123", "w00123", "123"], ["W-00123"]],
 	["a word is found inside a longer one", ["schraube"], ["S-1"]],
 	["a script without spaces is searched too", ["ボルト"], ["K-1"]],
