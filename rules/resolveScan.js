@@ -1,8 +1,8 @@
 // Finds the records that a scan can mean, among those that a device holds.
 import { parseCode } from "./codes.js";
 import { readGs1 } from "./gs1.js";
-import { barcodeKey } from "./gtin.js";
 import { matchingLines } from "./stock/lines.js";
+import { barcodeKey, otherUpcForm } from "./gtin.js";
 import { fold } from "./text.js";
 
 /** `byId` kinds carry the record's id after their prefix; the others carry its code. */
@@ -26,8 +26,12 @@ function recordsByCode(view, kind, code) {
 	return view[RECORD_KINDS[kind].table].by("code", fold(code)).filter(inUse);
 }
 
-const productsByBarcode = (view, text) =>
-	view.products.by("barcode", barcodeKey(text)).filter(inUse);
+function productsByBarcode(view, text) {
+	const withBarcode = (barcode) => view.products.by("barcode", barcodeKey(barcode)).filter(inUse);
+	const products = withBarcode(text);
+	const otherForm = products.length === 0 && otherUpcForm(text);
+	return otherForm ? withBarcode(otherForm) : products;
+}
 
 /** A supplier's label may carry a lot or a serial by which this product is not tracked. */
 const asTracked = ({ tracking }, { gtin, lot, serial, expiry, ...facts }) => ({
@@ -83,3 +87,7 @@ export function resolveScan(view, text) {
 	if (inUse(record)) return [{ kind, [kind]: record, ...extras }];
 	return kind === "order" ? [{ kind, order: null }] : [];
 }
+
+/** Whether a match is more than text that happens to begin like a badge or a Kanban card. */
+export const isCertain = ({ kind, email, order }) =>
+	kind === "badge" ? Boolean(email) : order !== null;

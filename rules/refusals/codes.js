@@ -3,6 +3,10 @@ import { catalogue } from "../refusal.js";
 
 export const codeRefusals = catalogue({
 	codeUnknown: { stale: true, text: "Code not recognised" },
+	keyboardLayoutsDiffer: {
+		stale: true,
+		text: "Code not recognised: the scanner's keyboard layout is not this device's",
+	},
 	codeUnexpected: { text: ({ noun, prompt }) => `That is ${noun}. ${prompt}` },
 	gs1CheckDigit: { text: (gtin) => `The check digit of ${gtin} is wrong. Scan it again` },
 	gs1Date: { text: (date) => `The label's date ${date} does not exist` },

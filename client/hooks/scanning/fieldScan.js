@@ -1,11 +1,8 @@
 // A wedge scanner types into whichever text field has the focus. This finds its code there.
 import { splitsAtCode } from "../../../rules/codes";
 import { outcomeOf } from "../../../rules/refusal";
-import { resolveScan } from "../../../rules/resolveScan";
+import { isCertain, resolveScan } from "../../../rules/resolveScan";
 import { currentView } from "../../src/stores/workStore";
-
-/** A password may hold "US:", so only a whole badge counts. */
-const isSure = ({ kind, email, order }) => (kind === "badge" ? email : order !== null);
 
 /**
  * Gives `{typed, code}` when the text ends in one of our codes. With `bare`, as in a search box,
@@ -14,5 +11,5 @@ const isSure = ({ kind, email, order }) => (kind === "badge" ? email : order !==
 export function scanInField(text, { bare } = {}) {
 	const read = (code) => outcomeOf(() => resolveScan(currentView(), code));
 	if (bare && read(text).value?.length !== 0) return { typed: "", code: text };
-	return splitsAtCode(text).find(({ code }) => read(code).value?.some(isSure));
+	return splitsAtCode(text).find(({ code }) => read(code).value?.some(isCertain));
 }

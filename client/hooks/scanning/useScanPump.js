@@ -5,10 +5,9 @@ import { codeRefusals } from "../../../rules/refusals/codes";
 import { deviceRefusals } from "../../../rules/refusals/device";
 import { nounOfKind, resolveScan } from "../../../rules/resolveScan";
 import { cleanScan } from "../../../rules/scanText";
+import { unknownCodeRefusal } from "../../../rules/unknownCode";
 import { attempt } from "../queue/attempt";
 import { topLayer, useScanStore } from "../../src/stores/scanStore";
-
-const SHOWN_CHARACTERS = 80;
 
 /** The first of the layer's handlers that the scan has a meaning for gets it. */
 function dispatch(scan, { text, at }, view) {
@@ -21,8 +20,7 @@ function dispatch(scan, { text, at }, view) {
 	if (scan.on.text) return scan.on.text(cleanScan(text), view);
 	if (matches.length > 0)
 		throw codeRefusals.codeUnexpected({ noun: nounOfKind(matches[0].kind), prompt: scan.prompt });
-	// The text shows, so that a scanner with the wrong keyboard layout can be seen.
-	throw codeRefusals.codeUnknown(null, { detail: text.slice(0, SHOWN_CHARACTERS) });
+	throw unknownCodeRefusal(view, text);
 }
 
 /** The next scan waits until what the last one changed is on screen, so it meets fresh handlers. */
