@@ -4,7 +4,14 @@ import { printAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
 /** `size` is the page's `{width, height}` in points, which iOS needs for a label roll. */
-export const printPage = (html, size) => printAsync({ html, ...size });
+export async function printPage(html, size) {
+	try {
+		await printAsync({ html, ...size });
+	} catch (error) {
+		// This is how iOS reports a tap on Cancel. A printer's fault has another code.
+		if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;
+	}
+}
 
 /** `content` is text or a Uint8Array. */
 export async function saveCsv(name, content) {
