@@ -1,83 +1,60 @@
 // The camera overlay. It stays open from scan to scan, so a worker's hands stay free.
-import { Camera, CameraView } from "expo-camera";
-import { useEffect, useState } from "react";
+import { CameraView } from "expo-camera";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
+import { useCamera } from "../../hooks/scanning/useCamera";
 import { themedStyles } from "../../hooks/ui/useLook";
-import { cameraGate } from "../../services/scanning/cameraGate";
-import { cameraProblem, PERMISSION_HELP, prepareDecoder } from "../../services/device/camera";
-import { showNotice } from "../../src/stores/noticeStore";
-import { usePrefsStore } from "../../src/stores/prefsStore";
-import { deliverScan, setCameraOpen, useScanStore } from "../../src/stores/scanStore";
-import { IconButton } from "../ui";
+import { deliverScan } from "../../src/stores/scanStore";
+import { Button, IconButton, Txt } from "../ui";
 
 const SETTINGS = {
-	barcodeTypes: ["qr", "datamatrix", "code128", "code39", "ean13", "ean8", "upc_a", "itf14"],
+	barcodeTypes: [
+		"qr",
+		"datamatrix",
+		"code128",
+		"code39",
+		"ean13",
+		"ean8",
+		"upc_a",
+		"upc_e",
+		"itf14",
+	],
 };
-const gate = cameraGate();
-let allowed = false;
 
-/** Android's `data` loses the GS1 separator, which `raw` keeps. */
-function onSighting({ raw, data }) {
-	const code = raw || data;
-	gate.resume(Date.now());
-	if (gate.admits(code, Date.now())) deliverScan(code);
-}
-
-function fallBackToWedge(cause, help) {
-	setCameraOpen(false);
-	usePrefsStore.setState({ scannerMode: "wedge" });
-	showNotice({
-		tone: "bad",
-		text: `${cause}. Use the external scanner, or type the code`,
-		...help,
-	});
-}
-
-const onCameraFault = () => fallBackToWedge("The camera did not start");
-
-const onCameraGone = () =>
-	useScanStore.getState().cameraOpen ? gate.pause(Date.now()) : gate.forget();
-
-/** Gives whether the camera may be used. */
-async function openCamera() {
-	if (cameraProblem()) return fallBackToWedge(cameraProblem());
-	allowed ||= (await Camera.requestCameraPermissionsAsync()).granted;
-	if (!allowed) return fallBackToWedge("Camera access is denied", PERMISSION_HELP);
-	await prepareDecoder();
-	return true;
+/** What the worker can do about a code that is in sight and was not taken. */
+function Advice({ repeated, unplaced, outside }) {
+	const styles = useStyles();
+	if (unplaced) return <Button title={`Use ${unplaced}`} onPress={() => deliverScan(unplaced)} />;
+	if (repeated) return <Button title="Scan again" onPress={() => deliverScan(repeated)} />;
+	if (!outside) return null;
+	return (
+		<View style={styles.hint}>
+			<Txt size="small">Move closer, with one code in the frame</Txt>
+		</View>
+	);
 }
 
 export default function Viewfinder() {
 	const styles = useStyles();
-	const [open, setOpen] = useState(false);
+	const { isOpen, onLayout, onSighting, onFault, ...inSight } = useCamera();
 	const [ready, setReady] = useState(false);
 	const [torch, setTorch] = useState(false);
 
-	useEffect(() => {
-		openCamera().then(setOpen, onCameraFault);
-		return onCameraGone;
-	}, []);
-
-	function onReady() {
-		gate.resume(Date.now());
-		setReady(true);
-	}
-
 	return (
-		<View role="group" aria-label="Camera" style={styles.frame}>
-			{open && (
+		<View role="group" aria-label="Camera" style={styles.preview} onLayout={onLayout}>
+			{isOpen && (
 				<CameraView
 					style={StyleSheet.absoluteFill}
 					facing="back"
 					enableTorch={ready && torch}
 					barcodeScannerSettings={SETTINGS}
 					onBarcodeScanned={onSighting}
-					onCameraReady={onReady}
-					onMountError={onCameraFault}
+					onCameraReady={() => setReady(true)}
+					onMountError={onFault}
 				/>
 			)}
-			<View style={styles.target} />
+			<View style={[StyleSheet.absoluteFill, styles.target]} />
 			<View style={styles.torch}>
 				<IconButton
 					raised
@@ -87,25 +64,25 @@ export default function Viewfinder() {
 					onPress={() => setTorch(!torch)}
 				/>
 			</View>
+			<Advice {...inSight} />
 		</View>
 	);
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-	frame: {
-		height: 168,
-		alignItems: "center",
-		justifyContent: "center",
+	// On a low screen it gives way to the main action.
+	preview: {
+		height: 224,
+		minHeight: 112,
+		flexShrink: 1,
+		alignItems: "flex-start",
+		justifyContent: "flex-end",
+		padding: SPACE.sm,
 		borderRadius: RADIUS.lg,
 		backgroundColor: colors.print,
 		overflow: "hidden",
 	},
-	target: {
-		width: 128,
-		height: 128,
-		borderWidth: 3,
-		borderColor: colors.fills.amber[0],
-		borderRadius: RADIUS.xl,
-	},
+	target: { borderWidth: 3, borderColor: colors.fills.amber[0], borderRadius: RADIUS.lg },
 	torch: { position: "absolute", top: SPACE.sm, right: SPACE.sm },
+	hint: { padding: SPACE.sm, borderRadius: RADIUS.md, backgroundColor: colors.card },
 }));

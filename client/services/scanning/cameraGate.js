@@ -1,35 +1,33 @@
-// A camera reports a code in every frame. It counts again only after it has left view.
+// A camera reports a code in every frame, and reports nothing of a frame without one. So a label
+// that was taken away looks just like a refocus, a stall or a spell in the background, and no pause
+// makes a code new again. Only another code in its place does, or the worker's tap on Scan again.
+import { overlap } from "./cameraTarget.js";
 
-const OUT_OF_VIEW_MS = 900;
+/** Android reports one code a frame, so two neighbours take turns while a hand shakes. */
+const LEAST_ABSENCE_MS = 900;
 
-/** A scale shows one code at a time, so its last one has left view once another appears. */
+/** A scale shows one code at a time, so its last one is gone once another appears. */
 const scaleOf = (code) => /^sc:[^;]*/i.exec(code)?.[0];
 
+function replaces(sighting, earlier) {
+	const scale = scaleOf(sighting.code);
+	if (scale && scale === scaleOf(earlier.code)) return true;
+	return sighting.at - earlier.at > LEAST_ABSENCE_MS && overlap(sighting.box, earlier.box);
+}
+
 export function cameraGate() {
-	const lastSeen = new Map();
-	let pausedAt = null;
+	const taken = new Map();
 	return {
-		/** Whether this sighting is a new scan. */
-		admits(code, now) {
-			const scale = scaleOf(code);
-			for (const [seen, at] of lastSeen) {
-				const isReplaced = scale && seen !== code && scaleOf(seen) === scale;
-				if (isReplaced || now - at > OUT_OF_VIEW_MS) lastSeen.delete(seen);
+		/** Whether a sighting in the target, `{code, box, at}`, is a new scan. */
+		admits(sighting) {
+			const isNew = !taken.has(sighting.code);
+			for (const earlier of taken.values()) {
+				if (replaces(sighting, earlier)) taken.delete(earlier.code);
 			}
-			const isNew = !lastSeen.has(code);
-			lastSeen.set(code, now);
+			taken.set(sighting.code, sighting);
 			return isNew;
 		},
 		/** A camera that was put away has nothing in view. */
-		forget: () => lastSeen.clear(),
-		/** While the camera restarts on another screen, no code has left view. */
-		pause(now) {
-			pausedAt ??= now;
-		},
-		resume(now) {
-			if (pausedAt === null) return;
-			for (const [code, at] of lastSeen) lastSeen.set(code, at + now - pausedAt);
-			pausedAt = null;
-		},
+		forget: () => taken.clear(),
 	};
 }
