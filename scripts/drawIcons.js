@@ -5,7 +5,8 @@ import { lookFor } from "../client/constants/theme.js";
 
 const { accent, page } = lookFor("dark", 1).colors;
 const [AMBER, DARK] = [accent, page].map((colour) => [...Buffer.from(colour.slice(1), "hex")]);
-const [RGB, RGBA] = [2, 6];
+const RGB = 2;
+const RGBA = 6;
 
 /** `mark` is the frame's share of the width, and `tile` the amber ground's share and corner radius. */
 const ICONS = {
@@ -29,7 +30,8 @@ const FRAME = { radius: 0.36, halfStroke: 0.095, halfGap: 0.44 };
 // A shape is its distance from a point: negative inside, positive outside.
 
 function roundedBox(x, y, halfWidth, halfHeight, radius) {
-	const [dx, dy] = [Math.abs(x) - halfWidth + radius, Math.abs(y) - halfHeight + radius];
+	const dx = Math.abs(x) - halfWidth + radius;
+	const dy = Math.abs(y) - halfHeight + radius;
 	return Math.hypot(Math.max(dx, 0), Math.max(dy, 0)) + Math.min(Math.max(dx, dy), 0) - radius;
 }
 
@@ -52,7 +54,8 @@ function draw({ size, mark, tile, colorType = RGBA }) {
 	const centred = (pixel) => (2 * pixel + 1) / size - 1;
 	const cover = (distance) => Math.min(1, Math.max(0, 0.5 - (distance * size) / 2));
 	for (let i = 0; i < size * size; i++) {
-		const [x, y] = [centred(i % size), centred(Math.floor(i / size))];
+		const x = centred(i % size);
+		const y = centred(Math.floor(i / size));
 		const ink = cover(scanFrame(x / mark, y / mark) * mark);
 		const colour = tile ? AMBER.map((amber, c) => amber + (DARK[c] - amber) * ink) : DARK;
 		const opacity = tile ? cover(roundedBox(x, y, tile[0], tile[0], tile[1])) : ink;

@@ -81,7 +81,8 @@ async function pickAndStore(act, id, view) {
 }
 
 async function count(act, id) {
-	const [countId, locationId] = [id("IC-HARDWARE"), id("B-01")];
+	const countId = id("IC-HARDWARE");
+	const locationId = id("B-01");
 	const bolts = { countId, locationId, productId: id("BOLT-M8-30") };
 	await act("countEntry", { ...bolts, mode: "set", qty: 4, unitCode: "box", unmarked: true });
 	const { key, report } = await act("countEntry", { ...bolts, mode: "add", qty: 7 });
@@ -93,7 +94,8 @@ async function count(act, id) {
 
 /** Gives the path of the request after which the failed action can be retried. */
 export async function fillQueue(handheld, api) {
-	const [act, id] = [handheld.sync.perform, idsIn(handheld.view)];
+	const act = handheld.sync.perform;
+	const id = idsIn(handheld.view);
 	handheld.fateOf = () => "lost";
 	const remedy = await workOnWeakWifi(handheld, act, id, api);
 	handheld.fateOf = () => "lost";
@@ -103,7 +105,8 @@ export async function fillQueue(handheld, api) {
 
 /** Remembers the session, and changes every preference from its default. */
 export async function fillStores({ session, view }, { account, preferences }) {
-	const [{ address, company }, id] = [session, idsIn(view)];
+	const { address, company } = session;
+	const id = idsIn(view);
 	await account.setState({
 		session,
 		address,

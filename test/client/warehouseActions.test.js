@@ -82,13 +82,15 @@ async function randomInputs(plant, { pick, between }) {
 
 for (const seed of [1, 2, 3]) {
 	test(`the server books all that a device accepted, to the same end (seed ${seed})`, async () => {
-		const [plant, random] = [await createPlant(server), seeded(seed)];
+		const plant = await createPlant(server);
+		const random = seeded(seed);
 		const inputs = await randomInputs(plant, random);
 		const kinds = Object.keys(inputs);
 		const queued = [];
 		let view = await fetchView(plant);
 		for (let i = 0; i < TRIES; i++) {
-			const [kind, draft] = [random.pick(kinds), draftOf(view)];
+			const kind = random.pick(kinds);
+			const draft = draftOf(view);
 			outcomeOf(() => {
 				const action = { kind, at: isoTime(), ...ACTIONS[kind].create(view, inputs[kind](view)) };
 				applyAction(draft, action);

@@ -13,7 +13,8 @@ const server = await serverForSuite();
 /** An operator's handheld, a running order, and `deduct(body)` from a stock of a million. */
 async function atWork(context, productFields) {
 	const plant = await createPlant(server);
-	const [member, part] = [await plant.operator(), await plant.product(productFields)];
+	const member = await plant.operator();
+	const part = await plant.product(productFields);
 	await plant.stock(part, 1e6);
 	const order = await plant.runningOrder(member);
 	const handheld = await handheldOf(context, { server, plant, member });
@@ -129,7 +130,8 @@ test("in a busy plant a hint fetches just the orders, and own work still shows o
 test("much work at other work centers is fetched only once the user turns to it", async (t) => {
 	const { plant, part, order, handheld } = await atWork(t);
 	const other = await plant.post("/work-centers", { code: "WC-B", name: "Line B" });
-	const [colleague, moved] = [await plant.operator(other), await plant.order()];
+	const colleague = await plant.operator(other);
+	const moved = await plant.order();
 	const rows = Array.from({ length: 60 }, (_, n) => `B${n},WC-B,${part.sku},1`);
 	await csvApi(server, plant).imports("production-orders", [
 		"number,workCenter,sku,plannedQty",
@@ -208,7 +210,8 @@ for (const fields of [
 
 test("steps that a colleague took first do not hold back the deductions behind them", async (t) => {
 	const { plant, part, handheld, deduct } = await atWork(t);
-	const [order, colleague] = [await plant.order(), await plant.operator()];
+	const order = await plant.order();
+	const colleague = await plant.operator();
 	await handheld.settle();
 	handheld.fateOf = () => "lost";
 	for (const step of ["accept", "start"]) {

@@ -102,7 +102,8 @@ test("work of each module is worded with its quantities, lots and places", async
 });
 
 test("a form's refusals and another company's are not listed", async () => {
-	const [{ plant }, other] = [await floor(), await floor()];
+	const { plant } = await floor();
+	const other = await floor();
 	assert.equal((await plant.refusal("/locations", { code: "A-01" }))[0], 422);
 	await other.operator.refusal(`${other.order.path}/start`);
 	assert.deepEqual(await actionsOf(plant), []);

@@ -31,7 +31,8 @@ async function serveRestored(t, file) {
 
 test("a backup taken during writes is whole, private, and holds all that came before", async (t) => {
 	const part = await plant.product();
-	let [qty, copying] = [100, true];
+	let qty = 100;
+	let copying = true;
 	await plant.stock(part, qty);
 	const copy = takeBackup().finally(() => (copying = false));
 	while (copying) await plant.stock(part, ++qty);
@@ -70,7 +71,8 @@ test("neither command overwrites data", async () => {
 test("restore refuses a file that is cut short, empty or no backup, and leaves nothing", async () => {
 	const whole = readFileSync(await takeBackup());
 	for (const content of [whole.subarray(0, whole.length / 2), "", "sku,name\n".repeat(100)]) {
-		const [file, folder] = [newPath(), scratchFolder()];
+		const file = newPath();
+		const folder = scratchFolder();
 		writeFileSync(file, content);
 		await assertRefused(restoreInto(folder, file), /is damaged, or is not a/);
 		assert.deepEqual(readdirSync(folder), []);

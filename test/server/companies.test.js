@@ -48,7 +48,8 @@ test("the set-up link creates the first company, once", async (t) => {
 
 test("servers on one database honour each other's links, and only one set-up wins", async (t) => {
 	const storage = await newStorage();
-	const [a, b] = [await start(t, { storage }), await start(t, { storage })];
+	const a = await start(t, { storage });
+	const b = await start(t, { storage });
 	const statuses = await Promise.all([
 		setUpStatus(a, b.app.setUpToken, "by-a"),
 		setUpStatus(b, a.app.setUpToken, "by-b"),
@@ -59,7 +60,8 @@ test("servers on one database honour each other's links, and only one set-up win
 
 test("demos are private, and are offered until a real company exists", async (t) => {
 	const server = await start(t);
-	const [one, other] = [await enterDemo(server), await enterDemo(server)];
+	const one = await enterDemo(server);
+	const other = await enterDemo(server);
 	const [product] = await one.list("/products");
 	assert.equal((await other.send("GET", `/products/${product.id}`)).status, 404);
 
@@ -88,7 +90,8 @@ test("a demo closes after 7 days, and is then purged without a trace", async (t)
 	const storage = await newStorage();
 	const server = await start(t, { storage });
 	const { db, open } = server;
-	const [demo, younger] = [await enterDemo(server), await enterDemo(server)];
+	const demo = await enterDemo(server);
+	const younger = await enterDemo(server);
 	const kept = [younger, await createPlant(server)];
 	const keptRows = () => Promise.all(kept.map(({ company }) => companyRows(db, company.id)));
 	const before = await keptRows();

@@ -16,11 +16,9 @@ async function running(fields) {
 }
 
 test("three tenths leave a container of 0.3 empty", async () => {
-	const [salt, bin, { uses }] = [
-		await plant.product({ baseUnit: "kg" }),
-		await plant.container(),
-		await running(),
-	];
+	const salt = await plant.product({ baseUnit: "kg" });
+	const bin = await plant.container();
+	const { uses } = await running();
 	await plant.stock(salt, 0.3, { containerId: bin.id });
 	for (let i = 0; i < 3; i++)
 		await operator.post(uses, { productId: salt.id, containerId: bin.id, qty: 0.1 });
@@ -28,7 +26,8 @@ test("three tenths leave a container of 0.3 empty", async () => {
 });
 
 test("a recipe is scaled to the plan, and other products are refused", async () => {
-	const [flour, sand] = [await ingredient("Flour"), await ingredient("Sand")];
+	const flour = await ingredient("Flour");
+	const sand = await ingredient("Sand");
 	const dough = await plant.product({
 		recipe: { perQty: 3, components: [{ productId: flour.id, qtyBase: 2 }] },
 	});
@@ -44,11 +43,9 @@ test("a recipe is scaled to the plan, and other products are refused", async () 
 });
 
 test("a deduction spans nested packages, and its undo refills each", async () => {
-	const [flour, pallet, { uses }] = [
-		await ingredient("Flour"),
-		await plant.container(),
-		await running(),
-	];
+	const flour = await ingredient("Flour");
+	const pallet = await plant.container();
+	const { uses } = await running();
 	const sack = await plant.container({ kind: "package", parentId: pallet.id });
 	await plant.stock(flour, 10, { containerId: pallet.id, lot: "L1" });
 	await plant.stock(flour, 25, { containerId: sack.id, lot: "L1" });
@@ -66,7 +63,8 @@ test("a deduction spans nested packages, and its undo refills each", async () =>
 });
 
 test("one of several lots must be named, and only a supervisor uses an expired one", async () => {
-	const [flour, { uses }] = [await ingredient("Flour"), await running()];
+	const flour = await ingredient("Flour");
+	const { uses } = await running();
 	await plant.stock(flour, 5, { lot: "OLD", expiry: "2020-01-01" });
 	await plant.stock(flour, 5, { lot: "NEW" });
 	const body = { productId: flour.id, locationId, qty: 1 };
@@ -95,7 +93,8 @@ test("a deduction from before the completion is booked afterwards, and a later o
 });
 
 test("a lot is traced both ways, without what was undone", async () => {
-	const [flour, dough] = [await ingredient("Flour"), await ingredient("Dough")];
+	const flour = await ingredient("Flour");
+	const dough = await ingredient("Dough");
 	const order = await running({ productId: dough.id });
 	for (const lot of ["trace-in-1", "trace-in-2"]) {
 		await plant.stock(flour, 50, { lot });

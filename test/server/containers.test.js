@@ -85,7 +85,8 @@ test("packages follow their pallet, can leave it, and never hold it", async () =
 });
 
 test("a removal that syncs after the container has moved leaves the goods where they were put", async () => {
-	const [bin, bolt] = [await plant.container(), await plant.product()];
+	const bin = await plant.container();
+	const bolt = await plant.product();
 	await plant.stock(bolt, 5, { containerId: bin.id, at: minutesAgo(10) });
 	await handler.post(route(bin, "move"), { locationId: yard.id });
 	await handler.post(route(bin, "remove"), { productId: bolt.id, qty: 2, at: minutesAgo(5) });

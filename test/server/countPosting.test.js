@@ -159,13 +159,12 @@ test("a bin that was found and then moved on keeps what was then marked missing"
 
 test("a pallet found elsewhere moves with its packages, except one that was found apart", async () => {
 	const plant = await createPlant(server);
-	const [bolt, far, pallet] = [
-		await plant.product(),
-		await plant.location(),
-		await plant.container(),
-	];
+	const bolt = await plant.product();
+	const far = await plant.location();
+	const pallet = await plant.container();
 	const packed = { kind: "package", locationId: null, parentId: pallet.id };
-	const [carried, apart] = [await plant.container(packed), await plant.container(packed)];
+	const carried = await plant.container(packed);
+	const apart = await plant.container(packed);
 	const count = await openCount(plant, { locationIds: [plant.shelf.id, far.id] });
 	await count.enter(bolt, 1, { containerId: apart.id });
 	await count.enter(bolt, 1, { containerId: carried.id, carrierId: pallet.id, locationId: far.id });

@@ -150,11 +150,9 @@ test("a posted count is read-only, and its lines no longer follow the books", as
 
 test("a count of products finds them at every location and in nested packages", async () => {
 	const plant = await createPlant(server);
-	const [bolt, nut, far] = [
-		await plant.product(),
-		await plant.product({ name: "Nut" }),
-		await plant.location(),
-	];
+	const bolt = await plant.product();
+	const nut = await plant.product({ name: "Nut" });
+	const far = await plant.location();
 	const pallet = await plant.container({ locationId: far.id });
 	const box = await plant.container({ kind: "package", locationId: null, parentId: pallet.id });
 	await plant.stock(bolt, 1);
@@ -173,7 +171,8 @@ test("a count of products finds them at every location and in nested packages", 
 
 test("two open counts share a location only for different products", async () => {
 	const plant = await createPlant(server);
-	const [bolt, nut] = [await plant.product(), await plant.product()];
+	const bolt = await plant.product();
+	const nut = await plant.product();
 	const bolts = await openCount(plant, { productIds: [bolt.id] });
 	const another = (fields) =>
 		plant.refusal("/counts", { code: "NEXT", locationIds: [plant.shelf.id], ...fields });

@@ -12,7 +12,9 @@ import { seeded } from "../support/seeded.js";
 import { startServer } from "../support/server.js";
 import { newStorage, scratchFolder } from "../support/storage.js";
 
-const [KILLS, DEVICES, STOCK] = [20, 8, 100_000];
+const KILLS = 20;
+const DEVICES = 8;
+const STOCK = 100_000;
 
 async function assertBookedOnce({ db }, clientOpIds) {
 	const uses = db.selectFrom("movements").select("clientOpId").where("type", "=", "consume");
@@ -35,7 +37,9 @@ function device({ path, body }, acknowledged) {
 }
 
 test(`kill -9 under load, ${KILLS} times, neither loses nor doubles a write`, async (t) => {
-	const [storage, random, acknowledged] = [await newStorage(), seeded(9), []];
+	const storage = await newStorage();
+	const random = seeded(9);
+	const acknowledged = [];
 	const preparing = await startServer({ storage });
 	const plant = await createPlant(preparing);
 	const devices = [];
@@ -69,7 +73,8 @@ test(`kill -9 under load, ${KILLS} times, neither loses nor doubles a write`, as
 test("a full disk gives a 500, reads go on, and the queue drains once there is room", async (t) => {
 	const server = await startServer({ storage: { data: scratchFolder() }, logger: false });
 	t.after(server.close);
-	const [plant, beeped] = [await createPlant(server), []];
+	const plant = await createPlant(server);
+	const beeped = [];
 	const { part, body } = await readyToDeduct(plant, STOCK);
 	const handheld = await handheldOf(t, { server, plant });
 	const [{ id: orderId }] = handheld.view.orders.all();

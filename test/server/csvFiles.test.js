@@ -151,7 +151,8 @@ test("users' text stays text in an export", async () => {
 });
 
 test("whatever text the records hold, their export imports again unchanged", async () => {
-	const [source, copy] = [await emptyPlant(), await emptyPlant()];
+	const source = await emptyPlant();
+	const copy = await emptyPlant();
 	const unit = fc.constantFrom(..."ab1 ,;\"'=+-@|\t\n\r.ü€", '="', "\r\n");
 	const drawn = fc.sample(fc.string({ unit, minLength: 1 }), { seed: 3, numRuns: 60 });
 	const texts = [...drawn, "1E+5", "#N/A", '="7"', "'", "007", "7", "sku", "code", "Total"];

@@ -143,7 +143,8 @@ test("a serial product needs one new serial a unit", async () => {
 
 test("a bulk action changes what it can, and lists the rest with reasons", async () => {
 	const accepted = await plant.order({ steps: ["accept"], by: operator });
-	const [running, released] = [await plant.runningOrder(operator), await plant.order()];
+	const running = await plant.runningOrder(operator);
+	const released = await plant.order();
 	const orderIds = [accepted.id, running.id, released.id, "unknown", accepted.id];
 	const { done, skipped } = await operator.post("/production-orders/bulk", {
 		action: "start",
@@ -167,10 +168,8 @@ test("a bulk action changes what it can, and lists the rest with reasons", async
 
 test("the list narrows by status and work center, a page at a time", async () => {
 	const own = await createPlant(server);
-	const [worker, other] = [
-		await own.operator(),
-		await own.post("/work-centers", { code: "B", name: "B" }),
-	];
+	const worker = await own.operator();
+	const other = await own.post("/work-centers", { code: "B", name: "B" });
 	await own.order({ number: "MO-0", workCenterId: other.id });
 	const stepsOf = { "MO-3": [], "MO-1": ["accept"], "MO-2": ["accept", "start", "complete"] };
 	for (const [number, steps] of Object.entries(stepsOf)) {

@@ -52,11 +52,9 @@ test("FEFO suggests the lot that expires today, FIFO the oldest, and neither an 
 });
 
 test("lines come along the route, a container's at its location, and a zone filters them", async () => {
-	const [near, boxed, absent] = [
-		await plant.product(),
-		await plant.product(),
-		await plant.product(),
-	];
+	const near = await plant.product();
+	const boxed = await plant.product();
+	const absent = await plant.product();
 	const bin = await plant.container({ locationId: far.id });
 	await plant.stock(near, 5);
 	await plant.stock(boxed, 5, { containerId: bin.id });

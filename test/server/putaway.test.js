@@ -58,7 +58,8 @@ test("only a supervisor stores away from the target", async () => {
 });
 
 test("a bulk store skips what it cannot store, each line with its reason", async () => {
-	const [bolt, motor] = [await plant.product(), await plant.product({ tracking: "serial" })];
+	const bolt = await plant.product();
+	const motor = await plant.product({ tracking: "serial" });
 	await plant.stock(motor, 1, { serial: "S1", ...elsewhere });
 	const { path, lines } = await receiptOf(plant, [
 		[bolt, 1],

@@ -87,7 +87,8 @@ test("a forwarded address is believed only from a trusted proxy", async (t) => {
 });
 
 test("with a certificate and its key it serves HTTPS", async (t) => {
-	const [folder, storage] = [scratchFolder(), await newStorage()];
+	const folder = scratchFolder();
+	const storage = await newStorage();
 	const selfSigned =
 		"req -x509 -newkey rsa:2048 -nodes -keyout key.pem -out cert.pem -subj /CN=test -addext subjectAltName=IP:127.0.0.1";
 	execFileSync("openssl", selfSigned.split(" "), { cwd: folder, stdio: "pipe" });

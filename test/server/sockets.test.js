@@ -39,7 +39,8 @@ test("a malformed watch is passed over, and an oversized one ends the socket", a
 
 test("a deactivated member's open socket is ended, and no other", async (t) => {
 	const member = await plant.member("picker");
-	const [leaving, staying] = [await listen(t, member.token), await listen(t, plant.token)];
+	const leaving = await listen(t, member.token);
+	const staying = await listen(t, plant.token);
 	await plant.patch(`/memberships/${member.userId}`, { active: false });
 	await server.app.hints.dropRevoked();
 	assert.equal(await leaving.ended, "io server disconnect");

@@ -53,7 +53,8 @@ export const ACCEPTANCE = {
 	},
 
 	async "deducting 5 from a container of 4 is blocked, and stock is unchanged"({ worker, plant }) {
-		const [bolt, bin] = [await plant.product({ name: "Bolt" }), await plant.container()];
+		const bolt = await plant.product({ name: "Bolt" });
+		const bin = await plant.container();
 		await plant.stock(bolt, 4, { containerId: bin.id });
 		await openRunningOrder({ worker, plant }, { components: [{ productId: bolt.id, qtyBase: 6 }] });
 		await worker.scan(`CT:${bin.id}`);

@@ -72,7 +72,8 @@ export class Handheld {
 	}
 
 	async #start() {
-		const [{ session }, life] = [this, {}];
+		const { session } = this;
+		const life = {};
 		const device = this.#device(() => !life.killed);
 		this.life = life;
 		byToken.set(`Bearer ${session.token}`, this);

@@ -38,7 +38,8 @@ export async function startCluster() {
 	const run = (name, ...args) =>
 		execFileSync(programPath(name), ["--pgdata=cluster", ...args], { cwd: folder, ...owner });
 
-	const [port, password] = [await freePort(), randomUUID()];
+	const port = await freePort();
+	const password = randomUUID();
 	const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories= -c max_connections=300`;
 	try {
 		writeFileSync(path.join(folder, "password"), password, { mode: 0o644 });

@@ -12,7 +12,8 @@ export const CLI = fileURLToPath(new URL("../../server/cli.js", import.meta.url)
 export async function startListener(args, env) {
 	const child = spawn(process.execPath, args, { env: { ...process.env, ...env } });
 	const exit = once(child, "close");
-	let [output, log] = ["", ""];
+	let output = "";
+	let log = "";
 	const url = await new Promise((resolve, reject) => {
 		child.stderr.on("data", (text) => {
 			output += text;

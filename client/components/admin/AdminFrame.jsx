@@ -11,7 +11,8 @@ import Sidebar from "./Sidebar";
 export default function AdminFrame({ section: sectionId, ...screen }) {
 	const { name, params } = useRoute();
 	const section = sectionOf(sectionId ?? name) ?? sectionOf(params?.kind);
-	const [roomy, supervises] = [useIsTablet(), useHasRole("supervisor")];
+	const roomy = useIsTablet();
+	const supervises = useHasRole("supervisor");
 	return (
 		<Stack row grow gap="none" align="stretch">
 			{roomy && supervises && <Sidebar activeId={section?.id} />}

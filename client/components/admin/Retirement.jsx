@@ -12,7 +12,8 @@ const holdsStock = ({ stockFilter }, { id }) =>
 
 export default function Retirement({ kind, record, editor }) {
 	const [asking, setAsking] = useState(false);
-	const [write, once] = [useServerWrite(), useOnce()];
+	const write = useServerWrite();
+	const once = useOnce();
 	const { action, done, change, question } = kind.retirement(record);
 	const name = record[kind.keyField];
 	async function retire() {

@@ -4,6 +4,7 @@ const LONG_DATE = { day: "numeric", month: "long", year: "numeric", timeZone: "U
 
 export function readingText(value) {
 	if (typeof value === "string") return new Date(value).toLocaleDateString("en-GB", LONG_DATE);
-	const [below, above] = [Math.floor(value), Math.ceil(value)];
+	const below = Math.floor(value);
+	const above = Math.ceil(value);
 	return `${value} (${below === above ? "a whole number" : `between ${below} and ${above}`})`;
 }

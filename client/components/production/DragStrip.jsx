@@ -15,7 +15,8 @@ export default function DragStrip({ indexAt, isMarked, onMark }) {
 			onMark(index, index, drag.get("isOn"));
 		})
 		.onUpdate(({ y }) => {
-			const [from, to] = [drag.get("from"), Math.max(0, indexAt(y))];
+			const from = drag.get("from");
+			const to = Math.max(0, indexAt(y));
 			if (to === drag.get("to")) return;
 			drag.set("to", to);
 			onMark(Math.min(from, to), Math.max(from, to), drag.get("isOn"));

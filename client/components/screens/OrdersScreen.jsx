@@ -50,7 +50,8 @@ export default function OrdersScreen({ navigation, route }) {
 	const workCenter = useView((view) => view.workCenters.get(workCenterId));
 	const product = useView((view) => view.products.get(order?.productId));
 	const isSplit = useIsTablet() && (!order || order.workCenterId === workCenterId);
-	const [showsList, showsOrder] = [isSplit || !id, isSplit || Boolean(id)];
+	const showsList = isSplit || !id;
+	const showsOrder = isSplit || Boolean(id);
 
 	const list = useOrderList(showsList ? workCenterId : null);
 	const selection = useOrderSelection(list.settle);

@@ -16,7 +16,8 @@ import AmountDialog from "./AmountDialog";
 const ASKS_WHEN = ["over", "implausible"];
 
 export default function DeductDialog({ order, weighing }) {
-	const [view, today] = [useView(), useToday()];
+	const view = useView();
+	const today = useToday();
 	const { source } = weighing.task;
 	const product = view.products.get(source.productId);
 	const target = order.components.find(({ productId }) => productId === product.id);

@@ -58,7 +58,8 @@ export function batchRecordPage({ view, actions }, order) {
 		dateStyle: "short",
 		timeStyle: "medium",
 	});
-	const [when, who] = [(at) => clock.format(new Date(at)), (id) => view.people.get(id)?.name];
+	const when = (at) => clock.format(new Date(at));
+	const who = (id) => view.people.get(id)?.name;
 	const productOf = (id) => view.products.get(id);
 	const product = productOf(order.productId);
 

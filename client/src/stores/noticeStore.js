@@ -4,7 +4,8 @@ import { signal } from "../../services/device/signals";
 import { topLayer, useScanStore } from "./scanStore";
 
 const FADE_MS = 3000;
-let fade, shownAtLastTap;
+let fade;
+let shownAtLastTap;
 
 /** A notice is `{tone, text, detail?, link?}`, with the tone "good", "bad" or "info". */
 export const useNoticeStore = create(() => ({ notice: null }));

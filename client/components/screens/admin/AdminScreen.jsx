@@ -36,7 +36,8 @@ function SectionRow({ section: { id, name, params, title, icon }, navigation }) 
 export default function AdminScreen({ navigation }) {
 	const session = useAccountStore((account) => account.session);
 	const online = useWorkStore((work) => work.online);
-	const [starting, hasSidebar] = [useHasNoOrderYet(), useIsTablet()];
+	const starting = useHasNoOrderYet();
+	const hasSidebar = useIsTablet();
 	const refused = useServerPages("/refused-actions", LATEST, useIsFocused()).items ?? [];
 	useLiveTopics();
 	// Beside the sidebar, work is repeated for its counts, and tools since they lie below its fold.

@@ -32,7 +32,8 @@ const NO_FILTER = {};
 const withoutBlanks = (place) => Object.fromEntries(Object.entries(place).filter(([, set]) => set));
 
 export default function BalancesScreen({ navigation, route: { params: filter = NO_FILTER } }) {
-	const [view, inFront] = [useView(), useIsFocused()];
+	const view = useView();
+	const inFront = useIsFocused();
 	const [by, setBy] = useState("productId");
 	const [query, setQuery] = useState("");
 	// Sorting all stock is not worth doing behind another screen.
