@@ -54,7 +54,7 @@ export default [
 	},
 	{ files: ["client/test/**"], languageOptions: { globals: globals.jest } },
 	{
-		files: ["e2e/**", "bench/**"],
+		files: ["e2e/**", "bench/**", "test/drivers/**", "test/scenarios/**"],
 		rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
 	},
 ];

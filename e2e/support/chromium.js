@@ -9,7 +9,6 @@ const candidates = ["chromium", "chromium-browser", "google-chrome"].flatMap((na
 	process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name)),
 );
 const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-if (!executablePath) throw new Error("Install Chromium, or set CHROMIUM_PATH");
 
 export const launchOptions = {
 	executablePath,

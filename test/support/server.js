@@ -15,8 +15,10 @@ const isPage = ({ url }) => /^\/($|\?|app\b|_expo\/|assets\/|favicon)/.test(url)
  * It may be a function of the request. Pages are always served.
  */
 function faultyProxy(port, faults) {
-	const modeFor = (request) =>
-		typeof faults.mode === "function" ? faults.mode(request) : faults.mode;
+	function modeFor(request) {
+		if (faults.outOfReach.has(request.headers.cookie)) return "cut";
+		return typeof faults.mode === "function" ? faults.mode(request) : faults.mode;
+	}
 	const proxy = createServer(async (request, response) => {
 		const mode = isPage(request) ? null : modeFor(request);
 		if (mode === "cut") return request.socket.destroy();
@@ -46,7 +48,7 @@ function faultyProxy(port, faults) {
 				.on("close", () => to.destroy())
 				.pipe(to);
 		}
-		faults.sockets.add(socket);
+		faults.sockets.set(socket, request.headers.cookie);
 	});
 	return proxy;
 }
@@ -59,15 +61,22 @@ export async function startServer({ storage, ...options } = {}) {
 	const db = await openDatabase(storage ?? (CLUSTER_URL && (await newStorage())));
 	const app = await buildApp({ db, logger: { level: "error" }, ...options });
 	const directUrl = await app.listen({ host: LOOPBACK, port: 0 });
-	const faults = { mode: null, delayMs: 2000, sockets: new Set() };
+	const faults = { mode: null, delayMs: 2000, sockets: new Map(), outOfReach: new Set() };
 	const proxy = faultyProxy(app.server.address().port, faults).listen(0, LOOPBACK);
 	await once(proxy, "listening");
 
 	function setNetwork(mode) {
 		faults.mode = mode;
 		if (mode !== "cut") return;
-		for (const socket of faults.sockets) socket.destroy();
+		for (const socket of faults.sockets.keys()) socket.destroy();
 		faults.sockets.clear();
+	}
+
+	/** Cuts off, or lets back in, the one browser that sends this cookie. */
+	function setReach(cookie, isInReach) {
+		if (isInReach) return void faults.outOfReach.delete(cookie);
+		faults.outOfReach.add(cookie);
+		for (const [socket, owner] of faults.sockets) if (owner === cookie) socket.destroy();
 	}
 
 	return {
@@ -76,6 +85,7 @@ export async function startServer({ storage, ...options } = {}) {
 		directUrl,
 		url: `http://${LOOPBACK}:${proxy.address().port}`,
 		setNetwork,
+		setReach,
 		async close() {
 			setNetwork("cut");
 			proxy.close().closeAllConnections();

@@ -1,0 +1,121 @@
+// A person at a device, in the words that scenarios use. The driver is a browser's or a phone's.
+// A name or a text is a whole string or a RegExp, and only the screen or dialog in front counts.
+import { setTimeout as sleep } from "node:timers/promises";
+import { expect } from "@playwright/test";
+import { fits } from "../phone/reading.js";
+import { PASSWORD } from "../support/plant.js";
+
+const KEY_NAMES = { ".": "Decimal point" };
+const POLLING = { intervals: [10, 20, 50, 100] };
+
+const matching = (pattern) =>
+	typeof pattern === "string" ? pattern : expect.stringMatching(pattern);
+const holding = (part) =>
+	typeof part === "string" ? expect.stringContaining(part) : expect.stringMatching(part);
+
+/** Each of these waits until it holds. */
+function observations(driver) {
+	const looking = (pick) => expect.poll(async () => pick(await driver.read()), POLLING);
+	const lastNamed = (kind, name) =>
+		looking((front) => front[kind].findLast((each) => fits(name, each.name)) ?? front[kind]);
+	const textsLike = (pattern) =>
+		looking(({ texts }) => texts.filter((text) => fits(pattern, text)));
+	const names = () => looking(({ controls }) => controls.map(({ name }) => name));
+	return {
+		sees: (text) => looking(({ texts }) => texts).toContainEqual(matching(text)),
+		seesNo: (text) => textsLike(text).toEqual([]),
+		/** The texts that fit the pattern are these, in this order. */
+		seesList: (pattern, texts) => textsLike(pattern).toEqual(texts),
+		/** `part` is anywhere in the region, group or dialog of this name. */
+		seesIn: (name, part) => lastNamed("areas", name).toMatchObject({ text: holding(part) }),
+		seesError: (part) => looking(({ alerts }) => alerts).toContainEqual(holding(part)),
+		seesNoError: () => looking(({ alerts }) => alerts).toEqual([]),
+		/** A button, checkbox, radio or tab. `state` may have `disabled` and `checked`. */
+		seesControl: (name, state) =>
+			lastNamed("controls", name).toMatchObject({ name: matching(name), ...state }),
+		seesNoControl: (name) => names().not.toContainEqual(matching(name)),
+		/** What a text field holds, or the chosen option of a picker. */
+		seesField: (label, text) => lastNamed("fields", label).toMatchObject({ text: matching(text) }),
+		seesUnsynced: (count) =>
+			names().toContainEqual(matching(RegExp(`^Unsynced actions: ${count}\\b`))),
+	};
+}
+
+export function workerWith(driver) {
+	const steps = { scans: 0, taps: 0 };
+	const counted =
+		(kind, step) =>
+		(...args) => {
+			steps[kind]++;
+			return step(...args);
+		};
+
+	const worker = {
+		...observations(driver),
+		steps,
+		resetSteps: () => Object.assign(steps, { scans: 0, taps: 0 }),
+
+		/** `(code, end = "Enter")`, as the keys of a wedge scanner. */
+		scan: counted("scans", driver.scan),
+		/** A button, checkbox, radio or tab, by its name. */
+		tap: counted("taps", driver.tap),
+		hold: counted("taps", driver.hold),
+		/** `(name, uncovered = name)`. The second tap lands on what the first one has uncovered. */
+		doubleTap: counted("taps", driver.doubleTap),
+		/** `(label, option)`, in a picker. */
+		choose: counted("taps", driver.choose),
+		/** Taps a button that prints, and gives the page's HTML. */
+		tapToPrint: counted("taps", driver.tapToPrint),
+		/** Taps a button that saves or shares a file, and gives the file's text. */
+		tapToSave: counted("taps", driver.tapToSave),
+		/** `(name, {name, content})`. Taps a button that asks for a file, and picks this one. */
+		tapToPick: counted("taps", driver.tapToPick),
+
+		async tapEach(...names) {
+			for (const name of names) await worker.tap(name);
+		},
+		async scanEach(...codes) {
+			for (const code of codes) await worker.scan(code);
+		},
+		/** Types a number on the keypad. Its digits do not count as taps. */
+		async keyIn(number) {
+			for (const key of String(number)) await driver.tap(KEY_NAMES[key] ?? key);
+		},
+		/** `(label, text)`. Replaces what a text field holds. */
+		fill: driver.fill,
+		/** One key of a hardware keyboard, such as "5" or "Backspace". */
+		press: driver.press,
+		/** The device's own Back, not the header's. */
+		back: driver.back,
+		/** Only for the app's rules about time, such as a scanner's bounce. */
+		pause: (ms) => sleep(ms),
+
+		/** Starts the app. */
+		open: driver.open,
+		/** Ends the app without warning, and starts it at its first screen with what it had saved. */
+		restart: driver.restart,
+		/** This device alone loses Wi-Fi. `server.setNetwork` gives all devices other faults. */
+		goOffline: () => driver.setOnline(false),
+		goOnline: () => driver.setOnline(true),
+		fillStorage: driver.fillStorage,
+		/** Takes `{width, height}`. */
+		resize: driver.resize,
+
+		async enterServer(serverName) {
+			await driver.enterAddress();
+			await driver.fill("Server name", serverName);
+			await driver.tap("Continue");
+		},
+
+		/** Signs in through the screens, as a member from test/support/plant.js. */
+		async signIn({ serverName, email }, password = PASSWORD) {
+			await driver.reachServerEntry();
+			await worker.enterServer(serverName);
+			await driver.fill("E-mail", email);
+			await driver.fill("Password", password);
+			await driver.tap("Sign in");
+			await worker.seesControl("Settings");
+		},
+	};
+	return worker;
+}
