@@ -3,6 +3,7 @@ import Big from "big.js";
 import { LIMITS } from "./limits.js";
 import { stockRefusals } from "./refusals/stock.js";
 import { sameText } from "./text.js";
+import { takesWholeNumbers } from "./units/table.js";
 
 export const toThousandths = (qty) => Math.round(qty * 1000);
 export const fromThousandths = (count) => count / 1000;
@@ -30,11 +31,14 @@ export function findUnit(product, unitCode) {
 	return unit;
 }
 
-export const toBaseQty = (product, qty, unitCode) =>
-	roundQty(new Big(qty).times(findUnit(product, unitCode).factor));
-
-export const toUnitQty = (product, qtyBase, unitCode) =>
-	new Big(qtyBase).div(findUnit(product, unitCode).factor).round(3, Big.roundHalfUp).toNumber();
+/** A quantity that someone keyed, planned or sent, in base units. Half a piece is refused. */
+export function toBaseQty(product, qty, unitCode) {
+	const qtyBase = roundQty(new Big(qty).times(findUnit(product, unitCode).factor));
+	if (takesWholeNumbers(product) && !Number.isInteger(qtyBase)) {
+		throw stockRefusals.notWhole({ product, qtyBase });
+	}
+	return qtyBase;
+}
 
 export function checkAboveZero(qtyBase) {
 	if (!(qtyBase > 0)) throw stockRefusals.quantityZero();

@@ -7,17 +7,16 @@ import { codeRefusals } from "./refusals/codes.js";
 import { stockRefusals } from "./refusals/stock.js";
 import { cleanScan } from "./scanText.js";
 import { fold } from "./text.js";
+import { kgIn, takesWholeNumbers } from "./units/table.js";
 
-const KG_PER_UNIT = new Map([
-	["kg", "1"],
-	["g", "0.001"],
-]);
+export { isKeptByWeight } from "./units/table.js";
+
+const SCALE_CODE_UNITS = ["kg", "g"];
 const PLAIN_NUMBER = /^(\d+(\.\d*)?|\.\d+)$/;
 
 export const roundKg = (value) => new Big(value).round(6, Big.roundHalfUp).toNumber();
 
-export const toKg = (number, unitCode) =>
-	roundKg(new Big(number).times(KG_PER_UNIT.get(fold(unitCode))));
+export const toKg = (number, unitCode) => roundKg(new Big(number).times(kgIn(unitCode)));
 
 function checkWeight(value) {
 	if (new Big(value).gt(LIMITS.quantity)) throw codeRefusals.weightTooLarge();
@@ -47,9 +46,9 @@ export function readScaleCode(code) {
 	const scaleId = valueOf(scale, "sc:", "scale id");
 	const digits = digitsOf(valueOf(weight, "w:", "weight"));
 	const unitCode = valueOf(unit, "u:", "unit");
-	if (!KG_PER_UNIT.has(fold(unitCode))) throw codeRefusals.scaleUnit(unitCode);
+	if (!SCALE_CODE_UNITS.includes(fold(unitCode))) throw codeRefusals.scaleUnit(unitCode);
 	if (rest.length > 0) throw codeRefusals.scaleExtraPart();
-	return { scaleId, weightKg: checkWeight(new Big(digits).times(KG_PER_UNIT.get(fold(unitCode)))) };
+	return { scaleId, weightKg: checkWeight(new Big(digits).times(kgIn(unitCode))) };
 }
 
 export const scaleCodeFor = (scaleId, number, unit) => `SC:${scaleId};W:${number};U:${unit}`;
@@ -81,17 +80,23 @@ export function weighingOf({ scaleCode, weightKg, tareKg }) {
 	};
 }
 
-export const isKeptByWeight = (product) => KG_PER_UNIT.has(fold(product.baseUnit));
+/** A product in litres with the unit "kg × 1.087" has said what a litre weighs. */
+function kgByOtherUnit({ units }) {
+	const unit = units.find(({ code }) => kgIn(code) !== null);
+	return unit ? new Big(kgIn(unit.code)).div(unit.factor).toNumber() : null;
+}
 
 /** What one base unit weighs in kg, or null when nobody has said. */
 export const kgPerUnit = (product, unitWeightKg) =>
-	KG_PER_UNIT.get(fold(product.baseUnit)) ?? unitWeightKg ?? product.unitWeightKg ?? null;
+	kgIn(product.baseUnit) ?? unitWeightKg ?? product.unitWeightKg ?? kgByOtherUnit(product);
 
 /** The quantity that a net weight stands for, or null when the product's unit does not tell. */
 export function qtyFromWeight(product, netKg, unitWeightKg) {
 	const perUnit = kgPerUnit(product, unitWeightKg);
 	if (perUnit === null) return null;
-	return roundQty(new Big(netKg).div(perUnit), fold(product.baseUnit) === "pcs" ? 0 : 3);
+	// A third of a kilogram has no exact decimal, which must not tip a half the wrong way.
+	const qty = new Big(netKg).div(perUnit).prec(14);
+	return roundQty(qty, takesWholeNumbers(product) ? 0 : 3);
 }
 
 /** The `{qtyBase, weighing}` of a body with `qty` and `unitCode`, a weight, or both. */

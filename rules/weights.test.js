@@ -6,6 +6,7 @@ import { parseCode } from "./codes.js";
 import { roundQty, toBaseQty } from "./quantities.js";
 import { outcomeOf, refusalOf } from "./refusal.js";
 import { measure, weighingOf } from "./weights.js";
+import { amountText, kgText, partText } from "./wording.js";
 
 const product = (baseUnit, more) => ({
 	name: "Part",
@@ -58,6 +59,43 @@ test("a weight becomes a quantity by the product's unit", () => {
 	assert.equal(qtyOf(product("pcs"), { weightKg: 1, qty: 7 }), 7);
 	assert.throws(() => qtyOf(product("pcs"), { weightKg: 1 }), /no unit weight/);
 	assert.throws(() => qtyOf(product("kg"), { weightKg: 0.0004 }), /above 0/);
+});
+
+test("a product in any unit of mass is weighed, however an ERP spells the unit", () => {
+	const perTenKg = { kgs: 10, KGM: 10, Gram: 10_000, t: 0.01, TO: 0.01, "lb(s)": 22.046 };
+	for (const [unit, qty] of Object.entries({ ...perTenKg, LBR: 22.046, " Oz. ": 352.74 })) {
+		assert.equal(measure(product(unit), { weightKg: 10 }).qtyBase, qty, unit);
+	}
+	assert.throws(() => measure(product("ton"), { weightKg: 10 }), /no unit weight/);
+});
+
+test("a unit of mass among a product's others tells what it weighs", () => {
+	const oil = product("Litre", { units: [{ code: "kg", factor: 1.5 }] });
+	assert.equal(measure(oil, { weightKg: 15 }).qtyBase, 22.5);
+	assert.equal(measure(oil, { weightKg: 0.001 }).qtyBase, 0.002);
+});
+
+test("pieces are whole, unless the product is divisible", () => {
+	for (const unit of ["pcs", "ea", "Piece", "Unit(s)", "Nos", "ST", "Stück", "C62", "H87"]) {
+		const bolt = product(unit, { unitWeightKg: 0.012, units: [{ code: "box", factor: 12 }] });
+		assert.equal(measure(bolt, { weightKg: 1 }).qtyBase, 83, unit);
+		assert.equal(toBaseQty(bolt, 2.5, "box"), 30);
+		assert.throws(() => toBaseQty(bolt, 2.5), /whole pieces/);
+		assert.throws(() => toBaseQty(bolt, 0.3, "box"), /whole pieces/);
+		assert.equal(measure({ ...bolt, divisible: true }, { weightKg: 1 }).qtyBase, 83.333);
+	}
+});
+
+test("amounts read as a person would say them", () => {
+	const weights = [0.0004, 0.01913, 0.5, 1.2345, 1.5, 84.150402].map((kg) => kgText(kg));
+	assert.deepEqual(weights, ["0.4 g", "19.13 g", "0.5 kg", "1234.5 g", "1.5 kg", "84.15 kg"]);
+	assert.equal(kgText(1.5, product("g")), "1500 g");
+	assert.equal(amountText(product("KGM"), 0.002), "2 g");
+	assert.equal(amountText(product("l"), 0.005), "5 ml");
+	assert.equal(amountText(product("t"), 0.05), "50 kg");
+	assert.equal(amountText(product("kg"), 0), "0 kg");
+	assert.equal(amountText(product("sack"), 0.05), "0.05 sack");
+	assert.equal(partText(product("kg"), 0.01, 0.04), "10 of 40 g");
 });
 
 test("a quantity is converted first and rounded once, half up", () => {

@@ -1,11 +1,26 @@
 // How quantities and stock are named in messages and on screens.
+import { figureIn, spokenUnit, spokenWeightUnit } from "./units/spoken.js";
 
 /** "12.5 kg". There is no thousands separator: "1,500" reads as 1.5 in half the world. */
 export const qtyText = (qty, unit) => `${qty} ${unit}`;
 
-export const kgText = (kg) => qtyText(kg, "kg");
+/** An amount in a unit from rules/units/spoken.js. */
+export const spokenText = (unit, amount) => qtyText(figureIn(unit, amount), unit.code);
 
-export const amountText = (product, qtyBase) => qtyText(qtyBase, product.baseUnit);
+/** "25 kg" or "0.4 g". With a `product` that is kept in grams, "1500 g". */
+export const kgText = (kg, product) => spokenText(spokenWeightUnit(kg, product), kg);
+
+/** "12 pcs", "0.5 kg" or "2 g". */
+export function amountText({ baseUnit }, qtyBase) {
+	const unit = spokenUnit(qtyBase, baseUnit);
+	return unit.times === 1 ? qtyText(qtyBase, baseUnit) : spokenText(unit, qtyBase);
+}
+
+/** "3 of 12 kg", with both figures in one unit. */
+export function partText({ baseUnit }, part, whole) {
+	const unit = spokenUnit(whole, baseUnit);
+	return `${figureIn(unit, part)} of ${spokenText(unit, whole)}`;
+}
 
 /** "Flour, lot L1" or "Motor, serial S7". */
 export function itemText(product, { lot, serial } = {}) {

@@ -1,6 +1,6 @@
 // A picking order's lines and state, and a supervisor's changes to them.
 import { traceLines } from "../documents.js";
-import { checkAboveZero, minus, roundQty } from "../quantities.js";
+import { checkAboveZero, minus, toBaseQty } from "../quantities.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
 
@@ -28,7 +28,7 @@ export function revisePickLines(before, edited, { productOf, newId }) {
 
 	return edited.map((given, index) => {
 		const old = earlier[index] ?? { id: newId(), pickedQty: 0, picks: [] };
-		const qtyBase = checkAboveZero(roundQty(given.qtyBase));
+		const qtyBase = checkAboveZero(toBaseQty(productOf(given), given.qtyBase));
 		if (productOf(given).tracking === "serial" && !Number.isInteger(qtyBase)) {
 			throw stockRefusals.serialQuantity();
 		}

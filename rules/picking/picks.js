@@ -1,7 +1,7 @@
 // Picking part or all of a line, and closing one short.
 import { lineOf } from "../documents.js";
 import { planDraws } from "../stock/draws.js";
-import { checkAboveZero, plus, roundQty } from "../quantities.js";
+import { checkAboveZero, plus, toBaseQty } from "../quantities.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
 import { checkUsable } from "../stock/lines.js";
 import { sameText } from "../text.js";
@@ -48,7 +48,7 @@ function pickPart(order, lineId, body, context) {
 	const location = locationOf(body.locationId);
 	checkPickLocation(location, locationOf(line.locationId));
 	if (container) checkStandsAt(container, location);
-	const qtyBase = checkAboveZero(roundQty(body.qty));
+	const qtyBase = checkAboveZero(toBaseQty(product, body.qty));
 	if (qtyBase > left) throw warehouseRefusals.beyondLine({ product, left });
 	const { line: stock, draws, shortfall } = planDraws(product, lines, wanted, qtyBase);
 	checkUsable(stock, context);

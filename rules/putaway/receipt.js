@@ -1,6 +1,6 @@
 // A receipt's lines: a supervisor's changes to them, and storing them.
 import { lineOf, traceLines } from "../documents.js";
-import { checkAboveZero, roundQty } from "../quantities.js";
+import { checkAboveZero, toBaseQty } from "../quantities.js";
 import { refusalOf } from "../refusal.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
@@ -16,7 +16,7 @@ export const receiptStatus = (lines) => (lines.some(isPending) ? "pending" : "st
 function plannedLine(given, product) {
 	const line = {
 		productId: product.id,
-		qtyBase: checkAboveZero(roundQty(given.qtyBase)),
+		qtyBase: checkAboveZero(toBaseQty(product, given.qtyBase)),
 		lot: given.lot || null,
 		serial: given.serial || null,
 		expiry: given.expiry ?? null,

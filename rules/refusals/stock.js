@@ -11,6 +11,11 @@ export const stockRefusals = catalogue({
 	quantityZero: { text: "The quantity must be above 0" },
 	quantityMissing: { status: 400, text: "Enter a quantity or a weight" },
 	quantityTooLarge: { text: "The largest quantity is 1,000,000,000" },
+	notWhole: {
+		stale: true,
+		text: ({ product, qtyBase }) =>
+			`${product.name} comes in whole pieces, so ${amountText(product, qtyBase)} cannot be right`,
+	},
 	unknownUnit: {
 		stale: true,
 		text: ({ product, unitCode }) => `${product.name} has no unit "${unitCode}"`,

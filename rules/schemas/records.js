@@ -43,6 +43,7 @@ export const productSchema = z.object({
 	units: field.listOf(z.object({ code: field.name, factor: field.positive }), 50).optional(),
 	barcodes: field.listOf(field.label, 50).optional(),
 	unitWeightKg: field.positive.nullish(),
+	divisible: z.boolean("must be true or false").optional(),
 	shelfLifeDays: field.whole.min(0, "cannot be negative").max(36_500).nullish(),
 	recipe: z.object({ perQty: field.positive, components: componentsSchema }).nullish(),
 	archived,

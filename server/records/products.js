@@ -37,6 +37,7 @@ export const products = {
 		units: JSON.parse(row.units),
 		barcodes: JSON.parse(row.barcodes),
 		unitWeightKg: row.unitWeightKg,
+		divisible: row.divisible === 1,
 		shelfLifeDays: row.shelfLifeDays,
 		recipe: JSON.parse(row.recipe),
 	}),
@@ -60,6 +61,7 @@ export const products = {
 			units: JSON.stringify(units),
 			barcodes: JSON.stringify(barcodes),
 			unitWeightKg: product.unitWeightKg ?? null,
+			divisible: product.divisible ? 1 : 0,
 			shelfLifeDays: product.shelfLifeDays ?? null,
 			recipe: recipe && JSON.stringify(recipe),
 		};

@@ -37,7 +37,7 @@ async function randomInputs(plant, { pick, between }) {
 	const places = [plant.shelf, await plant.location()];
 	const bins = [await plant.container(), await plant.container(), await plant.container()];
 	const [bolt, flour, motor] = await Promise.all(
-		["none", "batch", "serial"].map((tracking) => plant.product({ tracking })),
+		["none", "batch", "serial"].map((tracking) => plant.product({ tracking, divisible: true })),
 	);
 	const goods = [1, 2, 3].flatMap((n) => [
 		[bolt, 9],

@@ -22,7 +22,11 @@ async function spreadOf(product) {
 
 test("Add and Remove move a lot between loose stock and the container, in any unit", async () => {
 	const bin = await plant.container();
-	const flour = await plant.product({ tracking: "batch", units: [{ code: "sack", factor: 25 }] });
+	const flour = await plant.product({
+		baseUnit: "kg",
+		tracking: "batch",
+		units: [{ code: "sack", factor: 25 }],
+	});
 	await plant.stock(flour, 60, { lot: "L1", expiry: inDays(9) });
 	const added = await handler.post(route(bin, "add"), {
 		productId: flour.id,

@@ -11,7 +11,7 @@ const onTarget = { locationId: plant.shelf.id };
 const elsewhere = { locationId: (await plant.location({ code: "B-01" })).id };
 
 test("received goods enter stock when they are stored, and only once", async () => {
-	const flour = await plant.product({ name: "Flour", tracking: "batch" });
+	const flour = await plant.product({ name: "Flour", baseUnit: "kg", tracking: "batch" });
 	const { lines } = await receiptOf(plant, [[flour, 12.5, { lot: "L1", expiry: inDays(30) }]]);
 	const store = `${lines[0].path}/store`;
 	assert.equal(await plant.balance(flour), 0);

@@ -1,6 +1,6 @@
 // The small parts that say how an order stands, on a card and on its screen.
 import { isFinished } from "../../../rules/production/order";
-import { amountText } from "../../../rules/wording";
+import { partText } from "../../../rules/wording";
 import { ORDER_STATES } from "../../constants/orderStates";
 import { useToday } from "../../hooks/queue/useWork";
 import { dueText } from "../../services/ui/times";
@@ -12,7 +12,7 @@ const FIXED = { flexShrink: 0 };
 const TAIL_LENGTH = 5;
 
 export const progressText = (order, product) =>
-	`${order.producedQty} of ${amountText(product, order.plannedQty)}`;
+	partText(product, order.producedQty, order.plannedQty);
 
 /** On one line. A long number is cut in the middle, since orders differ at the end. */
 export function OrderNumber({ order: { number } }) {

@@ -1,12 +1,10 @@
 // What a product's code means on a shelf.
 import { isCounted, lastEntry } from "../../../rules/counts/tally.js";
 import { matchingLines } from "../../../rules/stock/lines.js";
-import { fold } from "../../../rules/text.js";
+import { isKeptInPieces } from "../../../rules/units/table.js";
 import { isKeptByWeight, qtyFromWeight } from "../../../rules/weights.js";
 import { lineAt } from "../../../rules/facts/stock.js";
 import { meIn } from "../../../rules/facts/view.js";
-
-const PIECE_UNITS = ["pcs", "pc", "piece", "pieces", "ea", "each"];
 
 /** A line's place as an action names it: a container comes with the location where it was seen. */
 export const seenAt = ({ productId, containerId, lot, serial }, locationId) => ({
@@ -41,7 +39,7 @@ export function scannedAmount({ product, serial, count, scaleCode, unclear }) {
 	if (unclear) return null;
 	if (product.tracking === "serial") return serial ? { qty: 1 } : null;
 	if (isKeptByWeight(product)) return scaleCode ? { scaleCode } : null;
-	return PIECE_UNITS.includes(fold(product.baseUnit)) ? { qty: count ?? 1 } : null;
+	return isKeptInPieces(product) ? { qty: count ?? 1 } : null;
 }
 
 /** The base quantity that a GS1 label states, if it states one. */
