@@ -1,5 +1,5 @@
 // Dialogs and lists under a finger, a keyboard, and a scanner that inserts its code whole.
-import { atShelf, box, stocked } from "./support/counter.js";
+import { atShelf, box, stocked } from "../test/scenarios/counting/steps.js";
 import { expect, test } from "./support/fixtures.js";
 
 test("Escape closes only the dialog in front, and typing goes on where it was", async ({

@@ -1,32 +1,6 @@
-// From a fresh install to the hub, the demo and the settings.
+// What of signing in and the settings depends on a browser's focus, sizes and styles.
 import { PASSWORD } from "../test/support/plant.js";
 import { expect, test } from "./support/fixtures.js";
-
-test("an unreachable server, a wrong password and an inactive membership each say so", async ({
-	worker,
-	plant,
-	server,
-}) => {
-	const member = await plant.member("operator");
-	await plant.patch(`/memberships/${member.userId}`, { active: false });
-	await worker.open();
-	server.setNetwork("cut");
-	await worker.enterServer(member.serverName);
-	await worker.seesError("The server cannot be reached");
-	server.setNetwork(null);
-	await worker.enterServer(` ${member.serverName.toUpperCase()} `);
-	await worker.sees("Or scan your badge");
-	await worker.scan(`US:${member.serverName};E:${member.email}`);
-	await expect(worker.page.getByRole("textbox", { name: "E-mail" })).toHaveValue(member.email);
-	for (const [password, message] of [
-		["wrong", "Wrong e-mail or password"],
-		[PASSWORD, "No access to this company"],
-	]) {
-		await worker.fill("Password", password);
-		await worker.tap("Sign in");
-		await worker.seesError(message);
-	}
-});
 
 test("a badge that is scanned into the password field changes the user", async ({
 	worker,
@@ -71,30 +45,6 @@ test("a long quantity shows whole in the largest text", async ({ worker }) => {
 	}
 });
 
-test("someone with no labels and no scanner finishes an order in the demo", async ({ worker }) => {
-	await worker.open();
-	await worker.tap("Try the demo");
-	await worker.sees("Blending line");
-	for (const button of [
-		"Production",
-		/^MO-1003/,
-		"Accept and start",
-		/^Cane sugar/,
-		/^Lot SU-0417/,
-		/^Gross/,
-	])
-		await worker.tap(button);
-	await worker.keyIn(25);
-	for (const button of ["Use weight", "Confirm"]) await worker.tap(button);
-	await worker.sees("25 of 25 kg");
-	for (const button of ["Complete", "As planned: 100 kg", "Complete"]) await worker.tap(button);
-	await worker.sees("Completed");
-	await worker.seesUnsynced(0);
-	await worker.tap("Back to orders");
-	await worker.sees("MO-1004");
-	await worker.seesNo("MO-1003");
-});
-
 test("the theme and the text size outlast a reload, and signing out keeps the company", async ({
 	worker,
 	plant,
@@ -112,9 +62,10 @@ test("the theme and the text size outlast a reload, and signing out keeps the co
 });
 
 test("a screen that fails gives way to the crash screen, which leads back to the hub", async ({
-	worker,
+	newWorker,
 	plant,
 }) => {
+	const worker = await newWorker({ expectedError: /Cannot (read|destructure)/ });
 	const order = await plant.order();
 	await worker.page.route("**/working-set*", async (route) => {
 		const json = await (await route.fetch()).json();

@@ -1,5 +1,5 @@
 // The camera, the wedge and typed codes.
-import { openRunningOrder } from "../test/support/acceptance.js";
+import { openRunningOrder } from "../test/scenarios/production/steps.js";
 import { launchOptions, PHONE } from "./support/chromium.js";
 import { expect, test } from "./support/fixtures.js";
 import { filmQr } from "./support/qr.js";

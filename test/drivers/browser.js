@@ -42,6 +42,10 @@ export function browserDriver(page, server, { pressMs = 0 } = {}) {
 			await page.keyboard.type(code);
 			await page.keyboard.press(end);
 		},
+		async scanWhole(text) {
+			await page.locator("textarea:focus").waitFor({ state: "attached" });
+			await page.keyboard.insertText(text);
+		},
 		tap: (name) => control(name).click({ delay: pressMs }),
 		hold: (name) => control(name).click({ delay: LONG_PRESS_MS }),
 		doubleTap: (name) => control(name).dblclick({ delay: 50 }),

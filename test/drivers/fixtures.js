@@ -4,6 +4,7 @@ import { workerAt } from "../../e2e/support/worker.js";
 import { findImbalances } from "../../server/stock/verify.js";
 import { newDevice } from "../phone/boot.js";
 import { exportBundle } from "../phone/bundle.js";
+import { recordCoverage } from "../phone/coverage.js";
 import { createPlant } from "../support/plant.js";
 import { startServer } from "../support/server.js";
 import { phoneDriver } from "./phone.js";
@@ -12,7 +13,7 @@ import { workerWith } from "./worker.js";
 export { expect };
 export { PHONE, TABLET } from "../../e2e/support/chromium.js";
 
-async function browserWorker(chromium, server, options) {
+async function browserWorker(chromium, server, { expectedError, ...options }) {
 	const context = await chromium.newContext(options);
 	const page = await context.newPage();
 	const errors = [];
@@ -23,7 +24,7 @@ async function browserWorker(chromium, server, options) {
 	});
 	async function close() {
 		await context.close();
-		expect(errors).toEqual([]);
+		expect(errors.filter((error) => !expectedError?.test(error))).toEqual([]);
 	}
 	return { worker: workerAt(page, server), close };
 }
@@ -45,7 +46,9 @@ export const test = base.extend({
 		async ({ platform, playwright }, use) => {
 			if (platform !== "browser") {
 				const bundle = exportBundle(platform);
-				return use((server, options) => phoneWorker(bundle, server, { platform, ...options }));
+				const saveCoverage = platform === "android" ? await recordCoverage(bundle) : null;
+				await use((server, options) => phoneWorker(bundle, server, { platform, ...options }));
+				return saveCoverage?.();
 			}
 			const chromium = await playwright.chromium.launch();
 			await use((server, options) => browserWorker(chromium, server, options));
@@ -66,7 +69,7 @@ export const test = base.extend({
 
 	/**
 	 * Opens one more device, whose options may have a `viewport`. An uncaught error, an unhandled
-	 * rejection or a console.error on any device fails the test.
+	 * rejection or a console.error on it fails the test, unless it fits the RegExp `expectedError`.
 	 */
 	async newWorker({ openDevice, server, viewport }, use) {
 		const devices = [];

@@ -48,6 +48,10 @@ export function phoneDriver(bundle, device, server) {
 		},
 
 		scan: (code, end) => phone.scan(code, end),
+		async scanWhole(text) {
+			await phone.waitFor("field with the focus", phone.focused);
+			await phone.paste(text);
+		},
 		tap: (name) => phone.tap(name),
 		hold: (name) => phone.hold(name),
 		choose: (label, option) => phone.choose(label, option),

@@ -6,6 +6,9 @@ import { fits } from "../phone/reading.js";
 import { PASSWORD } from "../support/plant.js";
 
 const KEY_NAMES = { ".": "Decimal point" };
+// The app tells a scanner from a person by their pace, so a person must not be too quick.
+const BETWEEN_KEYS_MS = 120;
+const FROM_KEYS_TO_SCANNER_MS = 400;
 const POLLING = { intervals: [10, 20, 50, 100] };
 
 const matching = (pattern) =>
@@ -50,13 +53,31 @@ export function workerWith(driver) {
 			return step(...args);
 		};
 
+	let typedAt = -Infinity;
+	async function sinceTyping(ms) {
+		const left = typedAt + ms - performance.now();
+		if (left > 0) await sleep(left);
+	}
+	const typing =
+		(step) =>
+		async (...args) => {
+			await sinceTyping(BETWEEN_KEYS_MS);
+			await step(...args);
+			typedAt = performance.now();
+		};
+
 	const worker = {
 		...observations(driver),
 		steps,
 		resetSteps: () => Object.assign(steps, { scans: 0, taps: 0 }),
 
 		/** `(code, end = "Enter")`, as the keys of a wedge scanner. */
-		scan: counted("scans", driver.scan),
+		scan: counted("scans", async (code, end) => {
+			await sinceTyping(FROM_KEYS_TO_SCANNER_MS);
+			await driver.scan(code, end);
+		}),
+		/** As a scanner that inserts its text in one piece. The text holds its own line ends. */
+		scanWhole: counted("scans", driver.scanWhole),
 		/** A button, checkbox, radio or tab, by its name. */
 		tap: counted("taps", driver.tap),
 		hold: counted("taps", driver.hold),
@@ -82,9 +103,9 @@ export function workerWith(driver) {
 			for (const key of String(number)) await driver.tap(KEY_NAMES[key] ?? key);
 		},
 		/** `(label, text)`. Replaces what a text field holds. */
-		fill: driver.fill,
+		fill: typing(driver.fill),
 		/** One key of a hardware keyboard, such as "5" or "Backspace". */
-		press: driver.press,
+		press: typing(driver.press),
 		/** The device's own Back, not the header's. */
 		back: driver.back,
 		/** Only for the app's rules about time, such as a scanner's bounce. */
@@ -100,6 +121,9 @@ export function workerWith(driver) {
 		fillStorage: driver.fillStorage,
 		/** Takes `{width, height}`. */
 		resize: driver.resize,
+
+		/** A phone asks for the server's address, which a browser knows already. */
+		enterAddress: driver.enterAddress,
 
 		async enterServer(serverName) {
 			await driver.enterAddress();

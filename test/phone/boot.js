@@ -4,6 +4,7 @@ import { readFileSync } from "node:fs";
 import vm from "node:vm";
 import { appProcess } from "./appProcess.js";
 import { expoModules } from "./native/expoModules.js";
+import { roughLayout } from "./native/layout.js";
 import { network } from "./native/network.js";
 import { runtimeScheduler } from "./native/scheduler.js";
 import { turboModules } from "./native/turboModules.js";
@@ -36,6 +37,10 @@ export const newDevice = (features) => ({
 	calls: [],
 	/** `{module: {method: function}}`, which replace the stand-ins' own answers. */
 	answers: {},
+	/** A RegExp for the one error that a test brings about on purpose. */
+	expectedError: null,
+	/** `(roots, screen) => (view) => frame`, which gives `onLayout` its figures. */
+	layOut: roughLayout,
 	...features,
 });
 

@@ -1,6 +1,6 @@
 // A running phone as a test handles it. Each step waits for a condition, never for a fixed time.
 import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises";
-import { isField } from "./native/fields.js";
+import { isField, raisesKeyboard } from "./native/fields.js";
 import { dimensionsOf } from "./native/turboModules.js";
 import { fits, inFront, isPicker, nameOf, roleOf, takesTouch, textsAmong } from "./reading.js";
 import { readableStack } from "./sourceMap.js";
@@ -51,25 +51,24 @@ export function phoneAround({ bundle, app, device, views, wifi }) {
 	const control = (name) => usable("control", name, isControl);
 
 	/** A finger goes through the real responder system. Each view has a spot of its own. */
-	async function touch(view, { holdMs, at, spot = view.tag } = {}) {
-		function send(type, isDown) {
-			const place = { pageX: 20, pageY: spot * 100, locationX: 20, locationY: 20 };
-			const finger = {
-				...place,
-				identifier: 0,
-				target: view.tag,
-				timestamp: at ?? performance.now(),
-			};
-			views.send(view, type, {
-				...finger,
-				touches: isDown ? [finger] : [],
-				changedTouches: [finger],
-			});
-		}
-		send("topTouchStart", true);
+	function sendFinger(view, type, { pageX = 200, spot = view.tag, at = performance.now() } = {}) {
+		const place = { pageX, pageY: spot * 100, locationX: pageX, locationY: 20 };
+		const finger = { ...place, identifier: 0, target: view.tag, timestamp: at };
+		const touches = type === "topTouchEnd" ? [] : [finger];
+		views.send(view, type, { ...finger, touches, changedTouches: [finger] });
+	}
+
+	async function touch(view, { holdMs, ...finger } = {}) {
+		sendFinger(view, "topTouchStart", finger);
 		if (holdMs) await settle().then(() => sleep(holdMs));
-		send("topTouchEnd", false);
+		sendFinger(view, "topTouchEnd", finger);
 		if (isField(view)) app.later(() => fields.commands.focus(view));
+	}
+
+	function swipeFromEdge(view) {
+		sendFinger(view, "topTouchStart", { pageX: 5 });
+		for (const pageX of [20, 80, 200]) sendFinger(view, "topTouchMove", { pageX });
+		sendFinger(view, "topTouchEnd");
 	}
 
 	async function type(keys) {
@@ -140,9 +139,10 @@ export function phoneAround({ bundle, app, device, views, wifi }) {
 		type: settling(type),
 		/** Some scanners insert a code whole. */
 		paste: settling(fields.paste),
-		/** A wedge scanner's keys, once a field has the focus. */
+		/** A wedge scanner's keys, once the wedge's field or one in front has the focus. */
 		scan: settling(async (code, end = "Enter") => {
-			await waitFor("field with the focus", fields.focused);
+			const takesScan = (field) => field && (!raisesKeyboard(field) || front().includes(field));
+			await waitFor("field with the focus", () => takesScan(fields.focused()));
 			await type([...code, end]);
 		}),
 		dismissKeyboard: settling(fields.dismissKeyboard),
@@ -152,6 +152,8 @@ export function phoneAround({ bundle, app, device, views, wifi }) {
 			if (!isIos) {
 				return fields.keyboardIsUp() ? fields.dismissKeyboard() : app.emit("hardwareBackPress");
 			}
+			const dialog = front().findLast((view) => roleOf(view) === "dialog");
+			if (dialog) return swipeFromEdge(dialog);
 			const screen = views.shown.findLast(({ name }) => name === "RNSScreen");
 			if (!takesTouch(screen) || screen.parent.children.length < 2) return;
 			const type = screen.props.preventNativeDismiss ? "topNativeDismissCancelled" : "topDismissed";

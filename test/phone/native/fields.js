@@ -6,7 +6,7 @@ const KEYBOARD_HEIGHT = 260;
 export const isField = (view) => /TextInput/.test(view?.name);
 
 const canBeEdited = (view) => isField(view) && view.props.editable !== false;
-const raisesKeyboard = (field) => field.props.showSoftInputOnFocus !== false;
+export const raisesKeyboard = (field) => field.props.showSoftInputOnFocus !== false;
 
 export function textFields(app, device, views) {
 	const isIos = device.platform === "ios";
@@ -58,8 +58,10 @@ export function textFields(app, device, views) {
 		if (from < 0 || text === field.text || text.length > (field.props.maxLength ?? Infinity))
 			return;
 		field.text = text;
-		views.send(field, "topChange", { text, eventCount: ++field.eventCount });
-		moveCaret(field, from + inserted.length);
+		const caret = from + inserted.length;
+		const selection = { start: caret, end: caret };
+		views.send(field, "topChange", { text, selection, eventCount: ++field.eventCount });
+		moveCaret(field, caret);
 	}
 
 	const insert = (field, text) => replace(field, field.caret, field.caret, text);

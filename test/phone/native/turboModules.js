@@ -18,7 +18,7 @@ export function turboModules(app, device, network) {
 
 	/** Hears of uncaught errors and of console.error. Feature flags keep their defaults, and say so. */
 	function reportException({ message, stack }) {
-		if (/feature flag/.test(message)) return;
+		if (/feature flag/.test(message) || device.expectedError?.test(message)) return;
 		const frames = stack.map(
 			({ file, lineNumber, column }) => `${file}:${lineNumber}:${column + 1}`,
 		);

@@ -1,7 +1,6 @@
 // The mounted views. A view is `{tag, name, props, children, parent}`, with its style among its props.
 import { fabric } from "./fabric.js";
 import { isField, textFields } from "./fields.js";
-import { roughLayout } from "./layout.js";
 
 const INSETS = { top: 24, bottom: 24, left: 0, right: 0 };
 
@@ -33,9 +32,10 @@ export function mountedViews(app, device) {
 	}
 
 	function layOut() {
+		const frameOf = device.layOut(views.roots, device.screen);
 		for (const view of views.shown) {
 			if (view.props.onLayout) {
-				reportChange(view, "topLayout", { layout: roughLayout(view, device.screen) });
+				reportChange(view, "topLayout", { layout: frameOf(view) });
 			}
 			if (view.name === "RNCSafeAreaProvider") {
 				const frame = { x: 0, y: 0, ...device.screen };

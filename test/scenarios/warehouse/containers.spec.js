@@ -1,57 +1,15 @@
 // Containers through the screens.
-import { expect, test } from "./support/fixtures.js";
-
-const lotChooser = ({ page }) => page.getByRole("combobox", { name: "Lot" });
-
-const contentOf = async (plant, { id }) =>
-	Object.fromEntries(
-		(await plant.get(`/containers/${id}`)).lines.map((line) => [line.lot, line.qtyBase]),
-	);
-
-/** Flour in lots L1 and L2, 5 kg of each, and a handler who has scanned the container. */
-async function withFlour(worker, plant, container, place) {
-	const flour = await plant.product({
-		sku: "FLOUR",
-		name: "Flour",
-		baseUnit: "kg",
-		tracking: "batch",
-	});
-	for (const lot of ["L1", "L2"]) await plant.stock(flour, 5, { lot, ...place });
-	await worker.signIn(await plant.member("handler"));
-	await worker.scan(`CT:${container.id}`);
-	await worker.sees("Container at A-01");
-	return flour;
-}
-
-test("Remove asks which lot, and only that lot drops", async ({ worker, plant }) => {
-	const bin = await plant.container();
-	const flour = await withFlour(worker, plant, bin, { containerId: bin.id });
-	await worker.tap("Remove");
-	await worker.keyIn(2);
-	await worker.tap("Remove");
-	await worker.seesError("Choose the lot first");
-	await lotChooser(worker).selectOption({ label: "L2 · 5 kg" });
-	await worker.tap("Remove");
-	await worker.sees("3 kg");
-	await worker.seesUnsynced(0);
-	expect(await contentOf(plant, bin)).toEqual({ L1: 5, L2: 3 });
-	expect(await plant.balance(flour)).toBe(10);
-
-	await worker.tap(worker.page.getByRole("radio", { name: "Group by product" }));
-	await worker.sees("FLOUR · 2 lots");
-	await worker.tap(/8 kg/);
-	await expect(lotChooser(worker)).toHaveValue("");
-});
+import { expect, test } from "../../drivers/fixtures.js";
+import { contentOf, withFlour } from "./steps.js";
 
 test("offline, Add takes a scanned or a chosen lot, and no more than lies loose", async ({
 	worker,
 	plant,
-	server,
 }) => {
 	const bin = await plant.container();
 	await withFlour(worker, plant, bin);
 	await worker.sees("Container is empty");
-	server.setNetwork("cut");
+	await worker.goOffline();
 
 	await worker.scan("PR:FLOUR;L:l2");
 	await worker.keyIn(6);
@@ -64,11 +22,11 @@ test("offline, Add takes a scanned or a chosen lot, and no more than lies loose"
 
 	await worker.tap("Add");
 	await worker.tap(/^Flour/);
-	await lotChooser(worker).selectOption("L1");
+	await worker.choose("Lot", /^L1/);
 	await worker.keyIn(1.5);
 	await worker.tap("Add");
 	await worker.seesUnsynced(2);
-	server.setNetwork(null);
+	await worker.goOnline();
 	await worker.seesUnsynced(0);
 	expect(await contentOf(plant, bin)).toEqual({ L1: 1.5, L2: 4 });
 });

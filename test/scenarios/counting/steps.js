@@ -1,13 +1,5 @@
-// The steps that every browser test of counting takes.
-import { openCount } from "../../test/support/counting.js";
-
-export const box = (worker, name) => worker.page.getByRole("checkbox", { name }).last();
-export const search = (worker, text) => worker.page.getByRole("searchbox").last().fill(text);
-
-export function pick(worker, label, value) {
-	worker.steps.taps++;
-	return worker.page.getByRole("combobox", { name: label }).last().selectOption(value);
-}
+// The steps that scenarios of counting share.
+import { openCount } from "../../support/counting.js";
 
 export async function stocked(plant, name, qty, fields, place) {
 	const product = await plant.product({ name, ...fields });

@@ -1,6 +1,6 @@
 // Slips of the hand on an order: double taps, second thoughts, and scans that land in a field.
-import { openRunningOrder } from "../test/support/acceptance.js";
-import { expect, test } from "./support/fixtures.js";
+import { openRunningOrder } from "./steps.js";
+import { expect, test } from "../../drivers/fixtures.js";
 
 async function openBatch({ worker, plant }) {
 	const product = await plant.product({ tracking: "batch" });
@@ -9,8 +9,7 @@ async function openBatch({ worker, plant }) {
 }
 
 async function selectAll(worker) {
-	for (const button of ["Back", "Production", "Select orders", "All shown"])
-		await worker.tap(button);
+	await worker.tapEach("Back", "Production", "Select orders", "All shown");
 }
 
 test("a double tap does not press what its first tap uncovered, but types a digit twice", async ({
@@ -20,12 +19,27 @@ test("a double tap does not press what its first tap uncovered, but types a digi
 	const { product } = await openBatch({ worker, plant });
 	await worker.tap("As planned");
 	await selectAll(worker);
-	await worker.button("Complete 1").dblclick({ delay: 50 });
+	await worker.doubleTap("Complete 1");
 	await worker.tap(/^Quantity of/);
-	await worker.button("1").dblclick();
-	for (const button of ["Confirm", "Complete 1"]) await worker.tap(button);
+	await worker.doubleTap("1");
+	await worker.tapEach("Confirm", "Complete 1");
 	await expect.poll(() => plant.balance(product)).toBe(11);
 });
+
+test(
+	"a double tap on Accept does not press the Start that takes its place",
+	{ tag: "@phone" },
+	async ({ worker, plant }) => {
+		const order = await plant.order();
+		await worker.signIn(await plant.operator());
+		await worker.scan(order.kanbanCode);
+		await worker.doubleTap("Accept", "Start");
+		await worker.seesUnsynced(0);
+		expect((await plant.get(order.path)).status).toBe("accepted");
+		await worker.tap("Start");
+		await worker.sees("Running");
+	},
+);
 
 test("what is recorded after a look at Complete replaces what was entered there", async ({
 	worker,
@@ -33,14 +47,13 @@ test("what is recorded after a look at Complete replaces what was entered there"
 }) => {
 	const [, dock] = [await plant.location({ code: "COLD" }), await plant.location({ code: "DOCK" })];
 	const { product } = await openBatch({ worker, plant });
-	for (const button of ["Complete", "As planned: 10 pcs"]) await worker.tap(button);
+	await worker.tapEach("Complete", "As planned: 10 pcs");
 	await worker.scan("LC:COLD");
 	await worker.sees("COLD");
 	await worker.fill("Output lot", "NIGHT");
-	for (const button of ["Close", /^Output location/, /^DOCK/, "Add", "7", "Add"])
-		await worker.tap(button);
+	await worker.tapEach("Close", /^Output location/, /^DOCK/, "Add", "7", "Add");
 	await worker.sees("Produced 7 pcs");
-	for (const button of ["Complete", "Complete"]) await worker.tap(button);
+	await worker.tapEach("Complete", "Complete");
 	await expect
 		.poll(() => plant.list(`/stock-lines?productId=${product.id}`))
 		.toMatchObject([{ qtyBase: 7, locationId: dock.id, lot: "NIGHT" }]);
@@ -52,7 +65,7 @@ test("bulk Complete does not write over output that someone adds meanwhile", asy
 }) => {
 	const { product, order } = await openBatch({ worker, plant });
 	await selectAll(worker);
-	for (const button of ["Complete 1", "As planned"]) await worker.tap(button);
+	await worker.tapEach("Complete 1", "As planned");
 	await plant.post(`${order.path}/output`, { addQty: 12 });
 	await worker.sees("12 pcs");
 	await worker.tap("Complete 1");
@@ -65,10 +78,10 @@ test("a code that lands in a text field is a scan, and what was typed stays", as
 }) => {
 	const dock = await plant.location({ code: "DOCK" });
 	const { product, order } = await openBatch({ worker, plant });
-	for (const button of ["Back", "Production"]) await worker.tap(button);
-	await worker.page.getByRole("searchbox").fill("part");
+	await worker.tapEach("Back", "Production");
+	await worker.fill(/^Search/, "part");
 	await worker.scan(order.kanbanCode);
-	for (const button of ["Complete", "As planned: 10 pcs"]) await worker.tap(button);
+	await worker.tapEach("Complete", "As planned: 10 pcs");
 	await worker.fill("Output lot", "ARC:7");
 	await worker.scan("]Q1LC:DOCK");
 	await worker.sees("DOCK");
@@ -107,10 +120,10 @@ test("a quantity, a unit or a weight does not follow a scan to the next componen
 	await openRunningOrder({ worker, plant }, { components });
 	await worker.scan("BOLTS");
 	await worker.keyIn(7);
-	await worker.page.getByRole("combobox", { name: "Unit" }).selectOption("box");
+	await worker.choose("Unit", /^box/);
 	await worker.scan("OATS");
 	await worker.sees("Waiting for the scale");
-	for (const code of ["SC:S1;W:2;U:kg", "NUTS"]) await worker.scan(code);
+	await worker.scanEach("SC:S1;W:2;U:kg", "NUTS");
 	await worker.sees("0 of 4 pcs deducted");
 	await worker.tap("Confirm");
 	await expect

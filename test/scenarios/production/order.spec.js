@@ -1,57 +1,21 @@
-// Acting on one order, and the Kanban board that it is scanned from.
-import { openRunningOrder } from "../test/support/acceptance.js";
-import { expect, TABLET, test } from "./support/fixtures.js";
-import { readQr } from "./support/qr.js";
-import { supervising } from "./support/supervisor.js";
+// Acting on one order.
+import { openRunningOrder } from "./steps.js";
+import { expect, test } from "../../drivers/fixtures.js";
+
+const BOUNCE_OVER_MS = 1100;
 
 const stepsOf =
 	(plant, { path }) =>
 	async () =>
 		(await plant.get(path)).events.map(({ step }) => step);
 
-test("a card read off the board starts its order in 1 scan and 1 tap, and moves", async ({
-	newWorker,
-	worker,
-	plant,
-	server,
-}) => {
-	const order = await plant.order();
-	const desk = await newWorker({ viewport: TABLET });
-	await desk.signIn(plant);
-	await desk.open("board");
-	const column = (name) => desk.page.getByRole("region", { name });
-	await expect(column("Released")).toContainText(order.number);
-
-	await worker.signIn(await plant.operator());
-	await worker.scan(await readQr(column("Released")));
-	await worker.tap("Accept and start");
-	await expect(column("Running")).toContainText(order.number);
-	expect(worker.steps).toEqual({ scans: 1, taps: 1 });
-	expect(await stepsOf(plant, order)()).toEqual(["accept", "start"]);
-
-	await desk.tap("Print cards");
-	expect((await supervising(desk).print()).labels).toMatchObject([{ code: order.kanbanCode }]);
-	server.setNetwork("cut");
-	await desk.seesError("Connection lost");
-});
-
-test("the board polls where sockets do not get through", async ({ newWorker, plant, server }) => {
-	server.setNetwork(({ url }) => (url.startsWith("/socket.io") ? "cut" : null));
-	const desk = await newWorker({ viewport: TABLET });
-	await desk.signIn(plant);
-	await desk.open("board");
-	await desk.sees("Delayed");
-	await desk.sees("Line A");
-	await desk.sees((await plant.order()).number);
-});
-
-test("a card that is scanned at the board opens its order", async ({ worker, plant }) => {
+test("a card starts its order in 1 scan and 1 tap", { tag: "@ios" }, async ({ worker, plant }) => {
 	const order = await plant.order();
 	await worker.signIn(await plant.operator());
-	await worker.open("board");
-	await worker.sees(order.number);
 	await worker.scan(order.kanbanCode);
-	await worker.sees("Accept and start");
+	await worker.tap("Accept and start");
+	await expect.poll(stepsOf(plant, order)).toEqual(["accept", "start"]);
+	expect(worker.steps).toEqual({ scans: 1, taps: 1 });
 });
 
 test("a second scan starts the order, but a scanner's bounce does not", async ({
@@ -60,20 +24,29 @@ test("a second scan starts the order, but a scanner's bounce does not", async ({
 }) => {
 	const order = await plant.order();
 	await worker.signIn(await plant.operator());
-	await expect(worker.page.locator("[data-wedge]")).toBeFocused();
-	await worker.page.keyboard.insertText(`${order.kanbanCode}\n${order.kanbanCode}\n`);
+	await worker.scanWhole(`${order.kanbanCode}\n${order.kanbanCode}\n`);
 	await worker.sees("Released");
-	await worker.page.waitForTimeout(1100);
+	await worker.pause(BOUNCE_OVER_MS);
 	await worker.sees("Released");
 	await worker.tap("Back");
 
 	worker.resetSteps();
 	await worker.scan(order.kanbanCode);
 	await worker.sees("Released");
-	await worker.page.waitForTimeout(1100);
+	await worker.pause(BOUNCE_OVER_MS);
 	await worker.scan(order.kanbanCode);
 	await expect.poll(stepsOf(plant, order)).toEqual(["accept", "start"]);
 	expect(worker.steps).toEqual({ scans: 2, taps: 0 });
+});
+
+test("a card that is scanned at the board opens its order", async ({ worker, plant }) => {
+	const order = await plant.order();
+	await worker.signIn(await plant.member("operator", "supervisor"));
+	await worker.scan("WC:WC-A");
+	await worker.tapEach("Back", "Admin", "Kanban board");
+	await worker.sees(order.number);
+	await worker.scan(order.kanbanCode);
+	await worker.sees("Accept and start");
 });
 
 test("pause, set 8, pause, set 10 and complete put 10 in stock, and the timeline tells it", async ({
@@ -101,9 +74,9 @@ test("pause, set 8, pause, set 10 and complete put 10 in stock, and the timeline
 	await worker.keyIn(2);
 	await worker.tap("Record scrap");
 	await worker.seesError("Choose a reason");
-	await worker.tap(worker.page.getByRole("radio", { name: "Damaged" }));
+	await worker.tap("Damaged");
 	await worker.tap("Record scrap");
-	for (const button of ["Complete", "Complete", /^Show all/]) await worker.tap(button);
+	await worker.tapEach("Complete", "Complete", /^Show all/);
 	await worker.sees("Paused: Machine fault");
 	await expect.poll(() => plant.balance({ id: order.productId })).toBe(10);
 });
@@ -115,9 +88,9 @@ test("Complete takes a serial product's serials by scan, and keeps them while th
 	const motor = await plant.product({ sku: "MOTOR", tracking: "serial" });
 	const order = await openRunningOrder({ worker, plant }, { productId: motor.id, plannedQty: 2 });
 	await worker.tap("Complete");
-	for (const code of ["SN-1", "PR:MOTOR;S:SN-2", "sn-1"]) await worker.scan(code);
+	await worker.scanEach("SN-1", "PR:MOTOR;S:SN-2", "sn-1");
 	await worker.seesError("Serial sn-1 is listed twice");
-	for (const button of ["Close", "Back"]) await worker.tap(button);
+	await worker.tapEach("Close", "Back");
 	await worker.scan(order.kanbanCode);
 	await worker.tap("Complete");
 	await worker.sees("Serials: 2 of 2");
@@ -131,10 +104,10 @@ test("Complete takes a serial product's serials by scan, and keeps them while th
 
 test("only a supervisor can cancel an order", async ({ worker, newWorker, plant }) => {
 	const order = await openRunningOrder({ worker, plant });
-	await expect(worker.button("Cancel order")).toBeDisabled();
+	await worker.seesControl("Cancel order", { disabled: true });
 	const supervisor = await newWorker();
 	await supervisor.signIn(plant);
-	await supervisor.open(`orders/${order.id}`);
+	await supervisor.tapEach("Admin", /^Production orders/, RegExp(order.number), "Open order");
 	await supervisor.tap("Cancel order");
 	await supervisor.tap("Batch spoiled");
 	await worker.sees("Reason: Batch spoiled");

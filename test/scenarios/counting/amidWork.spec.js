@@ -1,7 +1,7 @@
 // Counting while containers move, the catalogue changes and others count the same shelf.
-import { csvApi } from "../test/support/csvApi.js";
-import { atShelf, finishAndPost, pick, post, search, stocked } from "./support/counter.js";
-import { expect, test } from "./support/fixtures.js";
+import { csvApi } from "../../support/csvApi.js";
+import { atShelf, finishAndPost, post, stocked } from "./steps.js";
+import { expect, test } from "../../drivers/fixtures.js";
 
 async function enter(worker, name, qty, button = "Save") {
 	await worker.tap(name);
@@ -81,8 +81,8 @@ test("an unmarked lot goes onto the line that expects it, unless it is said to l
 	for (const [qty, where] of [[590], [4, "Loose on the shelf"]]) {
 		await worker.tap("Unmarked item");
 		await worker.tap(/^Oats SKU/);
-		await pick(worker, "Lot", "L2");
-		if (where) await pick(worker, "Where", { label: where });
+		await worker.choose("Lot", "L2");
+		if (where) await worker.choose("Where", where);
 		await worker.keyIn(qty);
 		await worker.tap("Save");
 		await worker.sees(`Oats, lot L2: ${qty} pcs`);
@@ -93,18 +93,14 @@ test("an unmarked lot goes onto the line that expects it, unless it is said to l
 	expect(await count.adjustments()).toEqual([-10, 4]);
 });
 
-test("the review shows whose count an offline counter replaced", async ({
-	worker,
-	plant,
-	server,
-}) => {
+test("the review shows whose count an offline counter replaced", async ({ worker, plant }) => {
 	const washer = await stocked(plant, "Washer", 360);
 	const count = await atShelf(worker, plant);
-	server.setNetwork("cut");
+	await worker.goOffline();
 	await count.enter(washer, 300, { at: count.openedAt });
 	await enter(worker, /^Washer/, 67);
 	await worker.sees("Washer: 67 pcs");
-	server.setNetwork(null);
+	await worker.goOnline();
 	await worker.tap("Finish location");
 	await worker.tap("Review and post");
 	await worker.sees(/^Replaced: 300 pcs · supervisor/i);
@@ -131,7 +127,7 @@ test("a search that was typed before the catalogue was read finds its product", 
 }) => {
 	await atShelf(worker, plant);
 	await worker.tap("Unmarked item");
-	await search(worker, "wing");
+	await worker.fill(/^Search/, "wing");
 	const pins = Array.from({ length: 10_000 }, (_, n) => `P${n},Pin ${n},pcs`);
 	await csvApi(server, plant).imports("products", ["sku,name,baseUnit", ...pins, "W,Wing nut,pcs"]);
 	await worker.sees("Wing nut");

@@ -1,7 +1,6 @@
 // Weighing components and output from a scale's QR code.
-import { openRunningOrder } from "../test/support/acceptance.js";
-import { expect, test } from "./support/fixtures.js";
-import { readQr } from "./support/qr.js";
+import { openRunningOrder } from "./steps.js";
+import { expect, test } from "../../drivers/fixtures.js";
 
 const scale = (weight, unit = "kg") => `SC:S1;W:${weight};U:${unit}`;
 const BY_WEIGHT = { baseUnit: "kg", tracking: "batch" };
@@ -42,57 +41,60 @@ async function openBlend({ worker, plant }) {
 	return { oats, sugar, cocoa, blend, order: await openRunningOrder({ worker, plant }, plan) };
 }
 
-const printed = (worker) => worker.page.frameLocator("#print-frame").locator("body");
+/** The batch record's text, with its markup left out. */
+const printRecord = async (worker) =>
+	(await worker.tapToPrint("Print batch record")).replace(/<[^>]*>/g, "");
 
 async function weigh(worker, codes, result) {
-	for (const code of codes) await worker.scan(code);
+	await worker.scanEach(...codes);
 	await worker.tap("Confirm");
 	await worker.sees(result);
 }
 
-test("a three-ingredient batch is weighed with tare, an undo and no Wi-Fi, right to the gram", async ({
-	worker,
-	plant,
-	server,
-}) => {
-	const { oats, sugar, cocoa, blend } = await openBlend({ worker, plant });
-	worker.resetSteps();
-	await weigh(worker, ["BIN-S1", scale(25013, "g")], "25.013 of 25 kg");
-	expect(worker.steps).toEqual({ scans: 2, taps: 1 });
+test(
+	"a three-ingredient batch is weighed with tare, an undo and no Wi-Fi, right to the gram",
+	{ tag: "@ios" },
+	async ({ worker, plant }) => {
+		const { oats, sugar, cocoa, blend } = await openBlend({ worker, plant });
+		worker.resetSteps();
+		await weigh(worker, ["BIN-S1", scale(25013, "g")], "25.013 of 25 kg");
+		expect(worker.steps).toEqual({ scans: 2, taps: 1 });
 
-	await weigh(worker, ["BIN-O1", "TUB", scale(26.2)], "25 of 62.4 kg");
-	server.setNetwork("cut");
-	await weigh(worker, [scale(26.2)], "50 of 62.4 kg");
-	await weigh(worker, ["BIN-O2", scale(13.6)], "62.4 of 62.4 kg");
-	await weigh(worker, ["PALLET", scale(12.5)], "12.5 of 12.6 kg");
-	await worker.tap("Undo 12.5 kg, lot C1");
-	await worker.tap("Undo");
-	await worker.sees("0 of 12.6 kg");
-	await weigh(worker, ["PALLET", scale(12.601)], "12.601 of 12.6 kg");
-	server.setNetwork(null);
-	expect(worker.steps).toEqual({ scans: 12, taps: 8 });
+		await weigh(worker, ["BIN-O1", "TUB", scale(26.2)], "25 of 62.4 kg");
+		await worker.goOffline();
+		await weigh(worker, [scale(26.2)], "50 of 62.4 kg");
+		await weigh(worker, ["BIN-O2", scale(13.6)], "62.4 of 62.4 kg");
+		await weigh(worker, ["PALLET", scale(12.5)], "12.5 of 12.6 kg");
+		await worker.tap("Undo 12.5 kg, lot C1");
+		await worker.tap("Undo");
+		await worker.sees("0 of 12.6 kg");
+		await weigh(worker, ["PALLET", scale(12.601)], "12.601 of 12.6 kg");
+		await worker.goOnline();
+		expect(worker.steps).toEqual({ scans: 12, taps: 8 });
 
-	await worker.tap("Weigh output");
-	await weigh(worker, [scale(98.5)], "Weighed 98.5 kg of output");
-	await worker.tap("Close");
-	await worker.sees("98.5%");
-	for (const button of ["Complete", "Complete", "Print batch record"]) await worker.tap(button);
-	for (const text of [
-		"Sugar <b>",
-		"O212.4 kg13.61.212.4S1operator",
-		"deviation +0.013 kg (+0.1%)",
-		"Undone by",
-		"Output lot: MO-",
-	]) {
-		await expect(printed(worker)).toContainText(text);
-	}
+		await worker.tap("Weigh output");
+		await weigh(worker, [scale(98.5)], "Weighed 98.5 kg of output");
+		await worker.tap("Close");
+		await worker.sees("98.5%");
+		await worker.tapEach("Complete", "Complete");
+		const record = await printRecord(worker);
+		for (const text of [
+			"Sugar &lt;b&gt;",
+			"O212.4 kg13.61.212.4S1operator",
+			"deviation +0.013 kg (+0.1%)",
+			"Undone by",
+			"Output lot: MO-",
+		]) {
+			expect(record).toContain(text);
+		}
 
-	await worker.seesUnsynced(0);
-	const balances = [[oats, "O1"], [oats, "O2"], [sugar], [cocoa], [blend]].map((of) =>
-		plant.balance(...of),
-	);
-	expect(await Promise.all(balances)).toEqual([0, 87.6, 74.987, 7.399, 98.5]);
-});
+		await worker.seesUnsynced(0);
+		const balances = [[oats, "O1"], [oats, "O2"], [sugar], [cocoa], [blend]].map((of) =>
+			plant.balance(...of),
+		);
+		expect(await Promise.all(balances)).toEqual([0, 87.6, 74.987, 7.399, 98.5]);
+	},
+);
 
 test("the wrong material and an expired lot are stopped at their scan", async ({
 	worker,
@@ -106,7 +108,7 @@ test("the wrong material and an expired lot are stopped at their scan", async ({
 	await worker.seesError("This order does not need Sand");
 	await worker.scan("PR:OATS;L:OLD");
 	await worker.seesError("Lot OLD expired on 2020-01-01");
-	await expect(worker.page.getByRole("dialog")).toHaveCount(0);
+	await worker.seesNoControl("Confirm");
 });
 
 test("a new reading replaces the last, and an excess is acknowledged once", async ({
@@ -135,16 +137,11 @@ test("a bin that was just used up is not taken for the weighing vessel", async (
 	await weigh(worker, ["BIN-O2", scale(12.4)], "62.4 of 62.4 kg");
 });
 
-test("a batch record says when the server has not booked all of it", async ({
-	worker,
-	plant,
-	server,
-}) => {
+test("a batch record says when the server has not booked all of it", async ({ worker, plant }) => {
 	await openBlend({ worker, plant });
-	server.setNetwork("cut");
+	await worker.goOffline();
 	await weigh(worker, ["BIN-S1", scale(25)], "25 of 25 kg");
-	await worker.tap("Print batch record");
-	await expect(printed(worker)).toContainText("Not final: 1 action on this order");
+	expect(await printRecord(worker)).toContain("Not final: 1 action on this order");
 });
 
 test("a weight may come first, from a label or from the keypad", async ({ worker, plant }) => {
@@ -173,17 +170,11 @@ test("a weight may come first, from a label or from the keypad", async ({ worker
 		]);
 });
 
-test("a supervisor taps from lot to lot, and shows a test weight", async ({ worker }) => {
+test("a supervisor taps from lot to lot", async ({ worker }) => {
 	await worker.open();
-	for (const button of ["Try the demo", "Admin", /^Lot trace/]) await worker.tap(button);
+	await worker.enterAddress();
+	await worker.tapEach("Try the demo", "Admin", /^Lot trace/);
 	await worker.scan("PR:OATS;L:OT-2612");
-	await worker.tap(/^Sweet porridge mix, lot MO-1001/);
-	await worker.tap(/^Cane sugar, lot SU-0417/);
+	await worker.tapEach(/^Sweet porridge mix, lot MO-1001/, /^Cane sugar, lot SU-0417/);
 	await worker.sees("No order here made this lot.");
-
-	await worker.open("test-scale");
-	await worker.keyIn(12.4);
-	expect(await readQr(worker.page.getByRole("img", { name: /^QR code/ }))).toBe(
-		"SC:TEST;W:12.4;U:kg",
-	);
 });

@@ -1,6 +1,6 @@
 // Work without a connection, and what becomes of it.
-import { openRunningOrder } from "../test/support/acceptance.js";
-import { expect, test } from "./support/fixtures.js";
+import { openRunningOrder } from "../production/steps.js";
+import { expect, test } from "../../drivers/fixtures.js";
 
 /** Opens a running order that needs 4 bolts, of which a bin holds 10. */
 async function openBoltOrder({ worker, plant }) {
@@ -23,44 +23,44 @@ async function openBoltOrder({ worker, plant }) {
 }
 
 async function completeAsPlanned(worker) {
-	for (const button of ["Complete", /^As planned: /, "Complete"]) await worker.tap(button);
+	await worker.tapEach("Complete", /^As planned: /, "Complete");
 	await worker.sees("Completed");
 }
 
-test("an order is finished across a lost reply, a cut and a reload, with each movement once", async ({
-	worker,
-	plant,
-	server,
-}) => {
-	const { deduct, movements } = await openBoltOrder({ worker, plant });
-	server.setNetwork("dropReply");
-	await deduct();
-	await expect.poll(movements).toEqual(["consume 4"]);
-	server.setNetwork("cut");
-	await worker.page.reload();
-	await worker.sees("4 of 4 pcs");
-	await completeAsPlanned(worker);
-	await worker.seesUnsynced(2);
-	await worker.scan("NO-SUCH-CODE");
-	await worker.seesError("Offline, with data from");
+test(
+	"an order is finished across a lost reply, a cut and a restart, with each movement once",
+	{ tag: "@ios" },
+	async ({ worker, plant, server }) => {
+		const { order, deduct, movements } = await openBoltOrder({ worker, plant });
+		server.setNetwork("dropReply");
+		await deduct();
+		await expect.poll(movements).toEqual(["consume 4"]);
+		server.setNetwork("cut");
+		await worker.restart();
+		await worker.scan(order.kanbanCode);
+		await worker.sees("4 of 4 pcs");
+		await completeAsPlanned(worker);
+		await worker.seesUnsynced(2);
+		await worker.scan("NO-SUCH-CODE");
+		await worker.seesError("Offline, with data from");
 
-	server.setNetwork(null);
-	await worker.seesUnsynced(0);
-	await worker.sees("4 of 4 pcs");
-	expect(await movements()).toEqual(["consume 4", "produce 10"]);
-});
+		server.setNetwork(null);
+		await worker.seesUnsynced(0);
+		await worker.sees("4 of 4 pcs");
+		expect(await movements()).toEqual(["consume 4", "produce 10"]);
+	},
+);
 
 test("a deduction made offline is booked after someone else completed the order", async ({
 	worker,
 	plant,
-	server,
 }) => {
 	const { order, deduct, movements } = await openBoltOrder({ worker, plant });
-	server.setNetwork("cut");
+	await worker.goOffline();
 	await deduct();
 	await worker.seesUnsynced(1);
 	await plant.post(`${order.path}/complete`, { producedQty: 10 });
-	server.setNetwork(null);
+	await worker.goOnline();
 	await worker.sees("Completed");
 	await worker.seesUnsynced(0);
 	expect(await movements()).toEqual(["produce 10", "consume 4"]);
@@ -73,7 +73,7 @@ test("a conflict holds back Complete, until Retry goes through", async ({
 }) => {
 	const { bolt, bin, order, deduct, movements } = await openBoltOrder({ worker, plant });
 	const rival = await plant.runningOrder(await plant.operator());
-	server.setNetwork("cut");
+	await worker.goOffline();
 	await deduct();
 	await completeAsPlanned(worker);
 	await plant.post(`${rival.path}/component-uses`, {
@@ -82,17 +82,20 @@ test("a conflict holds back Complete, until Retry goes through", async ({
 		containerId: bin.id,
 		qty: 8,
 	});
-	server.setNetwork(null);
+	await worker.goOnline();
 	await worker.seesError("Stock changed. Bolt: 2 pcs here, 4 pcs needed");
 
 	await worker.tap(/^Unsynced actions: 2/);
 	await worker.sees("Held back");
 	await worker.tap("Discard");
-	await expect(worker.page.getByRole("dialog")).toContainText(`Complete ${order.number}`);
+	await worker.seesIn("Discard this action?", `Complete ${order.number}`);
 	await worker.tap("Keep");
-	await Promise.all([worker.page.waitForResponse(/batch$/), worker.tap("Retry")]);
+	const sent = [];
+	server.setNetwork(({ method }) => void sent.push(method));
+	await worker.tap("Retry");
+	await expect.poll(() => sent).toContain("POST");
 	await worker.sees("Failed");
-	await expect(worker.page.getByRole("alert")).toHaveCount(0);
+	await worker.seesNoError();
 	expect(await movements()).toEqual([]);
 	await plant.post(`${rival.path}/component-uses/rival-use/reverse`);
 	await worker.tap("Retry");
@@ -100,17 +103,13 @@ test("a conflict holds back Complete, until Retry goes through", async ({
 	expect(await movements()).toEqual(["consume 4", "produce 10"]);
 });
 
-test("a supervisor sends what a deactivated user left on the device", async ({
-	worker,
-	plant,
-	server,
-}) => {
+test("a supervisor sends what a deactivated user left on the device", async ({ worker, plant }) => {
 	const { order, deduct } = await openBoltOrder({ worker, plant });
-	server.setNetwork("cut");
+	await worker.goOffline();
 	await deduct();
 	await worker.seesUnsynced(1);
 	await plant.patch(`/memberships/${order.operatorId}`, { active: false });
-	server.setNetwork(null);
+	await worker.goOnline();
 	await worker.seesError("You were signed out");
 
 	await worker.signIn(plant);
@@ -129,7 +128,7 @@ test("after a change of user, the first one's work is still sent in their name",
 	const { order, deduct } = await openBoltOrder({ worker, plant });
 	server.setNetwork(({ url }) => (url.includes("component-uses") ? "cut" : null));
 	await deduct();
-	for (const button of ["Back", "Settings", "Sign out"]) await worker.tap(button);
+	await worker.tapEach("Back", "Settings", "Sign out");
 	await worker.signIn(await plant.operator());
 	await worker.seesUnsynced(0);
 	server.setNetwork(null);
@@ -141,15 +140,14 @@ test("after a change of user, the first one's work is still sent in their name",
 test("refused work that stays behind at a change of user is pointed out to both", async ({
 	worker,
 	plant,
-	server,
 }) => {
 	const { order } = await openBoltOrder({ worker, plant });
-	server.setNetwork("cut");
+	await worker.goOffline();
 	await worker.tap("As planned");
 	await worker.seesUnsynced(1);
 	await plant.post(`${order.path}/cancel`);
-	server.setNetwork(null);
-	for (const button of ["Back", "Settings"]) await worker.tap(button);
+	await worker.goOnline();
+	await worker.tapEach("Back", "Settings");
 	await worker.sees(/^Some will not be sent/);
 	await worker.tap("Sign out");
 	await worker.signIn(await plant.operator());
@@ -159,29 +157,21 @@ test("refused work that stays behind at a change of user is pointed out to both"
 	await worker.seesNo("Discard");
 });
 
-test("a full store rejects the action out loud, and keeps the queue", async ({
-	worker,
-	plant,
-	server,
-}) => {
-	const { order, deduct, movements } = await openBoltOrder({ worker, plant });
-	server.setNetwork("cut");
-	await worker.tap("As planned");
-	await worker.seesUnsynced(1);
-	await worker.page.evaluate(() => {
-		for (let size = 2 ** 22; size >= 1; size /= 2) {
-			try {
-				localStorage.setItem(`filler ${size}`, "x".repeat(size));
-			} catch {
-				continue;
-			}
-		}
-	});
-	await deduct();
-	await worker.seesError("Not saved: this device's storage is full");
-	await worker.tap("Close");
-	await worker.sees("0 of 4 pcs");
-	server.setNetwork(null);
-	await worker.seesUnsynced(0);
-	expect([(await plant.get(order.path)).producedQty, await movements()]).toEqual([10, []]);
-});
+test(
+	"a full store rejects the action out loud, and keeps the queue",
+	{ tag: "@ios" },
+	async ({ worker, plant }) => {
+		const { order, deduct, movements } = await openBoltOrder({ worker, plant });
+		await worker.goOffline();
+		await worker.tap("As planned");
+		await worker.seesUnsynced(1);
+		await worker.fillStorage();
+		await deduct();
+		await worker.seesError("Not saved: this device's storage is full");
+		await worker.tap("Close");
+		await worker.sees("0 of 4 pcs");
+		await worker.goOnline();
+		await worker.seesUnsynced(0);
+		expect([(await plant.get(order.path)).producedQty, await movements()]).toEqual([10, []]);
+	},
+);

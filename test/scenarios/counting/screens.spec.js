@@ -1,0 +1,23 @@
+// Opens the screens and dialogs of counting that no other scenario passes through.
+import { expect, test } from "../../drivers/fixtures.js";
+import { atShelf, stocked } from "./steps.js";
+
+test("a note is dropped only after a question", async ({ worker, plant }) => {
+	const count = await atShelf(worker, plant);
+	await worker.tap("Something I can't identify");
+	await worker.fill("Note", "Blue drum");
+	await worker.tapEach("Close", "Keep it");
+	await worker.seesField("Note", "Blue drum");
+	await worker.tapEach("Close", "Discard");
+	await worker.sees("Finish location");
+	await worker.seesUnsynced(0);
+	expect((await plant.get(count.path)).notes).toEqual([]);
+});
+
+test("a container is chosen from a list", async ({ worker, plant }) => {
+	const bin = await plant.container({ code: "BIN-7" });
+	await stocked(plant, "Bolt", 3, {}, { containerId: bin.id });
+	await atShelf(worker, plant);
+	await worker.tapEach("Count in a container", /^BIN-7/);
+	await worker.sees("In BIN-7");
+});
