@@ -52,7 +52,6 @@ export default [
 		ignores: ["**/*.test.js", "client/test/**", "**/*.web.{js,jsx}"],
 		rules: hermesRules,
 	},
-	{ files: ["client/test/**"], languageOptions: { globals: globals.jest } },
 	{
 		files: ["e2e/**", "bench/**", "test/drivers/**", "test/scenarios/**"],
 		rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },

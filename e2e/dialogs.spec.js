@@ -1,5 +1,5 @@
 // Dialogs and lists under a finger, a keyboard, and a scanner that inserts its code whole.
-import { atShelf, box, stocked } from "../test/scenarios/counting/steps.js";
+import { atShelf, stocked } from "../test/scenarios/counting/steps.js";
 import { expect, test } from "./support/fixtures.js";
 
 test("Escape closes only the dialog in front, and typing goes on where it was", async ({
@@ -9,7 +9,7 @@ test("Escape closes only the dialog in front, and typing goes on where it was", 
 	const { page } = worker;
 	await stocked(plant, "Bolt", 10);
 	await atShelf(worker, plant);
-	for (const control of [/^Bolt/, "5", box(worker, "Note")]) await worker.tap(control);
+	for (const control of [/^Bolt/, "5", "Note"]) await worker.tap(control);
 	await page.keyboard.type("torn");
 	for (const dialogs of [2, 1]) {
 		await page.keyboard.press("Escape");
@@ -35,7 +35,7 @@ test("a code inserted whole arrives after a finger has touched plain text", asyn
 	await worker.page.getByRole("dialog").getByRole("heading", { name: "Bolt" }).tap();
 	await expect(worker.page.locator("[data-wedge]")).toBeFocused();
 	await worker.page.keyboard.insertText("SC:S1;W:2;U:kg\n");
-	await expect(box(worker, "Weigh")).toBeChecked();
+	await worker.seesControl("Weigh", { checked: true });
 });
 
 test("search results scroll to their last, and a new query starts at its best", async ({
