@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Wedge } from "../components/scanning";
 import CrashScreen from "../components/screens/CrashScreen";
 import { lookFor } from "../constants/theme";
 import { LookContext } from "../hooks/ui/useLook";
@@ -49,6 +50,7 @@ export default function App() {
 	}, []);
 	return (
 		<GestureHandlerRootView style={{ flex: 1, backgroundColor: look.colors.page }}>
+			<Wedge />
 			<SafeAreaProvider>
 				<QueryClientProvider client={queryClient}>
 					<StatusBar style={look.dark ? "light" : "dark"} />

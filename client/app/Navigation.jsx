@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Platform } from "react-native";
 import { hasRole } from "../../rules/roles";
+import { DialogHost } from "../components/layout";
 import { useLook } from "../hooks/ui/useLook";
 import { meIn } from "../../rules/facts/view";
 import { useAccountStore } from "../src/stores/accountStore";
@@ -40,14 +41,16 @@ export default function Navigation({ restarted }) {
 			documentTitle={TITLE}
 			theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
 		>
-			<Stack.Navigator
-				screenOptions={{ headerShown: false }}
-				screenListeners={signedIn ? { blur: clearError } : undefined}
-			>
-				{[...routes, SET_UP_ROUTE].map(({ name, component }) => (
-					<Stack.Screen key={name} name={name} component={component} />
-				))}
-			</Stack.Navigator>
+			<DialogHost>
+				<Stack.Navigator
+					screenOptions={{ headerShown: false }}
+					screenListeners={signedIn ? { blur: clearError } : undefined}
+				>
+					{[...routes, SET_UP_ROUTE].map(({ name, component }) => (
+						<Stack.Screen key={name} name={name} component={component} />
+					))}
+				</Stack.Navigator>
+			</DialogHost>
 		</NavigationContainer>
 	);
 }

@@ -25,7 +25,7 @@ export default function ListFrame({ pages, row, tabs, search, tools, empty, chil
 			{Boolean(tabs || search || tools || error) && (
 				<Stack style={styles.tools}>
 					{tabs && <Chips tabs {...tabs} />}
-					{search && <SearchBox scans={Boolean(frame.scan)} {...search} />}
+					{search && <SearchBox {...search} />}
 					{tools}
 					{error && <LoadFailure error={error} onRetry={retry} />}
 				</Stack>

@@ -6,7 +6,7 @@ import { themedStyles } from "../../hooks/ui/useLook";
 import { useView } from "../../hooks/queue/useWork";
 import { nameIn } from "../../services/admin/names";
 import { Chooser, LocationChooser, ProductChooser } from "../layout";
-import { Button, errorOf, Icon, IconButton, Labelled, Stack, Touch, Txt } from "../ui";
+import { Button, errorOf, Icon, IconButton, Labelled, Stack, Touchable, Txt } from "../ui";
 
 const MOST_SHOWN = 30;
 
@@ -51,7 +51,7 @@ function OneRef({ id, table, label, optional, invalid, onOpen, onChange }) {
 	const text = useView((view) => nameIn(view, table, id));
 	return (
 		<Stack row gap="xs">
-			<Touch
+			<Touchable
 				label={`${label}: ${text ?? "none"}`}
 				onPress={onOpen}
 				style={[styles.box, invalid && styles.invalid]}
@@ -60,7 +60,7 @@ function OneRef({ id, table, label, optional, invalid, onOpen, onChange }) {
 					{text ?? (optional ? "Optional" : "Choose")}
 				</Txt>
 				<Icon name="search-outline" size={18} />
-			</Touch>
+			</Touchable>
 			{Boolean(optional && id) && (
 				<IconButton icon="close-circle" label={`Clear ${label}`} onPress={() => onChange("")} />
 			)}

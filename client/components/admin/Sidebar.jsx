@@ -1,12 +1,11 @@
 // Admin's sections beside the screen, the open one behind an amber marker.
 import { useNavigation } from "@react-navigation/native";
 import { memo, useRef } from "react";
-import { ScrollView } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { OVERVIEW, SECTION_GROUPS } from "../../constants/adminSections";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
-import { Icon, Stack, Touch, Txt } from "../ui";
+import { Icon, Scroll, Stack, Touchable, Txt } from "../ui";
 
 const EDGES = ["top", "left", "bottom"];
 
@@ -27,7 +26,7 @@ function SectionLink({ section, active }) {
 	const styles = useStyles();
 	const navigation = useNavigation();
 	return (
-		<Touch
+		<Touchable
 			label={section.title}
 			aria-current={active ? "page" : undefined}
 			onPress={() => openSection(navigation, section)}
@@ -37,7 +36,7 @@ function SectionLink({ section, active }) {
 			<Txt bold={active} tone={active ? "accent" : "text"} lines={1}>
 				{section.title}
 			</Txt>
-		</Touch>
+		</Touchable>
 	);
 }
 
@@ -49,7 +48,7 @@ function Sidebar({ activeId }) {
 	);
 	return (
 		<SafeAreaView role="navigation" aria-label="Admin" edges={EDGES} style={styles.sidebar}>
-			<ScrollView
+			<Scroll
 				ref={scroller}
 				onScroll={noteScroll}
 				scrollEventThrottle={50}
@@ -65,7 +64,7 @@ function Sidebar({ activeId }) {
 						{sections.map(link)}
 					</Stack>
 				))}
-			</ScrollView>
+			</Scroll>
 		</SafeAreaView>
 	);
 }

@@ -2,13 +2,12 @@
 import { useState } from "react";
 import { isCounted } from "../../../rules/counts/tally";
 import { deviceRefusals } from "../../../rules/refusals/device";
-import { LIMITS } from "../../../rules/limits";
 import { amountText, dotted, itemText } from "../../../rules/wording";
 import { useLineEntry } from "../../hooks/counting/useLineEntry";
 import { useView } from "../../hooks/queue/useWork";
 import { countersText, strayText, tallyText, whereText } from "../../services/counting/words";
 import { Dialog } from "../layout";
-import { Banner, Card, Chips, Field, QuantityPad, Row } from "../ui";
+import { Banner, Card, Chips, NoteField, QuantityPad, Row } from "../ui";
 import DiscardQuestion from "./DiscardQuestion";
 import LineButtons from "./LineButtons";
 import PlaceFields from "./PlaceFields";
@@ -90,16 +89,7 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 				value={options}
 				onChange={entry.setOptions}
 			/>
-			{options.includes("note") && (
-				<Field
-					autoFocus
-					form={entry.form}
-					name="note"
-					label="Note"
-					autoCapitalize="sentences"
-					maxLength={LIMITS.note}
-				/>
-			)}
+			{options.includes("note") && <NoteField autoFocus form={entry.form} />}
 			{asking === "tally" && (
 				<TallyDialog count={count} line={line} onClose={() => setAsking(null)} />
 			)}

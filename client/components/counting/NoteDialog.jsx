@@ -1,15 +1,12 @@
 // Tells the supervisor of something that nobody can identify.
 import { useState } from "react";
 import { countNoteSchema } from "../../../rules/schemas/counts";
-import { SPACE, TOUCH } from "../../constants/theme";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useSchemaForm } from "../../hooks/ui/useSchemaForm";
 import { perform } from "../../src/stores/workStore";
 import { Dialog } from "../layout";
-import { Button, Field } from "../ui";
+import { Button, NoteField } from "../ui";
 import DiscardQuestion from "./DiscardQuestion";
-
-const TALL = { minHeight: 2 * TOUCH.least, paddingVertical: SPACE.sm, textAlignVertical: "top" };
 
 export default function NoteDialog({ shelf: { count, locationId }, actions: { close } }) {
 	const once = useOnce();
@@ -30,16 +27,11 @@ export default function NoteDialog({ shelf: { count, locationId }, actions: { cl
 			footer={<Button main title="Save note" onPress={form.submitForm} />}
 			onClose={() => (form.dirty ? setDiscarding(true) : close())}
 		>
-			<Field
+			<NoteField
+				tall
 				autoFocus
-				multiline
 				form={form}
-				name="note"
-				label="Note"
 				hint="What does it look like, how many, and where exactly?"
-				autoCapitalize="sentences"
-				onSubmitEditing={undefined}
-				style={TALL}
 			/>
 			{discarding && <DiscardQuestion onDiscard={close} onKeep={() => setDiscarding(false)} />}
 		</Dialog>

@@ -64,7 +64,7 @@ export default function ShelfLines({ shelf, actions, ticks }) {
 					)}
 					{searches && (
 						<SearchBox
-							scans={false}
+							onlySearches
 							label="Find on this shelf"
 							value={query}
 							onChange={shelf.setQuery}

@@ -1,9 +1,8 @@
 // Picks one of many records by searching or, with `scan`, by scanning.
 import { useMemo, useState } from "react";
-import { FlatList } from "react-native";
 import { searchable, searchWords } from "../../../rules/text";
 import { SPACE } from "../../constants/theme";
-import { Card, Empty, Row, SearchBox } from "../ui";
+import { Card, Empty, List, Row, SearchBox } from "../ui";
 import Dialog from "./Dialog";
 
 const SEARCH_FROM = 8;
@@ -42,17 +41,12 @@ export default function Chooser({
 		);
 	return (
 		<Dialog list {...dialog}>
-			<SearchBox
-				value={query}
-				onChange={setQuery}
-				scans={Boolean(dialog.scan)}
-				style={SEARCH_BOX}
-			/>
-			<FlatList
+			<SearchBox value={query} onChange={setQuery} style={SEARCH_BOX} />
+			<List
+				rows
 				data={shown}
 				keyExtractor={(_, index) => String(index)}
 				renderItem={({ item }) => row(item)}
-				keyboardShouldPersistTaps="handled"
 				ListEmptyComponent={nothing}
 			/>
 		</Dialog>

@@ -1,30 +1,31 @@
 // A centred card on a dark scrim. Render it only while it is open.
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsFocused } from "@react-navigation/native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
-import { LayerDepth, useScanLayer } from "../../hooks/scanning/useScanLayer";
+import { useScanLayer } from "../../hooks/scanning/useScanLayer";
 import { clearError } from "../../src/stores/noticeStore";
 import { ScanDock } from "../scanning";
-import { Box, IconButton, Scroll, Stack, Txt } from "../ui";
-import Overlay from "./Overlay";
+import { IconButton, Scroll, Stack, Txt } from "../ui";
+import { InDialogHost } from "./DialogHost";
 
-/**
- * `scan`, `footer` and `list` are as on a Screen. A dialog on top of this one goes among its
- * children, since iOS shows only one of two siblings.
- */
+/** `scan`, `footer` and `list` are as on a Screen. A dialog among its children stands on top of it. */
 export default function Dialog({ title, subtitle, onClose, scan, footer, list, wide, children }) {
 	const styles = useStyles();
 	const insets = useSafeAreaInsets();
-	const layer = useScanLayer(scan);
+	const isOnScreen = useIsFocused();
+	const layer = useScanLayer(scan, isOnScreen);
 	const margins = { marginTop: insets.top + SPACE.sm, marginBottom: insets.bottom + SPACE.sm };
 	function close() {
 		clearError();
 		onClose();
 	}
+	if (!isOnScreen) return null;
 	return (
-		<Overlay layer={layer} label={title} onRequestClose={close} style={styles.scrim}>
-			<LayerDepth value={layer.depth}>
-				<Box style={[styles.card, margins, wide && styles.wide, list && styles.tall]}>
+		<InDialogHost layer={layer} label={title} close={close}>
+			<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+				<View style={[styles.card, margins, wide && styles.wide, list && styles.tall]}>
 					<Stack row style={styles.head}>
 						<Stack grow gap="none">
 							<Txt role="heading" bold size="title" lines={2}>
@@ -39,7 +40,7 @@ export default function Dialog({ title, subtitle, onClose, scan, footer, list, w
 						<IconButton icon="close" label="Close" onPress={close} />
 					</Stack>
 					{list ? (
-						<Box style={styles.list}>{children}</Box>
+						<View style={styles.list}>{children}</View>
 					) : (
 						<Scroll style={styles.scroll} contentContainerStyle={styles.body}>
 							{children}
@@ -48,9 +49,9 @@ export default function Dialog({ title, subtitle, onClose, scan, footer, list, w
 					<ScanDock prompt={scan?.prompt} layerId={layer.id} style={styles.foot}>
 						{footer}
 					</ScanDock>
-				</Box>
-			</LayerDepth>
-		</Overlay>
+				</View>
+			</KeyboardAvoidingView>
+		</InDialogHost>
 	);
 }
 

@@ -65,6 +65,7 @@ export default function LotField({ product, lines, value, onChange, error }) {
 				<Input
 					label={label}
 					placeholder={`Type the ${name}`}
+					scans="own"
 					autoFocus={typing}
 					maxLength={LIMITS.name}
 					invalid={Boolean(error)}

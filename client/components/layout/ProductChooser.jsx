@@ -47,7 +47,8 @@ const Results = memo(function Results({ products, scrolled, onScrolled, onChoose
 	const shown = scrolled ? products : products.slice(0, FIRST_ROWS);
 	return (
 		<Scroll
-			onScrolled={onScrolled}
+			onScroll={({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.y > 0)}
+			scrollEventThrottle={16}
 			contentContainerStyle={shown.length < products.length && ROOM_FOR_MORE}
 		>
 			{shown.map((product, position) => (
@@ -59,7 +60,7 @@ const Results = memo(function Results({ products, scrolled, onScrolled, onChoose
 	);
 }, showsTheSame);
 
-function Matches({ firstIds, onlyIds, scans, onChoose }) {
+function Matches({ firstIds, onlyIds, onChoose }) {
 	const [query, setQuery] = useState("");
 	const [scrolled, setScrolled] = useState(false);
 	const [listKey, setListKey] = useState(0);
@@ -76,7 +77,7 @@ function Matches({ firstIds, onlyIds, scans, onChoose }) {
 	}
 	return (
 		<>
-			<SearchBox autoFocus value={query} onChange={search} scans={scans} style={SEARCH_BOX} />
+			<SearchBox autoFocus value={query} onChange={search} style={SEARCH_BOX} />
 			<Results
 				key={listKey}
 				products={products}
@@ -104,12 +105,7 @@ export default function ProductChooser({
 }) {
 	return (
 		<Dialog list title={title} {...dialog}>
-			<Matches
-				firstIds={firstIds}
-				onlyIds={onlyIds}
-				scans={Boolean(dialog.scan)}
-				onChoose={onChoose}
-			/>
+			<Matches firstIds={firstIds} onlyIds={onlyIds} onChoose={onChoose} />
 			{children}
 		</Dialog>
 	);

@@ -1,12 +1,12 @@
 // The frame of every screen: header, content, and a foot with the scan bar and the main action.
 import { useIsFocused } from "@react-navigation/native";
-import { KeyboardAvoidingView } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
-import { LayerDepth, useScanLayer } from "../../hooks/scanning/useScanLayer";
+import { LayerContext, useScanLayer } from "../../hooks/scanning/useScanLayer";
 import { ScanDock } from "../scanning";
-import { Box, Scroll } from "../ui";
+import { Scroll } from "../ui";
 import Header from "./Header";
 
 /**
@@ -16,25 +16,25 @@ import Header from "./Header";
  */
 export default function Screen({ scan, footer, list, centered, children, ...header }) {
 	const styles = useStyles();
-	const { depth, id } = useScanLayer(scan, useIsFocused());
+	const layer = useScanLayer(scan, useIsFocused());
 	return (
-		<LayerDepth value={depth}>
+		<LayerContext value={layer}>
 			<SafeAreaView style={styles.page}>
 				<KeyboardAvoidingView behavior="padding" style={styles.fill}>
 					{Boolean(header.title) && <Header {...header} />}
 					{list ? (
-						<Box style={styles.fill}>{children}</Box>
+						<View style={styles.fill}>{children}</View>
 					) : (
 						<Scroll contentContainerStyle={[styles.column, centered && styles.centered]}>
 							{children}
 						</Scroll>
 					)}
-					<ScanDock prompt={scan?.prompt} layerId={id} style={styles.foot}>
+					<ScanDock prompt={scan?.prompt} layerId={layer.id} style={styles.foot}>
 						{footer}
 					</ScanDock>
 				</KeyboardAvoidingView>
 			</SafeAreaView>
-		</LayerDepth>
+		</LayerContext>
 	);
 }
 

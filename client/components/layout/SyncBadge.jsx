@@ -4,7 +4,7 @@ import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import { isOpen, isStuck } from "../../services/queue/decisions";
 import { useWorkStore } from "../../src/stores/workStore";
-import { Icon, Touch, Txt } from "../ui";
+import { Icon, Touchable, Txt } from "../ui";
 
 function appearance(count, needsAttention, online) {
 	if (needsAttention) return { tone: "rose", icon: "alert-circle" };
@@ -26,7 +26,7 @@ export default function SyncBadge() {
 	const { tone, icon } = appearance(count, needsAttention, online);
 	const tinted = tone !== "slate" && { backgroundColor: colors.tones[tone].tint };
 	return (
-		<Touch
+		<Touchable
 			label={`Unsynced actions: ${count}${online ? "" : ", offline"}`}
 			onPress={() => navigation.navigate("Unsynced")}
 			style={[styles.badge, tinted]}
@@ -35,7 +35,7 @@ export default function SyncBadge() {
 			<Txt bold tone={tone}>
 				{count}
 			</Txt>
-		</Touch>
+		</Touchable>
 	);
 }
 

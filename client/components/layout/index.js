@@ -2,6 +2,7 @@
 export { default as Chooser } from "./Chooser";
 export { default as Confirm } from "./Confirm";
 export { default as Dialog } from "./Dialog";
+export { default as DialogHost } from "./DialogHost";
 export { default as EntryCard } from "./EntryCard";
 export { default as LabelDialog } from "./LabelDialog";
 export { default as LocationChooser } from "./LocationChooser";

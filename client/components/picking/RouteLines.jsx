@@ -1,12 +1,11 @@
 // The line in hand above every line of its route, or on a tablet beside them.
 import { memo, useCallback, useEffect, useRef } from "react";
-import { ScrollView } from "react-native";
 import { isOpenLine } from "../../../rules/picking/order";
 import { plural } from "../../../rules/text";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
 import { themedStyles, useIsTablet } from "../../hooks/ui/useLook";
-import { Empty, List, Stack } from "../ui";
+import { Empty, List, Scroll, Stack } from "../ui";
 import { LineRow } from "../warehouse";
 import NextLine from "./NextLine";
 
@@ -81,7 +80,7 @@ function RouteLines({ view, order, walk, onCloseShort }) {
 	);
 	return (
 		<Stack row grow gap="none" align="stretch">
-			{tablet && <ScrollView style={styles.beside}>{lead}</ScrollView>}
+			{tablet && <Scroll style={styles.beside}>{lead}</Scroll>}
 			<Stack grow>
 				<List
 					rows

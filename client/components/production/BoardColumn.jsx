@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { ORDER_STATES } from "../../constants/orderStates";
 import { SPACE } from "../../constants/theme";
 import { useView } from "../../hooks/queue/useWork";
-import { Card, Icon, IconButton, List, Pill, QrCode, Stack, Touch, Txt } from "../ui";
+import { Card, Icon, IconButton, List, Pill, QrCode, Stack, Touchable, Txt } from "../ui";
 import { DueFact, Fact, ProducedMeter, progressText } from "./OrderFacts";
 
 /** Four pixels a module, which a handheld reads from a monitor. */
@@ -17,12 +17,16 @@ const KanbanCard = memo(function KanbanCard({ order, onOpen, onPrint }) {
 	return (
 		<Card tone={ORDER_STATES[order.status].tone} style={styles.card}>
 			<Stack row gap="none">
-				<Touch label={`Open ${order.number}`} onPress={() => onOpen(order.id)} style={styles.title}>
+				<Touchable
+					label={`Open ${order.number}`}
+					onPress={() => onOpen(order.id)}
+					style={styles.title}
+				>
 					<Txt bold>{order.number}</Txt>
 					<Txt size="small" lines={2}>
 						{product.name}
 					</Txt>
-				</Touch>
+				</Touchable>
 				<IconButton
 					icon="print-outline"
 					tone="soft"

@@ -100,7 +100,7 @@ export default function CompleteDialog({ order, onClose }) {
 			{product.tracking === "batch" && (
 				<Labelled icon="pricetags-outline" label="Output lot">
 					<Input
-						scans
+						scans="own"
 						label="Output lot"
 						value={draft.lot ?? order.number}
 						placeholder={order.number}

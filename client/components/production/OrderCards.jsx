@@ -1,11 +1,11 @@
 // The virtualized cards of the order list.
 import { useRef } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
 import { useLineHeights } from "../../hooks/ui/useLook";
 import { useOpenOrder } from "../../hooks/production/useProductionScans";
 import { useView } from "../../hooks/queue/useWork";
-import { Box, Button, Empty, List } from "../ui";
+import { Button, Empty, List } from "../ui";
 import DragStrip from "./DragStrip";
 import OrderCard, { orderCardHeight } from "./OrderCard";
 
@@ -34,7 +34,7 @@ export default function OrderCards({ list, selection, openId }) {
 	const pitch = height + SPACE.sm;
 
 	const card = ({ item: order }) => (
-		<Box style={styles.slot}>
+		<View style={styles.slot}>
 			<OrderCard
 				order={order}
 				product={products.get(order.productId)}
@@ -46,11 +46,11 @@ export default function OrderCards({ list, selection, openId }) {
 				onOpen={open}
 				onMark={selection.mark}
 			/>
-		</Box>
+		</View>
 	);
 
 	return (
-		<Box style={styles.frame}>
+		<View style={styles.frame}>
 			<List
 				rows
 				data={rows}
@@ -83,7 +83,7 @@ export default function OrderCards({ list, selection, openId }) {
 					style={styles.floating}
 				/>
 			)}
-		</Box>
+		</View>
 	);
 }
 

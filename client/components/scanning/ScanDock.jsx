@@ -4,14 +4,12 @@ import { useIsInFront } from "../../hooks/scanning/useScanLayer";
 import { outdatedNotice, useNoticeStore } from "../../src/stores/noticeStore";
 import { Banner, Button, Stack } from "../ui";
 import ScanBar from "./ScanBar";
-import Wedge from "./Wedge";
 
 export default function ScanDock({ prompt, layerId, style, children }) {
 	const inFront = useIsInFront(layerId);
 	const [outdated] = useState(outdatedNotice);
 	const notice = useNoticeStore(({ notice }) => (inFront && notice !== outdated ? notice : null));
-	const wedge = inFront && <Wedge />;
-	if (!notice && !prompt && !children) return wedge;
+	if (!notice && !prompt && !children) return null;
 	return (
 		<Stack style={style}>
 			{notice && (
@@ -21,7 +19,6 @@ export default function ScanDock({ prompt, layerId, style, children }) {
 			)}
 			{Boolean(prompt) && <ScanBar prompt={prompt} inFront={inFront} />}
 			{children}
-			{wedge}
 		</Stack>
 	);
 }

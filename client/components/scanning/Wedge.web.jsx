@@ -1,50 +1,64 @@
 // Catches a wedge scanner's keys in a browser, before any focused button can see them.
-import { useEffect } from "react";
-import { isTyping, takeFreeFocus, wedgeField } from "../../services/scanning/pageFocus";
-import { wedgeReader } from "../../services/scanning/wedgeStream";
-import { deliverScan } from "../../src/stores/scanStore";
+import { useEffect, useRef } from "react";
+import { hardwareKeys } from "../../hooks/scanning/hardwareKeys";
+import { BACKSPACE } from "../../services/scanning/keyReader";
+import { isTyping, keepPageFocus } from "../../services/scanning/pageFocus";
+import { frontTakesScans, useScanStore } from "../../src/stores/scanStore";
 
-const ENDS = { Enter: "\n", Tab: "\t" };
-const STRAY_KEY_MS = 1500;
+const NAMED_KEYS = { Enter: "\n", Tab: "\t", Backspace: BACKSPACE };
+/** The LF of a CR LF follows within this. */
 const SECOND_END_MS = 100;
+const HIDDEN = { position: "fixed", width: 1, height: 1, opacity: 0, pointerEvents: "none" };
 
-// One reader for the page, so that a scan survives a change of screen halfway through.
-const reader = wedgeReader((code) => mounted > 0 && deliverScan(code));
 let lastKeyAt = -Infinity;
-let mounted = 0;
 
 function textOf({ key, ctrlKey, altKey, metaKey }) {
 	// Scanners type the GS1 separator as Ctrl+]. Ctrl with Alt is AltGr, which types characters.
 	if (ctrlKey && !altKey) return key === "]" ? "\x1d" : null;
-	return metaKey ? null : (ENDS[key] ?? ([...key].length === 1 ? key : null));
+	return metaKey ? null : (NAMED_KEYS[key] ?? ([...key].length === 1 ? key : null));
 }
 
 function onKeyDown(event) {
 	const text = event.key && !isTyping(event.target) ? textOf(event) : null;
 	if (text === null) return;
-	const pause = event.timeStamp - lastKeyAt;
-	if (pause > STRAY_KEY_MS) reader.forget();
 	// On their own, Enter, Tab and Space still work the page from a keyboard.
-	if (!reader.hasPartial() && !text.replace(/[\n\t ]/, "") && pause > SECOND_END_MS) return;
+	const isAlone = !hardwareKeys.isReading() && event.timeStamp - lastKeyAt > SECOND_END_MS;
+	if (isAlone && !text.trim()) return;
 	event.preventDefault();
 	event.stopImmediatePropagation();
 	lastKeyAt = event.timeStamp;
-	reader.add(text);
+	hardwareKeys.add(text);
 }
 
-/** Some scanners insert a code whole instead of typing it, which only a focused field receives. */
-wedgeField.addEventListener("input", ({ timeStamp }) => {
+/** Some scanners insert a code whole instead of typing it. */
+function onInput({ target, timeStamp }) {
 	lastKeyAt = timeStamp;
-	reader.add(wedgeField.value);
-	wedgeField.value = "";
-});
-window.addEventListener("keydown", onKeyDown, true);
+	hardwareKeys.add(target.value);
+	target.value = "";
+}
 
 export default function Wedge() {
+	const field = useRef(null);
 	useEffect(() => {
-		mounted++;
-		takeFreeFocus();
-		return () => void mounted--;
+		const focus = keepPageFocus(field.current, frontTakesScans);
+		const stopFollowing = useScanStore.subscribe(focus.takeIfFree);
+		focus.takeIfFree();
+		window.addEventListener("keydown", onKeyDown, true);
+		return () => {
+			window.removeEventListener("keydown", onKeyDown, true);
+			stopFollowing();
+			focus.stop();
+		};
 	}, []);
-	return null;
+	return (
+		<textarea
+			ref={field}
+			data-wedge
+			aria-hidden
+			inputMode="none"
+			tabIndex={-1}
+			onInput={onInput}
+			style={HIDDEN}
+		/>
+	);
 }

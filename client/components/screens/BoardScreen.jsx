@@ -1,6 +1,6 @@
 // The Kanban board: the desktop page that operators scan their orders from.
 import { useMemo, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { isFinished, OPEN_STATUSES } from "../../../rules/production/order";
 import { amountText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
@@ -11,7 +11,7 @@ import { momentText } from "../../services/ui/times";
 import { useWorkStore } from "../../src/stores/workStore";
 import { LabelDialog, Screen } from "../layout";
 import { BoardColumn } from "../production";
-import { Banner, Chips, IconButton, Pill, Stack } from "../ui";
+import { Banner, Chips, IconButton, Pill, Scroll, Stack } from "../ui";
 
 const STATUSES = [...OPEN_STATUSES, "completed"];
 
@@ -83,7 +83,7 @@ export default function BoardScreen({ navigation, route }) {
 					onChange={(id) => navigation.setParams({ workCenterId: id })}
 				/>
 			</Stack>
-			<ScrollView horizontal contentContainerStyle={styles.columns}>
+			<Scroll horizontal contentContainerStyle={styles.columns}>
 				{STATUSES.map((status) => (
 					<BoardColumn
 						key={status}
@@ -93,7 +93,7 @@ export default function BoardScreen({ navigation, route }) {
 						onPrint={setPrinting}
 					/>
 				))}
-			</ScrollView>
+			</Scroll>
 			{printing && <LabelDialog labels={printing.map(cardOf)} onClose={() => setPrinting(null)} />}
 		</Screen>
 	);

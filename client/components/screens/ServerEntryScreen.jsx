@@ -81,7 +81,7 @@ export default function ServerEntryScreen({ navigation, route }) {
 			)}
 			<Field
 				form={form}
-				scans
+				scans="own"
 				name="serverName"
 				label="Server name"
 				icon="business-outline"

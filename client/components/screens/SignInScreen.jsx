@@ -41,7 +41,7 @@ export default function SignInScreen({ navigation, route }) {
 		>
 			<Field
 				form={form}
-				scans
+				scans="own"
 				blurOnSubmit={false}
 				name="email"
 				label="E-mail"
@@ -54,7 +54,7 @@ export default function SignInScreen({ navigation, route }) {
 			<Field
 				form={form}
 				ref={password}
-				scans
+				scans="own"
 				blurOnSubmit={false}
 				name="password"
 				label="Password"

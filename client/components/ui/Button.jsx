@@ -1,10 +1,10 @@
 // A button: filled with a gradient when it has a `fill`, and quiet otherwise.
-import { ActivityIndicator } from "react-native";
+import { LinearGradient } from "expo-linear-gradient";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
-import { Box } from "./bare";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 import Txt from "./Txt";
 
 /** "skip 2" never breaks before its number. */
@@ -32,15 +32,15 @@ export default function Button({
 	const filled = Boolean(fill) && !why;
 	const ink = why ? "soft" : filled ? "onFill" : tone;
 	return (
-		<Touch
+		<Touchable
 			label={label ?? title}
 			accessibilityHint={why || undefined}
 			disabled={Boolean(why || busy)}
 			onPress={onPress}
-			gradient={filled && colors.fills[fill]}
 			style={[styles.button, main && styles.main, grow && styles.grow, why && styles.off, style]}
 		>
-			<Box style={styles.face}>
+			{filled && <LinearGradient colors={colors.fills[fill]} style={StyleSheet.absoluteFill} />}
+			<View style={styles.face}>
 				{busy ? (
 					<ActivityIndicator color={filled ? colors.onFill : colors.text} />
 				) : (
@@ -49,13 +49,13 @@ export default function Button({
 				<Txt bold center size={main ? "strong" : "body"} tone={ink} style={styles.title}>
 					{keptTogether(title)}
 				</Txt>
-			</Box>
+			</View>
 			{Boolean(why) && (
 				<Txt center size="small" tone="soft">
 					{why}
 				</Txt>
 			)}
-		</Touch>
+		</Touchable>
 	);
 }
 

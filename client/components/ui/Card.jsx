@@ -1,8 +1,8 @@
 // A rounded card, with a strip in a state's `tone` on top. With `onPress` it is a button.
+import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
-import { Box } from "./bare";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
 /**
  * `flush` leaves out the padding, for a card of rows. `selected` gives the green border, and
@@ -11,7 +11,7 @@ import Touch from "./Touch";
 export default function Card({ tone, selected, current, flush, style, children, ...press }) {
 	const styles = useStyles();
 	const { colors } = useLook();
-	const Frame = press.onPress ? Touch : Box;
+	const Frame = press.onPress ? Touchable : View;
 	return (
 		<Frame
 			style={[
@@ -23,7 +23,7 @@ export default function Card({ tone, selected, current, flush, style, children, 
 			]}
 			{...press}
 		>
-			{tone && <Box style={[styles.strip, { backgroundColor: colors.tones[tone].ink }]} />}
+			{tone && <View style={[styles.strip, { backgroundColor: colors.tones[tone].ink }]} />}
 			{children}
 		</Frame>
 	);
@@ -31,7 +31,6 @@ export default function Card({ tone, selected, current, flush, style, children, 
 
 const useStyles = themedStyles(({ colors }) => ({
 	card: {
-		position: "relative",
 		backgroundColor: colors.card,
 		borderRadius: RADIUS.xl,
 		borderWidth: 1,

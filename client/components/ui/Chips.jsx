@@ -1,8 +1,9 @@
 // Short choices as pills, the active one amber.
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
-import Touch from "./Touch";
+import Scroll from "./Scroll";
+import Touchable from "./Touchable";
 import Txt from "./Txt";
 
 /**
@@ -20,7 +21,7 @@ export default function Chips({ label, options, value, onChange, tabs }) {
 			? { role: "tab", "aria-selected": on }
 			: { role: many ? "checkbox" : "radio", "aria-checked": on };
 		return (
-			<Touch
+			<Touchable
 				key={String(option.value)}
 				{...state}
 				onPress={() => onChange(many ? toggled(option.value) : option.value)}
@@ -32,7 +33,7 @@ export default function Chips({ label, options, value, onChange, tabs }) {
 						<Txt bold tone={on ? "onFill" : "soft"}>{` ${option.count}`}</Txt>
 					)}
 				</Txt>
-			</Touch>
+			</Touchable>
 		);
 	});
 	if (!tabs)
@@ -42,17 +43,16 @@ export default function Chips({ label, options, value, onChange, tabs }) {
 			</View>
 		);
 	return (
-		<ScrollView
+		<Scroll
 			horizontal
 			role="tablist"
 			aria-label={label}
 			showsHorizontalScrollIndicator={false}
-			keyboardShouldPersistTaps="handled"
 			style={styles.tabs}
 			contentContainerStyle={styles.row}
 		>
 			{chips}
-		</ScrollView>
+		</Scroll>
 	);
 }
 

@@ -2,18 +2,18 @@
 import { RADIUS, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 
 export default function IconButton({ icon, label, onPress, active, raised, tone = "text" }) {
 	const styles = useStyles();
 	return (
-		<Touch
+		<Touchable
 			label={label}
 			onPress={onPress}
 			style={[styles.button, raised && styles.raised, active && styles.active]}
 		>
 			<Icon name={icon} size={24} tone={active ? "onFill" : tone} />
-		</Touch>
+		</Touchable>
 	);
 }
 

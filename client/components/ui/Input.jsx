@@ -1,29 +1,56 @@
 // A filled text box.
-import { TextInput } from "react-native";
-import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { useImperativeHandle, useRef } from "react";
+import { Platform, TextInput } from "react-native";
+import { LARGEST_FONT_SCALE, RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { useFieldScans } from "../../hooks/scanning/useFieldScans";
+import { useTyping } from "../../hooks/scanning/useTyping";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
-import { scanInField } from "../../hooks/scanning/fieldScan";
-import { deliverScan } from "../../src/stores/scanStore";
 
-/** With `scans`, true or "bare" (see `scanInField`), a code that lands in it is taken as a scan. */
-export default function Input({ label, invalid, scans, onSubmitEditing, style, ...rest }) {
+/** With `scans` (see `useFieldScans`), a code that lands in it is a scan, and not text. */
+export default function Input({
+	ref,
+	label,
+	invalid,
+	scans,
+	onChangeText,
+	onSubmitEditing,
+	style,
+	...rest
+}) {
 	const styles = useStyles();
 	const { colors, dark } = useLook();
-	function submit(event) {
-		const scan = scans && scanInField(event.nativeEvent.text, { bare: scans === "bare" });
-		if (!scan) return onSubmitEditing?.(event);
-		rest.onChangeText(scan.typed);
-		deliverScan(scan.code);
+	const field = useRef(null);
+	useImperativeHandle(ref, () => field.current);
+	const typing = useTyping(field, rest.autoFocus);
+	const scanner = useFieldScans(scans, rest.value, onChangeText);
+
+	function onBlur() {
+		typing.stop();
+		// On a phone, a Tab after a scan shows only by moving the focus.
+		if (Platform.OS !== "web") scanner.end();
 	}
+
+	function onKeyPress(event) {
+		if (event.nativeEvent.key === "Tab" && scanner.end()) event.preventDefault();
+	}
+
 	return (
 		<TextInput
+			ref={field}
 			aria-label={label}
 			aria-invalid={invalid}
 			autoCapitalize="none"
 			autoCorrect={false}
 			keyboardAppearance={dark ? "dark" : "light"}
+			maxFontSizeMultiplier={LARGEST_FONT_SCALE}
 			placeholderTextColor={colors.soft}
-			onSubmitEditing={submit}
+			onFocus={typing.start}
+			onBlur={onBlur}
+			onKeyPress={onKeyPress}
+			onChange={({ nativeEvent }) => scanner.change(nativeEvent)}
+			onSubmitEditing={(event) =>
+				scanner.submit(event.nativeEvent.text) || onSubmitEditing?.(event)
+			}
 			style={[styles.input, invalid && styles.invalid, style]}
 			{...rest}
 		/>

@@ -3,7 +3,7 @@ import { RADIUS, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 import Txt from "./Txt";
 
 const ROWS = ["123", "456", "789", ".0<"];
@@ -27,7 +27,7 @@ export default function Keypad({ onKey }) {
 			{ROWS.map((row) => (
 				<Stack row key={row}>
 					{[...row].map((key) => (
-						<Touch
+						<Touchable
 							key={key}
 							label={NAMES[key] ?? key}
 							onPress={() => onKey(key)}
@@ -40,7 +40,7 @@ export default function Keypad({ onKey }) {
 									{key}
 								</Txt>
 							)}
-						</Touch>
+						</Touchable>
 					))}
 				</Stack>
 			))}

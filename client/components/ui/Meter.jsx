@@ -1,14 +1,14 @@
 // A thin bar that shows how much of something is done.
+import { View } from "react-native";
 import { RADIUS } from "../../constants/theme";
 import { useLook } from "../../hooks/ui/useLook";
-import { Box } from "./bare";
 
 export default function Meter({ label, value, of, tone = "amber" }) {
 	const { colors } = useLook();
 	const percent = of > 0 ? Math.min(100, Math.round((100 * value) / of)) : 0;
 	const bar = { height: 6, borderRadius: RADIUS.sm };
 	return (
-		<Box
+		<View
 			role="progressbar"
 			aria-label={label}
 			aria-valuenow={percent}
@@ -16,7 +16,7 @@ export default function Meter({ label, value, of, tone = "amber" }) {
 			aria-valuemax={100}
 			style={[bar, { backgroundColor: colors.line }]}
 		>
-			<Box style={[bar, { width: `${percent}%`, backgroundColor: colors.tones[tone].ink }]} />
-		</Box>
+			<View style={[bar, { width: `${percent}%`, backgroundColor: colors.tones[tone].ink }]} />
+		</View>
 	);
 }

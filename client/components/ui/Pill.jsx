@@ -1,19 +1,19 @@
 // A tinted pill: a state in capitals behind a dot, or with `plain` a count or a quantity.
+import { View } from "react-native";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
-import { Box } from "./bare";
 import Txt from "./Txt";
 
 export default function Pill({ text, tone = "amber", plain }) {
 	const styles = useStyles();
 	const { ink, tint } = useLook().colors.tones[tone];
 	return (
-		<Box style={[styles.pill, { backgroundColor: tint }]}>
-			{!plain && <Box style={[styles.dot, { backgroundColor: ink }]} />}
+		<View style={[styles.pill, { backgroundColor: tint }]}>
+			{!plain && <View style={[styles.dot, { backgroundColor: ink }]} />}
 			<Txt bold size="small" tone={tone} lines={1} style={!plain && styles.state}>
 				{text}
 			</Txt>
-		</Box>
+		</View>
 	);
 }
 

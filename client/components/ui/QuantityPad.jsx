@@ -3,13 +3,17 @@ import { toBaseQty, unitsOf } from "../../../rules/quantities";
 import { outcomeOf } from "../../../rules/refusal";
 import { amountText } from "../../../rules/wording";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { useTypedDigits } from "../../hooks/scanning/hardwareKeys";
 import { themedStyles } from "../../hooks/ui/useLook";
+import { BACKSPACE } from "../../services/scanning/keyReader";
 import Keypad, { afterKey } from "./Keypad";
 import Select from "./Select";
 import Stack from "./Stack";
 import Txt from "./Txt";
 
 const LONG_QUANTITY = 5;
+/** A keyboard's keys that the keypad names otherwise. */
+const KEYPAD_KEYS = { ",": ".", [BACKSPACE]: "<" };
 
 function inBaseUnit(product, { qty, unitCode }) {
 	if (qty === null || unitCode === product.baseUnit) return null;
@@ -25,6 +29,11 @@ export default function QuantityPad({ product, entry, label = "Quantity", decima
 		label: factor === 1 ? code : `${code} × ${factor}`,
 	}));
 	const converted = inBaseUnit(product, entry);
+	const press = (key) => entry.setTyped((typed) => afterKey(typed ?? "", key, decimals));
+	useTypedDigits((chars) => {
+		for (const char of chars) press(KEYPAD_KEYS[char] ?? char);
+		return () => entry.setTyped(entry.typed);
+	});
 	return (
 		<Stack>
 			<Stack row>
@@ -58,7 +67,7 @@ export default function QuantityPad({ product, entry, label = "Quantity", decima
 					</Txt>
 				)}
 			</Stack>
-			<Keypad onKey={(key) => entry.setTyped((typed) => afterKey(typed ?? "", key, decimals))} />
+			<Keypad onKey={press} />
 		</Stack>
 	);
 }

@@ -1,10 +1,10 @@
 // One row of a card or a list: an icon, a title over a detail, and something on the right.
+import { View } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import Stack from "./Stack";
-import { Box } from "./bare";
-import Touch from "./Touch";
+import Touchable from "./Touchable";
 import Txt from "./Txt";
 
 /** Characters times text size. A wider value goes under the title, which it would squeeze. */
@@ -28,7 +28,7 @@ export default function Row({
 	const { type } = useLook();
 	const isCheck = checked !== undefined;
 	const leadsOn = Boolean(onPress) && !isCheck && !children;
-	const Frame = onPress ? Touch : Box;
+	const Frame = onPress ? Touchable : View;
 	const press = onPress && {
 		onPress,
 		onLongPress,

@@ -1,19 +1,22 @@
-// A search box. A code that a scanner types into it is taken as a scan.
+// A search box. Whatever a scanner sends while it has the focus is a scan.
+import { useContext } from "react";
+import { LayerContext } from "../../hooks/scanning/useScanLayer";
 import IconButton from "./IconButton";
 import Input from "./Input";
 import Stack from "./Stack";
 
 const GROW = { flex: 1 };
 
-/** `scans={false}` keeps Enter for searching, where no screen or dialog takes scans. */
+/** Where scans are taken, so is a code typed here and ended by Enter, unless it `onlySearches`. */
 export default function SearchBox({
 	label = "Search",
 	value,
 	onChange,
 	autoFocus,
-	scans = true,
+	onlySearches,
 	style,
 }) {
+	const { takesScans } = useContext(LayerContext);
 	const clear = (
 		<IconButton icon="close-circle" label="Clear search" onPress={() => onChange("")} />
 	);
@@ -25,7 +28,7 @@ export default function SearchBox({
 				placeholder={label}
 				value={value}
 				onChangeText={onChange}
-				scans={scans && "bare"}
+				scans={takesScans && !onlySearches ? "typed" : "all"}
 				autoFocus={autoFocus}
 				enterKeyHint="search"
 				style={GROW}

@@ -1,8 +1,7 @@
 // Children in a column or a row, with a gap from the spacing scale.
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SPACE } from "../../constants/theme";
 import { stylesFor } from "../../hooks/ui/useLook";
-import { Box } from "./bare";
 
 export default function Stack({ row, wrap, grow, gap = "sm", align, style, ...rest }) {
 	const own = [
@@ -12,7 +11,7 @@ export default function Stack({ row, wrap, grow, gap = "sm", align, style, ...re
 		gaps[gap],
 		aligns[align],
 	];
-	return <Box style={[...own, style]} {...rest} />;
+	return <View style={[...own, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,14 +1,13 @@
 // Text in the theme's sizes and colours.
-import { StyleSheet } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { LARGEST_FONT_SCALE, LINE_HEIGHT } from "../../constants/theme";
 import { stylesFor, themedStyles } from "../../hooks/ui/useLook";
-import { Words } from "./bare";
 
 /** `tone` is "text", "soft", "accent", "onFill", or a state's tone such as "emerald". */
 export default function Txt({ size = "body", tone = "text", bold, center, lines, style, ...rest }) {
 	const themed = useStyles();
 	return (
-		<Words
+		<Text
 			numberOfLines={lines}
 			maxFontSizeMultiplier={LARGEST_FONT_SCALE}
 			style={[themed[size], themed[tone], bold && styles.bold, center && styles.center, style]}

@@ -5,13 +5,13 @@ import { kgText } from "../../../rules/wording";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { QuantityDialog } from "../layout";
-import { Banner, Button, Stack, Touch, Txt } from "../ui";
+import { Banner, Button, Stack, Touchable, Txt } from "../ui";
 
 export const WEIGHT_UNITS = { baseUnit: "kg", units: [{ code: "g", factor: 0.001 }] };
 
 function Figure({ name, kg, hint, tone, onPress }) {
 	const styles = useStyles();
-	const Frame = onPress ? Touch : Stack;
+	const Frame = onPress ? Touchable : Stack;
 	const figure = kg == null ? "–" : kgText(kg);
 	const press = onPress ? { onPress, label: `${name}: ${figure}` } : { gap: "none" };
 	return (

@@ -1,10 +1,11 @@
 // The target, the sum and what remains, over a bar with the tolerance band.
+import { View } from "react-native";
 import { remainingOf, standing, toleranceBand } from "../../../rules/production/targets";
 import { minus, plus } from "../../../rules/quantities";
 import { STANDINGS } from "../../constants/standings";
 import { RADIUS } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
-import { Box, Figures, Stack, Txt } from "../ui";
+import { Figures, Stack, Txt } from "../ui";
 
 /** The bar goes on past the band, so that an excess shows. */
 const BAR_REACH = 1.15;
@@ -30,13 +31,13 @@ export default function TargetGauge({ target, unit, booked, pending }) {
 	return (
 		<Stack gap="xs">
 			<Figures large figures={figures} />
-			<Box style={styles.track}>
-				<Box style={[styles.part, fill(sum, 0.45)]} />
-				<Box style={[styles.part, fill(booked, 1)]} />
-				<Box
+			<View style={styles.track}>
+				<View style={[styles.part, fill(sum, 0.45)]} />
+				<View style={[styles.part, fill(booked, 1)]} />
+				<View
 					style={[styles.part, styles.band, { left: share(least), width: share(most - least) }]}
 				/>
-			</Box>
+			</View>
 			<Stack row wrap style={styles.legend}>
 				<Txt bold size="small" tone={tone}>
 					{label}

@@ -1,16 +1,17 @@
 // Makes a screen or a dialog the one that scans go to while it is in front.
-import { createContext, useContext, useId, useLayoutEffect, useRef } from "react";
+import { createContext, useContext, useId, useLayoutEffect, useMemo, useRef } from "react";
 import { addLayer, topLayer, useScanStore } from "../../src/stores/scanStore";
 
-export const LayerDepth = createContext(0);
+/** The screen or dialog that a part stands in, as `useScanLayer` gave it. */
+export const LayerContext = createContext({ id: null, depth: 0, takesScans: false });
 
 /**
  * `scan` is `{prompt, on}`, or nothing where a scan should be refused. `on` maps a kind of code to
  * `(match, view, matches) => message`, and its order decides between two meanings. `on.text` gets
  * any other scan as text. Handlers run inside `attempt`.
  */
-export function useScanLayer(scan, active = true) {
-	const depth = useContext(LayerDepth) + 1;
+export function useScanLayer(scan, active) {
+	const depth = useContext(LayerContext).depth + 1;
 	const latest = useRef(scan);
 	const id = useId();
 	useLayoutEffect(() => {
@@ -20,7 +21,8 @@ export function useScanLayer(scan, active = true) {
 		() => (active ? addLayer({ id, depth, scan: latest }) : undefined),
 		[active, id, depth],
 	);
-	return { depth, id };
+	const takesScans = Boolean(scan);
+	return useMemo(() => ({ id, depth, takesScans }), [id, depth, takesScans]);
 }
 
 export const useIsInFront = (layerId) => useScanStore((store) => topLayer(store)?.id === layerId);

@@ -51,7 +51,12 @@ const balanceFields = (placeIn) => [
 		unit: (values, view) => productOf(placeIn(values, view), view)?.baseUnit,
 		hint: (values, view) => bookedHint({ ...placeIn(values, view), expiry: null }, view),
 	},
-	{ name: "note", label: "Note", optional: true, input: { autoCapitalize: "sentences" } },
+	{
+		name: "note",
+		label: "Note",
+		optional: true,
+		input: { autoCapitalize: "sentences", scans: "all" },
+	},
 ];
 
 export const OPENING_FIELDS = [

@@ -1,52 +1,59 @@
-// In a browser, the focus belongs to the wedge's hidden field unless someone is typing.
+// In a browser, some scanners insert a code whole, which only a focused field receives. So where
+// scans are taken, the wedge's hidden field has the focus unless someone is typing or tabbing.
 
 export const isTyping = (element) => element?.matches?.("input, textarea:not([data-wedge])");
 
-/** One for the page, so that no code is lost while a dialog or a screen opens. */
-export const wedgeField = Object.assign(document.createElement("textarea"), {
-	ariaHidden: "true",
-	inputMode: "none",
-	tabIndex: -1,
-	style: "position: fixed; top: 0; width: 1px; height: 1px; opacity: 0; pointer-events: none",
-});
-wedgeField.dataset.wedge = "";
-document.body.prepend(wedgeField);
+const isTouchScreen = () => matchMedia("(pointer: coarse)").matches;
 
-let isHeld = false;
+/** Gives `takeIfFree`, to call when the page has changed, and `stop`. */
+export function keepPageFocus(field, takesScans) {
+	let isHeld = false;
 
-function take() {
-	const active = document.activeElement;
-	if (active === wedgeField || isTyping(active) || active?.matches("select")) return;
-	if (document.getSelection().isCollapsed) wedgeField.focus({ preventScroll: true });
-}
+	function isFree() {
+		const active = document.activeElement;
+		return active === document.body || Boolean(active.closest("[inert]"));
+	}
 
-const takeIfFree = () => !isHeld && document.activeElement === document.body && take();
+	function take() {
+		// At a desk, someone may be copying text.
+		if (isTouchScreen() || document.getSelection().isCollapsed)
+			field.focus({ preventScroll: true });
+	}
 
-/** Waits until the next frame is on screen. */
-export const takeFreeFocus = () => requestAnimationFrame(() => setTimeout(takeIfFree));
+	const takeIfFree = () => !isHeld && isFree() && take();
+	const takeAfterFrame = () => requestAnimationFrame(() => setTimeout(takeIfFree));
 
-function onRelease() {
-	isHeld = false;
-	setTimeout(take);
-}
+	function takeFromButton() {
+		const active = document.activeElement;
+		if (isFree() || (takesScans() && !isTyping(active) && !active.matches("select"))) take();
+	}
 
-const LISTENERS = {
-	pointerdown: () => (isHeld = true),
-	pointercancel: () => (isHeld = false),
-	pointerup: onRelease,
-	// A finger moves the focus only once it has lifted, between the mouse events that follow.
-	mouseup: onRelease,
-	mousedown(event) {
-		if (document.activeElement === wedgeField && event.target.closest("button"))
-			event.preventDefault();
-	},
-	change({ target }) {
-		// A picker's own list swallows the release.
+	function onRelease() {
 		isHeld = false;
-		if (target.matches("select") && matchMedia("(pointer: coarse)").matches) target.blur();
-	},
-	focusout: takeFreeFocus,
-	// A button that vanishes takes the focus with it, and reports no `focusout`.
-	click: takeFreeFocus,
-};
-for (const type in LISTENERS) window.addEventListener(type, LISTENERS[type], true);
+		setTimeout(takeFromButton);
+	}
+
+	const listeners = {
+		pointerdown: () => (isHeld = true),
+		pointercancel: () => (isHeld = false),
+		pointerup: onRelease,
+		// A finger moves the focus only once it has lifted, between the mouse events that follow.
+		mouseup: onRelease,
+		mousedown(event) {
+			const isControl = event.target.closest("button, [tabindex='0']");
+			if (isControl && takesScans() && document.activeElement === field) event.preventDefault();
+		},
+		change({ target }) {
+			// A picker's own list swallows the release.
+			isHeld = false;
+			if (target.matches("select") && isTouchScreen()) target.blur();
+		},
+		focusout: takeAfterFrame,
+		// A button that vanishes takes the focus with it, and reports no `focusout`.
+		click: takeAfterFrame,
+	};
+	const listening = new AbortController();
+	for (const [type, listener] of Object.entries(listeners))
+		window.addEventListener(type, listener, { capture: true, signal: listening.signal });
+	return { takeIfFree: takeAfterFrame, stop: () => listening.abort() };
+}

@@ -7,6 +7,8 @@ export const useScanStore = create(() => ({ layers: [], waiting: [], cameraOpen:
 export const topLayer = ({ layers }) =>
 	layers.reduce((top, layer) => (layer.depth >= top.depth ? layer : top), layers[0]);
 
+export const frontTakesScans = () => Boolean(topLayer(useScanStore.getState())?.scan.current);
+
 export function addLayer(layer) {
 	useScanStore.setState(({ layers }) => ({ layers: [...layers, layer] }));
 	return () =>
