@@ -1,5 +1,6 @@
 // Finds the records that a scan can mean, among those that a device holds.
 import { parseCode } from "./codes.js";
+import { linesAt, linesAtLocation } from "./facts/stock.js";
 import { readGs1 } from "./gs1.js";
 import { matchingLines } from "./stock/lines.js";
 import { barcodeKey, otherUpcForm } from "./gtin.js";
@@ -20,17 +21,25 @@ const OTHER_NOUNS = { scale: "a scale reading", badge: "a badge" };
 
 export const nounOfKind = (kind) => RECORD_KINDS[kind]?.noun ?? OTHER_NOUNS[kind];
 
-const inUse = (record) => record && !record.archived;
+const STOCK_OF = {
+	product: (view, id) => view.stockLines.by("product", id),
+	location: linesAtLocation,
+	container: (view, containerId) => linesAt(view, { containerId }),
+};
 
-function recordsByCode(view, kind, code) {
-	return view[RECORD_KINDS[kind].table].by("code", fold(code)).filter(inUse);
+/** An archived record still answers a scan while it has stock, so that it can be emptied. */
+function isReachable(view, match) {
+	const record = match[match.kind];
+	return !record?.archived || STOCK_OF[match.kind]?.(view, record.id).length > 0;
 }
 
+const recordsByCode = (view, kind, code) => view[RECORD_KINDS[kind].table].by("code", fold(code));
+
 function productsByBarcode(view, text) {
-	const withBarcode = (barcode) => view.products.by("barcode", barcodeKey(barcode)).filter(inUse);
+	const withBarcode = (barcode) => view.products.by("barcode", barcodeKey(barcode));
 	const products = withBarcode(text);
-	const otherForm = products.length === 0 && otherUpcForm(text);
-	return otherForm ? withBarcode(otherForm) : products;
+	const otherForm = products.every(({ archived }) => archived) && otherUpcForm(text);
+	return otherForm ? [...products, ...withBarcode(otherForm)] : products;
 }
 
 /** A supplier's label may carry a lot or a serial by which this product is not tracked. */
@@ -71,12 +80,7 @@ function bareMatches(view, text) {
 	return matches.length > 0 ? matches : gs1Matches(view, text);
 }
 
-/**
- * Every meaning of a scan, as `{kind, [kind]: record, lot?, serial?}`, a scale reading or a badge.
- * A GS1 label may add `expiry`, `count`, and a net `weightKg` with its text as `scaleCode`.
- * A `KB:` code of an order that the device does not hold gives `{kind: "order", order: null}`.
- */
-export function resolveScan(view, text) {
+function allMatches(view, text) {
 	const { kind, value, ...extras } = parseCode(text);
 	if (kind === "scale") return [{ kind, ...extras }];
 	if (kind === "badge") return [{ kind, serverName: fold(value), ...extras }];
@@ -84,9 +88,23 @@ export function resolveScan(view, text) {
 
 	const { table, byId } = RECORD_KINDS[kind];
 	const record = (byId && view[table].get(fold(value))) || recordsByCode(view, kind, value)[0];
-	if (inUse(record)) return [{ kind, [kind]: record, ...extras }];
+	if (record) return [{ kind, [kind]: record, ...extras }];
 	return kind === "order" ? [{ kind, order: null }] : [];
 }
+
+/**
+ * Every meaning of a scan, as `{kind, [kind]: record, lot?, serial?}`, a scale reading or a badge.
+ * A GS1 label may add `expiry`, `count`, and a net `weightKg` with its text as `scaleCode`.
+ * A `KB:` code of an order that the device does not hold gives `{kind: "order", order: null}`.
+ */
+export const resolveScan = (view, text) =>
+	allMatches(view, text).filter((match) => isReachable(view, match));
+
+/** The archived record that a scan names, if any. */
+export const archivedRecordOf = (view, text) =>
+	allMatches(view, text)
+		.map((match) => match[match.kind])
+		.find((record) => record?.archived);
 
 /** Whether a match is more than text that happens to begin like a badge or a Kanban card. */
 export const isCertain = ({ kind, email, order }) =>

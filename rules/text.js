@@ -20,7 +20,9 @@ export const searchWords = (query) => searchable(query).split(/\s+/).filter(Bool
 
 export const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
-/** The form in which codes sort: MO-9 comes before MO-10. */
-export const sortable = (text) => fold(text).replace(/\d+/g, (digits) => digits.padStart(12, "0"));
+const withLength = (_all, digits) => String(digits.length).padStart(3, "0") + digits;
+
+/** The form in which codes sort: MO-9 before MO-10. The server stores it, as it does searched text. */
+export const sortable = (text) => fold(text).replace(/0*(\d+)/g, withLength);
 
 export const ascending = (a, b) => (a < b ? -1 : a > b ? 1 : 0);

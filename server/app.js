@@ -15,6 +15,7 @@ import { drainOnClose } from "./http/shutdown.js";
 import { validatorCompiler } from "./http/validation.js";
 import { serveWebClient } from "./http/webClient.js";
 import { startHints } from "./sync/hints.js";
+import { USES } from "./uses.js";
 
 export const { version } = createRequire(import.meta.url)("../package.json");
 
@@ -62,6 +63,7 @@ export async function buildApp({
 	app.decorate("commit", sharedCommits(db));
 	app.decorate("settings", { demo });
 	app.decorate("batchable", []);
+	app.decorate("uses", USES);
 	app.decorate("hints", startHints(app, databaseUrl));
 	app.decorateRequest("actor", null);
 	app.decorateRequest("prepared", null);

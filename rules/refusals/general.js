@@ -1,6 +1,13 @@
 // Refusals about access, requests and records.
 import { catalogue } from "../refusal.js";
 
+const MOST_NAMED = 4;
+
+function listText(names) {
+	const named = names.slice(0, MOST_NAMED).join(", ");
+	return names.length > MOST_NAMED ? `${named} and ${names.length - MOST_NAMED} more` : named;
+}
+
 export const generalRefusals = catalogue({
 	malformed: { status: 400, text: (cause) => cause },
 	notSignedIn: { status: 401, text: "Sign in to continue" },
@@ -19,10 +26,26 @@ export const generalRefusals = catalogue({
 	},
 	archived: { stale: true, text: (name) => `${name} is archived` },
 	lastSupervisor: { text: "The last active supervisor cannot be deactivated or demoted" },
-	fixedByHistory: {
-		text: (sku) => `${sku} has stock movements, so its base unit and tracking are fixed`,
+	editedMeanwhile: { status: 409, text: (name) => `Someone else has changed ${name} meanwhile` },
+	editsJoined: {
+		status: 409,
+		text: ({ name, clashes }) =>
+			`Not saved yet: someone else has changed ${name}. The form now has their changes and yours. ` +
+			(clashes.length > 0 ? `You both changed ${listText(clashes)}. ` : "") +
+			"Check it, then save again",
 	},
-	barcodeTaken: { text: ({ barcode, sku }) => `Barcode ${barcode} already belongs to ${sku}` },
+	archiveInUse: {
+		text: ({ name, uses }) => `${name} cannot be archived while it is in use: ${listText(uses)}`,
+	},
+	fixedByUse: {
+		text: ({ name, uses }) =>
+			`${name} is in use, so its base unit and tracking are fixed: ${listText(uses)}`,
+	},
+	ownComponent: { text: (sku) => `${sku} cannot be its own component` },
+	barcodeTaken: {
+		text: ({ barcode, sku, archived }) =>
+			`Barcode ${barcode} already belongs to ${sku}${archived ? ", which is archived" : ""}`,
+	},
 	listedTwice: { text: (what) => `${what} is listed twice` },
 	setUpClosed: { status: 403, text: "This set-up link is not valid, or has been used" },
 	demoClosed: { status: 403, text: "This server does not offer a demo" },

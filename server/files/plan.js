@@ -3,6 +3,7 @@
 // An importer has:
 // - `judge(scope, rows, faults)`: an entry `{row, values, key, isNew, changes}` for each sound row
 // - `judgeTogether(scope, entries, faults)`: the checks across rows
+// - `judgeUses(scope, entries, faults)`, if open work can forbid a change: runs again before saving
 // - `describe(scope, entries)`: `{title, cells}` for each, which a dry run shows
 // - `save(write, entries)`
 // - `dependsOn`: the kinds of record whose change calls for judging the whole file again
@@ -39,6 +40,7 @@ async function judgeEach(scope, importer, rows, faults) {
 async function judgeAll(scope, importer, rows, faults) {
 	const entries = await judgeEach(scope, importer, rows, faults);
 	if (!faults.isFull()) await importer.judgeTogether(scope, entries, faults);
+	if (!faults.isFull()) await importer.judgeUses?.(scope, entries, faults);
 	faults.check();
 	return entries;
 }
@@ -85,11 +87,12 @@ async function currentEntries(write, { importer, entries, rev }) {
 		const changed = await rowsOf(write, kind).where("rev", ">", rev).limit(1).executeTakeFirst();
 		if (changed) return judgeAll(write, importer, entries, faults);
 	}
-	const isTouched = await importer.touchedSince?.(write, rev);
-	if (!isTouched) return entries;
+	const isTouched = (await importer.touchedSince?.(write, rev)) ?? (() => false);
 	const fresh = await judgeEach(write, importer, entries.filter(isTouched), faults);
+	const current = entries.filter((entry) => !isTouched(entry)).concat(fresh);
+	await importer.judgeUses?.(write, current, faults);
 	faults.check();
-	return entries.filter((entry) => !isTouched(entry)).concat(fresh);
+	return current;
 }
 
 export async function saveImport(write, plan) {

@@ -1,6 +1,8 @@
-// Imports products, whose barcodes and history reach beyond their own rows.
+// Imports products, whose barcodes and uses reach beyond their own rows.
 import { barcodeClashes, dropBarcodes, indexBarcodes } from "../records/barcodes.js";
 import { products } from "../records/products.js";
+import { forbiddenChanges } from "../records/uses.js";
+import { USES } from "../uses.js";
 import { changing } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
 import { productLayout } from "./layouts.js";
@@ -31,16 +33,11 @@ export const productImport = {
 		}
 	},
 
-	/** A product's first movement fixes its base unit and tracking. */
-	async touchedSince({ db, companyId }, rev) {
-		const lines = await db
-			.selectFrom("stockLines")
-			.select("productId")
-			.where("companyId", "=", companyId)
-			.where("rev", ">", rev)
-			.execute();
-		const moved = new Set(lines.map(({ productId }) => productId));
-		return ({ id }) => moved.has(id);
+	async judgeUses(scope, entries, faults) {
+		const changes = entries.flatMap(({ fixedChange }) => fixedChange ?? []);
+		for (const { record, refusal } of await forbiddenChanges(scope, USES, products, changes)) {
+			faults.add(record.row, refusal.details.field, refusal);
+		}
 	},
 
 	async save(write, entries) {

@@ -78,6 +78,10 @@ export function recordImport(layout) {
 			isNew: !before,
 			changes,
 			archived: Boolean(before?.archived),
+			fixedChange:
+				before && kind.fixedFieldChanged?.(record, before)
+					? { record: { ...record, row }, before }
+					: null,
 			draft: changes ? await draftRow(scope, kind, record, before) : null,
 		};
 	}

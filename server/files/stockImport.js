@@ -2,15 +2,17 @@
 import { judgeAdjustment } from "../../rules/stock/adjustment.js";
 import { fromThousandths } from "../../rules/quantities.js";
 import { fileRefusals } from "../../rules/refusals/files.js";
+import { generalRefusals } from "../../rules/refusals/general.js";
 import { placeKey, placeOf } from "../../rules/stock/lines.js";
 import { containers } from "../stock/containers.js";
 import { groupBy } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
+import { rowsOf } from "../records/store.js";
 import { bookObservations } from "../stock/ledger.js";
 import { serialKey, toLine } from "../stock/lines.js";
-import { storedLines } from "../stock/openLines.js";
-import { checkKeysOnce, differences, loadNamed } from "./checks.js";
+import { openLines, storedLines } from "../stock/openLines.js";
+import { changing, checkKeysOnce, differences, loadNamed } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
 import {
 	checkExpiries,
@@ -80,8 +82,29 @@ async function compareWithBooks({ db }, entries) {
 	return entries;
 }
 
+/** What is archived can be emptied, and takes nothing in. */
+function checkArchivedGainNothing(entries, faults) {
+	for (const { row, archivedName, observation, current } of entries) {
+		if (!archivedName || observation.qtyBase <= (current?.qty ?? 0)) continue;
+		faults.add(row, archivedName.column, generalRefusals.archived(archivedName.value));
+	}
+}
+
+function archivedNameIn({ values, named }) {
+	const column = Object.keys(named).find((name) => named[name].archived);
+	return column && { column, value: values[column] };
+}
+
+/** A row that only gives a lot its expiry says nothing new about the quantity. */
+async function saveExpiries(write, observations) {
+	const places = observations.map(({ place }) => place);
+	const lines = await openLines(write, places);
+	for (const { place, expiry } of observations) lines.setExpiry(lines.at(place), expiry);
+	await lines.save();
+}
+
 export const stockImport = {
-	dependsOn: [products],
+	dependsOn: [products, locations],
 
 	async judge(scope, rows, faults) {
 		const recordsOf = await loadNamed(scope, NAMED, rows, faults);
@@ -99,7 +122,8 @@ export const stockImport = {
 			const { row, values } = line;
 			try {
 				const observation = await observationOf(scope, line, bySerial);
-				entries.push({ row, values, key: placeKey(observation.place), observation });
+				const key = placeKey(observation.place);
+				entries.push({ row, values, key, observation, archivedName: archivedNameIn(line) });
 			} catch (error) {
 				faults.caught(row, ({ code }) => COLUMN_AT_FAULT[code] ?? "qty", error);
 			}
@@ -114,12 +138,24 @@ export const stockImport = {
 		await checkZerosKept(scope, byKey, faults);
 	},
 
+	judgeUses: (_scope, entries, faults) => checkArchivedGainNothing(entries, faults),
+
 	describe: (_scope, entries) =>
 		entries.map((entry) => ({ title: titleOf(entry), cells: cellsOf(entry) })),
 
-	/** A row that agrees with the books is booked too: it says what is there now. */
+	async touchedSince(write, rev) {
+		const changed = await rowsOf(write, containers).where("rev", ">", rev).execute();
+		const ids = new Set(changed.filter(({ archived }) => archived).map(({ id }) => id));
+		return ({ observation }) => ids.has(observation.place.containerId);
+	},
+
+	/** A row that agrees with the books is no observation: work that has yet to sync must count. */
 	async save(write, entries) {
-		const observations = entries.map(({ observation }) => observation);
+		const keepsQty = ({ observation, current }) => observation.qtyBase === current?.qty;
+		const observationsOf = (some) => some.map(({ observation }) => observation);
+		const redated = observationsOf(changing(entries).filter(keepsQty));
+		for await (const part of inParts(redated, SAVED_ROWS)) await saveExpiries(write, part);
+		const observations = observationsOf(changing(entries).filter((entry) => !keepsQty(entry)));
 		// Emptied lines go first, so that a serial can leave one place and turn up in another.
 		observations.sort((a, b) => Math.sign(a.qtyBase) - Math.sign(b.qtyBase));
 		for await (const part of inParts(observations, SAVED_ROWS)) await bookObservations(write, part);

@@ -18,7 +18,7 @@ export async function barcodeClashes(
 	const owners = db
 		.selectFrom("barcodes")
 		.innerJoin("products", "products.id", "barcodes.productId")
-		.select(["barcodes.key", "products.id", "sku"])
+		.select(["barcodes.key", "products.id", "sku", "archived"])
 		.where("barcodes.companyId", "=", companyId);
 	for (const owner of await selectIn(owners, "barcodes.key", products.flatMap(keysOf))) {
 		if (!replaced.has(owner.id)) claimed.set(owner.key, owner);
@@ -27,11 +27,11 @@ export async function barcodeClashes(
 		product.barcodes.flatMap((barcode) => {
 			const key = barcodeKey(barcode);
 			if (!claimed.has(key)) claimed.set(key, product);
-			const { id, sku } = claimed.get(key);
+			const { id, sku, archived } = claimed.get(key);
 			if (id === product.id) return [];
 			return {
 				product,
-				refusal: generalRefusals.barcodeTaken({ barcode, sku }, { field: "barcodes" }),
+				refusal: generalRefusals.barcodeTaken({ barcode, sku, archived }, { field: "barcodes" }),
 			};
 		}),
 	);

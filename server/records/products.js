@@ -1,6 +1,6 @@
 // Products, with their units, barcodes and recipe.
 import { generalRefusals } from "../../rules/refusals/general.js";
-import { fold } from "../../rules/text.js";
+import { fold, sameText } from "../../rules/text.js";
 import { barcodeClashes, dropBarcodes, indexBarcodes } from "./barcodes.js";
 import { requireInUse } from "./store.js";
 
@@ -19,9 +19,25 @@ export async function checkComponents(write, components, kept = []) {
 	checkListedOnce(idsOf(components), (id) => found.get(id).sku);
 }
 
-async function checkStillChangeable({ db }, { id, sku }, field) {
-	const moved = db.selectFrom("movements").select("id").where("productId", "=", id).limit(1);
-	if (await moved.executeTakeFirst()) throw generalRefusals.fixedByHistory(sku, { field });
+/** A loop through other recipes is real work, such as regrind or repacking, and stays allowed. */
+export function checkNotOwnComponent(product, components, field) {
+	if (!components.some(({ productId }) => productId === product.id)) return;
+	throw generalRefusals.ownComponent(product.sku, { field });
+}
+
+const changesUnit = (product, before) => !sameText(product.baseUnit, before.baseUnit);
+
+async function checkRecipe(write, product, before) {
+	const { sku, recipe } = product;
+	await checkComponents(write, recipe.components, before?.recipe?.components);
+	if (recipe !== before?.recipe) checkNotOwnComponent(product, recipe.components, "recipe");
+	else if (changesUnit(product, before)) {
+		// The quantity that the recipe makes is in the old unit.
+		throw generalRefusals.fixedByUse(
+			{ name: sku, uses: ["its own recipe"] },
+			{ field: "baseUnit" },
+		);
+	}
 }
 
 export const products = {
@@ -29,6 +45,10 @@ export const products = {
 	noun: "product",
 	keyField: "sku",
 	searchText: ({ sku, name, barcodes = [] }) => [sku, name, ...barcodes].join(" "),
+	fixedFieldChanged(product, before) {
+		if (changesUnit(product, before)) return "baseUnit";
+		return product.tracking === before.tracking ? null : "tracking";
+	},
 	fromRow: (row) => ({
 		sku: row.sku,
 		name: row.name,
@@ -48,11 +68,7 @@ export const products = {
 			({ code, factor }) => fold(code) !== fold(baseUnit) || factor !== 1,
 		);
 		checkListedOnce([baseUnit, ...units.map(({ code }) => code)], (code) => `Unit ${code}`);
-		if (recipe) await checkComponents(write, recipe.components, before?.recipe?.components);
-		if (before && before.baseUnit !== baseUnit)
-			await checkStillChangeable(write, before, "baseUnit");
-		if (before && before.tracking !== tracking)
-			await checkStillChangeable(write, before, "tracking");
+		if (recipe) await checkRecipe(write, product, before);
 		return {
 			sku,
 			name,

@@ -1,9 +1,17 @@
 // The four routes that every kind of record has: list, read, create and change.
 import * as z from "zod";
-
+import { generalRefusals } from "../../rules/refusals/general.js";
+import * as field from "../../rules/schemas/fields.js";
 import { flag, pageQuery, readPage, whereWords } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
 import { readRecord, requireRecord, rowsOf, saveRecord, toRecord } from "./store.js";
+import { checkUses } from "./uses.js";
+
+const ALWAYS_LISTED = ["id", "sortKey", "archived", "version"];
+
+const seenVersion = field.whole
+	.nullish()
+	.describe("The record's version as its editor saw it. After another edit, the answer is 409");
 
 /**
  * `schema` is the record's zod object, and `readRole` who may read (every member by default).
@@ -34,9 +42,12 @@ export function recordRoutes(app, kind, options) {
 			const matching = filter(whereWords(rows, "search", query.q), query);
 			const { listed } = kind;
 			const read = listed
-				? matching.clearSelect().select(["id", "key", "archived", ...listed.columns])
+				? matching.clearSelect().select([...ALWAYS_LISTED, ...listed.columns])
 				: matching;
-			return readPage(read, query, { by: "key", toItem: (row) => toRecord(listed ?? kind, row) });
+			return readPage(read, query, {
+				by: "sortKey",
+				toItem: (row) => toRecord(listed ?? kind, row),
+			});
 		},
 	});
 
@@ -62,10 +73,16 @@ export function recordRoutes(app, kind, options) {
 		method: "PATCH",
 		path: `${path}/:id`,
 		summary: `Change a ${kind.noun}`,
-		body: schema.partial().shape,
+		body: { ...schema.partial().shape, seenVersion },
 		async run(write, request) {
+			const { seenVersion: seen, ...fields } = fieldsOf(request);
 			const before = await requireRecord(write, kind, request.params.id);
-			return saveRecord(write, kind, fieldsOf(request), before);
+			if (seen != null && seen !== before.version) {
+				throw generalRefusals.editedMeanwhile(before[kind.keyField], { version: before.version });
+			}
+			const saved = await saveRecord(write, kind, fields, before);
+			await checkUses(write, app.uses, kind, saved, before);
+			return saved;
 		},
 	});
 }

@@ -3,12 +3,13 @@
 // A kind is `{table, noun, keyField, fromRow(row), toRow(write, record, before)}`. It may add
 // `searchText(record)`, `topics(record)`, `afterSave(write, record, before, fields)`, and
 // `withDetails(scope, records, query)` for what lives in other tables. With `listed`, which is
-// `{columns, fromRow}`, its list gives fewer fields.
+// `{columns, fromRow}`, its list gives fewer fields. `fixedFieldChanged(record, before)` names a
+// field that cannot change while the record is in use (see uses.js).
 //
 // One record is saved by `saveRecord`. Many are each judged by `draftRow`, which runs the same
 // `toRow`, and then written together by `saveRows`.
 import { generalRefusals } from "../../rules/refusals/general.js";
-import { fold, searchable } from "../../rules/text.js";
+import { fold, searchable, sortable } from "../../rules/text.js";
 import { byId, rowsBy, selectIn, upsertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 
@@ -22,7 +23,8 @@ export const rowsOf = ({ db, companyId }, { table }) =>
 	db.selectFrom(table).selectAll(table).where(`${table}.companyId`, "=", companyId);
 
 export function toRecord(kind, row) {
-	return Object.assign(kind.fromRow(row), { id: row.id, archived: row.archived === 1 });
+	const { id, archived, version } = row;
+	return Object.assign(kind.fromRow(row), { id, archived: archived === 1, version });
 }
 
 async function loadRecords(scope, kind, ids) {
@@ -93,22 +95,24 @@ export async function readRecord(scope, kind, id, query) {
 async function checkKeyIsFree(write, kind, record) {
 	const value = record[kind.keyField];
 	const other = await rowsOf(write, kind).where("key", "=", fold(value)).executeTakeFirst();
-	if (other && other.id !== record.id) {
-		throw generalRefusals.duplicate(
-			{ noun: kind.noun, field: kind.keyField, value },
-			{ field: kind.keyField },
-		);
-	}
+	if (!other || other.id === record.id) return;
+	const field = kind.keyField;
+	if (other.archived) throw generalRefusals.archived(other[field], { field, id: other.id });
+	throw generalRefusals.duplicate({ noun: kind.noun, field, value }, { field });
 }
 
-/** The columns that every record table has. */
-export function commonColumns(write, kind, record) {
+/** The columns that every record table has. Work on the floor goes past this, and keeps `version`. */
+function commonColumns(write, kind, record) {
+	const key = fold(record[kind.keyField]);
 	return {
 		id: record.id,
 		companyId: write.companyId,
-		key: fold(record[kind.keyField]),
+		key,
+		// R-2 and R-02 count alike, and a page must end between two different values.
+		sortKey: `${sortable(key)}\x01${key}`,
 		search: searchable(kind.searchText?.(record) ?? record[kind.keyField]),
 		archived: record.archived ? 1 : 0,
+		version: (record.version ?? 0) + 1,
 		rev: write.rev,
 		updatedAt: write.now,
 	};

@@ -67,3 +67,25 @@ test("a code that no layout explains is simply not recognised", () => {
 		assert.deepEqual([message, details.detail], ["Code not recognised", text]);
 	}
 });
+
+test("an archived record says so, unless it still has stock to be taken out", () => {
+	const archived = true;
+	const records = {
+		locations: [{ id: "old", code: "OLD-1", archived }],
+		containers: [{ id: "bin", code: "BIN", locationId: "old", archived }],
+		products: [{ id: "rye", sku: "RYE", barcodes: ["4006381333931"], archived }],
+	};
+	const stockLines = [{ productId: "rye", containerId: "bin", qtyBase: 2 }];
+	for (const [text, name] of [
+		["LC:OLD-1", "OLD-1"],
+		["old-1", "OLD-1"],
+		["CT:bin", "BIN"],
+		["PR:RYE;L:1", "RYE"],
+		["4006381333931", "RYE"],
+		["010400638133393110L1", "RYE"],
+	]) {
+		assert.deepEqual(resolveScan(viewOf(records), text), []);
+		assert.equal(unknownCodeRefusal(viewOf(records), text).message, `${name} is archived`);
+		assert.equal(resolveScan(viewOf({ ...records, stockLines }), text).length, 1, text);
+	}
+});

@@ -1,10 +1,12 @@
 // Importing each kind of CSV file.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { isoTime } from "../../rules/time.js";
 import { planImport, saveImport } from "../../server/files/plan.js";
 import { csvApi } from "../support/csvApi.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
+import { minutesAgo } from "../support/warehouse.js";
 
 const PRODUCTS = "sku,name,baseUnit,tracking,barcode,unitWeightKg";
 const STOCK = "sku,location,container,lot,serial,expiry,qty";
@@ -45,7 +47,7 @@ test("a row changes only what it names, and reaches the devices' working set", a
 	const { cursor } = await plant.get("/working-set");
 	await csv.imports("products", [PRODUCTS, "bolt,Bolt M8,pcs,,B1,"]);
 	const { changes } = await plant.get(`/working-set?cursor=${cursor}`);
-	assert.deepEqual(changes.products, [{ ...before, name: "Bolt M8" }]);
+	assert.deepEqual(changes.products, [{ ...before, name: "Bolt M8", version: before.version + 1 }]);
 });
 
 test("a dry run tells what would change, changes nothing, and leaves its id unused", async () => {
@@ -110,7 +112,11 @@ test("every error comes with its row and column, and nothing is imported", async
 		[5, "name", "name is required"],
 		[5, "tracking", "tracking must be none, batch or serial"],
 		[5, "unitWeightKg", "unitWeightKg must be above 0"],
-		[6, "baseUnit", "BOLT has stock movements, so its base unit and tracking are fixed"],
+		[
+			6,
+			"baseUnit",
+			"BOLT is in use, so its base unit and tracking are fixed: stock on hand, stock movements",
+		],
 		[7, "barcode", "Barcode G1 already belongs to GOOD"],
 		[8, "sku", "good is also in row 3"],
 		[9, "barcode", "Barcode b2 already belongs to BOLT"],
@@ -206,7 +212,8 @@ async function planned(plant, kind, lines) {
 	const scope = { db: server.db, companyId: plant.company.id };
 	const plan = await planImport(scope, kind, Buffer.from(lines.join("\n")), {});
 	const write = { ...scope, rev: 1e6, now: new Date().toISOString(), topics: new Set() };
-	return () => server.db.transaction().execute((db) => saveImport({ ...write, db }, plan));
+	const save = () => server.db.transaction().execute((db) => saveImport({ ...write, db }, plan));
+	return Object.assign(save, { topics: write.topics });
 }
 
 test("work done between the judging of a file and its saving is respected", async () => {
@@ -220,9 +227,10 @@ test("work done between the judging of a file and its saving is respected", asyn
 	const { status, plannedQty } = await plant.get(order.path);
 	assert.deepEqual([status, plannedQty], ["accepted", 99]);
 
-	const saveUnit = await planned(plant, "products", [PRODUCTS, "BOLT,Bolt,kg,,,"]);
-	await plant.stock(bolt, 1);
-	await assert.rejects(saveUnit, /Row 2, baseUnit: BOLT has stock movements/);
+	const washer = await plant.product({ sku: "WASHER" });
+	const saveUnit = await planned(plant, "products", [PRODUCTS, "WASHER,Washer,kg,,,"]);
+	await plant.order({ number: "MO-3", productId: washer.id });
+	await assert.rejects(saveUnit, /Row 2, baseUnit: WASHER is in use.*production order MO-3/);
 
 	const saveBarcode = await planned(plant, "products", [PRODUCTS, "NUT,Nut,pcs,,N1,"]);
 	await plant.product({ sku: "FIRST", barcodes: ["N1"] });
@@ -243,4 +251,43 @@ test("files are the supervisor's, and stay inside the company", async () => {
 	assert.deepEqual(await stranger.errors("stock", [STOCK, "BOLT,A-01,,,,,1"]), [
 		[2, "sku", "There is no product BOLT"],
 	]);
+});
+
+test("an unchanged row of an imported export lets a deduction that syncs late count", async () => {
+	const { plant, csv, bolt, flour } = await stockedPlant();
+	const early = { at: minutesAgo(30) };
+	await plant.stock(bolt, 100, early);
+	await plant.stock(flour, 100, { ...early, lot: "L1" });
+	await plant.stock(flour, 5, { ...early, lot: "L2" });
+	const operator = await plant.operator();
+	const order = await plant.runningOrder(operator);
+	const exported = await csv.exported("stock");
+	const takenAt = isoTime();
+
+	const { cursor } = await plant.get("/working-set");
+	await csv.imports("stock", [STOCK, ...exported, "MOTOR,A-01,,,S1,,0"]);
+	assert.deepEqual((await plant.get(`/working-set?cursor=${cursor}`)).changes, {});
+
+	const edited = exported.map((row) => row.replace(/,5$/, ",6").replace("L1,,", "L1,,2030-01-31"));
+	await csv.imports("stock", [STOCK, ...edited]);
+	const use = { locationId: plant.shelf.id, qty: 30, at: takenAt };
+	await operator.post(`${order.path}/component-uses`, { ...use, productId: bolt.id });
+	await operator.post(`${order.path}/component-uses`, { ...use, productId: flour.id, lot: "L1" });
+	assert.deepEqual(await csv.exported("stock"), [
+		"BOLT,A-01,,,,,70",
+		"FLOUR,A-01,,L1,,2030-01-31,70",
+		"FLOUR,A-01,,L2,,,6",
+	]);
+});
+
+test("an import that changes nothing wakes no device", async () => {
+	const { plant, csv, bolt } = await stockedPlant();
+	await plant.stock(bolt, 100);
+	await plant.order({ productId: bolt.id });
+	for (const kind of ["products", "locations", "stock", "production-orders"]) {
+		const file = (await (await csv.download(`/exports/${kind}`)).text()).split("\r\n");
+		const save = await planned(plant, kind, file);
+		await save();
+		assert.deepEqual([...save.topics], [], kind);
+	}
 });

@@ -25,6 +25,18 @@ test("pages give each record once, in an order that no locale changes", async ()
 	assert.deepEqual(pages, [codes.slice(0, 3), codes.slice(3, 6), codes.slice(6)]);
 });
 
+test("codes are listed as people count, also across pages", async () => {
+	const codes = ["R-02", "R-2", "R-2-9", "R-2-10", "R-10", "R-999999999999", "R-1000000000000"];
+	for (const code of codes.toReversed()) await plant.location({ code, zone: "Counted" });
+	const listed = [];
+	for (let cursor = ""; cursor !== null;) {
+		const page = await plant.get(`/locations?q=counted&limit=1&cursor=${cursor}`);
+		listed.push(page.items[0].code);
+		cursor = page.nextCursor;
+	}
+	assert.deepEqual(listed, codes);
+});
+
 test("a page holds 100 by default, and a full last page has no cursor", async () => {
 	for (let i = 0; i < 101; i++) await plant.location({ zone: "Many" });
 	const first = await plant.get("/locations?q=many");
@@ -52,7 +64,8 @@ test("a change keeps the fields that it does not name, and null clears one", asy
 		unitWeightKg: 0.0125,
 	});
 	const path = `/products/${product.id}`;
-	assert.deepEqual(await plant.patch(path, { name: "Renamed" }), { ...product, name: "Renamed" });
+	const renamed = await plant.patch(path, { name: "Renamed" });
+	assert.deepEqual(renamed, { ...product, name: "Renamed", version: 2 });
 	const cleared = await plant.patch(path, { unitWeightKg: null });
 	assert.deepEqual([cleared.unitWeightKg, cleared.units[0].factor], [null, 0.453592292]);
 	assert.deepEqual(await plant.get(`/products/${product.id.toUpperCase()}`), cleared);

@@ -2,13 +2,8 @@
 import { useState } from "react";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useServerWrite } from "../../hooks/admin/useServer";
-import { linesMatching } from "../../services/admin/balances";
-import { currentView } from "../../src/stores/workStore";
 import { Confirm } from "../layout";
-import { Banner, Button } from "../ui";
-
-const holdsStock = ({ stockFilter }, { id }) =>
-	Boolean(stockFilter) && linesMatching(currentView(), { [stockFilter]: id }).length > 0;
+import { Button } from "../ui";
 
 export default function Retirement({ kind, record, editor }) {
 	const [asking, setAsking] = useState(false);
@@ -38,11 +33,7 @@ export default function Retirement({ kind, record, editor }) {
 					action={action}
 					onConfirm={retire}
 					onClose={() => setAsking(false)}
-				>
-					{holdsStock(kind, record) && (
-						<Banner tone="warn" text="It still has stock" detail="That stays on the books." />
-					)}
-				</Confirm>
+				/>
 			)}
 		</>
 	);

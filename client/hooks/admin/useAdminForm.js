@@ -34,7 +34,7 @@ export function useAdminForm({
 		initialValues,
 		toInput: (values) => finish(formInput(fields, values, currentView())),
 		async submit(input, { resetForm }) {
-			const text = await save(input, initialValues, form.values);
+			const text = await save(input, form.initialValues, form.values);
 			if (!another.current) return close(text);
 			resetForm({ values: formValues(fields, startAgain(input)) });
 			setRound(round + 1);

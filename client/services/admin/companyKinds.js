@@ -40,7 +40,7 @@ const products = {
 			type: "choice",
 			options: optionsOf(["none", "batch", "serial"]),
 			initial: "none",
-			hint: "Unit and tracking are fixed once stock has moved.",
+			hint: "Unit and tracking are fixed once stock, a recipe or open work has the product.",
 		},
 		{
 			name: "unitWeightKg",

@@ -1,10 +1,10 @@
 // The form of any kind of record: a new one, a copy, or a saved one.
 import { useAdminForm } from "../../../hooks/admin/useAdminForm";
+import { useRecordEditor } from "../../../hooks/admin/useRecordEditor";
 import { useServerData, useServerWrite } from "../../../hooks/admin/useServer";
 import { useHasData, useView } from "../../../hooks/queue/useWork";
 import { stockLinks } from "../../../services/admin/balances";
 import { keyAfter, nextNumber } from "../../../services/admin/kinds";
-import { editedFields } from "../../../services/forms/values";
 import { currentView } from "../../../src/stores/workStore";
 import {
 	AdminFrame,
@@ -39,20 +39,7 @@ function NewRecord({ kind, original, navigation }) {
 
 function SavedRecord({ kind, loaded, session }) {
 	const view = useView();
-	// Work goes on while the form is open, also on the screens that it links to.
-	const record = { ...loaded, status: (view[kind.table].get(loaded.id) ?? loaded).status };
-	const write = useServerWrite();
-	const editor = useAdminForm({
-		...kind,
-		schema: kind.schema.partial(),
-		fields: kind.fieldsOf(record, session),
-		start: () => kind.toForm(record, view),
-		async save(input, before, after) {
-			const patch = kind.toPatch(editedFields(input, before, after), input, record);
-			await write(`${kind.path}/${record.id}`, patch, "PATCH");
-			return `Saved ${input[kind.keyField]}`;
-		},
-	});
+	const { editor, record } = useRecordEditor(kind, loaded, session);
 	const copy = ["Record", { kind: kind.id, id: "new", copyOf: record.id }];
 	const links = [
 		...kind.links(record, session, view),

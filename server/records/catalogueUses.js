@@ -1,0 +1,16 @@
+// The records that recipes and work centers depend on. uses.js says what a use is.
+import { locations } from "./locations.js";
+import { products } from "./products.js";
+import { productIdsOf, usesBy } from "./uses.js";
+import { workCenters } from "./workCenters.js";
+
+export const catalogueUses = [
+	usesBy(products, {
+		only: (query) => query.where("recipe", "is not", null),
+		by: ({ sku }) => `the recipe of ${sku}`,
+		names: [[products, ({ recipe }) => productIdsOf(recipe?.components)]],
+	}),
+	usesBy(workCenters, {
+		names: [[locations, (workCenter) => workCenter.outputLocationId]],
+	}),
+];
