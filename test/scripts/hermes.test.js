@@ -1,10 +1,14 @@
-// The linter keeps out of the app what would crash only on a phone.
+// The linter and the compiler keep out of the app what would crash only on a phone.
 import assert from "node:assert/strict";
+import { writeFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import path from "node:path";
 import { test } from "node:test";
 import { ESLint } from "eslint";
+import { compileForHermes, hasHermesCompiler } from "../../scripts/hermesCompile.js";
 import { HERMES_VERSION } from "../../scripts/hermesLint.js";
 import { ROOT } from "../../scripts/stamps.js";
+import { scratchFolder } from "../support/storage.js";
 
 const eslint = new ESLint({ cwd: ROOT });
 
@@ -40,4 +44,12 @@ test("what Hermes has is allowed", async () => {
 test("the lists are for the Hermes that React Native ships", () => {
 	const { dependencies } = createRequire(import.meta.url)("react-native/package.json");
 	assert.equal(dependencies["hermes-compiler"], HERMES_VERSION, "Review scripts/hermesLint.js");
+});
+
+const skip = !hasHermesCompiler && "React Native has no compiler for this processor";
+
+test("the compiler refuses syntax that Node runs and Hermes does not", { skip }, () => {
+	const bundle = path.join(scratchFolder(), "bundle.js");
+	writeFileSync(bundle, "with (Math) print(PI);");
+	assert.throws(() => compileForHermes(bundle), /error: .*with/);
 });
