@@ -43,16 +43,20 @@ function productsByBarcode(view, text) {
 }
 
 /** A supplier's label may carry a lot or a serial by which this product is not tracked. */
-const asTracked = ({ tracking }, { gtin, lot, serial, expiry, ...facts }) => ({
+const asTracked = ({ tracking }, { gtin, sscc, lot, serial, expiry, ...facts }) => ({
 	...facts,
 	...(tracking === "batch" && { lot, expiry }),
 	...(tracking === "serial" && { serial }),
 });
 
+const agreedFacts = ([first, ...others]) =>
+	Object.fromEntries(
+		Object.entries(first).filter(([name, value]) => others.every((other) => other[name] === value)),
+	);
+
 /** Of several readings, one with a known lot or serial wins. Otherwise the label is `unclear`. */
-function gs1Matches(view, text) {
-	const labels = readGs1(text);
-	const [product] = labels.length > 0 ? productsByBarcode(view, labels[0].gtin) : [];
+function labelledProducts(view, labels, text) {
+	const [product] = labels[0]?.gtin ? productsByBarcode(view, labels[0].gtin) : [];
 	if (!product) return [];
 	const stock = view.stockLines.by("product", product.id);
 	const readings = labels.map((label) => asTracked(product, label));
@@ -60,10 +64,21 @@ function gs1Matches(view, text) {
 		({ lot, serial }) =>
 			(lot || serial) && matchingLines(stock, { productId: product.id, lot, serial }).length > 0,
 	);
-	const fitting = readings.length === 1 || product.tracking === "none" ? [readings[0]] : known;
-	if (fitting.length !== 1) return [{ kind: "product", product, unclear: true }];
-	const [facts] = fitting;
+	const fitting = known.length > 0 ? known : readings;
+	const names = new Set(fitting.map(({ lot, serial }) => fold(lot ?? serial)));
+	if (names.size > 1) return [{ kind: "product", product, unclear: true }];
+	const facts = agreedFacts(fitting);
 	return [{ kind: "product", product, ...facts, ...(facts.weightKg && { scaleCode: text }) }];
+}
+
+/** A pallet's label names the pallet by its SSCC, and often its contents too. */
+function gs1Matches(view, text) {
+	const labels = readGs1(text);
+	const sscc = labels[0]?.sscc;
+	const containers = (sscc ? [sscc, `00${sscc}`] : [])
+		.flatMap((code) => recordsByCode(view, "container", code))
+		.map((container) => ({ kind: "container", container }));
+	return [...containers, ...labelledProducts(view, labels, text)];
 }
 
 function bareMatches(view, text) {
