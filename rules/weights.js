@@ -6,12 +6,15 @@ import { checkAboveZero, roundQty, toBaseQty } from "./quantities.js";
 import { codeRefusals } from "./refusals/codes.js";
 import { stockRefusals } from "./refusals/stock.js";
 import { cleanScan } from "./scanText.js";
-import { fold } from "./text.js";
+import { fold, sameText } from "./text.js";
 import { kgIn, takesWholeNumbers } from "./units/table.js";
 
 export { isKeptByWeight } from "./units/table.js";
 
 const SCALE_CODE_UNITS = ["kg", "g"];
+
+/** The scale id in a code for a weight that someone keyed on the scale screen. */
+export const TYPED_SCALE = "TYPED";
 const PLAIN_NUMBER = /^(\d+(\.\d*)?|\.\d+)$/;
 
 export const roundKg = (value) => new Big(value).round(6, Big.roundHalfUp).toNumber();
@@ -71,12 +74,13 @@ export function weighingOf({ scaleCode, weightKg, tareKg }) {
 	const weights = { grossKg: reading.weightKg, tareKg: roundKg(tareKg ?? 0) };
 	const netKg = roundKg(new Big(weights.grossKg).minus(weights.tareKg));
 	if (netKg <= 0) throw codeRefusals.tareTooHeavy(weights);
+	const wasKeyed = sameText(reading.scaleId, TYPED_SCALE);
 	return {
 		weightKg: netKg,
 		...weights,
-		scaleId: reading.scaleId,
+		scaleId: wasKeyed ? null : reading.scaleId,
 		scaleCode: scaleCode ?? null,
-		typed,
+		typed: typed || wasKeyed,
 	};
 }
 

@@ -45,7 +45,7 @@ export const SECTION_GROUPS = [
 		sections: [
 			screen("LotTrace", "Lot trace", "git-network-outline"),
 			screen("Files", "Import and export", "document-text-outline"),
-			screen("TestScale", "Test scale", "scale-outline"),
+			screen("Scale", "Scale screen", "scale-outline"),
 		],
 	},
 ];

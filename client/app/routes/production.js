@@ -1,8 +1,8 @@
 // The screens of production.
 import LotTraceScreen from "../../components/screens/admin/LotTraceScreen";
-import TestScaleScreen from "../../components/screens/admin/TestScaleScreen";
 import BoardScreen from "../../components/screens/BoardScreen";
 import OrdersScreen from "../../components/screens/OrdersScreen";
+import ScaleScreen from "../../components/screens/ScaleScreen";
 import WorkCentersScreen from "../../components/screens/WorkCentersScreen";
 
 const role = "operator";
@@ -13,5 +13,5 @@ export const PRODUCTION_ROUTES = [
 	{ name: "Order", path: "orders/:id", component: OrdersScreen, role },
 	{ name: "Board", path: "board", component: BoardScreen, role },
 	{ name: "LotTrace", path: "lots", component: LotTraceScreen, role: "supervisor" },
-	{ name: "TestScale", path: "test-scale", component: TestScaleScreen, role: "supervisor" },
+	{ name: "Scale", path: "scale", component: ScaleScreen, role },
 ];

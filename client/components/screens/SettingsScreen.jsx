@@ -1,6 +1,7 @@
 // Theme, text size and sign-out.
 import { plural } from "../../../rules/text";
 import { TEXT_SCALES } from "../../constants/theme";
+import { useHasRole } from "../../hooks/queue/useWork";
 import { isOpen, isStuck } from "../../services/queue/decisions";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
@@ -27,6 +28,7 @@ export default function SettingsScreen({ navigation }) {
 	const { theme, textScale } = usePrefsStore();
 	const session = useAccountStore((account) => account.session);
 	const unsynced = useWorkStore(({ actions }) => actions.filter(isOpen).length);
+	const isOperator = useHasRole("operator");
 	const hasStuck = useWorkStore(({ actions }) => actions.some(isStuck));
 	return (
 		<Screen
@@ -49,6 +51,16 @@ export default function SettingsScreen({ navigation }) {
 					/>
 				</Card>
 			</Section>
+			{isOperator && (
+				<Card flush>
+					<Row
+						icon="scale-outline"
+						title="Scale screen"
+						detail="Shows a scale's weight as a code to scan"
+						onPress={() => navigation.navigate("Scale")}
+					/>
+				</Card>
+			)}
 			<Section title="Theme">
 				<Chips
 					label="Theme"
