@@ -5,14 +5,21 @@ import { expect, test } from "./support/fixtures.js";
 import { filmQr } from "./support/qr.js";
 import { workerAt } from "./support/worker.js";
 
-test("the camera reads a Kanban card once, with no request to another origin", async ({
+test("the camera reads only the Kanban card that it shows, once, with no request to another origin", async ({
 	playwright,
 	server,
 	plant,
 }) => {
-	const [operator, order] = [await plant.operator(), await plant.order()];
+	const operator = await plant.operator();
+	const above = await plant.order();
+	const order = await plant.order();
+	const below = await plant.order();
 	const video = test.info().outputPath("card.y4m");
-	filmQr(video, order.kanbanCode);
+	filmQr(video, [
+		{ text: above.kanbanCode, top: 30 },
+		{ text: order.kanbanCode, top: 294 },
+		{ text: below.kanbanCode, top: 550 },
+	]);
 	const camera = [
 		"--use-fake-device-for-media-stream",
 		`--use-file-for-fake-video-capture=${video}`,
@@ -38,6 +45,8 @@ test("the camera reads a Kanban card once, with no request to another origin", a
 	// The card stays in view for longer than a second scan needs, and must not count as one.
 	await worker.page.waitForTimeout(3000);
 	await worker.sees("Released");
+	await worker.sees(order.number);
+	await expect(worker.button("Scan again")).toBeVisible();
 	expect([[...origins], blocked]).toEqual([[server.url], []]);
 	await browser.close();
 });

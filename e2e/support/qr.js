@@ -10,15 +10,22 @@ export async function readQr(locator) {
 	return jsQR(new Uint8ClampedArray(data), width, height)?.data;
 }
 
-/** Writes a YUV4MPEG video whose one frame shows the code. */
-export function filmQr(file, text) {
-	const [width, height, scale, margin] = [640, 480, 10, 80];
-	const { modules } = QRCode.create(text);
-	const brightness = Buffer.alloc(width * height).map((_, pixel) => {
-		const [x, y] = [pixel % width, pixel / width].map((at) => Math.floor((at - margin) / scale));
-		const isInside = [x, y].every((at) => at >= 0 && at < modules.size);
-		return isInside && modules.get(y, x) ? 16 : 235;
-	});
+/** Writes an upright YUV4MPEG video of one frame. `codes` are `{text, top}`, with `top` in pixels. */
+export function filmQr(file, codes) {
+	const width = 480;
+	const height = 720;
+	const left = 174;
+	const scale = 4;
+	const brightness = Buffer.alloc(width * height, 235);
+	for (const { text, top } of codes) {
+		const { modules } = QRCode.create(text);
+		for (let y = 0; y < modules.size * scale; y++) {
+			for (let x = 0; x < modules.size * scale; x++) {
+				const isDark = modules.get(Math.floor(y / scale), Math.floor(x / scale));
+				if (isDark) brightness[(top + y) * width + left + x] = 16;
+			}
+		}
+	}
 	const header = Buffer.from(`YUV4MPEG2 W${width} H${height} F10:1 Ip A1:1 C420jpeg\nFRAME\n`);
 	writeFileSync(file, Buffer.concat([header, brightness, Buffer.alloc((width * height) / 2, 128)]));
 }

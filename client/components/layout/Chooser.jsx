@@ -1,7 +1,8 @@
 // Picks one of many records by searching or, with `scan`, by scanning.
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { searchable, searchWords } from "../../../rules/text";
 import { SPACE } from "../../constants/theme";
+import { useListSearch } from "../../hooks/ui/useListSearch";
 import { Card, Empty, List, Row, SearchBox } from "../ui";
 import Dialog from "./Dialog";
 
@@ -16,7 +17,7 @@ export default function Chooser({
 	empty = "Nothing to choose from",
 	...dialog
 }) {
-	const [query, setQuery] = useState("");
+	const { query, search, listKey, onScroll } = useListSearch();
 	const searching = query.trim() !== "";
 	const texts = useMemo(
 		() =>
@@ -41,8 +42,10 @@ export default function Chooser({
 		);
 	return (
 		<Dialog list {...dialog}>
-			<SearchBox value={query} onChange={setQuery} style={SEARCH_BOX} />
+			<SearchBox value={query} onChange={search} style={SEARCH_BOX} />
 			<List
+				key={listKey}
+				onScroll={onScroll}
 				rows
 				data={shown}
 				keyExtractor={(_, index) => String(index)}

@@ -1,9 +1,10 @@
 // Finds a product by any words of its name or SKU, forgiving a typo.
-import { memo, useState } from "react";
+import { memo } from "react";
 import { shallow } from "zustand/shallow";
 import { SPACE, TOUCH } from "../../constants/theme";
 import { useLatest } from "../../hooks/ui/useLatest";
 import { useProductSearch } from "../../hooks/search/useProductSearch";
+import { useListSearch } from "../../hooks/ui/useListSearch";
 import { MOST_RESULTS } from "../../services/search/productIndex";
 import { Empty, Row, Scroll, SearchBox, Txt } from "../ui";
 import Dialog from "./Dialog";
@@ -42,12 +43,12 @@ function Remark({ isSearching, found, isReady }) {
 const showsTheSame = ({ products: before, ...rest }, { products: after, ...next }) =>
 	shallow(before, after) && shallow(rest, next);
 
-const Results = memo(function Results({ products, scrolled, onScrolled, onChoose, ...remark }) {
+const Results = memo(function Results({ products, scrolled, onScroll, onChoose, ...remark }) {
 	// Each key redraws every row there is, so those out of sight wait until the list is scrolled.
 	const shown = scrolled ? products : products.slice(0, FIRST_ROWS);
 	return (
 		<Scroll
-			onScroll={({ nativeEvent }) => onScrolled(nativeEvent.contentOffset.y > 0)}
+			onScroll={onScroll}
 			scrollEventThrottle={16}
 			contentContainerStyle={shown.length < products.length && ROOM_FOR_MORE}
 		>
@@ -61,20 +62,12 @@ const Results = memo(function Results({ products, scrolled, onScrolled, onChoose
 }, showsTheSame);
 
 function Matches({ firstIds, onlyIds, onChoose }) {
-	const [query, setQuery] = useState("");
-	const [scrolled, setScrolled] = useState(false);
-	const [listKey, setListKey] = useState(0);
+	const { query, search, scrolled, listKey, onScroll } = useListSearch();
 	const { products, isReady, remember } = useProductSearch(query, firstIds, onlyIds);
 	const choose = useLatest((product) => {
 		onChoose(product);
 		remember(product);
 	});
-	function search(text) {
-		setQuery(text);
-		// A new list starts at its top, where the best matches are.
-		if (scrolled) setListKey(listKey + 1);
-		setScrolled(false);
-	}
 	return (
 		<>
 			<SearchBox autoFocus value={query} onChange={search} style={SEARCH_BOX} />
@@ -82,7 +75,7 @@ function Matches({ firstIds, onlyIds, onChoose }) {
 				key={listKey}
 				products={products}
 				scrolled={scrolled}
-				onScrolled={setScrolled}
+				onScroll={onScroll}
 				isSearching={query.trim() !== ""}
 				isReady={isReady}
 				onChoose={choose}

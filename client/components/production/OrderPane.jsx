@@ -7,6 +7,7 @@ import { useHasRole, useView } from "../../hooks/queue/useWork";
 import { printPage } from "../../services/device/paper";
 import { batchRecordPage } from "../../services/printing/batchRecord";
 import { placeOutput, stepOrder } from "../../hooks/production/orderSteps";
+import { reject } from "../../src/stores/noticeStore";
 import { useWorkStore } from "../../src/stores/workStore";
 import { AfterPaint, Button, Card, Scroll, Section, Txt } from "../ui";
 import { ComponentsSection, WeightSection } from "../weighing";
@@ -19,7 +20,10 @@ import Timeline from "./Timeline";
 /** The characters that a phone's header shows in the largest text. */
 const FITS_HEADER = { number: 16, name: 26 };
 
-const printRecord = (order) => printPage(batchRecordPage(useWorkStore.getState(), order));
+const printRecord = (order) =>
+	printPage(batchRecordPage(useWorkStore.getState(), order)).catch((error) =>
+		reject("Not printed", error.message),
+	);
 
 function CancelButton({ order }) {
 	const [asking, setAsking] = useState(false);
