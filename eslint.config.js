@@ -8,7 +8,17 @@ const zone = (target, from) => ({ target, from });
 const client = (...folders) => folders.map((folder) => `client/${folder}`);
 const FEATURE_PARTS = "client/components/!(screens)/**";
 
+/** Each of the server's folders imports only from those before it. */
+const SERVER_FOLDERS = [
+	...["db", "auth", "http", "records", "companies", "stock"],
+	...["production", "counts", "containers", "picking", "putaway"],
+	...["actions", "refused", "reports", "files", "sync", "demo", "commands"],
+].map((folder) => `server/${folder}`);
+
 const ZONES = [
+	...SERVER_FOLDERS.slice(0, -1).map((folder, index) =>
+		zone(folder, SERVER_FOLDERS.slice(index + 1)),
+	),
 	zone("rules", ["client", "server"]),
 	zone("server", "client"),
 	zone(client("app", "components", "hooks", "services", "src"), "server"),

@@ -4,6 +4,7 @@ export const LIMITS = {
 	jsonBytes: 1024 * 1024,
 	bulkRecords: 1000,
 	batchWrites: 25,
+	lateDays: 7,
 	csvBytes: 20 * 1024 * 1024,
 	csvRows: 100_000,
 	containerDepth: 8,

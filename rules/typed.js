@@ -18,7 +18,7 @@ export function readTypedNumber(typed, decimalMark) {
 	if (text === "") return null;
 	// In a form, "1e3" is a slip of the finger or a scanned code.
 	const meanings = /e/i.test(text) ? [] : meaningsOf(numberReadings(text));
-	if (meanings.length === 0) throw typedRefusals.notANumber(decimalMark);
+	if (meanings.length === 0) throw typedRefusals.numberExpected(decimalMark);
 	const [fraction, thousands] = meanings.sort((a, b) => Math.abs(a) - Math.abs(b));
 	// "1.125" in the reader's own mark is a fraction. Nobody needs the zeros of "1.500" for one.
 	if (!thousands || (text.includes(decimalMark) && !text.endsWith("0"))) return fraction;

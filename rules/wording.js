@@ -29,8 +29,8 @@ export function itemText(product, { lot, serial } = {}) {
 }
 
 /** Who made an entry: a name, or for a queue that a supervisor handed in, both names. */
-export const authorText = (people, { userId, originalUserId }) =>
-	[originalUserId, userId]
+export const authorText = (people, { userId, sentBy }) =>
+	[userId, sentBy]
 		.filter(Boolean)
 		.map((id) => people.get(id)?.name)
 		.join(", sent by ");

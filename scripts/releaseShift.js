@@ -1,5 +1,26 @@
 // The shift that fills a release's device: every kind of action and every state, on the demo's data.
 import { ownerOf } from "../client/services/server/queryKeys.js";
+import { deduct, undoDeduction } from "../rules/actions/components.js";
+import { addToContainer, moveContainer, removeFromContainer } from "../rules/actions/containers.js";
+import {
+	countEntry,
+	countMissing,
+	countNote,
+	finishLocation,
+	removeCountEntries,
+} from "../rules/actions/counts.js";
+import {
+	acceptOrder,
+	cancelOrder,
+	completeOrder,
+	pauseOrder,
+	register,
+	startOrder,
+	stepOrders,
+} from "../rules/actions/orders.js";
+import { output, scrap, undoOutputEntry, undoScrapEntry } from "../rules/actions/output.js";
+import { closeLineShort, pick, pickParts } from "../rules/actions/picking.js";
+import { storeLine, storeManyLines } from "../rules/actions/putaway.js";
 import { fold } from "../rules/text.js";
 
 const TABLES = ["workCenters", "locations", "products", "containers", "orders", "counts"];
@@ -7,89 +28,94 @@ const TABLES = ["workCenters", "locations", "products", "containers", "orders", 
 /** Gives the id of the record with a code, SKU or number. */
 const idsIn = (view) => (code) => TABLES.flatMap((name) => view[name].by("code", fold(code)))[0].id;
 
-/** Leaves an action failed, one held back, one done in part, one set aside and one unanswered. */
+/** Leaves an action failed, one done in part, one set aside and one unanswered. */
 async function workOnWeakWifi(handheld, act, id, api) {
-	async function send(fate, kind, input) {
+	async function send(fate, ...given) {
 		handheld.fateOf = ({ method }) => (method === "post" ? fate : "lost");
-		const action = await act(kind, input);
+		const action = await act(...given);
 		await handheld.sync.wake();
 		return action;
 	}
 	const sugar = { productId: id("SUGAR"), locationId: id("A-02"), lot: "SU-0460" };
 	const uses = `/production-orders/${id("MO-1002")}/component-uses`;
 	await api.post(uses, { ...sugar, qty: 45, id: "taken-meanwhile" });
-	await send("delivered", "deduct", { orderId: id("MO-1002"), ...sugar, qty: 10, seenQty: 50 });
-	await send("delivered", "step", { orderId: id("MO-1002"), step: "start" });
+	await send("delivered", deduct, { id: id("MO-1002") }, { ...sugar, qty: 10, seenQty: 50 });
+	await send("delivered", startOrder, { id: id("MO-1002") });
 
 	const orderIds = ["MO-2001", "MO-2002"].map(id);
-	await send("delivered", "bulkStep", { action: "start", orderIds });
+	await send("delivered", stepOrders, {}, { action: "start", orderIds });
 	const plates = { productId: id("PLATE"), containerId: id("BIN-30"), qty: 10 };
-	const { key } = await send("replyLost", "deduct", { orderId: id("MO-2002"), ...plates });
+	const { key } = await send("replyLost", deduct, { id: id("MO-2002") }, { ...plates });
 	await handheld.sync.setAside(key);
 	const nuts = { productId: id("NUT-M8"), locationId: id("B-01"), qty: 80 };
-	await send("replyLost", "deduct", { orderId: id("MO-2001"), ...nuts });
+	await send("replyLost", deduct, { id: id("MO-2001") }, { ...nuts });
 	return `${uses}/taken-meanwhile/reverse`;
 }
 
 async function produce(act, id) {
 	const orderId = id("MO-1003");
-	const oats = { orderId, productId: id("OATS"), containerId: id("PAL-100"), lot: "OT-2612" };
-	await act("register", { workCenterId: id("BLEND") });
-	await act("step", { orderId, step: "accept" });
-	await act("bulkStep", { action: "start", orderIds: [orderId, id("MO-1004")] });
-	await act("step", { orderId: id("MO-1004"), step: "pause", reason: "Cleaning" });
+	const oats = { productId: id("OATS"), containerId: id("PAL-100"), lot: "OT-2612" };
+	await act(register, {}, { workCenterId: id("BLEND") });
+	await act(acceptOrder, { id: orderId });
+	await act(stepOrders, {}, { action: "start", orderIds: [orderId, id("MO-1004")] });
+	await act(pauseOrder, { id: id("MO-1004") }, { reason: "Cleaning" });
+	await act(startOrder, { id: id("MO-1004") });
+	await act(cancelOrder, { id: id("MO-1005") });
 	for (const [kind, undo, mistaken, right] of [
 		[
-			"deduct",
-			"undoDeduction",
+			deduct,
+			undoDeduction,
 			{ ...oats, qty: 2, unitCode: "sack" },
 			{ ...oats, scaleCode: "SC:S1;W:63.6;U:kg", tareKg: 1.2 },
 		],
-		["output", "undoOutput", { addQty: 9 }, { weightKg: 98.5 }],
-		["scrap", "undoScrap", { qty: 15, reason: "Spilled" }, { qty: 1.5, reason: "Spilled" }],
+		[output, undoOutputEntry, { addQty: 9 }, { weightKg: 98.5 }],
+		[scrap, undoScrapEntry, { qty: 15, reason: "Spilled" }, { qty: 1.5, reason: "Spilled" }],
 	]) {
-		const { key } = await act(kind, { orderId, ...mistaken });
-		await act(undo, { orderId, entryId: key });
-		await act(kind, { orderId, ...right });
+		const { key } = await act(kind, { id: orderId }, mistaken);
+		await act(undo, { id: orderId, [undo.paramNames[1]]: key });
+		await act(kind, { id: orderId }, right);
 	}
-	await act("step", { orderId, step: "complete", seenQty: 98.5, outputLocationId: id("FG-02") });
+	await act(completeOrder, { id: orderId }, { seenQty: 98.5, outputLocationId: id("FG-02") });
 }
 
 async function pickAndStore(act, id, view) {
 	const [order] = view.pickOrders.by("code", fold("PO-3001"));
 	const lineOf = (sku) => ({
-		orderId: order.id,
+		id: order.id,
 		lineId: order.lines.find(({ productId }) => productId === id(sku)).id,
 	});
 	const motor = { locationId: id("B-03"), serial: "GM-1002", suggestedSerial: "GM-1001", qty: 1 };
-	await act("pick", { ...lineOf("MOTOR"), parts: [motor] });
+	await act(pick, lineOf("MOTOR"), motor);
 	const pallet = { locationId: id("A-01"), containerId: id("PAL-100") };
 	const oats = (lot, qty) => ({ ...pallet, lot, suggestedLot: lot, qty });
-	await act("pick", { ...lineOf("OATS"), parts: [oats("OT-2611", 50), oats("OT-2612", 25)] });
-	await act("closeShort", { ...lineOf("BAG-5KG"), locationId: id("A-03") });
+	await act(pickParts, lineOf("OATS"), { parts: [oats("OT-2611", 50), oats("OT-2612", 25)] });
+	await act(closeLineShort, lineOf("BAG-5KG"), { locationId: id("A-03") });
 
-	const bags = { containerId: id("TUB-1"), productId: id("BAG-5KG") };
-	await act("addToContainer", { ...bags, qty: 2, unitCode: "bundle", seenQty: 450 });
-	await act("removeFromContainer", { ...bags, qty: 30, seenQty: 100 });
-	await act("moveContainer", { containerId: id("TUB-1"), locationId: id("FG-01") });
+	const tub = { id: id("TUB-1") };
+	const bags = { productId: id("BAG-5KG") };
+	await act(addToContainer, tub, { ...bags, qty: 2, unitCode: "bundle", seenQty: 450 });
+	await act(removeFromContainer, tub, { ...bags, qty: 30, seenQty: 100 });
+	await act(moveContainer, tub, { locationId: id("FG-01") });
 
 	const [{ id: receiptId, lines }] = view.receipts.by("code", fold("GR-4002"));
 	for (const locationId of ["A-03", "B-02"].map(id)) {
 		const here = lines.filter(({ targetLocationId }) => targetLocationId === locationId);
-		await act("store", { receiptId, lineIds: here.map((line) => line.id), locationId });
+		const lineIds = here.map((line) => line.id);
+		if (lineIds.length > 1) await act(storeManyLines, { id: receiptId }, { lineIds, locationId });
+		else await act(storeLine, { id: receiptId, lineId: lineIds[0] }, { locationId });
 	}
 }
 
 async function count(act, id) {
-	const countId = id("IC-HARDWARE");
+	const params = { id: id("IC-HARDWARE") };
 	const locationId = id("B-01");
-	const bolts = { countId, locationId, productId: id("BOLT-M8-30") };
-	await act("countEntry", { ...bolts, mode: "set", qty: 4, unitCode: "box", unmarked: true });
-	const { key, report } = await act("countEntry", { ...bolts, mode: "add", qty: 7 });
-	await act("countRemove", { countId, lineId: report.id, entryIds: [key] });
-	await act("countMissing", { countId, lines: [{ locationId, productId: id("WASHER-M8") }] });
-	await act("countNote", { countId, locationId, note: "A drum with no label" });
-	await act("countFinish", { countId, locationId });
+	const bolts = { locationId, productId: id("BOLT-M8-30") };
+	await act(countEntry, params, { ...bolts, mode: "set", qty: 4, unitCode: "box", unmarked: true });
+	const { key } = await act(countEntry, params, { ...bolts, mode: "add", qty: 7 });
+	await act(removeCountEntries, { ...params, entryId: key });
+	await act(countMissing, params, { lines: [{ locationId, productId: id("WASHER-M8") }] });
+	await act(countNote, params, { locationId, note: "A drum with no label" });
+	await act(finishLocation, params, { locationId });
 }
 
 /** Gives the path of the request after which the failed action can be retried. */

@@ -5,6 +5,7 @@ import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
 import { gzipSync } from "node:zlib";
 import * as prettier from "prettier";
 import { access } from "../client/services/server/access.js";
+import { ACTIONS } from "../rules/actions/index.js";
 import { version } from "../server/app.js";
 import { databaseFile } from "../server/db/open.js";
 import { apiClient } from "../test/support/api.js";
@@ -46,6 +47,9 @@ await handheld.settle();
 await fillStores(handheld, await openStores(handheld.saved));
 const remedy = await fillQueue(handheld, api);
 await handheld.sync.stop();
+const unsent = handheld.unsynced.filter(({ attempts }) => attempts === 0).map(({ kind }) => kind);
+const missing = ACTIONS.map(({ kind }) => kind).filter((kind) => !unsent.includes(kind));
+assert.deepEqual(missing, [], `Add ${missing} to scripts/releaseShift.js`);
 
 mkdirSync(releaseFile(version, ""), { recursive: true });
 await keep("requests", { signIn: { ...demo, password: PASSWORD }, remedy });

@@ -1,4 +1,5 @@
 // Every feature's routes.
+import { actionRoutes } from "./actions/routes.js";
 import { authRoutes } from "./companies/signInRoutes.js";
 import { companyRoutes } from "./companies/routes.js";
 import { containerRoutes } from "./containers/routes.js";
@@ -8,7 +9,8 @@ import { pickingRoutes } from "./picking/routes.js";
 import { productionRoutes } from "./production/routes.js";
 import { putawayRoutes } from "./putaway/routes.js";
 import { catalogueRoutes } from "./records/routes.js";
-import { reportRoutes } from "./reports/routes.js";
+import { refusedRoutes } from "./refused/routes.js";
+import { movementRoutes } from "./reports/movements.js";
 import { stockRoutes } from "./stock/routes.js";
 import { batchRoute } from "./sync/batch.js";
 import { syncRoutes } from "./sync/routes.js";
@@ -25,7 +27,9 @@ export const FEATURES = [
 	countRoutes,
 	pickingRoutes,
 	putawayRoutes,
-	reportRoutes,
+	actionRoutes,
+	refusedRoutes,
+	movementRoutes,
 	fileRoutes,
 	syncRoutes,
 	// Last, since it offers the writes of all the others.

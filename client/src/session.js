@@ -6,7 +6,7 @@ import { createHttp } from "../services/server/http";
 import { oneAtATime } from "../services/queue/oneAtATime";
 import { queryClient } from "../services/server/queryClient";
 import { ownerOf } from "../services/server/queryKeys";
-import { seeOff } from "../services/queue/departure";
+import { sendAfterSignOut } from "../services/queue/afterSignOut";
 import { openQueue } from "../services/queue/queue";
 import { startSync } from "../services/queue/sync";
 import { plural } from "../../rules/text";
@@ -35,11 +35,9 @@ async function startWork(session) {
 	const http = createHttp({ ...session, onUnauthorized: () => current && expire(session) });
 	const queue = await openQueue(session, device, set);
 	const sync = startSync({
-		session,
 		queue,
 		http,
 		device,
-		queryClient,
 		onOnline: (online) => set({ online }),
 		onNews: tellNews,
 		hasHints: () => useWorkStore.getState().live,
@@ -92,7 +90,7 @@ function depart(session, after) {
 			departed: departed.filter(({ token }) => token !== session.token),
 		}));
 	}
-	departures.set(session.token, seeOff({ session, device, after, onGone }));
+	departures.set(session.token, sendAfterSignOut({ session, device, after, onGone }));
 }
 
 /** Loads what the device remembers, and carries on where it stopped. */

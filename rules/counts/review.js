@@ -7,6 +7,7 @@ export const LARGE_PCT = 5;
 
 function whyRecount(line, books, differenceQty) {
 	if (books.movedDuringTally) return "its stock moved between the entries of its tally";
+	if (books.orderUnknown) return "a clock was wrong while its stock moved";
 	if (isCrossed(line)) return "two people counted it without seeing each other's entries";
 	if (plus(books.balanceNow, differenceQty) < 0) return "more has left since than was counted";
 	if (differenceQty > 0 && books.unbookedOrder) {
@@ -23,7 +24,8 @@ function whyNothing(books) {
 /**
  * Gives the line with its `expectedQty`, the `differenceQty` to book, and the reason why it is
  * `skipped` or needs a `recount`, if any. `books` is what the stock history says of the line:
- * `{expectedQty, balanceNow, countedLater, containerHadLeft, movedDuringTally, unbookedOrder}`.
+ * `{expectedQty, balanceNow, countedLater, containerHadLeft, movedDuringTally, orderUnknown,
+ * unbookedOrder}`.
  */
 export function judgeLine(line, books) {
 	const { expectedQty } = books;

@@ -13,7 +13,7 @@ import {
 } from "../stock/lines.js";
 import { fold, sameText } from "../text.js";
 import { isKeptByWeight, measure, weighingOf } from "../weights.js";
-import { isAfter, oldestFirst } from "../stock/moments.js";
+import { isAfter, momentOf, oldestFirst } from "../stock/moments.js";
 
 const MOST_REPLACED = 10;
 
@@ -23,7 +23,8 @@ export const isCounted = (line) => line.countedQty !== null;
 export const lastEntry = (line) => line.entries.at(-1);
 
 /** An entry is never dated before its count was created, whatever a device's clock says. */
-export const momentIn = ({ openedAt }, { at, rev }) => ({ at: at < openedAt ? openedAt : at, rev });
+export const momentIn = ({ openedAt }, moment) =>
+	momentOf({ ...moment, at: moment.at < openedAt ? openedAt : moment.at });
 
 /** The uncounted line for a stock line that lies, loose or in a container, at `locationId`. */
 export const blankLine = (count, { baseUnit }, stock, locationId) => ({
@@ -63,10 +64,10 @@ export function countedPlace(product, known, body) {
 }
 
 /**
- * The entry that a body makes. `context` has its `entryId`, `userId`, `at` and `rev`, and the
+ * The entry that a body makes. `context` has its `entryId`, `userId`, `sentBy` and moment, and the
  * `locationId` at which the counter stood.
  */
-export function entryOf(count, product, body, { entryId, userId, locationId, ...moment }) {
+export function entryOf(count, product, body, { entryId, userId, sentBy, locationId, ...moment }) {
 	const weighed = weighingOf(body) !== null;
 	const qty = body.qty ?? (body.serial && !weighed ? 1 : null);
 	const { qtyBase, weighing } = qty === 0 ? { qtyBase: 0 } : measure(product, { ...body, qty });
@@ -83,6 +84,7 @@ export function entryOf(count, product, body, { entryId, userId, locationId, ...
 		...Object.fromEntries(given.filter((name) => body[name]).map((name) => [name, body[name]])),
 		locationId,
 		userId,
+		...(sentBy && { sentBy }),
 		...momentIn(count, moment),
 	};
 }
@@ -133,7 +135,7 @@ export function withCountEntry(line, entry) {
 
 	const entries = [...line.entries, entry].sort(oldestFirst);
 	const replaced = entry.mode === "set" ? entries.splice(0, entries.indexOf(entry)) : [];
-	const tally = entry.mode === "set" ? { id: entry.id, at: entry.at, rev: entry.rev } : line.tally;
+	const tally = entry.mode === "set" ? { id: entry.id, ...momentOf(entry) } : line.tally;
 	if (entries.length > LIMITS.bulkRecords) throw countRefusals.tallyFull();
 	if (line.serial && total(entries) > entry.qtyBase && entry.qtyBase > 0) {
 		throw countRefusals.serialCounted(line.serial);
@@ -145,7 +147,7 @@ export function withCountEntry(line, entry) {
 export function withoutEntries(line, ids) {
 	const gone = new Set(ids.map(fold));
 	const kept = line.entries.filter(({ id }) => !gone.has(fold(id)));
-	if (kept.length === line.entries.length) throw countRefusals.entryGone();
+	if (kept.length === line.entries.length) throw countRefusals.entryGone(null, { moot: true });
 	return summed(line, kept);
 }
 

@@ -1,15 +1,9 @@
-// Stock as a device sees it, and the movements that queued actions make on it.
+// Reading stock from the facts, and putting into a draft what movements do to it.
 import { familyOf } from "../stock/containers.js";
-import { minus, plus } from "../quantities.js";
-import {
-	checkTracking,
-	expiryOnArrival,
-	holderKey,
-	placeKey,
-	placeOf,
-	shortfallRefusal,
-} from "../stock/lines.js";
-import { sameText } from "../text.js";
+import { holderKey, placeKey, placeOf } from "../stock/lines.js";
+import { applyMovements } from "../stock/movements.js";
+import { fold, sameText } from "../text.js";
+import { need } from "./view.js";
 
 export const childrenIn = (view) => (id) => view.containers.by("parent", id);
 
@@ -41,25 +35,53 @@ export function placeText(view, place) {
 export const lineAt = (view, place) =>
 	view.stockLines.get(placeKey(place)) ?? { ...placeOf(place), expiry: null, qtyBase: 0 };
 
-/** A lot's spelling, expiry and age are the same wherever it lies. */
-function lotFacts(view, { productId, lot }, source) {
-	if (!lot) return null;
-	const known =
-		source ?? view.stockLines.by("product", productId).find((line) => sameText(line.lot, lot));
-	return known && { lot: known.lot, expiry: known.expiry, receivedAt: known.receivedAt };
+/** The lines that hold a serial now: one at most. */
+export const linesOfSerial = (view, { productId, serial }) =>
+	view.stockLines.by("serial", fold(serial)).filter((line) => line.productId === productId);
+
+const linesOfLot = (view, { productId, lot }) =>
+	[view.stockLines, view.emptyLines]
+		.flatMap((table) => table.by("product", productId))
+		.filter((line) => sameText(line.lot, lot));
+
+export function putLine(draft, line) {
+	draft.put("stockLines", line);
+	if (line.qtyBase === 0 || draft.emptyLines.get(placeKey(line))) draft.put("emptyLines", line);
 }
 
-/** Moves `qtyBase` out of `from` and into `to`, either of which may be left out. */
-export function moveStock(draft, { product, qtyBase, from, to, expiry, at }) {
-	const source = from && lineAt(draft, from);
-	if (source && source.qtyBase < qtyBase) throw shortfallRefusal(product, source, qtyBase);
-	checkTracking(product, to ?? from, qtyBase);
-	if (source) draft.put("stockLines", { ...source, qtyBase: minus(source.qtyBase, qtyBase) });
-	if (!to) return;
-	const target = { receivedAt: at, ...lineAt(draft, to), ...lotFacts(draft, to, source) };
-	draft.put("stockLines", {
-		...target,
-		qtyBase: plus(target.qtyBase, qtyBase),
-		expiry: expiryOnArrival(target.expiry, expiry),
-	});
+/** Puts what these movements do into the draft: all of it, or after a refusal nothing. */
+export function putMovements(draft, movements, options) {
+	const books = {
+		lineAt: (place) =>
+			draft.stockLines.get(placeKey(place)) ?? draft.emptyLines.get(placeKey(place)),
+		lineOfLot: (place) => linesOfLot(draft, place)[0],
+		linesOfSerial: (place) => linesOfSerial(draft, place),
+	};
+	const { lines, redated } = applyMovements(books, movements, options);
+	for (const lot of redated) {
+		for (const line of linesOfLot(draft, lot)) putLine(draft, { ...line, expiry: lot.expiry });
+	}
+	for (const line of lines.values()) putLine(draft, line);
+}
+
+/** What an action needs of places `{productId, locationId?, containerId?}`, their stock included. */
+export const placeNeeds = (places) => ({
+	products: places.map(({ productId }) => productId),
+	locations: places.map(({ locationId }) => locationId),
+	containers: places.map(({ containerId }) => containerId),
+	stock: places.map(({ productId, locationId, containerId }) => ({
+		productId,
+		locationId,
+		containerId,
+	})),
+});
+
+/** The `product`, `location` and `container` that a place names, or a refusal. */
+export function needPlace(facts, place) {
+	const { productId } = placeOf(place);
+	return {
+		product: need(facts.products, productId, "Product"),
+		location: place.locationId && need(facts.locations, place.locationId, "Location"),
+		container: place.containerId && need(facts.containers, place.containerId, "Container"),
+	};
 }

@@ -1,4 +1,4 @@
-// The tables of the working set. Their names and rows are those of `GET /working-set`.
+// The tables of facts that actions are decided on. Their rows are those of `GET /working-set`.
 import { barcodeKey } from "../gtin.js";
 import { holderKey, placeKey } from "../stock/lines.js";
 import { fold } from "../text.js";
@@ -24,6 +24,12 @@ export const keyInCount = (countId, id) => `${countId};${id}`;
 const shelfOf = (line) => keyInCount(line.countId, line.locationId);
 const OF_A_COUNT = { keyOf: (row) => keyInCount(row.countId, row.id) };
 
+const STOCK_INDEXES = {
+	product: column("productId"),
+	holder: holderKey,
+	serial: ({ serial }) => (serial ? fold(serial) : []),
+};
+
 export const TABLES = {
 	me: table(),
 	people: table(),
@@ -35,25 +41,24 @@ export const TABLES = {
 		parent: column("parentId"),
 		location: column("locationId"),
 	}),
-	stockLines: table(
-		{
-			product: column("productId"),
-			holder: holderKey,
-			serial: ({ serial }) => (serial ? fold(serial) : []),
-		},
-		{ keyOf: placeKey, keep: (line) => line.qtyBase > 0 },
-	),
+	stockLines: table(STOCK_INDEXES, { keyOf: placeKey, keep: (line) => line.qtyBase > 0 }),
+	// A lot that has run out keeps its expiry and its age, for when some of it comes back.
+	emptyLines: table(STOCK_INDEXES, { keyOf: placeKey, keep: (line) => line.qtyBase === 0 }),
 	orders: table({ code: code("number"), workCenter: column("workCenterId") }),
 	counts: table({ code: code("code") }),
 	countLines: table(
 		{
 			count: column("countId"),
 			shelf: shelfOf,
+			product: (line) => keyInCount(line.countId, line.productId),
+			entry: (line) => line.entries.map(({ id }) => keyInCount(line.countId, fold(id))),
 			packedAt: (line) => (line.containerId ? shelfOf(line) : []),
 		},
 		OF_A_COUNT,
 	),
+	countEntries: table({}, OF_A_COUNT),
 	countNotes: table({ count: column("countId") }, OF_A_COUNT),
 	pickOrders: table({ code: code("number") }),
 	receipts: table({ code: code("number") }),
+	refusedActions: table({ status: column("status") }),
 };

@@ -1,4 +1,5 @@
-// A view is the working set's tables by name. Screens read one, and never change it.
+// A view is the tables of facts by name: on a device its working set with the queued actions
+// applied, and on the server just the rows that one action needs. Only a draft of one is changed.
 import { generalRefusals } from "../refusals/general.js";
 import { Table } from "./table.js";
 import { TABLES } from "./tables.js";
@@ -36,5 +37,12 @@ export const meIn = (view) => view.me.get("me");
 export function need(table, id, noun) {
 	const row = table.get(id);
 	if (!row) throw generalRefusals.notFound(noun);
+	return row;
+}
+
+/** As `need`, for what new work is about to refer to. */
+export function needInUse(table, id, noun) {
+	const row = need(table, id, noun);
+	if (row.archived) throw generalRefusals.archived(row.code ?? row.sku ?? row.number, { id });
 	return row;
 }

@@ -36,7 +36,7 @@ export function checkStandsAt(container, location) {
 }
 
 function pickPart(order, lineId, body, context) {
-	const { product, locationOf, holderOf, userId, at } = context;
+	const { product, locationOf, holderOf, userId, sentBy, at } = context;
 	const { container, lines } = holderOf(body);
 	const line = lineOf(order, lineId);
 	const wanted = { ...body, productId: product.id };
@@ -63,6 +63,7 @@ function pickPart(order, lineId, body, context) {
 		suggestedSerial: body.suggestedSerial || null,
 		substituted: replacedBy(stock, body) !== null,
 		userId,
+		...(sentBy && { sentBy }),
 		at,
 	};
 	const picked = {

@@ -1,4 +1,5 @@
 // The steps of an order: released → accepted → running ↔ paused → completed, or cancelled.
+import { linesOfSerial } from "../facts/stock.js";
 import { roundQty } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
@@ -61,12 +62,17 @@ function completion(order, body, { product, workCenter, at, timeZone }) {
 	return { producedQty, outputLocationId, lot, serials, expiry };
 }
 
+/** A Complete with a quantity, a lot or serials of its own says more than that the order is done. */
+const bringsOutput = ({ producedQty, seenQty, lot, serials }) =>
+	(producedQty != null && producedQty !== seenQty) || Boolean(lot) || serials?.length > 0;
+
 /**
  * The order after one step. `context` has the actor (`userId`, `at`, `timeZone`), the work center
  * that they were registered at (`registeredAt`), and for Complete the `product` and `workCenter`.
  */
 export function takeStep(order, step, body, context) {
 	const refusal = stepRefusal(order, step);
+	if (refusal?.code === "already_there" && !bringsOutput(body)) refusal.details.moot = true;
 	if (refusal) throw refusal;
 	if (step === "accept" && context.registeredAt !== order.workCenterId) {
 		throw context.registeredAt ? orderRefusals.notAtWorkCenter() : orderRefusals.notRegistered();
@@ -83,6 +89,11 @@ export function takeStep(order, step, body, context) {
 		pauseReason: step === "pause" ? reason : null,
 	};
 	return withEntry(next, "events", { step, reason }, context);
+}
+
+export function checkSerialsAreNew(facts, productId, serials) {
+	const twice = serials.find((serial) => linesOfSerial(facts, { productId, serial }).length > 0);
+	if (twice) throw stockRefusals.serialInStock(twice);
 }
 
 /** The stock that a completed order puts at its output location: a line, or a line a serial. */

@@ -18,11 +18,11 @@ export const isFinished = ({ status }) => status === "completed" || status === "
 export const isUnderWay = ({ status }) => status === "running" || status === "paused";
 
 /** The order with one more entry, stamped with who acted and when. */
-export function withEntry(order, list, entry, { userId, originalUserId, at }) {
+export function withEntry(order, list, entry, { userId, sentBy, at }) {
 	const taken = entry.id?.toLowerCase();
 	if (taken && order[list].some(({ id }) => id?.toLowerCase() === taken))
 		throw generalRefusals.idTaken();
-	const stamped = { userId, at, ...entry, ...(originalUserId && { originalUserId }) };
+	const stamped = { userId, at, ...entry, ...(sentBy && { sentBy }) };
 	return { ...order, [list]: [...order[list], stamped] };
 }
 
@@ -30,7 +30,7 @@ export function withEntry(order, list, entry, { userId, originalUserId, at }) {
 export function reverseEntry(order, list, entryId, { userId, at }) {
 	const entry = order[list].find(({ id }) => sameText(id, entryId));
 	if (!entry) throw generalRefusals.notFound("Entry");
-	if (entry.reversed) throw orderRefusals.alreadyUndone();
+	if (entry.reversed) throw orderRefusals.alreadyUndone(null, { moot: true });
 	const undone = { ...entry, reversed: true, reversedBy: userId, reversedAt: at };
 	const entries = order[list].map((other) => (other === entry ? undone : other));
 	return { order: { ...order, [list]: entries }, entry };

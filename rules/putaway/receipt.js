@@ -44,7 +44,7 @@ export function reviseReceiptLines(before, edited, { productOf, newId }) {
 }
 
 function storedLine(line, locationId, context) {
-	const { productOf, locationOf, serialInStock, roles, userId, at } = context;
+	const { productOf, locationOf, serialInStock, roles, userId, sentBy, at } = context;
 	if (!isPending(line)) throw warehouseRefusals.alreadyStored({ product: productOf(line), line });
 	if (locationId !== line.targetLocationId && !hasRole(roles, "supervisor")) {
 		const [given, wanted] = [locationId, line.targetLocationId].map((id) => locationOf(id).code);
@@ -58,6 +58,7 @@ function storedLine(line, locationId, context) {
 		storedLocationId: locationId,
 		storedAt: at,
 		storedBy: userId,
+		...(sentBy && { sentBy }),
 	};
 }
 

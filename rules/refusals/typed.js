@@ -3,7 +3,7 @@ import { catalogue } from "../refusal.js";
 
 export const typedRefusals = catalogue({
 	blank: { text: "is required" },
-	notANumber: { text: (mark) => `must be a number, such as 1250 or 12${mark}5` },
+	numberExpected: { text: (mark) => `must be a number, such as 1250 or 12${mark}5` },
 	notADay: { text: "must be a day of the calendar, such as 2030-12-31" },
 	twoMeanings: { text: (meanings) => `could mean ${meanings.join(" or ")}. Type one of those` },
 });

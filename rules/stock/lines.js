@@ -13,6 +13,8 @@ export const holderKey = ({ containerId, locationId }) =>
 export const placeKey = (place) =>
 	`${place.productId};${holderKey(place)};${fold(place.lot)};${fold(place.serial)}`;
 
+export const lotKey = ({ productId, lot }) => `${productId};${fold(lot)}`;
+
 /** Just the fields that name a stock line. The container wins over the location. */
 export function placeOf({ productId, locationId, containerId, lot, serial }) {
 	if (!containerId && !locationId) throw stockRefusals.placeMissing();
@@ -75,9 +77,6 @@ export const isExpiredOn = ({ expiry }, day) => Boolean(expiry) && expiry < day;
 
 export const isExpired = (line, at, timeZone) =>
 	Boolean(line.expiry) && isExpiredOn(line, dayAt(at, timeZone));
-
-/** More of a lot never makes what is already there keep longer. Only an adjustment or a count can. */
-export const expiryOnArrival = (known, stated) => [known, stated].filter(Boolean).sort()[0] ?? null;
 
 export function checkUsable(line, { at, timeZone, roles }) {
 	if (isExpired(line, at, timeZone) && !hasRole(roles, "supervisor")) {

@@ -8,7 +8,7 @@ import { forgetFailures } from "../auth/throttle.js";
 import { revokeTokensOf } from "../auth/tokens.js";
 import { createCompany, findCompany } from "../companies/companies.js";
 import { openDatabase, openExisting, withDatabase } from "../db/open.js";
-import { parseInput } from "../http/validation.js";
+import { parseInput } from "../../rules/schemas/parse.js";
 
 const resetSchema = companySchema.pick({ serverName: true, email: true, password: true });
 

@@ -17,7 +17,8 @@ export async function prepareChange(db, { actor, body }) {
 	return known ? { from: passwordHash, to: await hashPassword(body.newPassword) } : null;
 }
 
-export async function changePassword({ db, userId, now }, request) {
+export async function changePassword({ db, now }, request) {
+	const { userId } = request.actor;
 	const { prepared } = request;
 	const changed =
 		prepared &&

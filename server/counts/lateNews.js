@@ -11,8 +11,6 @@ import { toCountLine } from "./lines.js";
 import { rowsOfSerials } from "./serials.js";
 import { traceContainers } from "./whereabouts.js";
 
-const HAD_LEFT = "Its container had already left when it was marked missing";
-
 /** A list for each count that was posted since this write's moment: its lines in the container. */
 async function postedSince({ db, at }, containerId) {
 	const posted = db
@@ -42,13 +40,14 @@ async function serialTurnedUp(write, line) {
 async function postAgain(write, line, hadLeft) {
 	const [row] = await storedLines(write.db, [line]);
 	if (!row || (await serialTurnedUp(write, line))) return;
-	const { at, rev } = lastEntry(line);
+	const moment = lastEntry(line);
 	const product = await requireRecord(write, products, line.productId);
-	const observation = { product, place: line, qtyBase: 0, at, rev, countId: line.countId };
-	if (hadLeft) return withdrawObservation(write, row, { ...observation, note: HAD_LEFT });
+	const observation = { product, place: line, qtyBase: 0, moment, countId: line.countId };
+	if (hadLeft)
+		return withdrawObservation(write, row, { ...observation, reason: "containerHadLeft" });
 	// What was drawn from since cannot have been missing.
-	const { balanceAt } = await loadHistory(write.db, [row], [observation]);
-	if (row.qty >= balanceAt(row, observation)) await bookObservations(write, [observation]);
+	const { balanceAt } = await loadHistory(write.db, [row], [moment]);
+	if (row.qty >= balanceAt(row, moment)) await bookObservations(write, [observation]);
 }
 
 /**

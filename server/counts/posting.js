@@ -41,10 +41,17 @@ async function checkNoRecount(write, lines, productsById) {
 }
 
 function observationsOf(line, product, source) {
-	const { at, rev } = lastEntry(line);
 	const { countId, note, countedQty } = line;
 	const expiry = line.entries.findLast((entry) => entry.expiry)?.expiry;
-	const own = { product, place: line, qtyBase: countedQty, at, rev, countId, note, expiry };
+	const own = {
+		product,
+		place: line,
+		qtyBase: countedQty,
+		moment: lastEntry(line),
+		countId,
+		note,
+		expiry,
+	};
 	return source ? [{ ...own, place: source, qtyBase: 0 }, own] : own;
 }
 
@@ -59,7 +66,10 @@ export async function postCount(write, { params }) {
 		.flatMap((line) =>
 			observationsOf(line, productsById.get(line.productId), serialSources.get(line.id)),
 		);
-	await bookObservations(write, observations.sort(oldestFirst));
+	await bookObservations(
+		write,
+		observations.sort((a, b) => oldestFirst(a.moment, b.moment)),
+	);
 	for (const { containerId, locationId, at } of containerMoves) {
 		await moveContainer(write, containerId, { locationId }, at);
 	}

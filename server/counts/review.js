@@ -50,6 +50,7 @@ export async function reviewCount(scope, count) {
 			countedLater: outdated.has(line) || history.isObservedAfter(row, lastEntry(line)),
 			containerHadLeft: left.has(line),
 			movedDuringTally: movedDuringTally(history, row, line),
+			orderUnknown: history.isOrderUnknown(row, lastEntry(line)),
 			unbookedOrder: unbookedOrderOf(line),
 		});
 	});

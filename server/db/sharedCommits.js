@@ -27,11 +27,13 @@ async function lockCompany(db, companyId, count) {
 /** Gives, for each write, the function that tells its caller how it went. */
 async function runTogether(db, companyId, writes) {
 	const firstRev = await lockCompany(db, companyId, writes.length);
+	let taken = 0;
+	const nextRev = () => firstRev + taken++;
 	const endings = [];
-	for (const [index, { work, resolve, reject }] of writes.entries()) {
+	for (const { work, resolve, reject } of writes) {
 		if (writes.length > 1) await db.executeQuery(SAVEPOINT);
 		try {
-			const result = await work(db, firstRev + index);
+			const result = await work(db, nextRev);
 			endings.push(() => resolve(result));
 		} catch (error) {
 			if (writes.length === 1) throw error;
@@ -39,7 +41,21 @@ async function runTogether(db, companyId, writes) {
 			endings.push(() => reject(error));
 		}
 	}
+	if (taken > writes.length) await raiseRevision(db, [companyId, taken - writes.length]);
 	return endings;
+}
+
+/** Runs `work()` inside a transaction. If it throws, its changes alone are undone. */
+export async function allOrNothing(db, work) {
+	await db.executeQuery(CompiledQuery.raw("savepoint one_part"));
+	try {
+		return await work();
+	} catch (error) {
+		await db.executeQuery(CompiledQuery.raw("rollback to savepoint one_part"));
+		throw error;
+	} finally {
+		await db.executeQuery(CompiledQuery.raw("release savepoint one_part"));
+	}
 }
 
 /** Lets the requests that have already reached the server join the queue. */
@@ -52,8 +68,9 @@ async function arrivalsIn(queue) {
 }
 
 /**
- * Gives `commit(companyId, work)`, which runs `work(db, rev)` in a transaction and gives its result
- * once that is on disk. Work that throws leaves nothing, and does not fail the work beside it.
+ * Gives `commit(companyId, work)`, which runs `work(db, nextRev)` in a transaction and gives its
+ * result once that is on disk. `nextRev()` takes a revision to stamp changed rows with. Work that
+ * throws leaves nothing, and does not fail the work beside it.
  */
 export function sharedCommits(database) {
 	const waiting = new Map();

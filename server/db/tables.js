@@ -20,6 +20,13 @@ export function createTable(db, name, columns, primaryKey = ["id"]) {
 	return table.addPrimaryKeyConstraint(`${name}_key`, primaryKey).execute();
 }
 
+/** Adds columns that may be null, from `{column: type}`. */
+export async function addColumns(db, table, columns) {
+	for (const [column, type] of Object.entries(columns)) {
+		await db.schema.alterTable(table).addColumn(column, columnType(db, type)).execute();
+	}
+}
+
 /** `whereSet` leaves out the rows in which that column is null. */
 export function createIndex(db, table, columns, { unique = false, whereSet } = {}) {
 	let index = db.schema

@@ -38,13 +38,13 @@ function signedInRoute(app, route, handle) {
 		async onRequest(request) {
 			request.actor = await actorOfToken(app.db, bearerToken(request));
 		},
-		handler(request, reply) {
-			if (!request.validationError) return handle(request, reply);
-			throw permits(request.actor, role)
-				? request.validationError
-				: generalRefusals.roleMissing(role);
-		},
+		handler: handle,
 	});
+}
+
+/** Someone without the role learns nothing of a route's fields. */
+function refusalAtTheDoor({ actor, validationError }, role) {
+	return permits(actor, role) ? validationError : generalRefusals.roleMissing(role);
 }
 
 /** A route for anyone: `run(request, reply)`. */
@@ -55,7 +55,8 @@ export function openRoute(app, { method = "GET", ...route }) {
 /** A route that books nothing: `run(scope, request, reply)`, where `scope` is the actor and `db`. */
 export function readRoute(app, { method = "GET", ...route }) {
 	signedInRoute(app, { method, ...route }, (request, reply) => {
-		if (!permits(request.actor, route.role)) throw generalRefusals.roleMissing(route.role);
+		const refusal = refusalAtTheDoor(request, route.role);
+		if (refusal) throw refusal;
 		return route.run({ db: app.db, ...request.actor }, request, reply);
 	});
 }
@@ -63,18 +64,22 @@ export function readRoute(app, { method = "GET", ...route }) {
 /** Gives the `status` and the `body` of a write's answer. */
 async function takeWrite(app, route, request) {
 	const { status = 200 } = route;
-	const allowed = permits(request.actor, route.role);
-	if (allowed) request.prepared = await route.prepare?.(request);
-	if (allowed && route.preview && request.query.dryRun)
+	const refusal = refusalAtTheDoor(request, route.role);
+	if (request.validationError) {
+		await route.onMalformed?.(request, refusal);
+		throw refusal;
+	}
+	if (!refusal) request.prepared = await route.prepare?.(request);
+	if (!refusal && route.preview && (request.query.dryRun || request.body.dryRun))
 		return { status: 200, body: await route.preview(request) };
 	const minimal = request.headers.prefer === "return=minimal";
-	const outcome = await runOnce(app, request, async (write) => {
-		if (!allowed) throw generalRefusals.roleMissing(route.role);
+	async function work(write) {
+		if (refusal) throw refusal;
 		const result = await route.run(write, request);
 		if (!route.answer) return { status, result };
-
 		return { status, result: minimal ? {} : await route.answer(write, result) };
-	});
+	}
+	const outcome = await runOnce(app, request, work, route.onRefusal);
 	const body = JSON.parse(outcome.result);
 	const isPartial = route.fillIn && outcome.status < 300 && outcome.result !== "{}";
 	return { status: outcome.status, body: isPartial ? await route.fillIn(app.db, body) : body };
@@ -85,8 +90,10 @@ async function takeWrite(app, route, request) {
  *
  * - `body`: the zod fields of the body. A route whose body is a file gives `query` instead.
  * - `prepare(request)`: slow work before the transaction; its result is `request.prepared`.
- * - `preview(request)`: the answer to `?dryRun=true`, which leaves its `clientOpId` unused.
+ * - `preview(request)`: the answer to `dryRun`, which leaves its `clientOpId` unused.
  * - `run(write, request)`: judges and books, and gives the answer.
+ * - `onRefusal(write, request, refusal)`: keeps what is needed of a write that was rolled back, and
+ *   `onMalformed(request, refusal)` of one whose fields were refused. With `strict`, an unknown one is.
  * - `answer(write, result)`: turns the result into a record. A client that sends
  *   `Prefer: return=minimal` gets `{}` instead.
  * - `fillIn(db, answer)`: gives an answer with what is too long to store with each one.
@@ -94,7 +101,7 @@ async function takeWrite(app, route, request) {
 export function writeRoute(app, { method = "POST", ...route }) {
 	const input = route.query
 		? { query: z.object({ ...envelope, ...route.query }) }
-		: { body: z.object({ ...envelope, ...route.body }) };
+		: { body: (route.strict ? z.strictObject : z.object)({ ...envelope, ...route.body }) };
 	const declared = { ...route, method, ...input };
 	const take = (request) => takeWrite(app, route, request);
 	signedInRoute(app, declared, async (request, reply) => {

@@ -9,27 +9,60 @@ import { prepared } from "../db/prepared.js";
 
 const REPLAYED_REFUSALS = [409, 422];
 
-/** Nothing that is stored may derive from a password. */
-const withoutSecrets = (key, value) =>
-	/password/i.test(key) || key === "originalUserId" ? undefined : value;
+/** These may differ when the same request is sent again. */
+const OF_THE_SENDING = ["originalUserId", "sentAt", "discarded"];
 
-function describeRequest({ method, routeOptions, params, query, body, actor }) {
+/** Nothing that is stored may derive from a password. */
+const lastingFields = (key, value) =>
+	/password/i.test(key) || OF_THE_SENDING.includes(key) ? undefined : value;
+
+function envelopeOf({ method, routeOptions, params, query, body }) {
 	const isFile = Buffer.isBuffer(body);
-	const { clientOpId, at, originalUserId } = isFile ? query : body;
+	const fields = isFile ? query : body;
 	const text = JSON.stringify(
-		{ method, route: routeOptions.url, params, body: isFile ? query : body },
-		withoutSecrets,
+		{ method, route: routeOptions.url, params, body: fields },
+		lastingFields,
 	);
 	const hash = createHash("sha256").update(text);
 	if (isFile) hash.update(body);
-	return {
-		clientOpId,
-		at,
-		text,
-		fingerprint: hash.digest("base64url"),
-		// A supervisor may send what someone else left in a device's queue.
-		originalUserId: hasRole(actor.roles, "supervisor") ? (originalUserId ?? null) : null,
-	};
+	return { ...fields, fingerprint: hash.digest("base64url") };
+}
+
+/** Who acted. A supervisor may send what a colleague left in a device's queue. */
+function workerOf({ userId, roles }, { originalUserId }) {
+	const isHandedIn = originalUserId && originalUserId !== userId && hasRole(roles, "supervisor");
+	return isHandedIn ? { userId: originalUserId, sentBy: userId } : { userId, sentBy: null };
+}
+
+/** A write with no time, or with one to come, is taken now, and so after all that is booked. */
+function momentOfWrite(sentAt, now, rev) {
+	const at = sentAt && isoTime(Date.parse(sentAt));
+	return at && at <= now ? { at, rev } : { at: now, rev, seenRev: rev - 1 };
+}
+
+/**
+ * Runs `work(write)` under the company's lock, and tells devices once it is on disk.
+ *
+ * `write` is what a write works with:
+ * - `db`, its transaction, and `companyId`;
+ * - `userId`, the worker, and `sentBy`, whoever else sent it; the sender's `roles`; the `timeZone`;
+ * - `at`, when it was taken, also as a `moment` (rules/stock/moments.js), and the server's `now`;
+ * - `rev`, to stamp changed rows with, and `nextRev()` for a write that books several actions;
+ * - `clientOpId`, and the `entryId` of what it creates;
+ * - `topics`, a set to which it adds what devices should hear of.
+ */
+export async function withWrite(app, actor, sent, work) {
+	const topics = new Set();
+	const result = await app.commit(actor.companyId, (db, nextRev) => {
+		const now = isoTime();
+		const rev = nextRev();
+		const moment = momentOfWrite(sent.at, now, rev);
+		const { clientOpId, id: entryId = clientOpId } = sent;
+		const own = { db, now, at: moment.at, moment, rev, nextRev, clientOpId, entryId, topics };
+		return work({ ...actor, ...workerOf(actor, sent), ...own });
+	});
+	app.hints.send(actor.companyId, topics);
+	return result;
 }
 
 const operationOf = prepared((db, [companyId, clientOpId]) =>
@@ -40,79 +73,58 @@ const operationOf = prepared((db, [companyId, clientOpId]) =>
 		.where("clientOpId", "=", clientOpId),
 );
 
-async function checkIsMember({ db, companyId }, userId) {
-	const [member] = await rowsBy(db, "members", "id", [userId]);
-	if (member?.companyId !== companyId) throw generalRefusals.notFound("Member");
-}
-
-async function firstOutcome(db, actor, sent) {
-	const [first] = await operationOf(db, [actor.companyId, sent.clientOpId]);
+async function firstOutcome({ db, companyId, clientOpId, userId }, fingerprint) {
+	const [first] = await operationOf(db, [companyId, clientOpId]);
 	if (!first) return null;
-	const sameOwner =
-		(first.originalUserId ?? first.userId) === (sent.originalUserId ?? actor.userId);
-	if (sameOwner && first.fingerprint === sent.fingerprint) return first;
+	const isSame =
+		(first.originalUserId ?? first.userId) === userId && first.fingerprint === fingerprint;
+	if (isSame) return first;
 	const refusal = generalRefusals.opIdReused();
 	return { status: refusal.status, result: JSON.stringify(refusal) };
 }
 
-function commit(app, request, sent, work) {
-	const { actor } = request;
-	return app.commit(actor.companyId, async (db, rev) => {
-		const first = await firstOutcome(db, actor, sent);
-		if (first) return first;
+async function storeOutcome(write, fingerprint, { status, result }) {
+	const { db, companyId, clientOpId, userId, sentBy, at } = write;
+	const outcome = { status, result: JSON.stringify(result) };
+	const people = { userId: sentBy ?? userId, originalUserId: sentBy && userId };
+	await insertAll(db, "operations", [
+		{ companyId, clientOpId, ...people, fingerprint, at, ...outcome },
+	]);
+	return outcome;
+}
 
-		const now = isoTime();
-		const at = sent.at ? isoTime(Math.min(Date.parse(sent.at), Date.parse(now))) : now;
-		const { clientOpId, originalUserId, fingerprint } = sent;
-		const entryId = request.body.id ?? clientOpId;
-		const topics = new Set();
-		const write = { db, rev, now, at, clientOpId, originalUserId, entryId, topics, ...actor };
-
-		const { status, result } = await work(write);
-		const outcome = { status, result: JSON.stringify(result) };
-		await insertAll(db, "operations", [
-			{
-				companyId: actor.companyId,
-				userId: actor.userId,
-				clientOpId,
-				originalUserId,
-				fingerprint,
-				at,
-				...outcome,
-				refusedRequest: status >= 400 ? sent.text : null,
-			},
-		]);
-		return { topics, ...outcome };
-	});
+export async function isOfTheCompany({ db, companyId, userId, sentBy }) {
+	return !sentBy || (await rowsBy(db, "members", "id", [userId]))[0]?.companyId === companyId;
 }
 
 /**
  * Runs `work(write)` unless this `clientOpId` has run before, and gives `{status, result}` as JSON.
- *
- * `write` is the actor (`companyId`, `userId`, `roles`, `timeZone`) with the transaction `db`, the
- * action's `at`, the server's `now`, the `rev` to stamp changed rows with, the `entryId` of what
- * the action creates, and `topics`: a set to which it adds what devices should hear of.
+ * Refused work is rolled back, and then `onRefusal(write, request, refusal)` runs.
  */
-export async function runOnce(app, request, work) {
-	const sent = describeRequest(request);
+export async function runOnce(app, request, work, onRefusal) {
+	const sent = envelopeOf(request);
+	const once = (job) =>
+		withWrite(
+			app,
+			request.actor,
+			sent,
+			async (write) => (await firstOutcome(write, sent.fingerprint)) ?? job(write),
+		);
 	try {
-		const outcome = await commit(app, request, sent, async (write) => {
-			if (sent.originalUserId) await checkIsMember(write, sent.originalUserId);
-			return work(write);
+		return await once(async (write) => {
+			if (!(await isOfTheCompany(write))) throw generalRefusals.notFound("Member");
+			return storeOutcome(write, sent.fingerprint, await work(write));
 		});
-		if (outcome.topics) app.hints.send(request.actor.companyId, outcome.topics);
-		return outcome;
-	} catch (error) {
-		if (!(error instanceof Refusal)) throw error;
-		// The refused work is rolled back, and only its refusal is kept.
-		const keepAs = (clientOpId) =>
-			commit(app, request, { ...sent, clientOpId }, () => ({
-				status: error.status,
-				result: error,
-			}));
-		if (REPLAYED_REFUSALS.includes(error.status)) return keepAs(sent.clientOpId);
-		// Work that lacked a role is kept for the supervisor to see, and its own id stays unused.
-		if (error.status === 403) await keepAs(`${sent.clientOpId}/403`);
-		throw error;
+	} catch (refusal) {
+		if (!(refusal instanceof Refusal)) throw refusal;
+		const { status } = refusal;
+		const isReplayed = REPLAYED_REFUSALS.includes(status);
+		if (!isReplayed && !onRefusal) throw refusal;
+		return once(async (write) => {
+			await onRefusal?.(write, request, refusal);
+			return isReplayed
+				? storeOutcome(write, sent.fingerprint, { status, result: refusal })
+				: { status, result: JSON.stringify(refusal) };
+		});
 	}
 }

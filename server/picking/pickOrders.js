@@ -9,7 +9,7 @@ import { findRecords } from "../records/store.js";
 import { toLine } from "../stock/lines.js";
 
 /** Loads the stock and the locations that the rules need to route these lines. */
-export async function routeFacts(scope, lines) {
+async function routeFacts(scope, lines) {
 	const inStock = scope.db
 		.selectFrom("stockLines")
 		.leftJoin("containers", "containers.id", "stockLines.containerId")

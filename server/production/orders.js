@@ -151,8 +151,3 @@ export async function saveOrders(write, pairs) {
 	await saveEntries(write, pairs);
 	for (const [, after] of pairs) for (const topic of topicsOf(after)) write.topics.add(topic);
 }
-
-export async function saveOrder(write, before, after) {
-	await saveOrders(write, [[before, after]]);
-	return after;
-}

@@ -1,10 +1,7 @@
 // Who is at which work center, and since when.
-import * as field from "../../rules/schemas/fields.js";
+
 import { newId } from "../db/ids.js";
 import { prepared } from "../db/prepared.js";
-import { writeRoute } from "../http/routes.js";
-import { requireInUse } from "../records/store.js";
-import { workCenters } from "../records/workCenters.js";
 
 const COLUMNS = ["id", "userId", "workCenterId", "startedAt", "endedAt"];
 
@@ -22,11 +19,8 @@ const latestRegistration = prepared((db, [userId, at]) =>
 export const registrationAt = async (db, userId, at) =>
 	(await latestRegistration(db, [userId, at]))[0];
 
-async function register(write, { body: { workCenterId } }) {
-	const { db, companyId, at, rev } = write;
-	// Sent by a supervisor for someone else, it still is that person who stood there.
-	const userId = floorUserId(write);
-	await requireInUse(write, workCenters, [workCenterId]);
+/** Ends the registration that the worker had at that moment. */
+export async function register({ db, companyId, userId, at, rev }, workCenterId) {
 	const previous = await registrationAt(db, userId, at);
 	const later = registrationsOf(db, userId).where("startedAt", ">", at).orderBy("startedAt");
 	const endedAt = (await later.executeTakeFirst())?.startedAt ?? null;
@@ -43,18 +37,4 @@ async function register(write, { body: { workCenterId } }) {
 		.values({ ...registration, companyId, rev })
 		.execute();
 	return registration;
-}
-
-/** The person who took the action, who is not its sender when a supervisor hands in their queue. */
-export const floorUserId = ({ originalUserId, userId }) => originalUserId ?? userId;
-
-export function registrationRoutes(app) {
-	writeRoute(app, {
-		path: "/registrations",
-		role: "operator",
-		status: 201,
-		summary: "Register at a work center, which ends the previous registration",
-		body: { workCenterId: field.id },
-		run: register,
-	});
 }

@@ -5,12 +5,9 @@ import { productionOrderSchema } from "../../rules/schemas/records.js";
 import { whereEqual } from "../http/pages.js";
 import { statusFilter } from "../records/documents.js";
 import { recordRoutes } from "../records/recordRoutes.js";
-import { componentRoutes } from "./components.js";
+
 import { lotTraceRoutes } from "./lotTrace.js";
 import { orders } from "./orders.js";
-import { outputRoutes } from "./output.js";
-import { registrationRoutes } from "./registrations.js";
-import { stepRoutes } from "./steps.js";
 
 const byStatus = statusFilter(ORDER_STATUSES, "completed");
 
@@ -23,9 +20,6 @@ export function productionRoutes(app) {
 		source: byStatus.source,
 		filter: (query, { workCenterId }) => whereEqual(query, { workCenterId }),
 	});
-	registrationRoutes(app);
-	stepRoutes(app);
-	componentRoutes(app);
-	outputRoutes(app);
+
 	lotTraceRoutes(app);
 }

@@ -1,5 +1,6 @@
 // The history of stock.
 import * as z from "zod";
+import { MOVEMENT_TYPES } from "../../rules/actions/index.js";
 import { fromThousandths } from "../../rules/quantities.js";
 import * as field from "../../rules/schemas/fields.js";
 import { fold } from "../../rules/text.js";
@@ -7,8 +8,6 @@ import { flag, pageQuery, readPage, whereEqual } from "../http/pages.js";
 import { readRoute } from "../http/routes.js";
 import { whereProduct } from "../stock/routes.js";
 import { namesOf } from "./names.js";
-
-const MOVEMENT_TYPES = ["consume", "produce", "pick", "add", "remove", "putaway", "adjust"];
 
 export const toMovement = (row) => ({
 	id: row.id,
@@ -23,8 +22,10 @@ export const toMovement = (row) => ({
 	countId: row.countId,
 	entryId: row.entryId,
 	observationId: row.observationId,
+	reason: row.reason,
 	note: row.note,
 	userId: row.userId,
+	sentBy: row.sentBy,
 	at: row.at,
 	clientOpId: row.clientOpId,
 });
@@ -65,13 +66,13 @@ async function listMovements(scope, { query }) {
 }
 
 export function movementRoutes(app) {
-const anyId = field.id.optional();
+	const anyId = field.id.optional();
 	readRoute(app, {
 		path: "/movements",
 		role: "supervisor",
 		summary: "List movements in the order of their booking",
 		query: pageQuery({
-			type: z.enum(MOVEMENT_TYPES).optional(),
+			type: z.enum(Object.keys(MOVEMENT_TYPES)).optional(),
 			productId: anyId,
 			orderId: anyId,
 			countId: anyId,
@@ -83,5 +84,4 @@ const anyId = field.id.optional();
 		}),
 		run: listMovements,
 	});
-
 }

@@ -1,15 +1,20 @@
 // The one module that changes stock. Every balance stays the sum of its movements.
-import { checkLargest, fromThousandths, toThousandths } from "../../rules/quantities.js";
-import { checkTracking, expiryOnArrival, shortfallRefusal } from "../../rules/stock/lines.js";
+import { fromThousandths, toThousandths } from "../../rules/quantities.js";
+import { queueRefusals } from "../../rules/refusals/queue.js";
+import { checkTracking, shortfallRefusal } from "../../rules/stock/lines.js";
+import { isAfter, isOrderUnknown, oldestFirst } from "../../rules/stock/moments.js";
+import { applyMovements, sidesOf } from "../../rules/stock/movements.js";
 import { insertAll, updateRows } from "../db/batches.js";
 import { newId } from "../db/ids.js";
-import { loadHistory } from "./history.js";
+import { earliestFor, loadHistory, MOMENT_COLUMNS, momentColumns } from "./history.js";
 import { toLine } from "./lines.js";
 import { openLines } from "./openLines.js";
 
 const refOf = (row) => row && (row.containerId ?? row.locationId);
 
-function movementRow(write, movement, from, to) {
+function movementRow(write, lines, movement) {
+	const from = movement.from && lines.rowAt(movement.from);
+	const to = movement.to && lines.rowAt(movement.to);
 	const { productId, lot, lotKey, serial } = from ?? to;
 	return {
 		id: newId(),
@@ -19,7 +24,7 @@ function movementRow(write, movement, from, to) {
 		lot,
 		lotKey: lotKey || null,
 		serial,
-		qty: movement.qty,
+		qty: toThousandths(movement.qtyBase),
 		fromLineId: from?.id ?? null,
 		toLineId: to?.id ?? null,
 		fromRef: refOf(from) ?? movement.ref ?? null,
@@ -28,132 +33,135 @@ function movementRow(write, movement, from, to) {
 		countId: movement.countId ?? null,
 		entryId: movement.entryId ?? null,
 		observationId: movement.observationId ?? null,
+		reason: movement.reason ?? null,
 		note: movement.note || null,
 		userId: write.userId,
-		at: movement.at,
+		sentBy: write.sentBy,
 		clientOpId: write.clientOpId,
-		rev: movement.rev ?? write.rev,
+		bookedRev: write.rev,
+		...momentColumns(movement.moment),
 	};
 }
 
-function changeBalance(row, change, { product, seenQty, shortfall, at }) {
-	if (row.qty + change < 0) {
-		throw (
-			shortfall?.() ?? shortfallRefusal(product, toLine(row), fromThousandths(-change), seenQty)
-		);
-	}
-	// Without a lot, a line is as old as the delivery that last filled it from empty.
-	if (row.qty === 0 && !row.lot) row.receivedAt = at;
-	row.qty += change;
-	checkLargest(fromThousandths(row.qty));
+/** Saves what these movements do. Gives their rows, and those of `offsets`, which change no balance. */
+async function book(write, lines, movements, offsets = []) {
+	const dated = movements.map((movement) => ({ ...movement, at: movement.moment.at }));
+	const applied = applyMovements(lines.books, dated, { findsMissing: write.approved });
+	await lines.save(applied);
+	const rows = [...applied.movements, ...offsets]
+		.filter(({ type, qtyBase }) => type !== "adjust" || qtyBase !== 0)
+		.map((movement) => movementRow(write, lines, movement));
+	await insertAll(write.db, "movements", rows);
+	return rows;
 }
 
-/** A reversal takes the whole moment of its original, whose `at` alone may tie with another. */
-async function revisionOf(write, { qty, orderId, entryId }) {
-	if (qty >= 0 || !orderId || !entryId) return write.rev;
-	const ofOrder = write.db.selectFrom("movements").select("rev").where("orderId", "=", orderId);
-	return (await ofOrder.where("entryId", "=", entryId).executeTakeFirst())?.rev ?? write.rev;
+async function momentOfMovement(write, { moment, datedLike, orderId, at }) {
+	if (!datedLike) return moment ?? write.moment;
+	const ofOrder = write.db
+		.selectFrom("movements")
+		.select(MOMENT_COLUMNS)
+		.where("orderId", "=", orderId);
+	const original = await ofOrder.where("entryId", "=", datedLike).executeTakeFirst();
+	return original ?? { at: at ?? write.at, rev: write.rev };
 }
 
 /** The first observation of a line after a movement's moment, if there is one. */
-async function observationAfter(write, row, movement) {
-	const { at } = movement;
-	if (row.observedAt === null || row.observedAt < at) return null;
-	const rev = await revisionOf(write, movement);
-	return write.db
-		.selectFrom("observations")
-		.select(["id as observationId", "countId", "at", "rev"])
-		.where("lineId", "=", row.id)
-		.where("at", ">=", at)
-		.where((eb) => eb("at", ">", at).or("rev", ">", rev))
-		.orderBy("at")
-		.orderBy("rev")
-		.limit(1)
-		.executeTakeFirst();
+async function observationAfter({ db, now }, row, { product, moment }) {
+	const since = moment.clockJumped ? earliestFor(moment, now) : moment.at;
+	if (row.observedAt === null || row.observedAt < since) return null;
+	const ofLine = db.selectFrom("observations").selectAll().where("lineId", "=", row.id);
+	const observations = (await ofLine.where("at", ">=", since).execute())
+		// A client that does not say what it had seen cannot have acted before a time to come.
+		.filter(({ at }) => moment.seenRev != null || at <= now);
+	const isUnknown = (observation) => isOrderUnknown(observation, moment, now);
+	const [first] = observations
+		.filter((one) => isAfter(one, moment) && !isUnknown(one))
+		.sort(oldestFirst);
+	if (first || !observations.some(isUnknown)) return first;
+	throw queueRefusals.recountFirst({ product, line: toLine(row) });
 }
 
 /**
- * Books `{type, product, qtyBase, from?, to?}`, where `from` and `to` are places. A negative
- * quantity is a reversal. A movement may add `at`, `expiry`, `note`, `orderId`, `countId`,
- * `entryId`, `ref` (the document on the side without a place), and `seenQty` or `shortfall()` to
- * word a refusal.
+ * Books movements (rules/stock/movements.js), and gives their rows. One may bring its own `moment`.
  *
- * A movement dated before an observation of its line is already in that balance. It is booked
- * with an opposite adjust, so the balance stands and the history stays whole.
+ * A movement from before an observation of its line is already in that balance. It is booked with
+ * an opposite adjustment, so the balance stands and the history stays whole.
  */
-export async function bookMovements(write, movements) {
-	if (movements.length === 0) return;
-	const lines = await openLines(
-		write,
-		movements.flatMap(({ from, to }) => [from, to]).filter(Boolean),
-	);
-	const rows = [];
-	for (const given of movements) {
-		const movement = { at: write.at, ...given, qty: toThousandths(given.qtyBase) };
-		const from = movement.from && lines.at(movement.from);
-		const to = movement.to && lines.at(movement.to);
-		rows.push(movementRow(write, movement, from, to));
-		for (const [row, change] of [
-			[from, -movement.qty],
-			[to, movement.qty],
-		]) {
-			if (!row) continue;
-			const seenBy = await observationAfter(write, row, movement);
-			if (seenBy)
-				rows.push(movementRow(write, { ...seenBy, type: "adjust", qty: -change }, null, row));
-			else changeBalance(row, change, movement);
+export async function bookMovements(write, given) {
+	if (given.length === 0) return [];
+	const lines = await openLines(write, given.flatMap(({ from, to }) => [from, to]).filter(Boolean));
+	const movements = [];
+	const offsets = [];
+	for (const one of given) {
+		const movement = { ...one, moment: await momentOfMovement(write, one), counted: [] };
+		for (const [side, to, change] of sidesOf(movement)) {
+			const observation = await observationAfter(write, lines.rowAt(to), movement);
+			if (!observation) continue;
+			const { id: observationId, countId } = observation;
+			const offset = { type: "adjust", reason: "alreadyCounted", qtyBase: -change, to };
+			offsets.push({ ...offset, observationId, countId, moment: observation });
+			movement.counted.push(side);
 		}
-		checkTracking(movement.product, to ?? from, Math.abs(movement.qtyBase));
-		if (to) lines.setExpiry(to, expiryOnArrival(lines.expiryOf(to), movement.expiry));
+		movements.push(movement);
 	}
-	await lines.save();
-	await insertAll(write.db, "movements", rows);
+	return book(write, lines, movements, offsets);
 }
 
 /**
- * Books observations `{product, place, qtyBase}`: each fixes the balance of one line at one moment,
- * and what moved since stays on top. One may add `at` and `rev` (its moment), `expiry`, `note`,
- * `countId` and `shortfall()`. One that a later observation covers books nothing, so several of
- * one line come oldest first.
+ * Books observations `{product, place, qtyBase}`, and gives the rows of their adjustments. Each fixes
+ * the balance of one line at one moment, and what moved since stays on top. One may add its own
+ * `moment`, `expiry`, `note` and `countId`. One that a later observation covers books nothing, so
+ * several of one line come oldest first.
  */
 export async function bookObservations(write, given) {
-	if (given.length === 0) return;
-	const observations = given.map((observation) => ({
-		at: write.at,
-		rev: write.rev,
-		...observation,
-	}));
+	if (given.length === 0) return [];
+	const observations = given.map((observation) => ({ moment: write.moment, ...observation }));
 	const lines = await openLines(
 		write,
 		observations.map(({ place }) => place),
 	);
-	const history = await loadHistory(write.db, lines.stored, observations);
-	const [rows, adjusts] = [[], []];
+	const history = await loadHistory(
+		write.db,
+		lines.stored,
+		observations.map(({ moment }) => moment),
+	);
+	const rows = [];
+	const adjusted = new Map();
 
-	for (const observation of observations) {
-		const { product, qtyBase, at, rev, note, shortfall, countId = null } = observation;
-		const row = lines.at(observation.place);
-		checkTracking(product, row, qtyBase);
-		lines.setExpiry(row, observation.expiry);
-		if (history.isObservedAfter(row, observation)) continue;
-
-		const id = newId();
-		rows.push({ id, companyId: write.companyId, lineId: row.id, countId, at, rev });
-		row.observedAt = at;
-		const qty = toThousandths(qtyBase) - history.balanceAt(row, observation);
-		if (qty === 0) continue;
-		changeBalance(row, qty, { product, seenQty: Infinity, shortfall, at });
-		const adjust = { type: "adjust", qty, at, rev, note, countId, observationId: id };
-		adjusts.push(movementRow(write, adjust, null, row));
+	/** Gives the difference to the books, in thousandths. */
+	function observe(row, id, { qtyBase, moment, countId = null }) {
+		if (history.isObservedAfter(row, moment)) return 0;
+		rows.push({
+			id,
+			companyId: write.companyId,
+			lineId: row.id,
+			countId,
+			...momentColumns(moment),
+		});
+		if (row.observedAt === null || row.observedAt < moment.at) row.observedAt = moment.at;
+		const before = adjusted.get(row) ?? 0;
+		adjusted.set(row, toThousandths(qtyBase) - history.balanceAt(row, moment));
+		return adjusted.get(row) - before;
 	}
-	await lines.save();
+
+	const adjustments = observations.map((observation) => {
+		const { product, place, moment, expiry, note, countId } = observation;
+		const row = lines.rowAt(place);
+		checkTracking(product, row, observation.qtyBase);
+		const observationId = newId();
+		const qtyBase = fromThousandths(observe(row, observationId, observation));
+		const shortfall = () => shortfallRefusal(product, toLine(row), -qtyBase, Infinity);
+		const stated = { expiry, setsExpiry: true, note, countId, observationId, shortfall };
+		return { type: "adjust", product, qtyBase, to: place, moment, ...stated };
+	});
 	await insertAll(write.db, "observations", rows);
-	await insertAll(write.db, "movements", adjusts);
+	return book(write, lines, adjustments);
 }
 
 /** Takes back a count's observation of a stock row, and the loss that it booked. A gain stands. */
-export async function withdrawObservation(write, row, { product, countId, at, rev, note }) {
+export async function withdrawObservation(write, row, { product, countId, moment, reason }) {
 	const { db } = write;
+	const { at } = moment;
 	const ofLine = db.selectFrom("observations").where("lineId", "=", row.id);
 	const all = await ofLine.select(["id", "countId", "at"]).orderBy("at").execute();
 	const observation = all.find((other) => other.countId === countId && other.at === at);
@@ -171,7 +179,7 @@ export async function withdrawObservation(write, row, { product, countId, at, re
 	const observedAt = all.findLast((other) => other !== observation)?.at ?? null;
 	await db.deleteFrom("observations").where("id", "=", observation.id).execute();
 	await updateRows(db, "stockLines", { observedAt, rev: write.rev }, [row.id]);
-	const back = { type: "adjust", product, to: row, qtyBase: fromThousandths(lost), at, rev };
+	const back = { type: "adjust", product, to: row, qtyBase: fromThousandths(lost), moment };
 	if (lost > 0)
-		await bookMovements(write, [{ ...back, countId, observationId: observation.id, note }]);
+		await bookMovements(write, [{ ...back, countId, observationId: observation.id, reason }]);
 }

@@ -38,8 +38,3 @@ export async function linesAt({ db }, { productId, locationId, containerId }) {
 }
 
 export const serialKey = (productId, serial) => `${productId};${fold(serial)}`;
-
-/** Those of the `serialKey`s that are in stock somewhere. */
-export async function serialsInStock(scope, keys) {
-	return new Set((await selectIn(inStock(scope), "serialKey", keys)).map((row) => row.serialKey));
-}

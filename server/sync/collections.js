@@ -8,6 +8,7 @@ import { memberships } from "../records/memberships.js";
 import { products } from "../records/products.js";
 import { rowsOf } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
+import { refusedCollection } from "../refused/items.js";
 import { toLine } from "../stock/lines.js";
 import { changedRows, recordCollection } from "../records/collection.js";
 
@@ -35,6 +36,7 @@ export const COLLECTIONS = {
 	containers: recordCollection(containers),
 	stockLines,
 	people,
+	refusedActions: refusedCollection,
 	...countCollections,
 	...pickingCollections,
 	...putawayCollections,

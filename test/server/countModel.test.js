@@ -55,7 +55,8 @@ function queue(
 	onAnswer = (status) => assert.equal(status, 200),
 ) {
 	const { locationId, containerId } = line;
-	const body = { productId: world.product.id, locationId, containerId, at: world.now(), ...fields };
+	const place = locationId && { productId: world.product.id, locationId, containerId };
+	const body = { ...place, at: world.now(), ...fields };
 	const send = async () => (await plant.send("POST", path, body)).status;
 	world.queues[device].push(async () => {
 		// A backdated adjustment books nothing while a later "missing" covers it.
@@ -142,7 +143,13 @@ const STEPS = {
 	move(world, { line }) {
 		if (!line.containerId) return;
 		line.locationId = otherShelf(world, line).id;
-		queue(world, "handler", `/containers/${line.containerId}/move`, line);
+		queue(
+			world,
+			"handler",
+			`/containers/${line.containerId}/move`,
+			{},
+			{ locationId: line.locationId },
+		);
 	},
 	count(world, { line, counter }) {
 		enter(world, counter, shelfOf(world, line).count, line, { mode: "set", qty: line.qty });

@@ -1,6 +1,7 @@
 // Counts as records, and the entries that counters make.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { placeOf } from "../../rules/stock/lines.js";
 import { openCount } from "../support/counting.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
@@ -31,7 +32,7 @@ test("10 pcs are expected, 1 box of 12 is counted, and posting books +2", async 
 test("lines marked missing post as 0, and a blank line stays as it is", async () => {
 	const { plant, product: untouched, count } = await shelfWith(7);
 	const lines = [];
-	for (const qty of [1, 2, 3]) lines.push(await plant.stock(await plant.product(), qty));
+	for (const qty of [1, 2, 3]) lines.push(placeOf(await plant.stock(await plant.product(), qty)));
 	const marked = (await plant.post(`${count.path}/missing`, { lines })).lines;
 	assert.deepEqual(
 		marked.map(({ countedQty, missing }) => [countedQty, missing]),

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { sql } from "kysely";
+import { deduct } from "../../rules/actions/components.js";
 import { findImbalances } from "../../server/stock/verify.js";
 import { apiClient } from "../support/api.js";
 import { handheldOf } from "../support/handheld.js";
@@ -82,7 +83,7 @@ test("a full disk gives a 500, reads go on, and the queue drains once there is r
 	// Past this size SQLite fails with the error of a full disk.
 	await sql`pragma max_page_count = 1`.execute(server.db);
 	while (beeped.length < 500 && handheld.unsynced.length < 3) {
-		beeped.push((await handheld.sync.perform("deduct", { orderId, ...body })).clientOpId);
+		beeped.push((await handheld.sync.perform(deduct, { id: orderId }, body)).clientOpId);
 		await handheld.sync.wake();
 	}
 	const [{ status, lastStatus }] = handheld.unsynced;

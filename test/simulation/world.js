@@ -1,47 +1,52 @@
-// The simulated plant, and the supervisor who keeps it in work.
-import assert from "node:assert/strict";
+// The simulated plant, and the work that its supervisor releases.
+import { inDays } from "../support/warehouse.js";
 
-/** `note(what)` counts what happens. */
-export async function buildWorld(plant, random, note) {
+export async function buildWorld(plant, random) {
 	const shelves = [plant.shelf, await plant.location(), await plant.location()];
 	await plant.patch(`/work-centers/${plant.workCenter.id}`, { outputLocationId: plant.shelf.id });
 	for (const { id } of shelves) await plant.container({ locationId: id });
-	const made = await plant.product({ baseUnit: "kg", tracking: "batch" });
+	const made = await plant.product({ baseUnit: "kg", tracking: "batch", shelfLifeDays: 90 });
 	const flour = await plant.product({ baseUnit: "kg", tracking: "batch" });
 	const bolt = await plant.product({ unitWeightKg: 1 });
+	const motor = await plant.product({ tracking: "serial" });
 	const goods = [
 		{ productId: bolt.id },
 		...["L1", "L2"].map((lot) => ({ productId: flour.id, lot })),
 	];
-	const someOf = (describe) =>
-		Array.from({ length: 4 }, () => describe(random.pick(goods), random.pick(shelves).id));
-	let [round, count] = [0, null];
+	let round = 0;
+	let count = null;
 
 	for (const item of goods) {
 		for (const { id } of shelves)
 			await plant.post("/stock-adjustments", { ...item, locationId: id, qtyBase: 30 });
 	}
 
-	/** Releases new work, corrects a balance, and posts the count unless it needs a recount. */
-	return async function supervise() {
+	/** A lot arrives with differing expiries, of which the earliest holds. */
+	function receiptLine(item) {
+		const expiry = item.lot && inDays(random.between(30, 400));
+		return { qtyBase: 15, ...item, expiry, targetLocationId: random.pick(shelves).id };
+	}
+
+	/** New orders and receipts, and a count of all shelves unless one is open. */
+	async function releaseWork() {
 		const number = `ROUND-${++round}`;
-		for (let i = 0; i < 3; i++) await plant.order({ productId: made.id });
-		const picks = someOf(({ productId }) => ({ productId, qtyBase: 6 }));
-		await plant.post("/pick-orders", { number, lines: picks.slice(2) });
-		await plant.post("/receipts", {
-			number,
-			lines: someOf((item, targetLocationId) => ({ ...item, qtyBase: 15, targetLocationId })),
-		});
-		await plant.post(
-			"/stock-adjustments",
-			someOf((item, locationId) => ({ ...item, locationId, qtyBase: random.between(0, 30) }))[0],
-		);
-		if (count) {
-			const [status, message] = await plant.refusal(`/counts/${count.id}/post`);
-			assert.ok(status < 300 || status === 409, message);
-			if (status === 409) await plant.patch(`/counts/${count.id}`, { archived: true });
-			else note("countPosted");
-		}
-		count = await plant.post("/counts", { code: number, locationIds: shelves.map(({ id }) => id) });
-	};
+		for (let i = 0; i < 4; i++) await plant.order({ productId: made.id });
+		const picks = [bolt, flour, motor].map(({ id }) => ({ productId: id, qtyBase: 12 }));
+		await plant.post("/pick-orders", { number, lines: picks });
+		const items = Array.from({ length: 5 }, () => random.pick(goods));
+		const motors = [1, 2].map((n) => ({
+			productId: motor.id,
+			serial: `S${round}-${n}`,
+			qtyBase: 1,
+		}));
+		await plant.post("/receipts", { number, lines: [...items, ...motors].map(receiptLine) });
+		const isOpen = count && (await plant.list("/counts?status=open")).length > 0;
+		if (!isOpen)
+			count = await plant.post("/counts", {
+				code: number,
+				locationIds: shelves.map(({ id }) => id),
+			});
+	}
+
+	return { shelves, goods, made, releaseWork, openCount: () => count };
 }

@@ -24,8 +24,8 @@ export async function openCount(plant, { by = plant, ...fields } = {}) {
 		lines,
 		add: (product, qty, more) => enter(product, qty, { mode: "add", ...more }),
 		refusal: (...entry) => by.refusal(`${path}/entries`, bodyOf(...entry)),
-		missing: (product, more) =>
-			by.post(`${path}/missing`, { lines: [placeOf(product, more)], at: more?.at }),
+		missing: (product, { at, ...more } = {}) =>
+			by.post(`${path}/missing`, { lines: [placeOf(product, more)], at }),
 		lineOf: async (product) => (await lines()).find(({ productId }) => productId === product.id),
 		post: () => by.post(`${path}/post`),
 		tryPost: () => by.send("POST", `${path}/post`, {}),

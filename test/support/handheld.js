@@ -2,11 +2,11 @@
 // a test controls.
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
-import { QueryClient } from "@tanstack/react-query";
+
 import axios, { getAdapter } from "axios";
 import { createHttp } from "../../client/services/server/http.js";
 import { isOpen, nextToSend } from "../../client/services/queue/decisions.js";
-import { seeOff } from "../../client/services/queue/departure.js";
+import { sendAfterSignOut } from "../../client/services/queue/afterSignOut.js";
 import { openQueue } from "../../client/services/queue/queue.js";
 import { startSync } from "../../client/services/queue/sync.js";
 import { issueToken } from "../../server/auth/tokens.js";
@@ -79,13 +79,7 @@ export class Handheld {
 		byToken.set(`Bearer ${session.token}`, this);
 		const http = createHttp({ ...session, onUnauthorized: () => (life.expired = true) });
 		this.queue = await openQueue(session, device, () => {});
-		this.sync = startSync({
-			session,
-			queue: this.queue,
-			http,
-			device,
-			queryClient: new QueryClient(),
-		});
+		this.sync = startSync({ queue: this.queue, http, device });
 		this.sync.watch(["orders"]);
 	}
 
@@ -124,7 +118,7 @@ export class Handheld {
 		const onGone = () => this.departed.delete(session);
 		this.departed.set(
 			session,
-			seeOff({ session, device: this.#device(), after: this.sync.stop(), onGone }),
+			sendAfterSignOut({ session, device: this.#device(), after: this.sync.stop(), onGone }),
 		);
 		this.session = null;
 	}

@@ -3,9 +3,9 @@ import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { gunzipSync } from "node:zlib";
 import { isStuck } from "../../client/services/queue/decisions.js";
-import { isoTime } from "../../rules/time.js";
+
 import { version } from "../../server/app.js";
-import { databaseFile, openDatabase, withDatabase } from "../../server/db/open.js";
+import { databaseFile } from "../../server/db/open.js";
 import { apiClient } from "./api.js";
 import { openStores } from "./appStores.js";
 import { Handheld } from "./handheld.js";
@@ -32,10 +32,7 @@ export async function serveRelease(release) {
 	const data = scratchFolder();
 	const packed = readFileSync(releaseFile(release, "database.sqlite.gz"));
 	writeFileSync(databaseFile(data), gunzipSync(packed));
-	// The device's token would expire a month after the release.
-	await withDatabase(openDatabase({ data }), (db) =>
-		db.updateTable("tokens").set({ lastUsedAt: isoTime() }).execute(),
-	);
+
 	const server = await startServer({ storage: { data } });
 	const { signIn } = readKept(release, "requests");
 	const { token } = await apiClient(server.url).post("/auth/sign-in", signIn);
@@ -61,7 +58,7 @@ export async function openDevice(release, server) {
 export async function clearQueue(release, { api }, handheld) {
 	await api.post(readKept(release, "requests").remedy);
 	for (const action of handheld.unsynced) {
-		if (isStuck(action)) await handheld.sync.retry(action.key);
+		if (isStuck(action)) await handheld.sync.retry([action.key]);
 		if (action.skipped) await handheld.sync.acknowledge(action.key);
 		await handheld.settle();
 	}

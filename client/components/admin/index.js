@@ -6,6 +6,5 @@ export { default as FormFrame } from "./FormFrame";
 export { default as ListFrame } from "./ListFrame";
 export { default as LoadFailure } from "./LoadFailure";
 export { default as RecordSummary } from "./RecordSummary";
-export { default as RefusedRow } from "./RefusedRow";
 export { default as Retirement } from "./Retirement";
 export { default as screenOfKind } from "./screenOfKind";

@@ -1,5 +1,6 @@
 // Tells the supervisor of something that nobody can identify.
 import { useState } from "react";
+import { countNote } from "../../../rules/actions/counts";
 import { countNoteSchema } from "../../../rules/schemas/counts";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useSchemaForm } from "../../hooks/ui/useSchemaForm";
@@ -12,7 +13,7 @@ export default function NoteDialog({ shelf: { count, locationId }, actions: { cl
 	const once = useOnce();
 	const [discarding, setDiscarding] = useState(false);
 	const send = ({ note }) =>
-		perform("countNote", { countId: count.id, locationId, note }).then(
+		perform(countNote, { id: count.id }, { locationId, note }).then(
 			() => "Noted for the supervisor",
 		);
 	const form = useSchemaForm({

@@ -1,5 +1,6 @@
 // The entries of a line with who made each, and the earlier counts that they replaced.
 import { useState } from "react";
+import { removeCountEntries } from "../../../rules/actions/counts";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { dotted, itemText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/ui/useOnce";
@@ -27,8 +28,10 @@ export default function TallyDialog({ count, line, onClose }) {
 	const open = isCountOpen(count);
 
 	async function remove(entries) {
-		const removal = { countId: count.id, lineId: line.id, entryIds: entries.map(({ id }) => id) };
-		const removed = await once(() => perform("countRemove", removal));
+		const [entryId, ...alsoIds] = entries.map(({ id }) => id);
+		const removed = await once(() =>
+			perform(removeCountEntries, { id: count.id, entryId }, { alsoIds }),
+		);
 		if (removed && entries.length === line.entries.length) onClose();
 	}
 	const miss = async () =>

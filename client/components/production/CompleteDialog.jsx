@@ -9,7 +9,7 @@ import { sameText } from "../../../rules/text";
 import { amountText } from "../../../rules/wording";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useView } from "../../hooks/queue/useWork";
-import { checkSerialsAreNew } from "../../services/actions/orders";
+import { checkSerialsAreNew } from "../../../rules/production/lifecycle";
 import { draftBody } from "../../services/production/completionDraft";
 import { clearError } from "../../src/stores/noticeStore";
 import { draftCompletion, stepOrder } from "../../hooks/production/orderSteps";

@@ -1,5 +1,6 @@
 // An order's produced quantity, which is set, added to or taken as planned, and its scrap.
 import { useState } from "react";
+import { output, undoOutputEntry, undoScrapEntry } from "../../../rules/actions/output";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { scrapQty } from "../../../rules/production/scrap";
 import { amountText } from "../../../rules/wording";
@@ -22,7 +23,7 @@ export default function QuantitySection({ order, product }) {
 	const soFar = `${amountText(product, order.producedQty)} so far, ${amountText(product, order.plannedQty)} planned`;
 
 	async function record(body) {
-		await perform("output", { orderId: order.id, ...body });
+		await perform(output, { id: order.id }, body);
 		return `Produced ${amountText(product, currentView().orders.get(order.id).producedQty)}`;
 	}
 	const set = ({ qty, unitCode }) =>
@@ -54,7 +55,7 @@ export default function QuantitySection({ order, product }) {
 					order={order}
 					product={product}
 					entries={order.outputs.filter(({ weightKg }) => weightKg === null)}
-					undo="undoOutput"
+					undo={undoOutputEntry}
 				/>
 				<Row
 					icon="trash-outline"
@@ -62,7 +63,7 @@ export default function QuantitySection({ order, product }) {
 					value={amountText(product, scrapQty(order))}
 					onPress={ask("scrap")}
 				/>
-				<EntryList order={order} product={product} entries={order.scraps} undo="undoScrap" />
+				<EntryList order={order} product={product} entries={order.scraps} undo={undoScrapEntry} />
 			</Card>
 			{asking === "set" && (
 				<QuantityDialog

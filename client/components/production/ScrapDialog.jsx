@@ -1,5 +1,6 @@
 // Records scrap with its reason.
 import { useState } from "react";
+import { scrap } from "../../../rules/actions/output";
 import { orderRefusals } from "../../../rules/refusals/orders";
 import { REASONS } from "../../constants/orderStates";
 import { perform } from "../../src/stores/workStore";
@@ -12,7 +13,7 @@ export default function ScrapDialog({ order, product, onClose }) {
 	const [reason, setReason] = useState(null);
 	async function record(amount) {
 		if (!reason) throw orderRefusals.reasonMissing();
-		await perform("scrap", { orderId: order.id, ...amount, reason });
+		await perform(scrap, { id: order.id }, { ...amount, reason });
 		return "Scrap recorded";
 	}
 	return (

@@ -39,7 +39,7 @@ export default function LeftBehind() {
 				<Confirm
 					danger
 					title={`Discard the work of ${discarding.userName}?`}
-					text="It will never be booked, though the material may have moved."
+					text="It will not be booked, though the material may have moved. It stays on record as dismissed."
 					action="Discard"
 					decline="Keep"
 					onConfirm={confirmDiscard}

@@ -1,25 +1,35 @@
 // One unsynced action, with what can be done about it.
+import { definitionOf, describeAction } from "../../../rules/actions";
+import { useView } from "../../hooks/queue/useWork";
 import { isStuck } from "../../services/queue/decisions";
 import { momentText } from "../../services/ui/times";
 import { Button, Card, Pill, Stack, Txt } from "../ui";
 
 const STATES = {
 	pending: { tone: "sky", text: "Waiting" },
-	held: { tone: "amber", text: "Held back" },
 	failed: { tone: "rose", text: "Failed" },
 	aside: { tone: "violet", text: "Set aside" },
 	booked: { tone: "amber", text: "Done in part" },
 };
 const TRIES_BEFORE_ASIDE = 3;
 const WILL_RESEND = "Saved here. It is sent again by itself.";
+const ON_THE_LIST = "A supervisor has it on their list, and can book it.";
 
 /** The server answers, but keeps failing on this one action. */
-const jams = ({ status, attempts, lastStatus }) =>
+const keepsFailing = ({ status, attempts, lastStatus }) =>
 	status === "pending" && lastStatus === 500 && attempts >= TRIES_BEFORE_ASIDE;
 
-export default function QueuedAction({ action, held, sync, onDiscard }) {
-	const { key, label, at, lastError, skipped, names } = action;
-	const state = STATES[held ? "held" : action.status];
+function SkippedPart({ action, id, message }) {
+	const part = definitionOf(action).partOf(action, id);
+	const text = useView((view) => describeAction(view, part.definition, part));
+	return <Txt tone="amber">{`Skipped ${text}: ${message}`}</Txt>;
+}
+
+export default function QueuedAction({ action, sync, onDiscard }) {
+	const { key, label, at, status, lastError, skipped, refusedId } = action;
+	const state = STATES[status];
+	const readings = Object.entries((status === "failed" && action.readings) || {});
+	const isListed = status === "failed" ? refusedId : skipped?.some((part) => part.refusedId);
 	return (
 		<Card tone={state.tone}>
 			<Txt bold>{label}</Txt>
@@ -29,18 +39,26 @@ export default function QueuedAction({ action, held, sync, onDiscard }) {
 					{momentText(at)}
 				</Txt>
 			</Stack>
-			{held && <Txt tone="soft">It waits for a failed action above.</Txt>}
 			{Boolean(lastError) &&
-				(isStuck(action) || jams(action) ? (
+				(isStuck(action) || keepsFailing(action) ? (
 					<Txt tone="rose">{lastError}</Txt>
 				) : (
 					<Txt tone="soft">{WILL_RESEND}</Txt>
 				))}
 			{skipped?.map(({ id, message }) => (
-				<Txt key={id} tone="amber">{`Skipped ${names?.[id] ?? id}: ${message}`}</Txt>
+				<SkippedPart key={id} action={action} id={id} message={message} />
 			))}
+			{Boolean(isListed) && <Txt tone="soft">{ON_THE_LIST}</Txt>}
 			{skipped && <Button title="Seen" onPress={() => sync.acknowledge(key)} />}
-			{jams(action) && <Button title="Set aside" onPress={() => sync.setAside(key)} />}
+			{keepsFailing(action) && <Button title="Set aside" onPress={() => sync.setAside(key)} />}
+			{readings.map(([reading, title]) => (
+				<Button
+					key={reading}
+					title={title}
+					fill="amber"
+					onPress={() => sync.retry([key], reading)}
+				/>
+			))}
 			{isStuck(action) && (
 				<Stack row>
 					<Button
@@ -48,9 +66,17 @@ export default function QueuedAction({ action, held, sync, onDiscard }) {
 						title="Discard"
 						icon="trash-outline"
 						tone="rose"
-						onPress={() => onDiscard(action)}
+						onPress={() => onDiscard([action])}
 					/>
-					<Button grow title="Retry" icon="refresh" fill="amber" onPress={() => sync.retry(key)} />
+					{readings.length === 0 && (
+						<Button
+							grow
+							title="Retry"
+							icon="refresh"
+							fill="amber"
+							onPress={() => sync.retry([key])}
+						/>
+					)}
 				</Stack>
 			)}
 		</Card>

@@ -8,6 +8,7 @@ import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
 import { Screen } from "../layout";
 import { LeftBehindBanner } from "../queue";
+import { RefusedBanner } from "../refused";
 import { Card, Chips, Icon, IconButton, Section, Stack, Txt } from "../ui";
 
 const MODULES = [
@@ -91,7 +92,8 @@ export default function HubScreen({ navigation }) {
 	const { roles = [], workCenterId } = useMe() ?? {};
 	const workCenter = useView((view) => view.workCenters.get(workCenterId));
 	const productionScans = useProductionScans();
-	useLiveTopics();
+	const supervises = hasRole(roles, "supervisor");
+	useLiveTopics(supervises ? "refused" : "");
 
 	const opens = (role, route, name) =>
 		hasRole(roles, role) && ((match) => navigation.navigate(route, { id: match[name].id }));
@@ -126,6 +128,7 @@ export default function HubScreen({ navigation }) {
 			scan={{ prompt: "Choose a module, or scan a code", on }}
 		>
 			<LeftBehindBanner onReview={() => navigation.navigate("Unsynced")} />
+			{supervises && <RefusedBanner onReview={() => navigation.navigate("Refused")} />}
 			<Stack row wrap gap="md" align="stretch">
 				{tiles.map((tile) => (
 					<Tile key={tile.title} {...tile} onPress={() => navigation.navigate(tile.route)} />

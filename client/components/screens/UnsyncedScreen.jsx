@@ -1,20 +1,22 @@
 // The actions that have not reached the server, with Retry and Discard for those that it refused.
 import { useLayoutEffect, useState } from "react";
-import { heldBack, isOpen } from "../../services/queue/decisions";
+import { plural } from "../../../rules/text";
+import { isOpen, isStuck } from "../../services/queue/decisions";
 import { momentText } from "../../services/ui/times";
 import { clearError, useNoticeStore } from "../../src/stores/noticeStore";
 import { SEE_UNSYNCED } from "../../src/session";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Confirm, Screen } from "../layout";
 import { ActionNames, LeftBehind, QueuedAction } from "../queue";
-import { Button, Empty, List, Txt } from "../ui";
+import { Button, Empty, List, Stack } from "../ui";
+
+const keysOf = (actions) => actions.map(({ key }) => key);
 
 export default function UnsyncedScreen() {
 	const { actions, online, snapshot, sync } = useWorkStore();
 	const [discarding, setDiscarding] = useState(null);
-	const held = new Set(heldBack(actions));
+	const stuck = actions.filter((action) => isOpen(action) && isStuck(action));
 	const age = snapshot?.fetchedAt ? `data from ${momentText(snapshot.fetchedAt)}` : "no data yet";
-	const dependents = discarding ? heldBack(actions, discarding) : [];
 
 	// A notice that only leads here would cover the card that says the same.
 	const leadsHere = useNoticeStore(({ notice }) => notice?.detail === SEE_UNSYNCED);
@@ -23,7 +25,7 @@ export default function UnsyncedScreen() {
 	}, [leadsHere]);
 
 	async function discard() {
-		await sync.discard(discarding.key);
+		await sync.discard(keysOf(discarding));
 		setDiscarding(null);
 	}
 
@@ -33,12 +35,31 @@ export default function UnsyncedScreen() {
 			icon="cloud-upload-outline"
 			title="Unsynced actions"
 			subtitle={`${online ? "Online" : "Offline"}, ${age}`}
-			footer={<Button main title="Sync now" icon="sync" onPress={() => sync.wake()} />}
+			footer={
+				<Stack>
+					{stuck.length > 1 && (
+						<Stack row align="stretch">
+							<Button
+								grow
+								title={`Discard all ${stuck.length}`}
+								tone="rose"
+								onPress={() => setDiscarding(stuck)}
+							/>
+							<Button
+								grow
+								title={`Retry all ${stuck.length}`}
+								onPress={() => sync.retry(keysOf(stuck))}
+							/>
+						</Stack>
+					)}
+					<Button main title="Sync now" icon="sync" onPress={() => sync.wake()} />
+				</Stack>
+			}
 		>
 			<List
 				data={actions.filter(isOpen)}
 				renderItem={({ item }) => (
-					<QueuedAction action={item} held={held.has(item)} sync={sync} onDiscard={setDiscarding} />
+					<QueuedAction action={item} sync={sync} onDiscard={setDiscarding} />
 				)}
 				ListHeaderComponent={LeftBehind}
 				ListEmptyComponent={
@@ -52,17 +73,18 @@ export default function UnsyncedScreen() {
 			{discarding && (
 				<Confirm
 					danger
-					title="Discard this action?"
-					text={discarding.label}
+					title={
+						discarding.length > 1
+							? `Discard ${plural(discarding.length, "action")}?`
+							: "Discard this action?"
+					}
+					text="This device forgets it. A supervisor is told of what moved stock."
 					action="Discard"
 					decline="Keep"
 					onConfirm={discard}
 					onClose={() => setDiscarding(null)}
 				>
-					{dependents.length > 0 && (
-						<Txt tone="amber">These wait for it, and will be sent without it:</Txt>
-					)}
-					<ActionNames actions={dependents} />
+					<ActionNames actions={discarding} />
 				</Confirm>
 			)}
 		</Screen>

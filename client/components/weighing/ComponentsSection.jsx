@@ -1,5 +1,6 @@
 // What an order needs, how much of each is deducted, and where more of it lies.
 import { useState } from "react";
+import { undoDeduction } from "../../../rules/actions/components";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { componentProgress } from "../../../rules/production/targets";
 import { isExpired } from "../../../rules/stock/lines";
@@ -46,7 +47,7 @@ function ComponentCard({ order, component: { productId, target, used, standing }
 				order={order}
 				product={product}
 				entries={order.uses.filter((use) => use.productId === productId)}
-				undo="undoDeduction"
+				undo={undoDeduction}
 			/>
 		</Card>
 	);

@@ -1,4 +1,5 @@
 // Deducts one component from the selected stock line.
+import { deduct } from "../../../rules/actions/components";
 import { usedQty } from "../../../rules/production/components";
 import { remainingOf, standing } from "../../../rules/production/targets";
 import { minus } from "../../../rules/quantities";
@@ -26,10 +27,10 @@ export default function DeductDialog({ order, weighing }) {
 	const wanted = source.serial ? 1 : target ? remainingOf(target, booked) : 0;
 	const stock = `${amountText(product, available)} in ${placeText(view, source)}`;
 
-	async function deduct(amount, sum, fresh) {
+	async function confirm(amount, sum, fresh) {
 		const seenQty = availableAt(fresh, source);
 		const weighsOn = amount.qty == null && target && standing(target, sum) === "under";
-		await perform("deduct", { orderId: order.id, ...placeOf(source), ...amount, seenQty }, () => {
+		await perform(deduct, { id: order.id }, { ...placeOf(source), ...amount, seenQty }, () => {
 			weighing.scale.clear();
 			if (!weighsOn) weighing.close();
 		});
@@ -48,7 +49,7 @@ export default function DeductDialog({ order, weighing }) {
 			asksWhen={ASKS_WHEN}
 			scale={weighing.scale}
 			on={weighing.on}
-			onBook={deduct}
+			onBook={confirm}
 			onClose={weighing.close}
 		>
 			{isExpiredOn(source, today) && (

@@ -25,7 +25,7 @@ const Entry = memo(function Entry({ entry, product, onUndo }) {
 	);
 });
 
-/** `undo` is the kind of action that undoes one of them. */
+/** `undo` is the action that undoes one of them. */
 export default function EntryList({ order, entries, product, undo }) {
 	const [showsAll, setShowsAll] = useState(false);
 	const [undoing, setUndoing] = useState(null);
@@ -34,7 +34,7 @@ export default function EntryList({ order, entries, product, undo }) {
 	const shown = showsAll ? all : all.slice(0, SHOWN_AT_FIRST);
 
 	async function reverse() {
-		await perform(undo, { orderId: order.id, entryId: undoing.id });
+		await perform(undo, { id: order.id, [undo.paramNames[1]]: undoing.id });
 		setUndoing(null);
 		return `Undone: ${entryText(product, undoing)}`;
 	}

@@ -1,4 +1,5 @@
 // Weighs produced items, one vessel after another.
+import { output } from "../../../rules/actions/output";
 import { kgPerUnit } from "../../../rules/weights";
 import { kgText } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
@@ -15,7 +16,7 @@ export default function WeighOutputDialog({ order, weighing: { scale, on, close 
 	const adds = kgPerUnit(product) !== null;
 
 	async function record(weight) {
-		await perform("output", { orderId: order.id, ...weight }, scale.clear);
+		await perform(output, { id: order.id }, weight, scale.clear);
 		return `Weighed ${kgText(scale.weighing.weightKg)} of output`;
 	}
 

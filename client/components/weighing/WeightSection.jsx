@@ -1,4 +1,5 @@
 // An order's masses, and the weighing of what it produces.
+import { undoOutputEntry } from "../../../rules/actions/output";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { Button, Card, Section } from "../ui";
 import EntryList from "./EntryList";
@@ -21,7 +22,7 @@ export default function WeightSection({ order, product, onWeigh }) {
 			</Card>
 			{weighed.length > 0 && (
 				<Card flush>
-					<EntryList order={order} product={product} entries={weighed} undo="undoOutput" />
+					<EntryList order={order} product={product} entries={weighed} undo={undoOutputEntry} />
 				</Card>
 			)}
 		</Section>

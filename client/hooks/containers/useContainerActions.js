@@ -1,5 +1,10 @@
 // What scans and taps do to a container, and the question that is open about it.
 import { useCallback, useState } from "react";
+import {
+	addToContainer,
+	moveContainer,
+	removeFromContainer,
+} from "../../../rules/actions/containers";
 import { transferEnds } from "../../../rules/stock/containers";
 import { toBaseQty } from "../../../rules/quantities";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
@@ -11,8 +16,8 @@ import { attempt } from "../queue/attempt";
 import { perform } from "../../src/stores/workStore";
 
 const TRANSFERS = {
-	add: { kind: "addToContainer", done: "Added", absent: warehouseRefusals.notLoose },
-	remove: { kind: "removeFromContainer", done: "Removed", absent: warehouseRefusals.notInside },
+	add: { action: addToContainer, done: "Added", absent: warehouseRefusals.notLoose },
+	remove: { action: removeFromContainer, done: "Removed", absent: warehouseRefusals.notInside },
 };
 
 /** Where a transfer takes its stock `from`, and the `lines` there. */
@@ -74,15 +79,18 @@ export function useContainerActions(container) {
 		async transfer(view, source, { qty, unitCode }) {
 			const { type, product } = question;
 			const { containerId, lot, serial, qtyBase: seenQty } = lineAt(view, source);
-			await perform(TRANSFERS[type].kind, {
-				containerId: containerId ?? container.id,
-				productId: product.id,
-				lot,
-				serial,
-				qty,
-				unitCode,
-				seenQty,
-			});
+			await perform(
+				TRANSFERS[type].action,
+				{ id: containerId ?? container.id },
+				{
+					productId: product.id,
+					lot,
+					serial,
+					qty,
+					unitCode,
+					seenQty,
+				},
+			);
 			const amount = amountText(product, toBaseQty(product, qty, unitCode));
 			return `${TRANSFERS[type].done} ${amount} ${itemText(product, { lot, serial })}`;
 		},
@@ -90,7 +98,7 @@ export function useContainerActions(container) {
 		/** Moves it to a scanned or chosen `location`, or into another `container`. */
 		async move({ location, container: parent }) {
 			const target = parent ? { parentId: parent.id } : { locationId: location.id };
-			await perform("moveContainer", { containerId: container.id, ...target });
+			await perform(moveContainer, { id: container.id }, target);
 			setQuestion(null);
 			return `Moved ${container.code} to ${(parent ?? location).code}`;
 		},

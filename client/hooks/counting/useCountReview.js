@@ -30,8 +30,7 @@ export function useCountReview(id) {
 	const online = useWorkStore((work) => work.online);
 	const fetched = useWorkStore((work) => work.snapshot?.view);
 	const unsent = useWorkStore(
-		({ actions }) =>
-			actions.filter((action) => isOpen(action) && action.touches.includes(id)).length,
+		({ actions }) => actions.filter((action) => isOpen(action) && action.params.id === id).length,
 	);
 	const held = view.counts.get(id);
 

@@ -1,6 +1,7 @@
 // What scans and taps do at a shelf, and the question that one of them has raised.
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
+import { countEntry, countMissing, finishLocation } from "../../../rules/actions/counts";
 import { checkInScope } from "../../../rules/counts/scope";
 import { LIMITS } from "../../../rules/limits";
 import { plural } from "../../../rules/text";
@@ -22,7 +23,8 @@ import { useLatest } from "../ui/useLatest";
 
 /** Queues an entry, and gives the line's new total in words. */
 export async function enterCount(count, product, body) {
-	const { report: line } = await perform("countEntry", { countId: count.id, ...body });
+	const { decision } = await perform(countEntry, { id: count.id }, body);
+	const [line] = decision.records.countLines;
 	return `${itemText(product, line)}: ${countedText(product, line)}`;
 }
 
@@ -33,7 +35,7 @@ export async function markMissing(count, locationId, lines, containers) {
 	});
 	for (let i = 0; i < lines.length; i += LIMITS.bulkRecords) {
 		const places = lines.slice(i, i + LIMITS.bulkRecords).map(placeOf);
-		await perform("countMissing", { countId: count.id, lines: places });
+		await perform(countMissing, { id: count.id }, { lines: places });
 	}
 	return `${plural(lines.length, "line")} marked missing`;
 }
@@ -112,7 +114,7 @@ export function useShelfActions(shelf) {
 
 	async function finish(view, missing = []) {
 		await markMissing(count, locationId, missing, shelf.containers);
-		await perform("countFinish", { countId: count.id, locationId });
+		await perform(finishLocation, { id: count.id }, { locationId });
 		close();
 		navigation.popTo("Count", { id: count.id });
 		return `${view.locations.get(locationId).code} finished`;

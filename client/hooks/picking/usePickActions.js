@@ -1,5 +1,6 @@
 // What scans and taps do to the line in hand, and the question that is open about it.
 import { useCallback, useState } from "react";
+import { closeLineShort, pick, pickParts } from "../../../rules/actions/picking";
 import { bestFirst, contentOffer, isSuggested, partsOf } from "../../../rules/picking/offers";
 import {
 	checkNotPicked,
@@ -60,7 +61,10 @@ export function usePickActions(order, walk, product) {
 	async function take(view, about, qtyBase) {
 		const offer = about.offer.map((stock) => lineAt(view, stock));
 		const parts = partsOf({ ...about, offer }, qtyBase);
-		await perform("pick", { orderId: order.id, lineId: about.line.id, parts });
+		const params = { id: order.id, lineId: about.line.id };
+		await (parts.length === 1
+			? perform(pick, params, parts[0])
+			: perform(pickParts, params, { parts }));
 		setQuestion(null);
 		walk.afterPick(currentView());
 		const item = itemText(about.product, parts.length === 1 ? parts[0] : {});
@@ -115,7 +119,7 @@ export function usePickActions(order, walk, product) {
 		askToClose,
 		async close(about) {
 			const { id: lineId, locationId } = about.line;
-			await perform("closeShort", { orderId: order.id, lineId, locationId });
+			await perform(closeLineShort, { id: order.id, lineId }, { locationId });
 			return `${about.product.name} closed short`;
 		},
 	};

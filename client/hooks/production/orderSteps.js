@@ -1,10 +1,12 @@
 // Steps on one order, as a tap or a scan takes them. Each gives the message to show.
+import { ORDER_STEPS } from "../../../rules/actions/orders";
+import { output } from "../../../rules/actions/output";
 import { STEPS_TAKEN } from "../../../rules/production/wording";
 import { draftWith } from "../../services/production/completionDraft";
 import { perform, useWorkStore } from "../../src/stores/workStore";
 
 export async function stepOrder(order, step, body) {
-	await perform("step", { orderId: order.id, step, ...body });
+	await perform(ORDER_STEPS[step], { id: order.id }, body);
 	return `${STEPS_TAKEN[step]} ${order.number}`;
 }
 
@@ -15,7 +17,7 @@ export async function acceptAndStart(order) {
 }
 
 export async function placeOutput(order, location) {
-	await perform("output", { orderId: order.id, outputLocationId: location.id });
+	await perform(output, { id: order.id }, { outputLocationId: location.id });
 	return `The output goes to ${location.code}`;
 }
 

@@ -1,9 +1,9 @@
 // The orders that are chosen for a bulk action, and the taking of that action.
 import { useCallback, useMemo, useState } from "react";
+import { stepOrders } from "../../../rules/actions/orders";
 import { plural } from "../../../rules/text";
 import { STEPS_TAKEN } from "../../../rules/production/wording";
-import { applyBulkStep } from "../../services/actions/orders";
-import { draftOf } from "../../../rules/facts/view";
+
 import { actorNow, perform } from "../../src/stores/workStore";
 import { useView } from "../queue/useWork";
 
@@ -32,11 +32,11 @@ export function useOrderSelection(onDone) {
 	/** Queues the step for the orders that allow it. The others stay selected, and are reported. */
 	async function act(view, action, details) {
 		const chosen = { action, orderIds: orders.map(({ id }) => id), ...details };
-		const refused = applyBulkStep(draftOf(view), chosen, actorNow());
+		const refused = stepOrders.decide(view, { body: chosen }, actorNow()).skipped;
 		const skipped = new Set(refused.map(({ id }) => id));
 		const orderIds = chosen.orderIds.filter((id) => !skipped.has(id));
 		if (orderIds.length === 0) throw refused[0].refusal;
-		await perform("bulkStep", { ...chosen, orderIds });
+		await perform(stepOrders, {}, { ...chosen, orderIds });
 
 		const done = `${STEPS_TAKEN[action]} ${plural(orderIds.length, "order")}`;
 		setIds(skipped.size > 0 ? skipped : null);

@@ -1,6 +1,7 @@
 // What a Kanban card and a work center's label do on every production screen.
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback } from "react";
+import { register } from "../../../rules/actions/orders";
 import { isFinished } from "../../../rules/production/order";
 import { orderRefusals } from "../../../rules/refusals/orders";
 import { meIn } from "../../../rules/facts/view";
@@ -49,7 +50,7 @@ export function useProductionScans(openId) {
 			return isDecided ? acceptAndStart(order) : "Scan the card again to start";
 		},
 		async workCenter({ workCenter }) {
-			await perform("register", { workCenterId: workCenter.id });
+			await perform(register, {}, { workCenterId: workCenter.id });
 			navigation.reset({ routes: [{ name: "Hub" }, { name: "Orders" }] });
 			return `Registered at ${workCenter.name}`;
 		},

@@ -1,13 +1,14 @@
 // What scans and taps do on a receipt: which lines are in hand, and storing them.
 import { useCallback, useMemo, useState } from "react";
+import { storeLine, storeManyLines } from "../../../rules/actions/putaway";
 import { isPending } from "../../../rules/putaway/receipt";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
 import { matchingLines } from "../../../rules/stock/lines";
 import { plural } from "../../../rules/text";
 import { itemText } from "../../../rules/wording";
-import { judgeStoring } from "../../services/actions/putaway";
+
 import { clearError } from "../../src/stores/noticeStore";
-import { perform } from "../../src/stores/workStore";
+import { actorNow, perform } from "../../src/stores/workStore";
 
 const NOTHING = new Set();
 
@@ -59,18 +60,18 @@ export function usePutAway(receipt, lines) {
 
 	async function storeAt(location, view, { overriding = false } = {}) {
 		if (inHand.length === 0) throw warehouseRefusals.itemFirst();
-		const request = (some) => ({
-			receiptId: receipt.id,
-			lineIds: some.map(({ id }) => id),
-			locationId: location.id,
-		});
-		const { stored, refused } = judgeStoring(view, request(inHand));
+		const params = { id: receipt.id };
+		const body = { lineIds: inHand.map(({ id }) => id), locationId: location.id };
+		const { done, skipped: refused } = storeManyLines.decide(view, { params, body }, actorNow());
+		const stored = inHand.filter(({ id }) => done.includes(id));
 		if (stored.length === 0) throw refused[0].refusal;
 		const astray = stored.filter((line) => line.targetLocationId !== location.id);
 		if (astray.length > 0 && !overriding) {
 			return setQuestion({ ask: "override", location, lines: astray });
 		}
-		await perform("store", request(stored));
+		await (done.length === 1
+			? perform(storeLine, { ...params, lineId: done[0] }, { locationId: location.id })
+			: perform(storeManyLines, params, { ...body, lineIds: done }));
 
 		const reasons = new Map(refused.map(({ id, refusal }) => [id, refusal.message]));
 		const skipped = inHand

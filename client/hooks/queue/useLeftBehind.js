@@ -2,7 +2,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { device } from "../../services/device";
 import { queryKeys } from "../../services/server/queryKeys";
-import { findLeftBehind, takeOver } from "../../services/queue/leftBehind";
+import { discardLeftBehind, findLeftBehind, takeOver } from "../../services/queue/leftBehind";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { useWorkStore } from "../../src/stores/workStore";
 import { useOwner } from "../ui/usePersonalPref";
@@ -20,6 +20,6 @@ export function useLeftBehind() {
 		queues: data,
 		mayHandle,
 		send: (left) => takeOver(useWorkStore.getState().sync, left).finally(refetch),
-		discard: (left) => left.discard().finally(refetch),
+		discard: (left) => discardLeftBehind(useWorkStore.getState().sync, left).finally(refetch),
 	};
 }

@@ -45,7 +45,8 @@ export function useLiveTopics(...topics) {
 		const { sync } = useWorkStore.getState();
 		// A timer, so that the screen is drawn before any request is made.
 		const timer = setTimeout(() => {
-			for (const watcher of [hints, sync]) watcher.watch(["catalogue", ...wanted.split(" ")]);
+			const always = ["catalogue", `refused:${meIn(currentView()).userId}`];
+			for (const watcher of [hints, sync]) watcher.watch([...always, ...wanted.split(" ")]);
 			sync.catchUp();
 		});
 		return () => clearTimeout(timer);

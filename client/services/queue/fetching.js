@@ -1,8 +1,8 @@
 // Keeps the snapshot fresh, at a pace that a busy plant's server and Wi-Fi can bear.
-import { ownerOf, queryKeys } from "../server/queryKeys.js";
-import { cursorAt, nextSnapshot, withFresherOrders } from "../workingSet/snapshot.js";
+
+import { cursorAt, nextSnapshot, withNewerOrders } from "../workingSet/snapshot.js";
 import { meIn } from "../../../rules/facts/view.js";
-import { isUnsure } from "./decisions.js";
+import { documentIdsOf, isUnsure } from "./decisions.js";
 
 const POLL_MS = { withHints: 15_000, without: 3000 };
 const REST_MS = { least: 200, perRow: 50, most: 30_000 };
@@ -19,11 +19,8 @@ function restAfter({ whole, changes }) {
 	return Math.min(REST_MS.least + rows * REST_MS.perRow, REST_MS.most);
 }
 
-/** `onTheLine(job)` runs a request when no other is out, and gives whether it got through. */
-export function fetching(
-	{ session, queue, http, device, queryClient, hasHints },
-	{ timers, onTheLine },
-) {
+/** `sendWhenFree(job)` runs a request when no other is out, and gives whether it got through. */
+export function fetching({ queue, http, device, hasHints }, { timers, sendWhenFree }) {
 	let [waiting, watched, fetchedOnly] = [null, null, null];
 	let [isBehind, areOrdersBehind] = [false, false];
 
@@ -31,7 +28,8 @@ export function fetching(
 	function onlyWorkCenter({ view, actions }) {
 		const { workCenterId } = meIn(view);
 		const isElsewhere = (thing) => thing && thing.workCenterId !== workCenterId;
-		const worksElsewhere = ({ touches }) => touches.some((id) => isElsewhere(view.orders.get(id)));
+		const worksElsewhere = (action) =>
+			documentIdsOf(action).some((id) => isElsewhere(view.orders.get(id)));
 		return isElsewhere(watched) || actions.some(worksElsewhere) ? null : workCenterId;
 	}
 
@@ -53,16 +51,13 @@ export function fetching(
 		timers.later("save", answer.whole ? 0 : SAVE_AFTER_MS, queue.saveSnapshot);
 		timers.cancel("rest");
 		timers.later("rest", restAfter(answer), () => isBehind && refresh());
-		return next;
 	}
 
 	/** Fetches changes, starting no earlier than now. Gives whether the server answered. */
 	function refresh() {
-		const queryKey = queryKeys.workingSet(ownerOf(session));
-		const query = { queryKey, queryFn: fetchChanges, structuralSharing: false, gcTime: Infinity };
-		waiting ??= onTheLine(() => {
+		waiting ??= sendWhenFree(() => {
 			[waiting, isBehind] = [null, false];
-			return queryClient.fetchQuery({ ...query, staleTime: 0, retry: false });
+			return fetchChanges();
 		}).then((answered) => {
 			timers.cancel("poll");
 			timers.later(
@@ -80,15 +75,15 @@ export function fetching(
 		if (!watched || actions.some(isUnsure)) return;
 		const { topic, workCenterId } = watched;
 		const earlier =
-			snapshot.fresher?.topic === topic
-				? snapshot.fresher
+			snapshot.newerOrders?.topic === topic
+				? snapshot.newerOrders
 				: { topic, rev: snapshot.rev, orders: [] };
 		const answer = await http.get("/working-set/orders", {
 			params: { since: earlier.rev, workCenterId },
 		});
 		if (answer.items?.length === 0) return;
-		const next = withFresherOrders(snapshot, { ...earlier, included: bookedIds(actions) }, answer);
-		if (next) await queue.showFresher(next);
+		const next = withNewerOrders(snapshot, { ...earlier, included: bookedIds(actions) }, answer);
+		if (next) await queue.showNewerOrders(next);
 		else refresh();
 	}
 
@@ -96,7 +91,7 @@ export function fetching(
 		areOrdersBehind = timers.has("orders");
 		if (areOrdersBehind) return;
 		timers.later("orders", ORDERS_EVERY_MS, () => areOrdersBehind && refreshOrders());
-		onTheLine(fetchOrders);
+		sendWhenFree(fetchOrders);
 	}
 
 	/** Something has changed. During a rest, only the orders that are on screen are fetched. */

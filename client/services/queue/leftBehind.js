@@ -1,9 +1,10 @@
 // Queues whose users can no longer send them, as a supervisor on that device deals with them.
 import { ownerOf } from "../server/queryKeys.js";
+import { discarded } from "./decisions.js";
 import { queueOwners, savedQueue } from "./savedQueue.js";
 
 /**
- * The unsent work of the session's colleagues as `{userId, userName, actions, discard()}`. The
+ * The unsent work of the session's colleagues as `{userId, userName, actions, remove()}`. The
  * `departed` sessions are passed over, since their own tokens are still sending.
  */
 export async function findLeftBehind(storage, session, departed) {
@@ -17,13 +18,20 @@ export async function findLeftBehind(storage, session, departed) {
 		const actions = all.filter(({ status }) => status !== "booked");
 		if (actions.length === 0) continue;
 		const [userId, { userName }] = [owner.slice(company.length), actions[0]];
-		found.push({ userId, userName, actions, discard: () => stored.remove(all) });
+		found.push({ userId, userName, actions, remove: () => stored.remove(all) });
 	}
 	return found;
 }
 
 /** Each action keeps its id, so one that is in both queues after a crash is still booked once. */
-export async function takeOver(sync, { userId, actions, discard }) {
+export async function takeOver(sync, { userId, actions, remove }) {
 	await sync.adopt(actions.map((action) => ({ originalUserId: userId, ...action })));
-	await discard();
+	await remove();
 }
+
+/** The server still hears of each action, so that the Discard is on record. */
+export const discardLeftBehind = (sync, left) =>
+	takeOver(sync, {
+		...left,
+		actions: left.actions.map((action) => ({ ...action, ...discarded(action) })),
+	});

@@ -1,17 +1,22 @@
 // One user's work on this device: the snapshot, the queued actions, and the view of both.
 // Each change is saved before it shows. Sending and fetching are in sync.js.
+import { pathOf } from "../../../rules/actions/define.js";
+import { actionAt, describeAction } from "../../../rules/actions/index.js";
 import { deviceRefusals } from "../../../rules/refusals/device.js";
 import { generalRefusals } from "../../../rules/refusals/general.js";
 import { hasRole } from "../../../rules/roles.js";
-import { ACTIONS } from "../actions/index.js";
+import { parseInput } from "../../../rules/schemas/parse.js";
 import { oneAtATime } from "./oneAtATime.js";
 import { ownerOf } from "../server/queryKeys.js";
 import { savedSnapshot } from "../workingSet/savedSnapshot.js";
 import { changesIn, firstSnapshot } from "../workingSet/snapshot.js";
 import { draftOf, meIn } from "../../../rules/facts/view.js";
-import { isOpen, momentOf } from "./decisions.js";
+import { isOpen, isSettledIn, takesEffect, timeOfAction } from "./decisions.js";
 import { applyAction, overlay } from "./overlay.js";
 import { savedQueue } from "./savedQueue.js";
+
+/** A stored action is known by its path, whichever release queued it. */
+const withKind = (action) => ({ ...action, ...actionAt(action.path) });
 
 /** `device` is `{storage, bulkStore, newId, now}`. `onChange` gets `{snapshot, actions, view}`. */
 export async function openQueue(session, device, onChange) {
@@ -21,7 +26,7 @@ export async function openQueue(session, device, onChange) {
 	const inSaveTurn = oneAtATime();
 	let state = {
 		snapshot: (await cache.load()) ?? firstSnapshot(session),
-		actions: await stored.load(),
+		actions: (await stored.load()).map(withKind),
 	};
 
 	function keep(changes) {
@@ -54,28 +59,33 @@ export async function openQueue(session, device, onChange) {
 
 	const nextPosition = () => (state.actions.at(-1)?.position ?? 0) + 1;
 
-	async function perform(kind, input, onSaved) {
-		const { role, create } = ACTIONS[kind];
+	async function perform(definition, params, fields, onSaved) {
+		const { kind, role } = definition;
 		if (!hasRole(meIn(state.view).roles, role)) throw generalRefusals.roleMissing(role);
 		const clientOpId = device.newId();
+		const entry = "id" in definition.body.shape && { id: clientOpId };
+		const body = parseInput(definition.body, { ...fields, ...entry });
 		const action = {
 			key: clientOpId,
 			clientOpId,
 			kind,
+			path: pathOf(definition, params),
+			params,
+			body,
+			label: describeAction(state.view, definition, { params, body }),
 			position: nextPosition(),
-			at: momentOf(device.now(), state.snapshot, state.actions.findLast(isOpen)),
+			...timeOfAction(device.now(), state.snapshot, state.actions.findLast(isOpen)),
 			userName: session.user.name,
 			status: "pending",
 			attempts: 0,
 			lastError: null,
-			...create(state.view, input, clientOpId),
 		};
 		const view = draftOf(state.view);
-		const report = applyAction(view, action);
+		const decision = applyAction(view, action);
 		await save(action);
 		onSaved?.();
 		publish({ actions: [...state.actions, action], view });
-		return { ...action, report };
+		return { ...action, decision };
 	}
 
 	async function adopt(given) {
@@ -83,7 +93,7 @@ export async function openQueue(session, device, onChange) {
 		const first = nextPosition();
 		const adopted = given
 			.filter(({ key }) => !own.has(key))
-			.map((action, index) => ({ ...action, position: first + index }));
+			.map((action, index) => ({ ...withKind(action), position: first + index }));
 		for (const action of adopted) await save(action);
 		publish({ actions: [...state.actions, ...adopted] });
 	}
@@ -97,7 +107,7 @@ export async function openQueue(session, device, onChange) {
 		await save(action).catch((error) => {
 			if (changes.clientOpId) throw error;
 		});
-		const showsAsBefore = (before.status === "failed") === (action.status === "failed");
+		const showsAsBefore = takesEffect(before) === takesEffect(action);
 		const actions = state.actions.map((other) => (other === before ? action : other));
 		commit({ actions, view: showsAsBefore ? state.view : null });
 		return action;
@@ -110,7 +120,8 @@ export async function openQueue(session, device, onChange) {
 		await inTurn(async () => {
 			const included = new Set(snapshot.included);
 			const settled = state.actions.filter(
-				(action) => !isOpen(action) && included.has(action.clientOpId),
+				({ status, skipped, clientOpId }) =>
+					status === "booked" && !skipped && included.has(clientOpId),
 			);
 			if (settled.length > 0) await remove(settled, { view: state.view });
 		});
@@ -124,7 +135,7 @@ export async function openQueue(session, device, onChange) {
 		 * Judges an action, saves it, and only then shows it. A refusal is thrown, and leaves no trace.
 		 * What `onSaved()` changes on screen is drawn together with the action.
 		 */
-		perform: (kind, input, onSaved) => inTurn(() => perform(kind, input, onSaved)),
+		perform: (...action) => inTurn(() => perform(...action)),
 
 		/** Takes on another user's actions, behind this user's own. */
 		adopt: (actions) => inTurn(() => adopt(actions)),
@@ -133,7 +144,7 @@ export async function openQueue(session, device, onChange) {
 		pickUp: () =>
 			inTurn(async () => {
 				const actions = await stored.load(state.actions);
-				if (actions.length > state.actions.length) publish({ actions });
+				if (actions.length > state.actions.length) publish({ actions: actions.map(withKind) });
 			}),
 
 		/** Changes an action by `changesOf(action)`, unless that gives null. */
@@ -143,19 +154,19 @@ export async function openQueue(session, device, onChange) {
 		updateUnseen: (key, changesOf) => inTurn(() => update(key, changesOf, keep)),
 		show: () => onChange(state),
 
-		/** Drops the actions that pass `test`. */
-		discard: (test) => inTurn(() => remove(state.actions.filter(test))),
-
+		/** The cards of what a supervisor has settled go with it. */
 		takeSnapshot: (snapshot, answer) =>
-			inTurn(() => {
+			inTurn(async () => {
 				cache.noteChanges(changesIn(answer, state.snapshot), answer.whole);
-				const isPlain = ({ included, fresher }) => included.length === 0 && !fresher;
+				const isPlain = ({ included, newerOrders }) => included.length === 0 && !newerOrders;
 				const same =
 					snapshot.view === state.snapshot.view && [snapshot, state.snapshot].every(isPlain);
-				publish({ snapshot, view: same ? state.view : null });
+				const settled = state.actions.filter((action) => isSettledIn(snapshot.view, action));
+				if (settled.length > 0) await remove(settled, { snapshot });
+				else publish({ snapshot, view: same ? state.view : null });
 			}),
 
-		showFresher: (snapshot) => inTurn(() => publish({ snapshot })),
+		showNewerOrders: (snapshot) => inTurn(() => publish({ snapshot })),
 
 		saveSnapshot: () => inSaveTurn(saveSnapshot),
 	};

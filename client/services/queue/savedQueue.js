@@ -1,7 +1,7 @@
 // Keeps queued actions on the device, one key each, under the user that they belong to.
 import { deviceRefusals } from "../../../rules/refusals/device.js";
 
-const FORMAT = 1;
+const FORMAT = 2;
 const PREFIX = "queue/";
 
 /** An action that a newer app wrote is left untouched, since sending it wrongly would lose it. */

@@ -2,7 +2,7 @@
 // unanswered actions it includes, so an action can never show twice.
 import { Refusal } from "../../../rules/refusal.js";
 import { oneAtATime } from "./oneAtATime.js";
-import { isStuck, nextToSend, retried, retryDelay } from "./decisions.js";
+import { discarded, isStuck, nextToSend, retryDelay, sentAgain } from "./decisions.js";
 import { fetching } from "./fetching.js";
 import { sendNext } from "./sending.js";
 import { namedTimers } from "./timers.js";
@@ -14,13 +14,14 @@ const NO_FETCHING = { refresh: async () => false, catchUp() {} };
 
 /**
  * `onOnline(isOnline)` follows the connection, and `onNews(action)` hears of an action that the
- * server refused or did only in part. It polls more often unless `hasHints()`. Without a
- * `queryClient`, the queue is only sent.
+ * server refused or did only in part. It polls more often unless `hasHints()`. With
+ * `onlySends`, nothing is fetched.
  */
 export function startSync({
 	onOnline = () => {},
 	onNews = () => {},
 	hasHints = () => true,
+	onlySends = false,
 	...parts
 }) {
 	const { queue } = parts;
@@ -28,7 +29,7 @@ export function startSync({
 	const timers = namedTimers();
 	let [stopped, draining, failures] = [false, null, 0];
 
-	const onTheLine = (job) =>
+	const sendWhenFree = (job) =>
 		inTurn(async () => {
 			if (stopped) return false;
 			try {
@@ -41,14 +42,14 @@ export function startSync({
 				return false;
 			}
 		});
-	const fetches = parts.queryClient
-		? fetching({ ...parts, hasHints }, { timers, onTheLine })
-		: NO_FETCHING;
+	const fetches = onlySends
+		? NO_FETCHING
+		: fetching({ ...parts, hasHints }, { timers, sendWhenFree });
 	const fetchSoon = () => timers.later("fetch", FETCH_AFTER_SEND_MS, fetches.catchUp);
 
 	async function sendAll() {
 		while (!stopped && nextToSend(queue.state().actions)) {
-			if (!(await onTheLine(() => sendNext(parts, onNews)))) {
+			if (!(await sendWhenFree(() => sendNext(parts, onNews)))) {
 				return timers.later("resend", retryDelay(++failures), drain);
 			}
 			failures = 0;
@@ -69,16 +70,18 @@ export function startSync({
 		return draining;
 	}
 
-	const thenDrain = async (change) => {
-		const result = await change;
+	const thenDrain = async (changing) => {
+		const result = await changing;
 		drain();
 		return result;
 	};
 
-	/** Changes an action as its user asks, and sends without waiting out the delay. */
-	function decide(key, changesOf) {
+	/** Changes the actions that pass `test` as their user asks, and sends without waiting out the delay. */
+	function change(keys, test, changesOf) {
 		timers.cancel("resend");
-		return thenDrain(queue.update(key, changesOf));
+		const update = (key) =>
+			queue.updateUnseen(key, (action) => (test(action) ? changesOf(action) : null));
+		return thenDrain(Promise.all(keys.map(update)).finally(queue.show));
 	}
 
 	return {
@@ -96,22 +99,32 @@ export function startSync({
 		},
 
 		/** The request waits for a timer, so that the screen is drawn first. */
-		async perform(kind, input, onSaved) {
-			const action = await queue.perform(kind, input, onSaved);
+		async perform(...given) {
+			const action = await queue.perform(...given);
 			timers.later("send", 0, drain);
 			return action;
 		},
 
 		adopt: (actions) => thenDrain(queue.adopt(actions)),
-		retry: (key) => decide(key, (action) => (isStuck(action) ? retried(action) : null)),
+
+		/** `reading` answers a refusal that asked how the action was meant. */
+		retry: (keys, reading) =>
+			change(keys, isStuck, (action) => ({
+				...sentAgain(action),
+				reading: action.status === "failed" ? reading : action.reading,
+			})),
+		discard: (keys) => change(keys, isStuck, discarded),
 		setAside: (key) =>
-			decide(key, ({ status }) => (status === "pending" ? { status: "aside" } : null)),
-		discard: (key) => thenDrain(queue.discard((action) => action.key === key && isStuck(action))),
+			change(
+				[key],
+				({ status }) => status === "pending",
+				() => ({ status: "aside" }),
+			),
 
 		/** The user has seen what a bulk action skipped. */
 		acknowledge: (key) => queue.update(key, () => ({ skipped: undefined })),
 
-		/** Ends all timers, and resolves once nothing is on the line. */
+		/** Ends all timers, and resolves once no request is out. */
 		async stop() {
 			stopped = true;
 			const unsaved = timers.has("save");

@@ -4,7 +4,7 @@
 export const ownerOf = ({ address, company, user }) => `${address}|${company.id}|${user.id}`;
 
 export const queryKeys = {
-	workingSet: (owner) => [owner, "workingSet"],
 	leftBehind: (owner, stillSending) => [owner, "leftBehind", stillSending],
+	dryRun: (owner, request) => [owner, "dryRun", request],
 	server: (owner, ...parts) => [owner, "server", ...parts],
 };

@@ -2,7 +2,7 @@
 import { chunkOf, TABLES } from "../../../rules/facts/tables.js";
 import { viewOf } from "../../../rules/facts/view.js";
 
-const FORMAT = 1;
+const FORMAT = 2;
 const PREFIX = "workingSet/";
 
 /** `store` has AsyncStorage's `getAllKeys`, `multiGet`, `multiRemove` and an atomic `multiSet`. */
@@ -46,7 +46,7 @@ export function savedSnapshot(store, owner) {
 			for (const name of Object.keys(TABLES)) markChanged(name, changes[name] ?? []);
 		},
 
-		async save({ view, fresher, ...facts }) {
+		async save({ view, newerOrders, ...facts }) {
 			if (whole) for (const name of Object.keys(TABLES)) markChanged(name, view[name].all());
 			const [written, before] = [[...changed], saved];
 			saved = new Set([...(whole ? [] : saved), ...written]);

@@ -2,6 +2,7 @@
 // `{view, cursor, rev, included, fetchedAt, loadedAt, serverNow, clockOffset}`. `included` lists
 // the queued actions whose effect the view already holds.
 import { meIn, mergeChanges, viewOf } from "../../../rules/facts/view.js";
+import { placeKey } from "../../../rules/stock/lines.js";
 
 /** Starting over once a shift drops the finished work that changes alone would pile up. */
 const RELOAD_AFTER_MS = 12 * 3_600_000;
@@ -22,9 +23,16 @@ export const cursorAt = ({ cursor, loadedAt }, now) =>
 	Math.abs(now - loadedAt) < RELOAD_AFTER_MS ? cursor : undefined;
 
 /** The rows that an answer of `GET /working-set` changes, by table. */
-export function changesIn(answer, snapshot) {
-	const sameMe = !answer.whole && JSON.stringify(answer.me) === JSON.stringify(meIn(snapshot.view));
-	return sameMe ? answer.changes : { ...answer.changes, me: [answer.me] };
+export function changesIn({ whole, me, changes }, { view }) {
+	const isSameMe = !whole && JSON.stringify(me) === JSON.stringify(meIn(view));
+	const emptyLines = changes.stockLines?.filter(
+		(line) => line.qtyBase === 0 || view.emptyLines.get(placeKey(line)),
+	);
+	return {
+		...changes,
+		...(!isSameMe && { me: [me] }),
+		...(emptyLines?.length > 0 && { emptyLines }),
+	};
 }
 
 /** `acknowledged` are the actions that the server had booked before the fetch began. */
@@ -45,15 +53,15 @@ export function nextSnapshot(snapshot, answer, acknowledged, now) {
 }
 
 /**
- * The snapshot with an answer of `GET /working-set/orders` beside it, as `fresher`. Null when those
+ * The snapshot with an answer of `GET /working-set/orders` beside it, as `newerOrders`. Null when those
  * orders are too many, or name records that the device has not fetched yet.
  */
-export function withFresherOrders(snapshot, earlier, { rev, now, items: orders }) {
+export function withNewerOrders(snapshot, earlier, { rev, now, items: orders }) {
 	const { products, workCenters } = snapshot.view;
 	const isKnown = (order) =>
 		workCenters.get(order.workCenterId) &&
 		[order, ...order.components, ...order.uses].every(({ productId }) => products.get(productId));
 	if (!orders?.every(isKnown)) return null;
 	const all = new Map([...earlier.orders, ...orders.map((order) => [order.id, order])]);
-	return { ...snapshot, serverNow: Date.parse(now), fresher: { ...earlier, rev, orders: all } };
+	return { ...snapshot, serverNow: Date.parse(now), newerOrders: { ...earlier, rev, orders: all } };
 }

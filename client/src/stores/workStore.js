@@ -19,9 +19,9 @@ export const useWorkStore = create(() => NO_WORK);
 
 export const currentView = () => useWorkStore.getState().view;
 
-/** Judges, saves and queues an action. See services/actions. */
-export const perform = (kind, input, onSaved) =>
-	useWorkStore.getState().sync.perform(kind, input, onSaved);
+/** Decides an action of rules/actions, saves it and queues it. Gives it, with its `decision`. */
+export const perform = (definition, params, body, onSaved) =>
+	useWorkStore.getState().sync.perform(definition, params, body, onSaved);
 
 /** The server's clock, as well as this device knows it. */
 export const serverNow = () => Date.now() + (useWorkStore.getState().snapshot?.clockOffset ?? 0);

@@ -66,12 +66,12 @@ test("a deduction made offline is booked after someone else completed the order"
 	expect(await movements()).toEqual(["produce 10", "consume 4"]);
 });
 
-test("a conflict holds back Complete, until Retry goes through", async ({
+test("a conflict holds nothing back, and stays until Retry goes through", async ({
 	worker,
 	plant,
 	server,
 }) => {
-	const { bolt, bin, order, deduct, movements } = await openBoltOrder({ worker, plant });
+	const { bolt, bin, deduct, movements } = await openBoltOrder({ worker, plant });
 	const rival = await plant.runningOrder(await plant.operator());
 	await worker.goOffline();
 	await deduct();
@@ -85,10 +85,10 @@ test("a conflict holds back Complete, until Retry goes through", async ({
 	await worker.goOnline();
 	await worker.seesError("Stock changed. Bolt: 2 pcs here, 4 pcs needed");
 
-	await worker.tap(/^Unsynced actions: 2/);
-	await worker.sees("Held back");
+	await worker.tap(/^Unsynced actions: 1/);
+	await worker.sees(/^A supervisor has it on their list/);
 	await worker.tap("Discard");
-	await worker.seesIn("Discard this action?", `Complete ${order.number}`);
+	await worker.seesIn("Discard this action?", "Deduct 4 pcs Bolt");
 	await worker.tap("Keep");
 	const sent = [];
 	server.setNetwork(({ method }) => void sent.push(method));
@@ -96,11 +96,11 @@ test("a conflict holds back Complete, until Retry goes through", async ({
 	await expect.poll(() => sent).toContain("POST");
 	await worker.sees("Failed");
 	await worker.seesNoError();
-	expect(await movements()).toEqual([]);
+	expect(await movements()).toEqual(["produce 10"]);
 	await plant.post(`${rival.path}/component-uses/rival-use/reverse`);
 	await worker.tap("Retry");
 	await worker.seesUnsynced(0);
-	expect(await movements()).toEqual(["consume 4", "produce 10"]);
+	expect(await movements()).toEqual(["produce 10", "consume 4"]);
 });
 
 test("a supervisor sends what a deactivated user left on the device", async ({ worker, plant }) => {
@@ -117,7 +117,7 @@ test("a supervisor sends what a deactivated user left on the device", async ({ w
 	await worker.tap("Send in my name");
 	await expect
 		.poll(async () => (await plant.get(order.path)).uses)
-		.toMatchObject([{ qtyBase: 4, userId: plant.userId, originalUserId: order.operatorId }]);
+		.toMatchObject([{ qtyBase: 4, userId: order.operatorId, sentBy: plant.userId }]);
 });
 
 test("after a change of user, the first one's work is still sent in their name", async ({

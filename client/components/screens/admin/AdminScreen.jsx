@@ -1,16 +1,13 @@
 // The supervisor's home: first steps, open work, the latest refusals, and on a phone the menu.
-import { useIsFocused } from "@react-navigation/native";
 import { SECTION_GROUPS } from "../../../constants/adminSections";
 import { useIsTablet } from "../../../hooks/ui/useLook";
-import { useServerData, useServerPages } from "../../../hooks/admin/useServer";
 import { useHasData, useLiveTopics, useView } from "../../../hooks/queue/useWork";
 import { openCount } from "../../../services/admin/kinds";
 import { useAccountStore } from "../../../src/stores/accountStore";
 import { useWorkStore } from "../../../src/stores/workStore";
-import { AdminFrame, ConnectCard, FirstSteps, RefusedRow } from "../../admin";
+import { AdminFrame, ConnectCard, FirstSteps } from "../../admin";
+import { RefusedBanner } from "../../refused";
 import { Banner, Card, Row, Section } from "../../ui";
-
-const LATEST = { limit: 3 };
 
 function useHasNoOrderYet() {
 	const isEmpty = ({ data }) => data?.items.length === 0;
@@ -38,8 +35,7 @@ export default function AdminScreen({ navigation }) {
 	const online = useWorkStore((work) => work.online);
 	const starting = useHasNoOrderYet();
 	const hasSidebar = useIsTablet();
-	const refused = useServerPages("/refused-actions", LATEST, useIsFocused()).items ?? [];
-	useLiveTopics();
+	useLiveTopics("refused");
 	// Beside the sidebar, work is repeated for its counts, and tools since they lie below its fold.
 	const repeated = starting ? ["Tools"] : ["Work", "Tools"];
 	const groups = SECTION_GROUPS.filter(({ title }) => !hasSidebar || repeated.includes(title));
@@ -49,6 +45,7 @@ export default function AdminScreen({ navigation }) {
 			{!online && (
 				<Banner tone="warn" text="Offline" detail="Changes in Admin need a connection." />
 			)}
+			<RefusedBanner onReview={() => navigation.navigate("Refused")} />
 			{starting && <FirstSteps />}
 			{starting && connect}
 			{groups.map(({ title, sections }) => (
@@ -60,15 +57,7 @@ export default function AdminScreen({ navigation }) {
 					</Card>
 				</Section>
 			))}
-			{refused.length > 0 && (
-				<Section title="Last refused">
-					<Card flush>
-						{refused.map((one) => (
-							<RefusedRow key={one.id} refused={one} />
-						))}
-					</Card>
-				</Section>
-			)}
+
 			{!starting && connect}
 		</AdminFrame>
 	);

@@ -1,6 +1,8 @@
 // The history of stock, newest first. Its route may narrow it to a product, lot, place or order.
 import { useState } from "react";
-import { amountText, dotted, itemText } from "../../../../rules/wording";
+import { MOVEMENT_TYPES } from "../../../../rules/actions";
+import { MOVEMENT_REASONS } from "../../../../rules/stock/movements";
+import { amountText, authorText, dotted, itemText } from "../../../../rules/wording";
 import { useServerPages } from "../../../hooks/admin/useServer";
 import { useDebounced } from "../../../hooks/ui/useDebounced";
 import { useView } from "../../../hooks/queue/useWork";
@@ -10,18 +12,9 @@ import { momentText } from "../../../services/ui/times";
 import { ListFrame } from "../../admin";
 import { IconButton, Row } from "../../ui";
 
-const MOVEMENT_TYPES = {
-	consume: { label: "Consumed", icon: "remove-circle-outline" },
-	produce: { label: "Produced", icon: "construct-outline" },
-	pick: { label: "Picked", icon: "cart-outline" },
-	putaway: { label: "Put away", icon: "download-outline" },
-	add: { label: "Packed", icon: "enter-outline" },
-	remove: { label: "Unpacked", icon: "exit-outline" },
-	adjust: { label: "Adjusted", icon: "create-outline" },
-};
 const TYPE_TABS = [
 	{ value: undefined, label: "All" },
-	...Object.entries(MOVEMENT_TYPES).map(([value, { label }]) => ({ value, label })),
+	...Object.entries(MOVEMENT_TYPES).map(([value, label]) => ({ value, label })),
 ];
 const NO_MOVEMENTS = {
 	icon: "swap-horizontal-outline",
@@ -32,21 +25,22 @@ const NO_MOVEMENTS = {
 const NEW_PRODUCT = { name: "A new product", baseUnit: "" };
 
 function MovementRow({ movement }) {
-	const { type, qtyBase, fromName, toName, countCode, note } = movement;
+	const { type, qtyBase, fromName, toName, countCode, reason, note } = movement;
 	const product = useView((view) => view.products.get(movement.productId)) ?? NEW_PRODUCT;
-	const user = useView((view) => view.people.get(movement.userId));
-	const { label, icon } = MOVEMENT_TYPES[type];
+	const who = useView((view) => authorText(view.people, movement));
+	const label = MOVEMENT_TYPES[type];
 	const adjusts = type === "adjust";
 	const what = dotted(
 		!adjusts && qtyBase < 0 ? `${label}, undone` : label,
 		[fromName, toName].filter(Boolean).join(" → "),
-		countCode && `count ${countCode}`,
+		MOVEMENT_REASONS[reason],
+		countCode ? `count ${countCode}` : reason === "alreadyCounted" && "a supervisor's correction",
 	);
 	return (
 		<Row
-			icon={icon}
+			icon={adjusts ? "create-outline" : "swap-horizontal-outline"}
 			title={itemText(product, movement)}
-			detail={`${what}\n${dotted(user?.name, momentText(movement.at), note)}`}
+			detail={`${what}\n${dotted(who, momentText(movement.at), note)}`}
 			value={(adjusts && qtyBase > 0 ? "+" : "") + amountText(product, qtyBase)}
 			valueTone={qtyBase < 0 ? "rose" : "text"}
 		/>

@@ -1,0 +1,84 @@
+// Putting entries onto the lines of a count.
+import { lineAt, linesOfSerial, needPlace, placeNeeds } from "../facts/stock.js";
+import { keyInCount } from "../facts/tables.js";
+import { need } from "../facts/view.js";
+import { outcomeOf } from "../refusal.js";
+import { countRefusals } from "../refusals/counts.js";
+import { holderKey, placeKey } from "../stock/lines.js";
+import { fold } from "../text.js";
+import { checkInScope, coversLocation } from "./scope.js";
+import { blankLine, countedPlace, entryOf, isCounted, withCountEntry } from "./tally.js";
+
+/** The lines that can settle a body's lot or serial: a serial's anywhere, and a lot's in its place. */
+function knownLines(facts, countId, product, body) {
+	if (product.tracking === "none") return [];
+	const ofProduct = (line) => line.productId === product.id;
+	if (body.serial) {
+		const earlier = facts.emptyLines.by("serial", fold(body.serial)).filter(ofProduct);
+		return [linesOfSerial(facts, body)[0] ?? earlier.at(-1)].filter(Boolean);
+	}
+	if (body.lot) return [facts.stockLines.get(placeKey(body))].filter(Boolean);
+	return [
+		...facts.countLines.by("product", keyInCount(countId, product.id)).filter(isCounted),
+		...facts.stockLines.by("holder", holderKey(body)).filter(ofProduct),
+	];
+}
+
+function placeMeant(facts, countId, body) {
+	const { product } = needPlace(facts, body);
+	return countedPlace(product, knownLines(facts, countId, product, body), body);
+}
+
+/** Where the counter stood, when a body names a container alone. */
+function locationOfContainer(count, container, { missing }) {
+	const trail = container.trail ?? [container.locationId];
+	const known = trail.slice(0, missing ? undefined : 1).find((id) => coversLocation(count, id));
+	if (known || count.locationIds.length === 1) return known ?? count.locationIds[0];
+	throw countRefusals.containerNotInCount(container);
+}
+
+export function entryNeeds(facts, countId, bodies) {
+	const isTracked = ({ productId }) =>
+		(facts.products.get(productId)?.tracking ?? "none") !== "none";
+	const tracked = bodies.filter(isTracked);
+	const places = bodies.flatMap(
+		(body) => outcomeOf(() => placeMeant(facts, countId, body)).value ?? [],
+	);
+	return {
+		counts: [countId],
+		...placeNeeds(bodies),
+		containers: bodies.flatMap(({ containerId, carrierId }) => [containerId, carrierId]),
+		containerTrails: bodies
+			.filter(({ containerId, locationId }) => containerId && !locationId)
+			.map(({ containerId }) => ({ countId, containerId })),
+		stock: placeNeeds(tracked.filter(({ serial }) => !serial)).stock,
+		serials: tracked.flatMap(({ productId, serial }) => (serial ? { productId, serial } : [])),
+		countLinesOfProducts: tracked.flatMap(({ productId, lot, serial }) =>
+			lot || serial ? [] : { countId, productId },
+		),
+		countLines: places.map((place) => ({ countId, id: placeKey(place) })),
+	};
+}
+
+/** The decision for bodies that each have their entry's `id`. */
+export function decideEntries(facts, count, bodies, { userId, sentBy, moment }) {
+	const lines = new Map();
+	const countEntries = bodies.map((body) => {
+		const { product, location, container } = needPlace(facts, body);
+		if (body.carrierId) need(facts.containers, body.carrierId, "Container");
+		checkInScope(count, { product, location });
+		const locationId = body.locationId ?? locationOfContainer(count, container, body);
+		const place = placeMeant(facts, count.id, body);
+		const stock = lineAt(facts, place);
+		const id = placeKey(place);
+		const before =
+			lines.get(id) ??
+			facts.countLines.get(keyInCount(count.id, id)) ??
+			blankLine(count, product, { ...stock, ...place }, locationId);
+		const context = { ...moment, entryId: body.id, userId, sentBy, locationId };
+		const line = withCountEntry(before, entryOf(count, product, body, context));
+		lines.set(id, { ...line, expectedQty: stock.qtyBase });
+		return { countId: count.id, id: fold(body.id), lineId: id };
+	});
+	return { records: { countEntries, countLines: [...lines.values()] } };
+}

@@ -1,0 +1,49 @@
+// Takes one action on the server: loads its facts, decides as a device does, and books the decision.
+import { needsOfAll } from "../../rules/actions/define.js";
+import { TABLES as FACT_TABLES } from "../../rules/facts/tables.js";
+import { draftOf, viewOf } from "../../rules/facts/view.js";
+import { bookMovements } from "../stock/ledger.js";
+import { LOADERS, TABLES } from "./tables.js";
+
+const NO_FACTS = viewOf();
+
+/** Loads what `needsOf(facts)` names, until it names nothing new. */
+export async function loadFacts(scope, needsOf) {
+	const facts = draftOf(NO_FACTS);
+	const asked = new Set();
+	for (let before = -1; asked.size > before;) {
+		before = asked.size;
+		for (const [loader, keys] of Object.entries(needsOf(facts))) {
+			const fresh = keys.filter((key) => {
+				const name = `${loader} ${typeof key === "object" ? JSON.stringify(key) : key}`;
+				return key && !asked.has(name) && asked.add(name);
+			});
+			if (fresh.length === 0) continue;
+			for (const [table, rows] of Object.entries(await LOADERS[loader](scope, fresh, facts))) {
+				for (const row of rows) facts.put(table, row);
+			}
+		}
+	}
+	return facts;
+}
+
+/**
+ * `action` is `{definition, params, body}`, and `write` is its actor too. Gives the `decision`, the
+ * rows of the `movements` that were booked, and the `record` to answer with.
+ */
+export async function decideAndBook(write, action) {
+	const { definition, params } = action;
+	const facts = await loadFacts(write, (loaded) => needsOfAll([action], loaded));
+	const decision = definition.decide(facts, action, write);
+	const movements = await bookMovements(write, decision.movements ?? []);
+
+	const answersWith = definition.answersWith ?? definition.document;
+	let record = facts[answersWith]?.get(params.id);
+	for (const [table, rows] of Object.entries(decision.records ?? {})) {
+		if (rows.length === 0) continue;
+		const pairs = rows.map((row) => [facts[table].get(FACT_TABLES[table].keyOf(row)), row]);
+		const saved = (await TABLES[table].save(write, pairs)) ?? rows;
+		if (table === answersWith) [record] = saved;
+	}
+	return { decision, movements, record };
+}

@@ -1,0 +1,97 @@
+// Counts and their lines, as actions load and save them.
+import { momentIn } from "../../rules/counts/tally.js";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import { insertAll, selectIn } from "../db/batches.js";
+import { answerOf, loaderOf } from "../records/facts.js";
+import { counts, updateCount } from "./counts.js";
+import { withLateNews } from "./lateNews.js";
+import { savedLines, saveTallies } from "./lines.js";
+import { loadWhereabouts } from "./whereabouts.js";
+
+/** An action is about one count, which `counts` has loaded if it is the company's. */
+const inCount = (load) => (scope, keys, facts) => {
+	const count = facts.counts.get(keys[0].countId);
+	return count ? load(scope, count, keys, facts) : {};
+};
+
+const linesBy = (column) =>
+	inCount(async (scope, count, keys) => ({
+		countLines: await savedLines(
+			scope,
+			count,
+			column,
+			keys.map((key) => key[column]),
+		),
+	}));
+
+const rowsWithIds = ({ db }, table, countId, items) =>
+	selectIn(
+		db.selectFrom(table).selectAll().where("countId", "=", countId),
+		"id",
+		items.map(({ id }) => id),
+	);
+
+export const countLoaders = {
+	counts: loaderOf(counts),
+	countLines: linesBy("id"),
+	countLinesOfProducts: linesBy("productId"),
+
+	/** By `{countId, id}`: entries, with the lines that they were made on. */
+	countEntries: inCount(async (scope, count, keys) => {
+		const countEntries = await rowsWithIds(scope, "countEntries", count.id, keys);
+		const lineIds = countEntries.map(({ lineId }) => lineId);
+		return { countEntries, countLines: await savedLines(scope, count, "id", lineIds) };
+	}),
+
+	/** By `{countId, containerId}`: with the `trail` of locations that it had had, the last first. */
+	containerTrails: inCount(async (write, count, keys) => {
+		const { records, trailOf } = await loadWhereabouts(
+			write,
+			keys.map((key) => key.containerId),
+		);
+		const withTrail = (one) => ({ ...one, trail: trailOf(one.id, momentIn(count, write.moment)) });
+		return { containers: [...records.values()].map(withTrail) };
+	}),
+};
+
+const rowsOf = (pairs) => pairs.map(([, row]) => row);
+
+async function insertNew(write, table, rows) {
+	const taken = await rowsWithIds(write, table, rows[0].countId, rows);
+	if (taken.length > 0) throw generalRefusals.idTaken();
+	await insertAll(
+		write.db,
+		table,
+		rows.map((row) => ({ ...row, companyId: write.companyId })),
+	);
+	write.topics.add("counts");
+}
+
+export const countTables = {
+	counts: {
+		...answerOf(counts),
+		async save(write, [[, count]]) {
+			await updateCount(write, count, {
+				finishedLocationIds: JSON.stringify(count.finishedLocationIds),
+			});
+			write.topics.add("counts");
+		},
+	},
+	countEntries: { save: (write, pairs) => insertNew(write, "countEntries", rowsOf(pairs)) },
+	countNotes: {
+		save: (write, pairs) =>
+			insertNew(
+				write,
+				"countNotes",
+				rowsOf(pairs).map((note) => ({ ...note, rev: write.rev })),
+			),
+	},
+	countLines: {
+		save(write, pairs) {
+			const lines = rowsOf(pairs);
+			write.topics.add("counts");
+			const containerId = lines.length === 1 && lines[0].containerId;
+			return withLateNews(write, containerId, () => saveTallies(write, lines));
+		},
+	},
+};

@@ -1,0 +1,93 @@
+// A supervisor books refused actions, or dismisses them.
+import { fromThousandths } from "../../rules/quantities.js";
+import { Refusal } from "../../rules/refusal.js";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import { queueRefusals } from "../../rules/refusals/queue.js";
+import { oldestFirst } from "../../rules/stock/moments.js";
+import { changeRefused, findRefused, refusalColumns, settleRefused } from "../actions/refused.js";
+import { takeAction } from "../actions/take.js";
+import { byId, rowsBy } from "../db/batches.js";
+import { allOrNothing } from "../db/sharedCommits.js";
+import { storedAction } from "./items.js";
+
+/** The same decision again: in the worker's name, at its own moment, with the supervisor's authority. */
+async function book(write, item, reading) {
+	const action = storedAction(item);
+	const { userId, moment, clientOpId } = item;
+	const { movements } = await takeAction(
+		{
+			...write,
+			userId,
+			sentBy: userId === write.userId ? null : write.userId,
+			at: moment.at,
+			moment,
+			clientOpId,
+			entryId: action.body.id ?? clientOpId,
+			approved: true,
+			reading,
+		},
+		action,
+	);
+	return movements;
+}
+
+/** How these movements change each balance, and how much of that was booked as found. */
+async function stockChanges({ db }, movements) {
+	const changes = new Map();
+	for (const { fromLineId, toLineId, qty, reason } of movements) {
+		for (const [id, change] of [
+			[fromLineId, -qty],
+			[toLineId, qty],
+		]) {
+			const sum = changes.get(id) ?? { qty: 0, found: 0 };
+			changes.set(id, {
+				qty: sum.qty + change,
+				found: sum.found + (reason === "found" ? change : 0),
+			});
+		}
+	}
+	const rows = await rowsBy(db, "stockLines", "id", [...changes.keys()].filter(Boolean));
+	return rows.map(({ id, productId, lot, serial, locationId, containerId, qty }) => ({
+		productId,
+		lot,
+		serial,
+		locationId,
+		containerId,
+		beforeQty: fromThousandths(qty - changes.get(id).qty),
+		afterQty: fromThousandths(qty),
+		foundQty: fromThousandths(changes.get(id).found),
+	}));
+}
+
+/** Gives `{done, skipped, stock}`. Actions are booked in the order in which they were taken. */
+export async function settle(whole, { ids, decision, note, readings }) {
+	const items = byId(await findRefused(whole, ids));
+	const done = [];
+	const movements = [];
+	const skipped = [...new Set(ids)]
+		.filter((id) => !items.has(id))
+		.map((id) => ({ id, ...generalRefusals.notFound("Refused action").toJSON() }));
+
+	for (const { id } of [...items.values()].sort((a, b) => oldestFirst(a.moment, b.moment))) {
+		const write = { ...whole, rev: whole.nextRev() };
+		// An undo that was booked just before may have settled it.
+		const [item] = await findRefused(write, [id]);
+		try {
+			if (item.status !== "open") throw queueRefusals.alreadySettled(item.status);
+			if (decision === "book")
+				movements.push(...(await allOrNothing(write.db, () => book(write, item, readings?.[id]))));
+			await settleRefused(write, [item], decision === "book" ? "booked" : "dismissed", note);
+			done.push(id);
+		} catch (refusal) {
+			if (!(refusal instanceof Refusal)) throw refusal;
+			if (refusal.details.moot) {
+				await settleRefused(write, [item], "dismissed", note);
+				done.push(id);
+				continue;
+			}
+			skipped.push({ id, ...refusal.toJSON() });
+			if (item.status === "open") await changeRefused(write, [item], refusalColumns(refusal));
+		}
+	}
+	return { done, skipped, stock: await stockChanges(whole, movements) };
+}

@@ -1,0 +1,95 @@
+// Stock and containers, as actions need them.
+import { familyOf } from "../../rules/stock/containers.js";
+import { chunks, rowsBy, selectIn } from "../db/batches.js";
+import { prepared } from "../db/prepared.js";
+import { loaderOf } from "../records/facts.js";
+import { locations } from "../records/locations.js";
+import { toRecord } from "../records/store.js";
+import { containers } from "./containers.js";
+import { serialKey, toLine } from "./lines.js";
+import { asItStood, loadNesting } from "./nesting.js";
+
+const IDS_A_QUERY = 200;
+
+const distinct = (values) => [...new Set(values.filter(Boolean))];
+const ownRows = ({ companyId }, rows) => rows.filter((row) => row.companyId === companyId);
+
+const selectStock = prepared((db, slots, column, productCount) =>
+	db
+		.selectFrom("stockLines")
+		.selectAll()
+		.where("qty", ">", 0)
+		.where("productId", "in", slots.slice(0, productCount))
+		.where(column, "in", slots.slice(productCount)),
+);
+
+async function stockHeldBy(scope, productIds, column, holderIds) {
+	const found = [];
+	for (const products of chunks(productIds, IDS_A_QUERY)) {
+		for (const holders of chunks(holderIds, IDS_A_QUERY)) {
+			found.push(await selectStock(scope.db, [...products, ...holders], column, products.length));
+		}
+	}
+	return ownRows(scope, found.flat()).map(toLine);
+}
+
+async function containersInside(scope, ids) {
+	const childrenOf = await loadNesting(scope.db, ids);
+	const rows = ids.flatMap((id) => familyOf({ id }, childrenOf).slice(1));
+	return { containers: ownRows(scope, rows).map((row) => toRecord(containers, row)) };
+}
+
+export const stockLoaders = {
+	containers: loaderOf(containers),
+
+	/** With the location that each had at the action's moment, for work that syncs late. */
+	async containersAsTheyStood(write, ids) {
+		const stood = [];
+		for (const one of (await loaderOf(containers)(write, ids)).containers)
+			stood.push(await asItStood(write, one));
+		return { containers: stood };
+	},
+
+	containersInside,
+
+	/** By `{productId, locationId?, containerId?}`: what lies there, in nested packages too. */
+	async stock(scope, given, facts) {
+		const places = given.filter(({ productId }) => productId);
+		const productIds = distinct(places.map(({ productId }) => productId));
+		const locationIds = distinct(places.map((place) => !place.containerId && place.locationId));
+		const outerIds = distinct(places.map(({ containerId }) => containerId));
+		const inside = (await containersInside(scope, outerIds)).containers;
+		const containerIds = distinct([...outerIds, ...inside.map(({ id }) => id)]);
+		return {
+			containers: inside.filter(({ id }) => !facts.containers.get(id)),
+			stockLines: [
+				...(await stockHeldBy(scope, productIds, "locationId", locationIds)),
+				...(await stockHeldBy(scope, productIds, "containerId", containerIds)),
+			],
+		};
+	},
+
+	/** By product id: all of its stock, with the containers and locations that hold it. */
+	async stockAnywhere(scope, productIds, facts) {
+		const inStock = scope.db.selectFrom("stockLines").selectAll().where("qty", ">", 0);
+		const stockLines = ownRows(scope, await selectIn(inStock, "productId", productIds)).map(toLine);
+		const held = await loaderOf(containers)(
+			scope,
+			distinct(stockLines.map((line) => line.containerId)),
+		);
+		const locationIds = [...stockLines, ...held.containers].map(({ locationId }) => locationId);
+		return {
+			stockLines,
+			containers: held.containers.filter(({ id }) => !facts.containers.get(id)),
+			...(await loaderOf(locations)(scope, distinct(locationIds))),
+		};
+	},
+
+	/** By `{productId, serial}`: its line, and those that it has left, oldest first. */
+	async serials(scope, wanted) {
+		const keys = wanted.map(({ productId, serial }) => serialKey(productId, serial));
+		const rows = ownRows(scope, await rowsBy(scope.db, "stockLines", "serialKey", keys));
+		const lines = rows.sort((a, b) => a.rev - b.rev).map(toLine);
+		return { stockLines: lines, emptyLines: lines };
+	},
+};

@@ -1,0 +1,29 @@
+// Tries at a count. A counter reports what lies on the shelf.
+import { isCountOpen } from "../../../rules/counts/scope.js";
+
+export function countTries({ view, any, given, stock, onShelf, pick }) {
+	const onCount = (bodyOf) => () =>
+		given(any("counts", isCountOpen), ({ id }) => given(bodyOf(), (body) => [{ id }, body]));
+	const placeWhere = (test) => given(stock(test), ({ seenQty, ...place }) => place);
+
+	return {
+		countEntry: onCount(() =>
+			given(placeWhere(), (place) => ({ ...place, mode: "set", qty: onShelf(place) })),
+		),
+		countMissing: onCount(() =>
+			given(
+				placeWhere((line) => onShelf(line) === 0),
+				(place) => ({ lines: [place] }),
+			),
+		),
+		countRemove: () =>
+			given(any("counts", isCountOpen), ({ id }) =>
+				given(pick(pick(view.countLines.by("count", id))?.entries ?? []), (entry) => [
+					{ id, entryId: entry.id },
+					{},
+				]),
+			),
+		countNote: onCount(() => ({ locationId: any("locations").id, note: "A drum with no label" })),
+		countFinish: onCount(() => ({ locationId: any("locations").id })),
+	};
+}
