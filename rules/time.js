@@ -66,3 +66,15 @@ export function dayAt(at, timeZone) {
 export const addDays = (day, days) => isoTime(Date.parse(day) + days * DAY_MS).slice(0, 10);
 
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** The first moment of a day in `timeZone`. It is searched for, as clocks may skip their midnight. */
+export function startOfDay(day, timeZone) {
+	let before = Date.parse(day) - DAY_MS;
+	let start = Date.parse(day) + DAY_MS;
+	while (start - before > MINUTE_MS) {
+		const middle = before + Math.floor((start - before) / 2 / MINUTE_MS) * MINUTE_MS;
+		if (dayAt(middle, timeZone) < day) before = middle;
+		else start = middle;
+	}
+	return isoTime(start);
+}

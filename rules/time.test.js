@@ -1,7 +1,7 @@
 // Days in a company's time zone, on a device whose list of zones is older than the server's.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { dayAt, isTimeZone, OLDER_ZONE_NAMES } from "./time.js";
+import { dayAt, isTimeZone, OLDER_ZONE_NAMES, startOfDay } from "./time.js";
 
 const { DateTimeFormat } = Intl;
 const HOUR_MS = 3_600_000;
@@ -39,4 +39,11 @@ test("a zone that is newer than the app goes by the device's own clock", (contex
 
 test("a company cannot be given a zone that does not exist", () => {
 	assert.deepEqual(["Europe/Kyiv", "Europe/Nowhere", ""].map(isTimeZone), [true, false, false]);
+});
+
+test("a day starts at its company's midnight, or an hour later where the clocks skip that", () => {
+	assert.equal(startOfDay("2027-01-10", "Asia/Kathmandu"), "2027-01-09T18:15:00.000Z");
+	assert.equal(startOfDay("2027-01-10", "Pacific/Kiritimati"), "2027-01-09T10:00:00.000Z");
+	assert.equal(startOfDay("2026-03-30", "Europe/Berlin"), "2026-03-29T22:00:00.000Z");
+	assert.equal(startOfDay("2024-09-08", "America/Santiago"), "2024-09-08T04:00:00.000Z");
 });

@@ -1,21 +1,24 @@
-// Turns the cells of a row into checked values.
+// Turns the cells of a row into checked values. A cell is text, or a workbook's number or Date.
 import { LEFTOVERS, unguarded } from "../csv.js";
 import { fileRefusals } from "../refusals/files.js";
 import { fold } from "../text.js";
 import { conventionsOf } from "./conventions.js";
+import { readUnits, splitUnits } from "./units.js";
 
-const SHIFTED = Symbol("shifted");
+/** Stands for the cells of a row in which one was cut in two. */
+export const SHIFTED = Symbol("shifted");
 
-const isFilled = (cell) => cell.trim() !== "";
+/** A spreadsheet keeps this many digits of a number. What follows them is noise. */
+const KEPT_DIGITS = 15;
 
-function readText(cell) {
-	if (LEFTOVERS.error.test(cell)) throw fileRefusals.formulaFailed(cell);
-	return unguarded(cell);
-}
+const FLAGS = new Map([
+	...["yes", "y", "true", "x", "1"].map((word) => [word, true]),
+	...["no", "n", "false", "0"].map((word) => [word, false]),
+]);
 
 function readCode(cell) {
 	if (LEFTOVERS.number.test(cell)) throw fileRefusals.digitsLost(cell);
-	return readText(cell);
+	return unguarded(cell);
 }
 
 /** A code cannot hold a semicolon, so that parts a list of them. */
@@ -24,52 +27,69 @@ const readCodes = (cell) =>
 		.split(";")
 		.filter((code) => code.trim());
 
-/** A row with more cells than the header has had one cut in two, and the rest have shifted. */
-function isShifted(cells, { cells: titles, columns, delimiter }) {
-	if (cells.length <= titles.length) return false;
-	const isCutNumber = ({ type, position }) =>
-		type === "number" && /^\d+$/.test(cells[position + 1]);
-	return (
-		cells.slice(titles.length).some(isFilled) || (delimiter === "," && columns.some(isCutNumber))
-	);
+/** A number cell or a date cell has one meaning, if it stands in a column of its type. */
+function readTyped(cell, type, readText) {
+	if (cell instanceof Date) {
+		const day = cell.toJSON()?.slice(0, 10);
+		if (type !== "date") throw fileRefusals.turnedIntoDate(day);
+		return day;
+	}
+	const number = Number(cell.toPrecision(KEPT_DIGITS));
+	if (type === "number") return number;
+	if (number >= 10 ** KEPT_DIGITS) throw fileRefusals.digitsLost(String(number));
+	return readText(String(number));
 }
 
 /** "Total" as the key, with nothing but numbers beside it. */
 const isTotal = ([key, ...others], columns) =>
 	LEFTOVERS.total.test(key) && others.every((cell, i) => !cell || columns[i + 1].type === "number");
 
-/** A reader for the rows under `header`: `take` all of them, then `read` what it gave for each. */
-export function rowReader(header, options, faults) {
-	const { columns, delimiter } = header;
+/** A reader for the rows under `header`: let it `take` all of them, then `read` those that it took. */
+export function rowReader({ columns, titles, delimiter }, options, faults) {
 	const conventions = conventionsOf({ ...options, delimiter });
+	const { number, date } = conventions;
 	const readers = {
 		code: readCode,
 		codes: readCodes,
-		text: readText,
+		text: unguarded,
 		choice: fold,
-		number: conventions.number.read,
-		date: conventions.date.read,
+		flag: (cell) => FLAGS.get(fold(cell)) ?? cell,
+		number: number.read,
+		date: date.read,
+		units: (cell) => readUnits(unguarded(cell), number.read),
+	};
+	const learners = {
+		number: number.learn,
+		date: date.learn,
+		units: (cell) => splitUnits(cell)?.forEach(({ factor }) => number.learn(factor)),
 	};
 	const indexOf = Object.fromEntries(columns.map(({ name }, index) => [name, index]));
-	const isTitle = (cell, index) => cell === header.cells[columns[index].position];
+	const isTitle = (cell, index) => cell === titles[columns[index].position];
+
+	function readCell(cell, type) {
+		if (typeof cell !== "string") return readTyped(cell, type, readers[type]);
+		if (LEFTOVERS.error.test(cell)) throw fileRefusals.formulaFailed(cell);
+		return readers[type](cell);
+	}
 
 	function valueOf({ name, type, rule, required, unless }, cells) {
 		const cell = cells[indexOf[name]];
-		if (!cell && (!required || cells[indexOf[unless]])) return undefined;
-		const { data, error } = rule.safeParse(cell ? readers[type](cell) : undefined);
+		const isBlank = cell === "";
+		if (isBlank && (!required || cells[indexOf[unless]])) return undefined;
+		const { data, error } = rule.safeParse(isBlank ? undefined : readCell(cell, type));
 		if (error) throw fileRefusals.cellInvalid({ name, cause: error.issues[0].message });
 		return data;
 	}
 
 	return {
-		/** The cells that matter, or null for an empty row or a repeat of the header. */
-		take(all) {
-			if (!all.some(isFilled)) return null;
-			if (isShifted(all, header)) return SHIFTED;
-			const cells = columns.map(({ position }) => all[position]?.trim() ?? "");
-			if (cells.every(isTitle)) return null;
-			columns.forEach(({ type }, index) => cells[index] && conventions[type]?.learn(cells[index]));
-			return cells;
+		/** `cells` are those of the header's columns. Gives false for a repeat of the header. */
+		take(cells) {
+			if (cells === SHIFTED) return true;
+			if (cells.every(isTitle)) return false;
+			cells.forEach((cell, index) => {
+				if (cell && typeof cell === "string") learners[columns[index].type]?.(cell);
+			});
+			return true;
 		},
 
 		/** The row's values by column, without the blank ones, or null if any is at fault. */

@@ -1,34 +1,55 @@
 // The columns of each kind of file. Every cell is checked by the rule of its field in the forms.
-import {
-	containerSchema,
-	locationSchema,
-	productionOrderSchema,
-	productSchema,
-	stockAdjustmentSchema,
-	workCenterSchema,
-} from "../schemas/records.js";
+import * as field from "../schemas/fields.js";
+import { locationSchema, productSchema } from "../schemas/records.js";
 
-const [product, location, order, adjustment] = [
-	productSchema,
-	locationSchema,
-	productionOrderSchema,
-	stockAdjustmentSchema,
-].map((schema) => schema.shape);
+const product = productSchema.shape;
+const location = locationSchema.shape;
 
-/** `type` is code, codes, text, choice, number or date. `aliases` are other headers that mean it. */
+/**
+ * `type` is code, codes, text, choice, flag, number, date or units. `aliases` are other headers
+ * that mean it.
+ */
 const optional = (name, type, rule, aliases = []) => ({ name, type, rule, aliases });
 const required = (...column) => ({ ...optional(...column), required: true });
 
+/** A required column whose cell may be blank when the `other` one is filled. */
+const unless = (other, column) => ({ ...column, unless: other });
+
+const UNIT_ALIASES = ["unit", "uom", "unit of measure"];
+
 const sku = required("sku", "code", product.sku, ["product code", "item code", "item number"]);
+const numberOf = (...aliases) => required("number", "code", field.label, aliases);
+const lineQty = required("qty", "number", field.positive, ["quantity"]);
+const lineUnit = optional("unit", "text", field.name, UNIT_ALIASES);
+
+const trackingColumns = [
+	optional("lot", "code", field.optionalLabel, ["lot number", "batch", "batch number"]),
+	optional("serial", "code", field.optionalLabel, ["serial number"]),
+	optional("expiry", "date", field.day, ["expiry date", "expiration date", "best before"]),
+];
 
 export const IMPORT_COLUMNS = {
 	products: [
 		sku,
 		required("name", "text", product.name, ["product name", "item name", "description"]),
-		required("baseUnit", "text", product.baseUnit, ["unit", "uom", "unit of measure"]),
+		required("baseUnit", "text", product.baseUnit, UNIT_ALIASES),
 		optional("tracking", "choice", product.tracking),
 		optional("barcode", "codes", product.barcodes, ["barcodes", "ean", "gtin", "upc"]),
 		optional("unitWeightKg", "number", product.unitWeightKg, ["weight kg"]),
+		optional("shelfLifeDays", "number", product.shelfLifeDays, [
+			"shelf life",
+			"shelf life in days",
+		]),
+		optional("units", "units", product.units, ["other units"]),
+		optional("divisible", "flag", product.divisible),
+	],
+	recipes: [
+		sku,
+		unless("component", required("perQty", "number", field.positive, ["per quantity", "makes"])),
+		required("component", "code", product.sku, ["component sku", "component code", "ingredient"]),
+		lineQty,
+		lineUnit,
+		optional("tolerancePct", "number", field.percentage, ["tolerance"]),
 	],
 	locations: [
 		required("code", "code", location.code, ["location", "location code"]),
@@ -38,23 +59,32 @@ export const IMPORT_COLUMNS = {
 	stock: [
 		sku,
 		// A container may stand nowhere.
-		{ ...required("location", "code", location.code, ["location code"]), unless: "container" },
-		optional("container", "code", containerSchema.shape.code, ["container code"]),
-		optional("lot", "code", adjustment.lot, ["lot number", "batch", "batch number"]),
-		optional("serial", "code", adjustment.serial, ["serial number"]),
-		optional("expiry", "date", adjustment.expiry, [
-			"expiry date",
-			"expiration date",
-			"best before",
-		]),
-		required("qty", "number", adjustment.qtyBase, ["quantity"]),
+		unless("container", required("location", "code", location.code, ["location code"])),
+		optional("container", "code", field.label, ["container code"]),
+		...trackingColumns,
+		required("qty", "number", field.quantity, ["quantity"]),
 	],
 	"production-orders": [
-		required("number", "code", order.number, ["order", "order number"]),
-		required("workCenter", "code", workCenterSchema.shape.code, ["work centre"]),
+		numberOf("order", "order number"),
+		required("workCenter", "code", field.label, ["work centre"]),
 		sku,
-		required("plannedQty", "number", order.plannedQty, ["planned quantity", "qty", "quantity"]),
-		optional("dueDate", "date", order.dueDate, ["due"]),
+		required("plannedQty", "number", field.positive, ["planned quantity", "qty", "quantity"]),
+		optional("dueDate", "date", field.day, ["due"]),
+	],
+	receipts: [
+		numberOf("receipt", "receipt number"),
+		sku,
+		lineQty,
+		lineUnit,
+		required("location", "code", location.code, ["location code", "target", "target location"]),
+		...trackingColumns,
+	],
+	"pick-orders": [
+		numberOf("order", "order number", "pick order"),
+		sku,
+		lineQty,
+		lineUnit,
+		optional("location", "code", location.code, ["location code", "only from"]),
 	],
 };
 

@@ -1,10 +1,9 @@
-// Finds a file's header row, its delimiter, and which column is where.
-import Papa from "papaparse";
+// Finds the header row of a table, and which column is where.
 import { fileRefusals } from "../refusals/files.js";
 import { fold } from "../text.js";
 
-const DELIMITERS = [",", ";", "\t", "|"];
-const SEARCHED = { characters: 65_536, rows: 100 };
+/** The header is among this many rows at the top. */
+export const HEADER_ROWS = 100;
 
 /** `Base Unit`, `base_unit` and `baseUnit` are one header. */
 const headerKey = (text) => fold(text).replace(/[^\p{L}\p{N}]/gu, "");
@@ -19,51 +18,47 @@ function positionsOf({ name, aliases }, keys) {
 	return exact.length > 0 ? exact : named(aliases);
 }
 
-/** The row near the top that names the most columns, under any delimiter. */
-function likeliestHeader(text, columns, newline) {
-	let best = { found: 0 };
-	for (const delimiter of DELIMITERS) {
-		const { data } = Papa.parse(text, { delimiter, newline, preview: SEARCHED.rows });
-		data.forEach((cells, index) => {
-			const keys = cells.map(headerKey);
+/** The first of several headers that has `found` the most columns. */
+export const bestHeader = (headers) =>
+	headers.reduce((best, next) => (next.found > best.found ? next : best), { found: 0 });
+
+/** The row near the top that names the most `columns`, as `{found, row, titles, positions}`. */
+export const likeliestHeader = (rows, columns) =>
+	bestHeader(
+		rows.slice(0, HEADER_ROWS).map((cells, index) => {
+			const titles = cells.map((cell) => String(cell ?? "").trim());
+			const keys = titles.map(headerKey);
 			const positions = columns.map((column) => positionsOf(column, keys));
 			const found = positions.filter((places) => places.length > 0).length;
-			if (found > best.found) best = { found, delimiter, row: index + 1, cells, positions };
-		});
-	}
-	return best;
-}
+			return { found, row: index + 1, titles, positions };
+		}),
+	);
 
 /**
- * Gives `{delimiter, newline, row, cells, columns, ignored}`: the `columns` that the file has, each
- * with its `position`, and the headers that mean nothing here. What is wrong goes to `faults`.
+ * Adds to a likeliest header the `columns` that the file has, each with its `position`, and the
+ * titles that mean nothing here as `ignored`. A header that is at fault refuses the file.
  */
-export function findHeader(text, columns, faults) {
-	const top = text.slice(0, SEARCHED.characters);
-	const newline = /\r{0,2}\n|\r/.exec(top)?.[0] === "\r" ? "\r" : "\n";
-	const { found, positions, ...header } = likeliestHeader(top, columns, newline);
+export function checkHeader({ found, positions, ...header }, columns, faults) {
 	if (found === 0) {
 		const needed = columns.filter((column) => column.required).map(({ name }) => name);
 		faults.add(1, null, fileRefusals.headerMissing(needed));
-		return null;
+		faults.check();
 	}
 	columns.forEach(({ name, required }, index) => {
-		const titles = positions[index].map((position) => header.cells[position].trim());
+		const titles = positions[index].map((position) => header.titles[position]);
 		if (titles.length > 1) {
 			faults.add(header.row, name, fileRefusals.columnTwice({ name, titles }));
 		} else if (titles.length === 0 && required) {
 			faults.add(header.row, name, fileRefusals.columnMissing(name));
 		}
 	});
-	const cells = header.cells.map((cell) => cell.trim());
+	faults.check();
 	const taken = new Set(positions.flat());
 	return {
 		...header,
-		newline,
-		cells,
 		columns: columns.flatMap((column, i) =>
 			positions[i].map((position) => ({ ...column, position })),
 		),
-		ignored: cells.filter((cell, position) => cell && !taken.has(position)),
+		ignored: header.titles.filter((title, position) => title && !taken.has(position)),
 	};
 }

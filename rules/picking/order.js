@@ -8,6 +8,9 @@ export const leftToPick = (line) => minus(line.qtyBase, line.pickedQty);
 
 export const isOpenLine = (line) => !line.closedAt && line.pickedQty < line.qtyBase;
 
+/** What a line that was closed short did not get. */
+export const shortQty = (line) => (line.closedAt ? leftToPick(line) : 0);
+
 export function pickStatus(lines) {
 	if (!lines.some(isOpenLine)) return "done";
 	return lines.some((line) => line.pickedQty > 0 || line.closedAt) ? "in_progress" : "open";

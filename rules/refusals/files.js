@@ -3,6 +3,8 @@ import { LIMITS } from "../limits.js";
 import { catalogue } from "../refusal.js";
 import { plural } from "../text.js";
 
+export const WORKBOOK_BYTES = 64 * 1024 * 1024;
+
 const AS_TEXT = "Format the column as text, and enter the codes again";
 
 const quoted = (text) => `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
@@ -25,7 +27,18 @@ export const fileRefusals = catalogue({
 		status: 413,
 		text: `Too large: the limit is ${LIMITS.csvRows.toLocaleString("en-US")} rows`,
 	},
-	notUtf8: { text: 'The file is not UTF-8 text. Save it as "CSV UTF-8"' },
+	workbookTooLarge: {
+		status: 413,
+		text:
+			`Too large: the limit is ${WORKBOOK_BYTES / 1024 / 1024} MB for a workbook's cells, ` +
+			"unpacked. Save the one sheet as CSV",
+	},
+	notUtf8: { text: 'The file is not UTF-8 text. Save it as "CSV UTF-8" or as .xlsx' },
+	notAWorkbook: { text: "The file is not an .xlsx workbook, or it is damaged. Save it again" },
+	sheetsAlike: {
+		text: ([one, other]) =>
+			`The sheets ${quoted(one)} and ${quoted(other)} both have these columns. Keep only one of them`,
+	},
 	headerMissing: { text: (names) => `No header row with the columns ${names.join(", ")}` },
 	columnMissing: { text: (name) => `The column ${name} is missing` },
 	columnTwice: {
@@ -41,6 +54,11 @@ export const fileRefusals = catalogue({
 	cellInvalid: { text: ({ name, cause }) => (/^[a-z]/.test(cause) ? `${name} ${cause}` : cause) },
 	notANumber: { text: (text) => `${quoted(text)} is not a number` },
 	notADate: { text: (text) => `${quoted(text)} is not a date. Write it as YYYY-MM-DD` },
+	notUnits: { text: (text) => `${quoted(text)} is not a list of units, such as box=12;pallet=480` },
+	turnedIntoDate: {
+		text: (day) =>
+			`A spreadsheet has turned this cell into the date ${day}. Format it as text, and enter it again`,
+	},
 	numberAmbiguous: {
 		text: ({ text, possible }) =>
 			`${quoted(text)} is ambiguous: it can mean ${possible.join(" or ")}. ` +
@@ -64,6 +82,8 @@ export const fileRefusals = catalogue({
 			`This looks like a row of totals. Remove it, or write '${text} if that is a code`,
 	},
 	rowRepeated: { text: ({ what, row }) => `${what} is also in row ${row}` },
+	rowsDiffer: { text: ({ column, value, row }) => `${column} is ${value} in row ${row}` },
+	tooManyLines: { text: (name) => `${name} has more than ${LIMITS.bulkRecords} lines` },
 	noSuchRecord: { text: ({ noun, value }) => `There is no ${noun} ${value}` },
 	containerElsewhere: {
 		text: ({ container, location }) =>

@@ -32,6 +32,7 @@ export const quantity = number()
 	.min(0, "cannot be negative")
 	.max(LIMITS.quantity, "is above 1,000,000,000");
 export const positive = quantity.gt(0, "must be above 0");
+export const percentage = quantity.max(100, "is above 100");
 export const whole = number().int("must be a whole number");
 
 export const day = z.iso.date("must be a date as YYYY-MM-DD");

@@ -9,7 +9,7 @@ export const componentsSchema = field.listOf(
 	z.object({
 		productId: field.id,
 		qtyBase: field.positive,
-		tolerancePct: field.quantity.max(100, "is above 100").nullish(),
+		tolerancePct: field.percentage.nullish(),
 	}),
 );
 

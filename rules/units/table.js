@@ -1,5 +1,5 @@
 // The units of mass, volume and pieces, as people and ERP exports spell them.
-import { searchable } from "../text.js";
+import { sameText, searchable } from "../text.js";
 
 /**
  * `symbol: [size, spellings]`, with sizes in kg or litres. The spellings are those of Odoo, ERPNext,
@@ -58,3 +58,7 @@ export const isKeptByWeight = ({ baseUnit }) => kgIn(baseUnit) !== null;
 export const isKeptInPieces = ({ baseUnit }) => knownUnit(baseUnit)?.kind === "pieces";
 
 export const takesWholeNumbers = (product) => !product.divisible && isKeptInPieces(product);
+
+/** Whether two codes spell one unit, as "kg", "KG" and "KGM" do. */
+export const sameUnit = (a, b) =>
+	sameText(a, b) || (knownUnit(a) !== null && knownUnit(a) === knownUnit(b));

@@ -4,13 +4,28 @@ import { fileRefusals } from "../../rules/refusals/files.js";
 import { fold } from "../../rules/text.js";
 import { findByKeys } from "../records/store.js";
 
+const COLUMN_AT_FAULT = {
+	container_elsewhere: "location",
+	lot_needed: "lot",
+	lot_ambiguous: "lot",
+	lot_not_tracked: "lot",
+	serial_needed: "serial",
+	serial_not_tracked: "serial",
+	expiry_needs_lot: "expiry",
+	unknown_unit: "unit",
+	own_component: "component",
+};
+
+/** The column to mend when a rule refuses a row that gives a quantity of a product. */
+export const columnAtFault = ({ code }) => COLUMN_AT_FAULT[code] ?? "qty";
+
 /**
- * Loads the records that `rows` name in the columns of `kinds`, which is `{column: kind}`. Gives a
- * function from a row to its records by column, or to null, with a fault, when one is unknown.
+ * Loads the records that `rows` name in `columns`, which is a layout's `named`. Gives a function
+ * from a row to its records by column, or to null, with a fault, when one is unknown.
  */
-export async function loadNamed(scope, kinds, rows, faults) {
+export async function loadNamed(scope, columns, rows, faults) {
 	const loaded = [];
-	for (const [column, kind] of Object.entries(kinds)) {
+	for (const [column, [, kind]] of Object.entries(columns)) {
 		const named = rows.flatMap(({ values }) => values[column] ?? []);
 		loaded.push({ column, noun: kind.noun, records: await findByKeys(scope, kind, named) });
 	}

@@ -1,6 +1,7 @@
 // An import is read and judged while the plant works on. Only its saving takes the write lock.
 //
 // An importer has:
+// - `gather(rows, faults)`, if several rows make one record: a row for each, `partSize` at a time
 // - `judge(scope, rows, faults)`: an entry `{row, values, key, isNew, changes}` for each sound row
 // - `judgeTogether(scope, entries, faults)`: the checks across rows
 // - `judgeUses(scope, entries, faults)`, if open work can forbid a change: runs again before saving
@@ -15,6 +16,8 @@ import { remembering, rowsOf } from "../records/store.js";
 import { changing } from "./checks.js";
 import { inParts } from "./inParts.js";
 import { locationLayout, orderLayout } from "./layouts.js";
+import { pickOrderLayout, receiptLayout, recipeLayout } from "./lineLayouts.js";
+import { linesImport } from "./linesImport.js";
 import { productImport } from "./productImport.js";
 import { readFile } from "./readFile.js";
 import { recordImport } from "./recordImport.js";
@@ -25,12 +28,15 @@ const IMPORTERS = {
 	locations: recordImport(locationLayout),
 	stock: stockImport,
 	"production-orders": recordImport(orderLayout),
+	recipes: linesImport(recipeLayout),
+	receipts: linesImport(receiptLayout),
+	"pick-orders": linesImport(pickOrderLayout),
 };
 const MOST_PREVIEWED = 100;
 
 async function judgeEach(scope, importer, rows, faults) {
 	const entries = [];
-	for await (const part of inParts(rows)) {
+	for await (const part of inParts(rows, importer.partSize)) {
 		if (faults.isFull()) break;
 		entries.push(...(await importer.judge(remembering(scope), part, faults)));
 	}
@@ -56,7 +62,8 @@ export async function planImport(scope, kind, bytes, options) {
 		.where("id", "=", scope.companyId)
 		.executeTakeFirstOrThrow();
 	const topics = new Set();
-	const entries = await judgeAll({ ...scope, now: isoTime(), topics }, importer, rows, faults);
+	const items = importer.gather?.(rows, faults) ?? rows;
+	const entries = await judgeAll({ ...scope, now: isoTime(), topics }, importer, items, faults);
 	return { importer, rev, entries, topics, ...reading };
 }
 
@@ -66,7 +73,7 @@ function tally(entries) {
 }
 
 /** What a plan would do. Changes to what exists come first, as they are the ones to look at. */
-export async function previewImport(scope, { importer, entries, ignoredColumns, readAs }) {
+export async function previewImport(scope, { importer, entries, leftOut, readAs }) {
 	const changed = changing(entries);
 	const shown = changed.toSorted((a, b) => a.isNew - b.isNew).slice(0, MOST_PREVIEWED);
 	const described = await importer.describe(scope, shown);
@@ -75,7 +82,7 @@ export async function previewImport(scope, { importer, entries, ignoredColumns, 
 		unchanged: entries.length - changed.length,
 		archived: entries.filter(({ archived }) => archived).length,
 		changes: shown.map(({ row, isNew }, index) => ({ row, isNew, ...described[index] })),
-		ignoredColumns,
+		...leftOut,
 		readAs,
 	};
 }
@@ -96,9 +103,10 @@ async function currentEntries(write, { importer, entries, rev }) {
 }
 
 export async function saveImport(write, plan) {
-	const { importer, ignoredColumns } = plan;
+	const { importer, leftOut } = plan;
 	const entries = await currentEntries(write, plan);
 	await importer.save(write, entries);
 	for (const topic of plan.topics) write.topics.add(topic);
-	return { ...tally(entries), ...(ignoredColumns.length > 0 && { ignoredColumns }) };
+	const told = Object.entries(leftOut).filter(([, names]) => names.length > 0);
+	return { ...tally(entries), ...Object.fromEntries(told) };
 }

@@ -11,22 +11,7 @@ import {
 } from "../records/store.js";
 import { changing, checkKeysOnce, differences, loadNamed, withoutZeros } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
-
-/**
- * Gives a function from one of `records` to its values by column. `named` is `{column: [field,
- * kind]}` for the columns that name another record.
- */
-export async function loadValues(scope, { named = {}, toValues = (record) => record }, records) {
-	const others = [];
-	for (const [column, [field, kind]] of Object.entries(named)) {
-		const found = await findRecords(scope, kind, new Set(records.map((record) => record[field])));
-		others.push((record) => [column, found.get(record[field])[kind.keyField]]);
-	}
-	return (record) => ({
-		...toValues(record),
-		...Object.fromEntries(others.map((nameOf) => nameOf(record))),
-	});
-}
+import { loadRows } from "./values.js";
 
 /** A new record 123 beside an old 00123 that the file lacks is that old one, mangled. */
 async function checkZerosKept({ db, companyId }, kind, entries, faults) {
@@ -43,15 +28,41 @@ async function checkZerosKept({ db, companyId }, kind, entries, faults) {
 	}
 }
 
-/**
- * An importer (see plan.js) for a `layout`: `{kind, named?, toValues?, toFields?, columnOf?}`.
- * `toFields(values, before)` turns a row into the record's fields, and `columnOf(refusal)` names the
- * column at fault where the refusal's field does not.
- */
+/** The row to save, or null if the record would stay as it is, as it may after rounding. */
+async function changedRow(scope, kind, record, fields, before) {
+	if (before && differences(fields, before).length === 0) return null;
+	const draft = await draftRow(scope, kind, record, before);
+	if (!before) return draft;
+	const saved = kind.fromRow(draft);
+	return differences(saved, before).some(({ column }) => column in fields) ? draft : null;
+}
+
+/** The entry (see plan.js) for a row that gives a record these fields. */
+export async function draftEntry(scope, kind, { row, values }, given, before) {
+	const { keyField } = kind;
+	// The key only finds a record, and leaves its spelling as it is.
+	const fields = { ...given, [keyField]: (before ?? values)[keyField] };
+	const record = changedRecord(fields, before);
+	const draft = await changedRow(scope, kind, record, fields, before);
+	if (draft) noteChange(scope, kind, record, before);
+	const changesFixed = before && kind.fixedFieldChanged?.(record, before);
+	return {
+		row,
+		values,
+		id: record.id,
+		key: fold(values[keyField]),
+		isNew: !before,
+		changes: Boolean(draft),
+		archived: Boolean(before?.archived),
+		fixedChange: changesFixed ? { record: { ...record, row }, before } : null,
+		draft,
+	};
+}
+
+/** An importer (see plan.js) for a layout from layouts.js. */
 export function recordImport(layout) {
 	const { kind, named = {}, toFields = (values) => values, columnOf } = layout;
 	const references = Object.entries(named);
-	const namedKinds = Object.fromEntries(references.map(([column, [, other]]) => [column, other]));
 	const { keyField } = kind;
 
 	function blame(refusal, others) {
@@ -60,39 +71,22 @@ export function recordImport(layout) {
 		return references.find(isMeant)?.[0] ?? columnOf?.(refusal) ?? field ?? keyField;
 	}
 
-	async function judgeRow(scope, { row, values }, before, others) {
-		// The key only finds a record, and leaves its spelling as it is.
-		const fields = { ...toFields(values, before), [keyField]: (before ?? values)[keyField] };
+	function judgeRow(scope, line, before, others) {
+		const fields = { ...toFields(line.values, before) };
 		for (const [column, [field]] of references) {
 			delete fields[column];
 			fields[field] = others[column].id;
 		}
-		const record = changedRecord(fields, before);
-		const changes = !before || differences(fields, before).length > 0;
-		if (changes) noteChange(scope, kind, record, before);
-		return {
-			row,
-			values,
-			id: record.id,
-			key: fold(values[keyField]),
-			isNew: !before,
-			changes,
-			archived: Boolean(before?.archived),
-			fixedChange:
-				before && kind.fixedFieldChanged?.(record, before)
-					? { record: { ...record, row }, before }
-					: null,
-			draft: changes ? await draftRow(scope, kind, record, before) : null,
-		};
+		return draftEntry(scope, kind, line, fields, before);
 	}
 
 	return {
-		dependsOn: Object.values(namedKinds),
+		dependsOn: references.map(([, [, other]]) => other),
 
 		async judge(scope, rows, faults) {
 			const keys = rows.map(({ values }) => values[keyField]);
 			const existing = await findByKeys(scope, kind, keys);
-			const othersOf = await loadNamed(scope, namedKinds, rows, faults);
+			const othersOf = await loadNamed(scope, named, rows, faults);
 			const entries = [];
 			for (const line of rows) {
 				const others = othersOf(line);
@@ -115,13 +109,13 @@ export function recordImport(layout) {
 			const ids = entries.map(({ id }) => id);
 			const befores = await findRecords(scope, kind, ids);
 			const afters = entries.map(({ draft }) => kind.fromRow(draft));
-			const valuesOf = await loadValues(scope, layout, [...befores.values(), ...afters]);
+			const rowsOf = await loadRows(scope, layout, [...befores.values(), ...afters]);
+			const valuesOf = (record) => record && rowsOf(record)[0];
 			return entries.map(({ id, values }, index) => ({
 				title: afters[index][keyField],
-				cells: differences(
-					valuesOf(afters[index]),
-					befores.has(id) ? valuesOf(befores.get(id)) : null,
-				).filter(({ column }) => column in values && column !== keyField),
+				cells: differences(valuesOf(afters[index]), valuesOf(befores.get(id))).filter(
+					({ column, from, to }) => column in values && column !== keyField && from !== to,
+				),
 			}));
 		},
 

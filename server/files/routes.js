@@ -1,4 +1,4 @@
-// CSV import and export.
+// Import and export.
 import { Readable } from "node:stream";
 import * as z from "zod";
 import { csvHeader } from "../../rules/csv.js";
@@ -7,13 +7,17 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { columnNames, IMPORT_COLUMNS } from "../../rules/files/columns.js";
 import { DATE_ORDERS } from "../../rules/files/dates.js";
 import { DECIMAL_MARKS } from "../../rules/files/numbers.js";
+import { daysSchema, spanOf } from "../../rules/files/days.js";
 import { flag } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
 import { EXPORTS, exportText } from "./exports.js";
 import { planImport, previewImport, saveImport } from "./plan.js";
+import { isWorkbook } from "./workbookTable.js";
 
-/** Files from this size up are judged one after another, so that their memory does not add up. */
 const LARGE_BYTES = 100_000;
+
+/** Such files are judged one after another, so that their memory does not add up. */
+const mayBeLarge = (bytes) => bytes.length >= LARGE_BYTES || isWorkbook(bytes);
 
 const listed = (kinds) => Object.keys(kinds).join(", ");
 
@@ -46,7 +50,7 @@ async function importRoute(app) {
 	writeRoute(app, {
 		path: "/imports/:kind",
 		role: "supervisor",
-		summary: `Import a CSV file, all or nothing: ${listed(IMPORT_COLUMNS)}`,
+		summary: `Import a CSV or .xlsx file, all or nothing: ${listed(IMPORT_COLUMNS)}`,
 		bodyLimit: LIMITS.csvBytes,
 		query: {
 			dryRun: flag.default(false),
@@ -57,7 +61,7 @@ async function importRoute(app) {
 		prepare(request) {
 			const kind = kindAmong(IMPORT_COLUMNS, request);
 			const plan = () => planImport(scopeOf(request), kind, request.body, request.query);
-			if (request.body.length < LARGE_BYTES) return Promise.allSettled([plan()]);
+			if (!mayBeLarge(request.body)) return Promise.allSettled([plan()]);
 			const planned = Promise.allSettled([lastLarge.then(plan)]);
 			lastLarge = planned.then(() => {});
 			return planned;
@@ -84,9 +88,15 @@ export async function fileRoutes(app) {
 		path: "/exports/:kind",
 		role: "supervisor",
 		summary: `Export as CSV: ${listed(EXPORTS)}`,
+		query: daysSchema,
 		run(scope, request, reply) {
 			const kind = kindAmong(EXPORTS, request);
-			return sendCsv(reply, kind, Readable.from(exportText(scope, kind), { objectMode: false }));
+			const span = spanOf(request.query, scope.timeZone);
+			if (span && !EXPORTS[kind].takesDates) {
+				throw generalRefusals.malformed(`The ${kind} export shows what is now, and takes no dates`);
+			}
+			const text = exportText(scope, kind, span);
+			return sendCsv(reply, kind, Readable.from(text, { objectMode: false }));
 		},
 	});
 }

@@ -12,7 +12,7 @@ import { rowsOf } from "../records/store.js";
 import { bookObservations } from "../stock/ledger.js";
 import { serialKey, toLine } from "../stock/lines.js";
 import { openLines, storedLines } from "../stock/openLines.js";
-import { changing, checkKeysOnce, differences, loadNamed } from "./checks.js";
+import { changing, checkKeysOnce, columnAtFault, differences, loadNamed } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
 import {
 	checkExpiries,
@@ -22,16 +22,11 @@ import {
 	someLinesAt,
 } from "./stockChecks.js";
 
-const NOTE = "CSV import";
-const NAMED = { sku: products, location: locations, container: containers };
-const COLUMN_AT_FAULT = {
-	container_elsewhere: "location",
-	lot_needed: "lot",
-	lot_ambiguous: "lot",
-	lot_not_tracked: "lot",
-	serial_needed: "serial",
-	serial_not_tracked: "serial",
-	expiry_needs_lot: "expiry",
+const NOTE = "Import";
+const NAMED = {
+	sku: ["productId", products],
+	location: ["locationId", locations],
+	container: ["containerId", containers],
 };
 
 function titleOf({ values: { sku, location, container }, observation: { place } }) {
@@ -125,7 +120,7 @@ export const stockImport = {
 				const key = placeKey(observation.place);
 				entries.push({ row, values, key, observation, archivedName: archivedNameIn(line) });
 			} catch (error) {
-				faults.caught(row, ({ code }) => COLUMN_AT_FAULT[code] ?? "qty", error);
+				faults.caught(row, columnAtFault, error);
 			}
 		}
 		return compareWithBooks(scope, entries);

@@ -1,6 +1,7 @@
 // Products, with their units, barcodes and recipe.
 import { generalRefusals } from "../../rules/refusals/general.js";
-import { fold, sameText } from "../../rules/text.js";
+import { fold } from "../../rules/text.js";
+import { sameUnit } from "../../rules/units/table.js";
 import { barcodeClashes, dropBarcodes, indexBarcodes } from "./barcodes.js";
 import { requireInUse } from "./store.js";
 
@@ -25,7 +26,7 @@ export function checkNotOwnComponent(product, components, field) {
 	throw generalRefusals.ownComponent(product.sku, { field });
 }
 
-const changesUnit = (product, before) => !sameText(product.baseUnit, before.baseUnit);
+const changesUnit = (product, before) => !sameUnit(product.baseUnit, before.baseUnit);
 
 async function checkRecipe(write, product, before) {
 	const { sku, recipe } = product;

@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
+import { IMPORT_COLUMNS } from "../../rules/files/columns.js";
 import { LIMITS } from "../../rules/limits.js";
 import { csvApi } from "../support/csvApi.js";
 import { createPlant } from "../support/plant.js";
@@ -25,7 +26,7 @@ async function assertRefused(sending, row, column, cause) {
 test("a byte-order mark and CR LF leave SKU 00123 as it is", async () => {
 	const { csv } = await emptyPlant();
 	await csv.imports("products", "\uFEFFSKU,Name,Base Unit\r\n00123,Käse,kg\r\n");
-	assert.deepEqual(await csv.exported("products"), ["00123,Käse,kg,none,,"]);
+	assert.deepEqual(await csv.exported("products"), ["00123,Käse,kg,none,,,,,"]);
 });
 
 test("a file as a spreadsheet saves it gives the same as the clean one", async () => {
@@ -85,7 +86,7 @@ test("a code that a spreadsheet has mangled never becomes a record", async () =>
 	await assertRefused(csv.errors("locations", summed), 3, "code", /row of totals/);
 
 	await csv.imports(...products("00123;Cheese;pcs;36000291452"));
-	assert.deepEqual(await csv.exported("products"), ["00123,Cheese,pcs,batch,036000291452,"]);
+	assert.deepEqual(await csv.exported("products"), ["00123,Cheese,pcs,batch,036000291452,,,,"]);
 });
 
 test("a file that cannot be read is refused with its cause", async () => {
@@ -121,7 +122,7 @@ test("a file past a limit is refused, and so is the listing of endless errors", 
 
 test("a template imports as it is", async () => {
 	const { csv } = await emptyPlant();
-	for (const kind of ["products", "locations", "stock", "production-orders"]) {
+	for (const kind of Object.keys(IMPORT_COLUMNS)) {
 		const template = await bytesOf(csv, `/imports/${kind}/template`);
 		assert.deepEqual(await csv.imports(kind, template), { created: 0, updated: 0 });
 	}
@@ -132,8 +133,8 @@ test("users' text stays text in an export", async () => {
 	const formula = await plant.product({ sku: "-A", name: "=1+1" });
 	await plant.product({ sku: "B", name: "<b>x</b>" });
 	assert.deepEqual(await csv.exported("products"), [
-		`"'-A","'=1+1",pcs,none,,`,
-		"B,<b>x</b>,pcs,none,,",
+		`"'-A","'=1+1",pcs,none,,,,,`,
+		"B,<b>x</b>,pcs,none,,,,,",
 	]);
 
 	await plant.stock(formula, 5, { note: "@home" });
@@ -142,7 +143,7 @@ test("users' text stays text in an export", async () => {
 	const order = await plant.runningOrder(operator, { number: "MO-1" });
 	const use = { productId: formula.id, locationId: plant.shelf.id, qty: 1 };
 	await operator.post(`${order.path}/component-uses`, use);
-	const movements = (await csv.exported("movements")).map((line) => line.split(",").slice(1, -1));
+	const movements = (await csv.exported("movements")).map((line) => line.split(",").slice(1, 13));
 	assert.deepEqual(movements.map(String), [
 		`adjust,"'-A",,,5,pcs,,A-01,,,${plant.email},"'@home"`,
 		`adjust,"'-A",,,-2,pcs,,A-01,,,${plant.email},`,
@@ -164,13 +165,34 @@ test("whatever text the records hold, their export imports again unchanged", asy
 		const { plant } = source;
 		const amount = [1.234, 1000, 0.001, 999.999][index % 4];
 		const barcodes = index % 2 ? [code] : [`second-${index}`, code];
-		const fields = { sku: code, name, tracking: "batch", barcodes, unitWeightKg: amount / 1e4 };
+		const fields = {
+			sku: code,
+			name,
+			tracking: "batch",
+			divisible: true,
+			barcodes,
+			unitWeightKg: amount / 1e4,
+		};
 		const product = await plant.product(fields);
 		const { id: locationId } = await plant.location({ code, zone: name, sequence: 5 - index });
 		await plant.stock(product, amount, { locationId, lot: code, expiry: "2027-04-03" });
 		await plant.order({ number: code, productId: product.id, plannedQty: amount });
+		const line = { productId: product.id, qtyBase: amount };
+		await plant.post("/pick-orders", { number: code, lines: [line, { ...line, locationId }] });
+		const arriving = { ...line, lot: code, expiry: "2027-04-03", targetLocationId: locationId };
+		await plant.post("/receipts", { number: code, lines: [arriving] });
+		await plant.product({
+			sku: `made-${index}`,
+			units: [
+				{ code: name, factor: amount },
+				{ code: "box", factor: 1e-7 },
+			],
+			shelfLifeDays: index,
+			recipe: { perQty: amount, components: [{ ...line, qtyBase: amount / 100, tolerancePct: 0 }] },
+		});
 	}
-	for (const kind of ["products", "locations", "stock", "production-orders"]) {
+	const kinds = "products locations stock production-orders recipes receipts pick-orders";
+	for (const kind of kinds.split(" ")) {
 		const file = await bytesOf(source.csv, `/exports/${kind}`);
 		const { unchanged, changes } = await source.csv.imports(kind, file, { dryRun: true });
 		assert.deepEqual(changes, []);

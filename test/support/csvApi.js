@@ -1,5 +1,6 @@
 // Sends and fetches CSV files as a signed-in member.
 import { randomUUID } from "node:crypto";
+import Papa from "papaparse";
 
 export function csvApi({ directUrl }, { token }) {
 	const authorization = `Bearer ${token}`;
@@ -16,6 +17,8 @@ export function csvApi({ directUrl }, { token }) {
 	}
 
 	const download = (path) => fetch(directUrl + path, { headers: { authorization } });
+
+	const exportText = async (kind) => (await download(`/exports/${kind}`)).text();
 
 	return {
 		upload,
@@ -36,7 +39,10 @@ export function csvApi({ directUrl }, { token }) {
 		},
 
 		/** The lines of an export under its header. */
-		exported: async (kind) =>
-			(await (await download(`/exports/${kind}`)).text()).split("\r\n").slice(1, -1),
+		exported: async (kind) => (await exportText(kind)).split("\r\n").slice(1, -1),
+
+		/** The rows of an export, as objects by column. */
+		exportedRows: async (kind) =>
+			Papa.parse(await exportText(kind), { header: true, skipEmptyLines: true }).data,
 	};
 }

@@ -1,5 +1,6 @@
 // The next step of an import.
 import { plural } from "../../../rules/text";
+import { FILE_KINDS } from "../../constants/fileKinds";
 import { isRefusedForGood } from "../../services/queue/decisions";
 import { Button } from "../ui";
 
@@ -10,11 +11,11 @@ export default function ImportActions({ job }) {
 	if (step === "refused" && !isRefusedForGood(error)) {
 		return <Button main title="Check again" icon="refresh" onPress={job.checkAgain} />;
 	}
-	const rows = step === "checked" ? preview.created + preview.updated : 0;
-	if (rows > 0) {
-		const title = `Import ${plural(rows, "row")}`;
+	const count = step === "checked" ? preview.created + preview.updated : 0;
+	if (count > 0) {
+		const title = `Import ${plural(count, FILE_KINDS[job.file.kind].noun ?? "row")}`;
 		return <Button main fill="emerald" title={title} icon="checkmark" onPress={job.confirm} />;
 	}
-	const title = job.file ? "Choose file again" : "Choose CSV file";
+	const title = job.file ? "Choose file again" : "Choose CSV or Excel file";
 	return <Button main title={title} icon="folder-open-outline" onPress={job.choose} />;
 }

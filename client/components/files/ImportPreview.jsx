@@ -5,10 +5,17 @@ import { readingText } from "./readingText";
 
 const orBlank = (value) => (value === null || value === "" ? "blank" : value);
 
-function Change({ row, isNew, title, cells }) {
+function LeftOut({ noun, names = [] }) {
+	if (names.length === 0) return null;
+	const text = `${plural(names.length, noun)} left out`;
+	return <Banner tone="warn" text={text} detail={names.join(", ")} />;
+}
+
+function Change({ row, isNew, title, cells, moreCells }) {
 	const lines = cells.map(({ column, from, to }) =>
 		isNew ? `${column}: ${to}` : `${column}: ${orBlank(from)} → ${orBlank(to)}`,
 	);
+	if (moreCells > 0) lines.push(`And ${moreCells} more`);
 	return (
 		<Row
 			icon={isNew ? "add-circle-outline" : "create-outline"}
@@ -20,7 +27,7 @@ function Change({ row, isNew, title, cells }) {
 }
 
 export default function ImportPreview({ preview }) {
-	const { created, updated, unchanged, archived, changes, ignoredColumns, readAs } = preview;
+	const { created, updated, unchanged, archived, changes, readAs } = preview;
 	if (created + updated === 0) {
 		return <Banner tone="info" text="The file has no rows" detail="Add them under its header." />;
 	}
@@ -32,13 +39,8 @@ export default function ImportPreview({ preview }) {
 				<Pill plain tone="amber" text={`${updated - unchanged} changed`} />
 				<Pill plain tone="slate" text={`${unchanged} unchanged`} />
 			</Stack>
-			{ignoredColumns.length > 0 && (
-				<Banner
-					tone="warn"
-					text={`${plural(ignoredColumns.length, "column")} left out`}
-					detail={ignoredColumns.join(", ")}
-				/>
-			)}
+			<LeftOut noun="sheet" names={preview.ignoredSheets} />
+			<LeftOut noun="column" names={preview.ignoredColumns} />
 			{readAs.map(({ text, value }) => (
 				<Banner key={text} tone="info" text={`${text} is read as ${readingText(value)}`} />
 			))}
@@ -52,7 +54,7 @@ export default function ImportPreview({ preview }) {
 							<Change key={change.row} {...change} />
 						))}
 					</Card>
-					{unlisted > 0 && <Txt tone="soft">{`And ${plural(unlisted, "more row")}.`}</Txt>}
+					{unlisted > 0 && <Txt tone="soft">{`And ${unlisted} more.`}</Txt>}
 				</Section>
 			)}
 		</>

@@ -129,6 +129,7 @@ const productionOrders = {
 
 const documentKind = ({ name, states, ...kind }) => ({
 	noun: name.toLowerCase(),
+	importable: true,
 	keyField: "number",
 	describe: ({ number, lines, status }) => ({
 		title: number,

@@ -1,4 +1,4 @@
-// Choosing a CSV file, sending it, and saving one from the server.
+// Choosing a CSV file or a workbook, sending it, and saving a CSV file from the server.
 import { getDocumentAsync } from "expo-document-picker";
 import { LIMITS } from "../../../rules/limits";
 import { generalRefusals } from "../../../rules/refusals/general";
@@ -27,14 +27,15 @@ export const csvFiles = {
 		id,
 		request: {
 			data: bytes,
-			headers: { "content-type": "text/csv" },
+			headers: { "content-type": "application/octet-stream" },
 			timeout: TIMEOUT_MS,
 			onUploadProgress: ({ progress = 1 }) => onProgress(progress),
 		},
 	}),
 
-	async download(http, path, name) {
+	async download(http, path, name, params) {
 		const bytes = await http.get(path, {
+			params,
 			responseType: "arraybuffer",
 			transformResponse: bytesOrRefusal,
 			timeout: TIMEOUT_MS,

@@ -1,7 +1,7 @@
-// Imports and exports CSV files.
+// Imports and exports files.
 import { IMPORT_COLUMNS } from "../../../../rules/files/columns";
 import { FILE_KINDS } from "../../../constants/fileKinds";
-import { useCsvImport } from "../../../hooks/admin/useCsvImport";
+import { useImport } from "../../../hooks/admin/useImport";
 import { AdminFrame } from "../../admin";
 import { ChosenFile, FileGuide, ImportActions, ImportErrors, ImportPreview } from "../../files";
 import { Banner, Chips } from "../../ui";
@@ -10,7 +10,7 @@ const KIND_CHOICES = Object.entries(FILE_KINDS).map(([value, { label }]) => ({ v
 
 export default function FilesScreen({ navigation, route }) {
 	const kind = KIND_CHOICES.find(({ value }) => value === route.params?.kind)?.value ?? "products";
-	const job = useCsvImport(kind);
+	const job = useImport(kind);
 	const { step, file, preview, result, error } = job;
 
 	function chooseKind(chosen) {
@@ -38,7 +38,7 @@ export default function FilesScreen({ navigation, route }) {
 				error && <Banner tone="bad" text={error.message} />
 			)}
 			{(step === "checked" || step === "importing") && <ImportPreview preview={preview} />}
-			{!file && <FileGuide kind={kind} />}
+			{!file && <FileGuide key={kind} kind={kind} />}
 		</AdminFrame>
 	);
 }

@@ -97,8 +97,8 @@ function RecordsScreen({ kind, session, navigation }) {
 					{kind.importable && (
 						<Button
 							icon="document-text-outline"
-							title="CSV"
-							label="Import or export CSV"
+							title="Files"
+							label="Import or export"
 							onPress={() => navigation.navigate("Files", { kind: kind.id })}
 						/>
 					)}

@@ -11,7 +11,7 @@ const urlOf = (file) => `/imports/${file.kind}`;
  * `step` is "choose", "checking", "refused", "checked", "importing" or "done". With it come the
  * `file`, the share `sent`, the dry run's `preview`, the import's `result`, and any `error`.
  */
-export function useCsvImport(kind) {
+export function useImport(kind) {
 	const write = useServerWrite();
 	const [state, setState] = useState({ step: "choose" });
 	const latest = useRef(null);

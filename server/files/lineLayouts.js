@@ -1,0 +1,73 @@
+// The layouts of files with a row for each line of a record: recipes, receipts and pick orders.
+//
+// As in layouts.js, but `named` is about a line. `shared` are the columns that hold for the whole
+// record. `linesOf(record)` gives its lines, `toLine(given, product, before)` judges one, and
+// `toFields(values, lines, before)` puts them into the record.
+import { checkAboveZero, toBaseQty } from "../../rules/quantities.js";
+import { reviseReceiptLines } from "../../rules/putaway/receipt.js";
+import { fileRefusals } from "../../rules/refusals/files.js";
+import { positive } from "../../rules/schemas/fields.js";
+import { groupBy } from "../db/batches.js";
+import { pickOrders } from "../picking/pickOrders.js";
+import { receipts } from "../putaway/receipts.js";
+import { locations } from "../records/locations.js";
+import { checkNotOwnComponent, products } from "../records/products.js";
+
+/** What a file has no column for stays with the line of the same product. */
+function withEarlierSettings(lines, earlier = []) {
+	const byProduct = groupBy(earlier, ({ productId }) => productId);
+	return lines.map((line) => ({ ...byProduct.get(line.productId)?.shift(), ...line }));
+}
+
+export const recipeLayout = {
+	kind: products,
+	needsRecord: true,
+	shared: ["perQty"],
+	named: { component: ["productId", products] },
+	toValues: ({ sku, recipe }) => ({ sku, perQty: recipe?.perQty }),
+	linesOf: ({ recipe }) => recipe?.components ?? [],
+	toLine(line, _product, before) {
+		checkNotOwnComponent(before, [line]);
+		const { error } = positive.safeParse(line.qtyBase);
+		if (error) throw fileRefusals.cellInvalid({ name: "qty", cause: error.issues[0].message });
+		return line;
+	},
+	toFields({ perQty }, lines, { recipe }) {
+		if (!perQty) {
+			throw fileRefusals.cellInvalid({ name: "perQty", cause: "is required" }, { field: "perQty" });
+		}
+		const components = withEarlierSettings(lines, recipe?.components);
+		return { recipe: { ...recipe, perQty, components } };
+	},
+};
+
+const documentLayout = (layout) => ({
+	shared: [],
+	toValues: ({ number }) => ({ number }),
+	linesOf: ({ lines }) => lines,
+	toFields: (values, lines) => ({ ...values, lines }),
+	...layout,
+});
+
+export const receiptLayout = documentLayout({
+	kind: receipts,
+	named: { sku: ["productId", products], location: ["targetLocationId", locations] },
+	toLine(given, product) {
+		const [{ productId, qtyBase, lot, serial, expiry, targetLocationId }] = reviseReceiptLines(
+			[],
+			[given],
+			{ productOf: () => product, newId: () => null },
+		);
+		return { productId, qtyBase, lot, serial, expiry, targetLocationId };
+	},
+});
+
+export const pickOrderLayout = documentLayout({
+	kind: pickOrders,
+	named: { sku: ["productId", products], location: ["locationId", locations] },
+	toLine: ({ qtyBase, ...line }, product) => ({
+		locationId: null,
+		...line,
+		qtyBase: checkAboveZero(toBaseQty(product, qtyBase)),
+	}),
+});
