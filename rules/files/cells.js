@@ -8,6 +8,8 @@ import { readUnits, splitUnits } from "./units.js";
 /** Stands for the cells of a row in which one was cut in two. */
 export const SHIFTED = Symbol("shifted");
 
+export const NUMBER_TYPES = ["number", "percent"];
+
 /** A spreadsheet keeps this many digits of a number. What follows them is noise. */
 const KEPT_DIGITS = 15;
 
@@ -15,6 +17,8 @@ const FLAGS = new Map([
 	...["yes", "y", "true", "x", "1"].map((word) => [word, true]),
 	...["no", "n", "false", "0"].map((word) => [word, false]),
 ]);
+
+const withoutPercent = (cell) => cell.replace(/%$/, "").trim();
 
 function readCode(cell) {
 	if (LEFTOVERS.number.test(cell)) throw fileRefusals.digitsLost(cell);
@@ -35,14 +39,17 @@ function readTyped(cell, type, readText) {
 		return day;
 	}
 	const number = Number(cell.toPrecision(KEPT_DIGITS));
-	if (type === "number") return number;
+	// The reader gives 0.02 for a cell that shows 2%, as it does for one that shows 0.02.
+	if (type === "percent" && number > 0 && number < 1) throw fileRefusals.percentAmbiguous(number);
+	if (NUMBER_TYPES.includes(type)) return number;
 	if (number >= 10 ** KEPT_DIGITS) throw fileRefusals.digitsLost(String(number));
 	return readText(String(number));
 }
 
 /** "Total" as the key, with nothing but numbers beside it. */
 const isTotal = ([key, ...others], columns) =>
-	LEFTOVERS.total.test(key) && others.every((cell, i) => !cell || columns[i + 1].type === "number");
+	LEFTOVERS.total.test(key) &&
+	others.every((cell, i) => !cell || NUMBER_TYPES.includes(columns[i + 1].type));
 
 /** A reader for the rows under `header`: let it `take` all of them, then `read` those that it took. */
 export function rowReader({ columns, titles, delimiter }, options, faults) {
@@ -55,11 +62,13 @@ export function rowReader({ columns, titles, delimiter }, options, faults) {
 		choice: fold,
 		flag: (cell) => FLAGS.get(fold(cell)) ?? cell,
 		number: number.read,
+		percent: (cell) => number.read(withoutPercent(cell)),
 		date: date.read,
 		units: (cell) => readUnits(unguarded(cell), number.read),
 	};
 	const learners = {
 		number: number.learn,
+		percent: (cell) => number.learn(withoutPercent(cell)),
 		date: date.learn,
 		units: (cell) => splitUnits(cell)?.forEach(({ factor }) => number.learn(factor)),
 	};
@@ -69,7 +78,8 @@ export function rowReader({ columns, titles, delimiter }, options, faults) {
 	function readCell(cell, type) {
 		if (typeof cell !== "string") return readTyped(cell, type, readers[type]);
 		if (LEFTOVERS.error.test(cell)) throw fileRefusals.formulaFailed(cell);
-		return readers[type](cell);
+		// A Mac may save "ä" as two characters, which would make a second code that looks the same.
+		return readers[type](cell.normalize());
 	}
 
 	function valueOf({ name, type, rule, required, unless }, cells) {

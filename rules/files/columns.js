@@ -6,7 +6,7 @@ const product = productSchema.shape;
 const location = locationSchema.shape;
 
 /**
- * `type` is code, codes, text, choice, flag, number, date or units. `aliases` are other headers
+ * `type` is code, codes, text, choice, flag, number, percent, date or units. `aliases` are other headers
  * that mean it.
  */
 const optional = (name, type, rule, aliases = []) => ({ name, type, rule, aliases });
@@ -49,7 +49,7 @@ export const IMPORT_COLUMNS = {
 		required("component", "code", product.sku, ["component sku", "component code", "ingredient"]),
 		lineQty,
 		lineUnit,
-		optional("tolerancePct", "number", field.percentage, ["tolerance"]),
+		optional("tolerancePct", "percent", field.percentage, ["tolerance"]),
 	],
 	locations: [
 		required("code", "code", location.code, ["location", "location code"]),

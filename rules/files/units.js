@@ -5,16 +5,20 @@ import { fileRefusals } from "../refusals/files.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { knownUnit, sameUnit } from "../units/table.js";
 
-const LONGEST_CELL = 12_000;
-
-export const unitsCell = (units) => units.map(({ code, factor }) => `${code}=${factor}`).join(";");
+/** A unit with a semicolon in its name cannot stand in a list. The cell stays blank, and so keeps it. */
+export function unitsCell(units) {
+	if (units.some(({ code }) => code.includes(";"))) return "";
+	return units.map(({ code, factor }) => `${code}=${factor}`).join(";");
+}
 
 /** "box=12;pallet=1200" as `{code, factor}`, each factor still as text. Null if it is no such list. */
 export function splitUnits(cell) {
-	if (cell.length > LONGEST_CELL) return null;
-	const entries = [...cell.matchAll(/([^]+?)=([^=;]+)(?:;\s*|$)/gy)];
-	if (entries.map(([whole]) => whole).join("") !== cell) return null;
-	return entries.map(([, code, factor]) => ({ code, factor: factor.trim() }));
+	const entries = cell.split(";").filter((entry) => entry.trim());
+	if (!entries.every((entry) => entry.includes("="))) return null;
+	return entries.map((entry) => {
+		const at = entry.lastIndexOf("=");
+		return { code: entry.slice(0, at), factor: entry.slice(at + 1).trim() };
+	});
 }
 
 export function readUnits(cell, readNumber) {

@@ -64,6 +64,11 @@ export const fileRefusals = catalogue({
 			`${quoted(text)} is ambiguous: it can mean ${possible.join(" or ")}. ` +
 			"Choose the file's decimal mark, or write it without a thousands mark or with a fourth decimal",
 	},
+	percentAmbiguous: {
+		text: (number) =>
+			`${number} is ambiguous: it can mean ${number}% or ${Number((number * 100).toPrecision(12))}%. ` +
+			"Format the column as text, and enter it again",
+	},
 	dateAmbiguous: {
 		text: ({ text, possible }) =>
 			`${quoted(text)} is ambiguous: it can mean ${possible.join(" or ")}. ` +

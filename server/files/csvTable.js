@@ -1,7 +1,7 @@
 // The table in a CSV file. readFile.js says what a table is.
 import { Readable } from "node:stream";
 import Papa from "papaparse";
-import { SHIFTED } from "../../rules/files/cells.js";
+import { NUMBER_TYPES, SHIFTED } from "../../rules/files/cells.js";
 import { bestHeader, checkHeader, HEADER_ROWS, likeliestHeader } from "../../rules/files/header.js";
 import { fileRefusals } from "../../rules/refusals/files.js";
 import { inParts } from "./inParts.js";
@@ -56,7 +56,7 @@ const isFilled = (cell) => cell.trim() !== "";
 function isShifted(cells, { titles, columns, delimiter }) {
 	if (cells.length <= titles.length) return false;
 	const isCutNumber = ({ type, position }) =>
-		["number", "units"].includes(type) && /^\d+$/.test(cells[position + 1]);
+		[...NUMBER_TYPES, "units"].includes(type) && /^\d+$/.test(cells[position + 1]);
 	return (
 		cells.slice(titles.length).some(isFilled) || (delimiter === "," && columns.some(isCutNumber))
 	);

@@ -55,8 +55,10 @@ export async function findRecords(scope, kind, ids) {
 
 /** The company's records with these codes, SKUs or numbers, by their folded form. */
 export async function findByKeys(scope, kind, values) {
-	const rows = await selectIn(rowsOf(scope, kind), "key", values.map(fold));
-	const records = new Map(rows.map((row) => [row.key, toRecord(kind, row)]));
+	// An accent may be stored as a character of its own.
+	const keys = values.flatMap((value) => [fold(value), fold(value).normalize("NFD")]);
+	const rows = await selectIn(rowsOf(scope, kind), "key", keys);
+	const records = new Map(rows.map((row) => [row.key.normalize(), toRecord(kind, row)]));
 	for (const record of records.values()) rememberedOf(scope, kind)?.set(record.id, record);
 	return records;
 }

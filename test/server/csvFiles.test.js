@@ -29,6 +29,14 @@ test("a byte-order mark and CR LF leave SKU 00123 as it is", async () => {
 	assert.deepEqual(await csv.exported("products"), ["00123,Käse,kg,none,,,,,"]);
 });
 
+test("a code is the same whether its accent is one character or two", async () => {
+	const { plant, csv } = await emptyPlant();
+	await plant.product({ sku: "KÄSE" });
+	await plant.product({ sku: "ÖL".normalize("NFD") });
+	const file = ["sku,name,baseUnit", "KÄSE,Cheese,pcs".normalize("NFD"), "ÖL,Oil,pcs"];
+	assert.deepEqual(await csv.imports("products", file), { created: 0, updated: 2 });
+});
+
 test("a file as a spreadsheet saves it gives the same as the clean one", async () => {
 	const { plant, csv } = await emptyPlant();
 	await plant.product({ sku: "FLOUR", tracking: "batch" });

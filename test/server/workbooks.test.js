@@ -64,6 +64,21 @@ test("what a spreadsheet has mangled is refused, by the row that it shows", asyn
 	);
 });
 
+test("a tolerance that may be a percent cell is refused, and as text it is read", async () => {
+	const { plant, csv } = await cheesePlant();
+	await plant.product({ sku: "PIE" });
+	const file = (tolerance) =>
+		workbookOf({
+			Recipes: [
+				["sku", "perQty", "component", "qty", "Tolerance"],
+				["PIE", 1, "00123", 1, tolerance],
+			],
+		});
+	assert.match((await csv.errors("recipes", file(0.015)))[0][2], /can mean 0.015% or 1.5%/);
+	await csv.imports("recipes", file("0,5 %"));
+	assert.deepEqual(await csv.exported("recipes"), ["PIE,1,00123,1,kg,0.5"]);
+});
+
 test("the table is found on any sheet, and two that fit alike are refused", async () => {
 	const { csv } = await cheesePlant();
 	const Shelves = [
