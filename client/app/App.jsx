@@ -9,6 +9,7 @@ import { Wedge } from "../components/scanning";
 import CrashScreen from "../components/screens/CrashScreen";
 import { lookFor } from "../constants/theme";
 import { LookContext } from "../hooks/ui/useLook";
+import { useCodeIndexesAhead } from "../hooks/scanning/useCodeIndexesAhead";
 import { useScanPump } from "../hooks/scanning/useScanPump";
 import { prepareSignals } from "../services/device/signals";
 import { queryClient } from "../services/server/queryClient";
@@ -21,6 +22,7 @@ import Navigation from "./Navigation";
 function Background() {
 	const working = useAccountStore(({ session }) => Boolean(session));
 	useScanPump();
+	useCodeIndexesAhead();
 	useEffect(() => {
 		if (!working) return undefined;
 		// A browser without a wake lock refuses, and its screen then sleeps as usual.

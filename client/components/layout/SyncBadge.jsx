@@ -6,6 +6,19 @@ import { isOpen, isStuck } from "../../services/queue/decisions";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Icon, Touchable, Txt } from "../ui";
 
+const summaries = new WeakMap();
+
+/** Each screen in the stack has a badge, and all ask many times a scan, so a queue is read once. */
+function summaryOf(actions) {
+	if (!summaries.has(actions)) {
+		summaries.set(actions, {
+			count: actions.filter(isOpen).length,
+			needsAttention: actions.some((action) => isStuck(action) || action.skipped),
+		});
+	}
+	return summaries.get(actions);
+}
+
 function appearance(count, needsAttention, online) {
 	if (needsAttention) return { tone: "rose", icon: "alert-circle" };
 	if (!online) return { tone: "amber", icon: "cloud-offline-outline" };
@@ -18,10 +31,8 @@ export default function SyncBadge() {
 	const styles = useStyles();
 	const navigation = useNavigation();
 	const { colors } = useLook();
-	const count = useWorkStore(({ actions }) => actions.filter(isOpen).length);
-	const needsAttention = useWorkStore(({ actions }) =>
-		actions.some((action) => isStuck(action) || action.skipped),
-	);
+	const count = useWorkStore(({ actions }) => summaryOf(actions).count);
+	const needsAttention = useWorkStore(({ actions }) => summaryOf(actions).needsAttention);
 	const online = useWorkStore((work) => work.online);
 	const { tone, icon } = appearance(count, needsAttention, online);
 	const tinted = tone !== "slate" && { backgroundColor: colors.tones[tone].tint };
