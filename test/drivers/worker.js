@@ -8,7 +8,7 @@ import { PASSWORD } from "../support/plant.js";
 const KEY_NAMES = { ".": "Decimal point" };
 // The app tells a scanner from a person by their pace, so a person must not be too quick.
 const BETWEEN_KEYS_MS = 120;
-const FROM_KEYS_TO_SCANNER_MS = 400;
+const FROM_KEYS_TO_SCANNER_MS = 500;
 const POLLING = { intervals: [10, 20, 50, 100] };
 
 const matching = (pattern) =>

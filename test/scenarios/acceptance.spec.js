@@ -52,7 +52,7 @@ test.describe("acceptance", { tag: "@ios" }, () => {
 		await openList({ worker, plant }, ["accepted", "accepted", "running"]);
 		await worker.hold(/^MO-1,/);
 		await worker.tapEach(/^MO-2,/, /^MO-3,/, "Start 2, skip 1");
-		await worker.seesIn(/1 skipped/, "MO-3 The order is already running");
+		await worker.seesIn(/skipped 1$/, "MO-3 The order is already running");
 		await worker.tap("OK");
 		await worker.sees("1 selected");
 		await worker.seesControl(/^MO-3,/, { checked: true });
