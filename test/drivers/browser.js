@@ -6,6 +6,23 @@ import { IN_FRONT, readPage } from "./readPage.js";
 const CONTROL_ROLES = ["button", "checkbox", "radio", "tab", "switch", "link"];
 const LONG_PRESS_MS = 1000;
 
+const END_KEYS = {
+	Enter: { code: "Enter", windowsVirtualKeyCode: 13, text: "\r" },
+	Tab: { code: "Tab", windowsVirtualKeyCode: 9 },
+};
+
+function keyEvents(key) {
+	const { text, ...identity } = END_KEYS[key] ?? { text: key };
+	return [
+		{ type: "keyDown", key, text, ...identity },
+		{ type: "keyUp", key, ...identity },
+	];
+}
+
+async function tickInPage({ times, ms }) {
+	for (let count = 0; count < times; count++) await new Promise((done) => setTimeout(done, ms));
+}
+
 function fillLocalStorage() {
 	for (let size = 2 ** 22; size >= 1; size /= 2) {
 		try {
@@ -21,6 +38,7 @@ export function browserDriver(page, server, { pressMs = 0 } = {}) {
 	const context = page.context();
 	// By this cookie the test server tells one device from another.
 	const cookie = { name: "device", value: randomUUID() };
+	let devTools;
 	const named = (roles, name) =>
 		roles
 			.map((role) => page.getByRole(role, { name, exact: true }))
@@ -28,7 +46,8 @@ export function browserDriver(page, server, { pressMs = 0 } = {}) {
 			.and(page.locator(IN_FRONT))
 			.last();
 	/** Tests of the browser alone may give a locator in place of a name. */
-	const control = (target) => (target.click ? target : named(CONTROL_ROLES, target));
+	const control = (target, role) =>
+		target.click ? target : named(role ? [role] : CONTROL_ROLES, target);
 
 	async function tapForEvent(name, event) {
 		const [result] = await Promise.all([page.waitForEvent(event), driver.tap(name)]);
@@ -38,20 +57,23 @@ export function browserDriver(page, server, { pressMs = 0 } = {}) {
 	const driver = {
 		read: () => page.evaluate(readPage, IN_FRONT),
 
+		/** No key waits for the one before it, so a slow machine does not slow the scanner. */
 		async scan(code, end = "Enter") {
-			await page.keyboard.type(code);
-			await page.keyboard.press(end);
+			devTools ??= await context.newCDPSession(page);
+			const events = [...code, end].flatMap(keyEvents);
+			await Promise.all(events.map((event) => devTools.send("Input.dispatchKeyEvent", event)));
 		},
 		async scanWhole(text) {
 			await page.locator("textarea:focus").waitFor({ state: "attached" });
 			await page.keyboard.insertText(text);
 		},
-		tap: (name) => control(name).click({ delay: pressMs }),
+		tap: (name, role) => control(name, role).click({ delay: pressMs }),
 		hold: (name) => control(name).click({ delay: LONG_PRESS_MS }),
 		doubleTap: (name) => control(name).dblclick({ delay: 50 }),
 		fill: (label, text) => named(["textbox", "searchbox"], label).fill(text),
 		press: (key) => page.keyboard.press(key),
 		resize: (screen) => page.setViewportSize(screen),
+		tick: (times, ms) => page.evaluate(tickInPage, { times, ms }),
 		fillStorage: () => page.evaluate(fillLocalStorage),
 
 		async choose(label, option) {

@@ -1,7 +1,8 @@
 // Carries out a worker's steps on the Android or iOS release bundle.
+import { setTimeout as sleep } from "node:timers/promises";
 import { bootPhone } from "../phone/boot.js";
 import { isField } from "../phone/native/fields.js";
-import { isPicker, nameOf, roleOf, textsIn } from "../phone/reading.js";
+import { fits, isPicker, nameOf, roleOf, textsIn } from "../phone/reading.js";
 
 const SECOND_TAP_MS = 150;
 
@@ -52,7 +53,7 @@ export function phoneDriver(bundle, device, server) {
 			await phone.waitFor("field with the focus", phone.focused);
 			await phone.paste(text);
 		},
-		tap: (name) => phone.tap(name),
+		tap: (name, role) => phone.tap(name, role),
 		hold: (name) => phone.hold(name),
 		choose: (label, option) => phone.choose(label, option),
 		fill: (label, text) => phone.fill(label, text),
@@ -62,14 +63,19 @@ export function phoneDriver(bundle, device, server) {
 		setOnline: (isOnline) => phone.setOnline(isOnline),
 		fillStorage: async () => void (device.diskIsFull = true),
 
+		async tick(times, ms) {
+			for (let count = 0; count < times; count++) await sleep(ms);
+		},
+
 		async doubleTap(name, uncovered = name) {
 			const first = await phone.control(name);
 			const at = performance.now();
 			await phone.touch(first, { at });
-			await phone.touch(await phone.control(uncovered), {
-				at: at + SECOND_TAP_MS,
-				spot: first.tag,
-			});
+			// It may have become disabled, which the finger does not wait for.
+			const second = await phone.waitFor(`"${uncovered}"`, () =>
+				phone.controls().findLast((view) => fits(uncovered, nameOf(view))),
+			);
+			await phone.touch(second, { at: at + SECOND_TAP_MS, spot: first.tag });
 		},
 
 		async tapToPrint(name) {

@@ -7,8 +7,9 @@ import { PASSWORD } from "../support/plant.js";
 
 const KEY_NAMES = { ".": "Decimal point" };
 // The app tells a scanner from a person by their pace, so a person must not be too quick.
-const BETWEEN_KEYS_MS = 120;
-const FROM_KEYS_TO_SCANNER_MS = 500;
+const TICK_MS = 30;
+const TICKS_BETWEEN_KEYS = 4;
+const TICKS_AFTER_TYPING = 14;
 const POLLING = { intervals: [10, 20, 50, 100] };
 
 const matching = (pattern) =>
@@ -46,25 +47,31 @@ function observations(driver) {
 
 export function workerWith(driver) {
 	const steps = { scans: 0, taps: 0 };
-	const counted =
-		(kind, step) =>
-		(...args) => {
-			steps[kind]++;
-			return step(...args);
-		};
+	let hasJustTyped = false;
 
-	let typedAt = -Infinity;
-	async function sinceTyping(ms) {
-		const left = typedAt + ms - performance.now();
-		if (left > 0) await sleep(left);
+	/** The pause is taken on the app's own timers, so a slow machine stretches both alike. */
+	async function pauseAfterTyping(ticks) {
+		if (hasJustTyped) await driver.tick(ticks, TICK_MS);
+		hasJustTyped = false;
 	}
 	const typing =
 		(step) =>
 		async (...args) => {
-			await sinceTyping(BETWEEN_KEYS_MS);
+			await pauseAfterTyping(TICKS_BETWEEN_KEYS);
 			await step(...args);
-			typedAt = performance.now();
+			hasJustTyped = true;
 		};
+	const unhurried =
+		(step) =>
+		async (...args) => {
+			await pauseAfterTyping(TICKS_AFTER_TYPING);
+			return step(...args);
+		};
+	const counted = (kind, step) =>
+		unhurried((...args) => {
+			steps[kind]++;
+			return step(...args);
+		});
 
 	const worker = {
 		...observations(driver),
@@ -72,13 +79,10 @@ export function workerWith(driver) {
 		resetSteps: () => Object.assign(steps, { scans: 0, taps: 0 }),
 
 		/** `(code, end = "Enter")`, as the keys of a wedge scanner. */
-		scan: counted("scans", async (code, end) => {
-			await sinceTyping(FROM_KEYS_TO_SCANNER_MS);
-			await driver.scan(code, end);
-		}),
+		scan: counted("scans", driver.scan),
 		/** As a scanner that inserts its text in one piece. The text holds its own line ends. */
 		scanWhole: counted("scans", driver.scanWhole),
-		/** A button, checkbox, radio or tab, by its name. */
+		/** `(name, role?)`. A button, checkbox, radio or tab. Of two with one name, the last. */
 		tap: counted("taps", driver.tap),
 		hold: counted("taps", driver.hold),
 		/** `(name, uncovered = name)`. The second tap lands on what the first one has uncovered. */
@@ -99,15 +103,15 @@ export function workerWith(driver) {
 			for (const code of codes) await worker.scan(code);
 		},
 		/** Types a number on the keypad. Its digits do not count as taps. */
-		async keyIn(number) {
+		keyIn: unhurried(async (number) => {
 			for (const key of String(number)) await driver.tap(KEY_NAMES[key] ?? key);
-		},
+		}),
 		/** `(label, text)`. Replaces what a text field holds. */
 		fill: typing(driver.fill),
 		/** One key of a hardware keyboard, such as "5" or "Backspace". */
 		press: typing(driver.press),
 		/** The device's own Back, not the header's. */
-		back: driver.back,
+		back: unhurried(driver.back),
 		/** Only for the app's rules about time, such as a scanner's bounce. */
 		pause: (ms) => sleep(ms),
 

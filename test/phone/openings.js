@@ -26,13 +26,13 @@ function elementsOf(fullPath) {
 		JSXElement(element) {
 			const { name, loc } = element.node.openingElement;
 			const { line, column } = loc.start;
-			const isNested = Boolean(element.findParent((outer) => outer.isJSX()));
+			const returnedAt = element.findParent((outer) => outer.isReturnStatement())?.node.start;
 			elements.push({
 				file,
 				line,
 				column,
 				name: name.name,
-				isNested,
+				returnedAt,
 				of: componentReturning(element),
 			});
 		},
@@ -49,14 +49,18 @@ function dialogNames(elements) {
 	return names;
 }
 
-/** Each as `{file, line, column, name}`. A screen counts by the last element that its file draws. */
+/** A screen is drawn by the last `return` of its file. An earlier one is for a missing record. */
+function mainElementOf(elements) {
+	const lastReturn = Math.max(...elements.map(({ returnedAt = 0 }) => returnedAt));
+	return elements.find(({ returnedAt = 0 }) => returnedAt === lastReturn);
+}
+
+/** Each as `{file, line, column, name}`. */
 export function openingsInSource() {
 	const files = filesIn(path.join(ROOT, "client")).filter((file) => file.endsWith(".jsx"));
 	const byFile = files.filter((file) => !file.endsWith(".web.jsx")).map(elementsOf);
 	const elements = byFile.flat();
 	const dialogs = dialogNames(elements);
-	const screens = byFile
-		.map((ofFile) => ofFile.findLast(({ file, isNested }) => isScreenFile(file) && !isNested))
-		.filter(Boolean);
+	const screens = byFile.filter(([first]) => isScreenFile(first?.file)).map(mainElementOf);
 	return [...screens, ...elements.filter(({ name }) => dialogs.has(name))];
 }

@@ -48,7 +48,8 @@ export function phoneAround({ bundle, app, device, views, wifi }) {
 		});
 
 	const isControl = (view) => CONTROL_ROLES.test(roleOf(view));
-	const control = (name) => usable("control", name, isControl);
+	const control = (name, role) =>
+		usable("control", name, role ? (view) => roleOf(view) === role : isControl);
 
 	/** A finger goes through the real responder system. Each view has a spot of its own. */
 	function sendFinger(view, type, { pageX = 200, spot = view.tag, at = performance.now() } = {}) {
@@ -112,7 +113,7 @@ export function phoneAround({ bundle, app, device, views, wifi }) {
 
 		control,
 		touch: settling(touch),
-		tap: settling(async (name) => touch(await control(name))),
+		tap: settling(async (name, role) => touch(await control(name, role))),
 		hold: settling(async (name) => touch(await control(name), { holdMs: LONG_PRESS_MS })),
 
 		/** Taps a field, and replaces what it holds. */

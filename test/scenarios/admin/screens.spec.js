@@ -73,3 +73,15 @@ test("a member changes their own password", async ({ worker, plant }) => {
 	const signIn = await plant.send("POST", "/auth/sign-in", { ...member, password: "mine alone" });
 	expect(signIn.status).toBe(200);
 });
+
+test("an order's work center is searched for in a long list", async ({ worker, plant }) => {
+	for (let number = 1; number <= 9; number++) {
+		await plant.post("/work-centers", { code: `OVEN-${number}`, name: "Oven" });
+	}
+	await openAdmin(worker, plant, /^Production orders/);
+	await worker.tapEach(/^New /, /^Work center: /);
+	await worker.fill("Search", "oven-7");
+	await worker.seesList(/^OVEN-/, ["OVEN-7"]);
+	await worker.tap(/^OVEN-7/);
+	await worker.seesControl(/^Work center: OVEN-7/);
+});

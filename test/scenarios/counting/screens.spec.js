@@ -1,6 +1,6 @@
 // Opens the screens and dialogs of counting that no other scenario passes through.
 import { expect, test } from "../../drivers/fixtures.js";
-import { atShelf, stocked } from "./steps.js";
+import { atShelf, finishAndPost, stocked } from "./steps.js";
 
 test("a note is dropped only after a question", async ({ worker, plant }) => {
 	const count = await atShelf(worker, plant);
@@ -20,4 +20,14 @@ test("a container is chosen from a list", async ({ worker, plant }) => {
 	await atShelf(worker, plant);
 	await worker.tapEach("Count in a container", /^BIN-7/);
 	await worker.sees("In BIN-7");
+});
+
+test("a posted count's review shows the entries behind a difference", async ({ worker, plant }) => {
+	const bolt = await stocked(plant, "Bolt", 3);
+	const count = await atShelf(worker, plant);
+	await count.enter(bolt, 2);
+	await worker.sees("2 pcs");
+	await finishAndPost(worker);
+	await worker.tap(/^Bolt/);
+	await worker.seesIn("2 pcs", /supervisor/i);
 });

@@ -56,7 +56,8 @@ test("display settings are kept per user, and the search narrows the list", asyn
 	await openList({ worker, plant }, ["released", "accepted", "running"]);
 
 	await worker.tap("Display settings");
-	await worker.tapEach("Descending", "Product", "Accepted", "Done");
+	await worker.tap("Product", "checkbox");
+	await worker.tapEach("Descending", "Accepted", "Done");
 	await worker.restart();
 	await worker.tap("Production");
 	await worker.seesList(NUMBERS, ["MO-3", "MO-1"]);

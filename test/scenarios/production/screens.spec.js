@@ -1,6 +1,6 @@
 // Opens the screens and dialogs of production that no other scenario passes through.
 import { expect, test } from "../../drivers/fixtures.js";
-import { openList, openRunningOrder } from "./steps.js";
+import { openList, openRunningOrder, statuses } from "./steps.js";
 
 test("a component is chosen by name where the order lists none", async ({ worker, plant }) => {
 	const bolt = await plant.product({ name: "Bolt" });
@@ -44,4 +44,10 @@ test("a supervisor prints the board's cards", async ({ worker, plant }) => {
 	await worker.sees(order.number);
 	await worker.tap("Print cards");
 	expect(await worker.tapToPrint("Print")).toContain(order.number);
+});
+
+test("several orders are paused with one reason", async ({ worker, plant }) => {
+	await openList({ worker, plant }, ["running", "running"]);
+	await worker.tapEach("Select orders", "All shown", "Pause 2", "Break");
+	await expect.poll(statuses(plant)).toEqual(["paused", "paused"]);
 });

@@ -51,6 +51,13 @@ async function weigh(worker, codes, result) {
 	await worker.sees(result);
 }
 
+/** Short of the target, the dialog stays open for the next weighing. */
+async function weighPart(worker, codes, soFar) {
+	await worker.scanEach(...codes);
+	await worker.tap("Confirm");
+	await worker.seesIn(/^So far/, soFar);
+}
+
 test(
 	"a three-ingredient batch is weighed with tare, an undo and no Wi-Fi, right to the gram",
 	{ tag: "@ios" },
@@ -60,9 +67,9 @@ test(
 		await weigh(worker, ["BIN-S1", scale(25013, "g")], "25.013 of 25 kg");
 		expect(worker.steps).toEqual({ scans: 2, taps: 1 });
 
-		await weigh(worker, ["BIN-O1", "TUB", scale(26.2)], "25 of 62.4 kg");
+		await weighPart(worker, ["BIN-O1", "TUB", scale(26.2)], "25");
 		await worker.goOffline();
-		await weigh(worker, [scale(26.2)], "50 of 62.4 kg");
+		await weighPart(worker, [scale(26.2)], "50");
 		await weigh(worker, ["BIN-O2", scale(13.6)], "62.4 of 62.4 kg");
 		await weigh(worker, ["PALLET", scale(12.5)], "12.5 of 12.6 kg");
 		await worker.tap("Undo 12.5 kg, lot C1");
@@ -131,7 +138,7 @@ test("a bin that was just used up is not taken for the weighing vessel", async (
 	plant,
 }) => {
 	await openBlend({ worker, plant });
-	await weigh(worker, ["BIN-O1", scale(50)], "50 of 62.4 kg");
+	await weighPart(worker, ["BIN-O1", scale(50)], "50");
 	await worker.scan("BIN-O1");
 	await worker.seesError("is empty");
 	await weigh(worker, ["BIN-O2", scale(12.4)], "62.4 of 62.4 kg");
@@ -160,7 +167,7 @@ test("a weight may come first, from a label or from the keypad", async ({ worker
 	await worker.tap(/^Gross/);
 	await worker.keyIn(10.5);
 	await worker.tap("Use weight");
-	await weigh(worker, [], "10 of 62.4 kg");
+	await weighPart(worker, [], "10");
 	await expect
 		.poll(async () => (await plant.get(order.path)).uses)
 		.toMatchObject([
