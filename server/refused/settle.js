@@ -8,6 +8,9 @@ import { changeRefused, findRefused, refusalColumns, settleRefused } from "../ac
 import { takeAction } from "../actions/take.js";
 import { byId, rowsBy } from "../db/batches.js";
 import { allOrNothing } from "../db/sharedCommits.js";
+import { products } from "../records/products.js";
+import { requireRecord } from "../records/store.js";
+import { bookMovements } from "../stock/ledger.js";
 import { storedAction } from "./items.js";
 
 /** The same decision again: in the worker's name, at its own moment, with the supervisor's authority. */
@@ -29,6 +32,28 @@ async function book(write, item, reading) {
 		action,
 	);
 	return movements;
+}
+
+/** Stock that one action lacked may have come with a later one, and then it was never missing. */
+async function takeBackUnneeded(write, movements) {
+	const takenBack = [];
+	for (const found of movements.filter(({ reason }) => reason === "found")) {
+		const [line] = await rowsBy(write.db, "stockLines", "id", [found.toLineId]);
+		if (line.qty === 0) continue;
+		const product = await requireRecord(write, products, line.productId);
+		const qtyBase = -fromThousandths(Math.min(found.qty, line.qty));
+		const back = {
+			type: "adjust",
+			reason: "found",
+			product,
+			qtyBase,
+			to: line,
+			orderId: found.orderId,
+			moment: found,
+		};
+		takenBack.push(...(await bookMovements(write, [back])));
+	}
+	return takenBack;
 }
 
 /** How these movements change each balance, and how much of that was booked as found. */
@@ -89,5 +114,6 @@ export async function settle(whole, { ids, decision, note, readings }) {
 			if (item.status === "open") await changeRefused(write, [item], refusalColumns(refusal));
 		}
 	}
+	movements.push(...(await takeBackUnneeded({ ...whole, rev: whole.nextRev() }, movements)));
 	return { done, skipped, stock: await stockChanges(whole, movements) };
 }

@@ -40,7 +40,7 @@ async function tryOffline(handheld, random) {
 	const definition = random.pick(ACTIONS);
 	const { view } = handheld;
 	const onShelf = (place) => (random.chance(0.3) ? 0 : lineAt(view, place).qtyBase);
-	const tries = triesOn(view, random, onShelf);
+	const tries = triesOn(view, random, { onShelf, isAlone: true });
 	assert.ok(tries[definition.kind], `Add ${definition.kind} to test/simulation/tries`);
 	const tried = tries[definition.kind]();
 	if (!tried) return null;

@@ -1,57 +1,90 @@
 // What must hold once a simulation has settled.
 import assert from "node:assert/strict";
+import { definitionOf } from "../../rules/actions/index.js";
 import { TABLES } from "../../rules/facts/tables.js";
 import { viewOf } from "../../rules/facts/view.js";
+import { fromThousandths } from "../../rules/quantities.js";
+import { placeKey } from "../../rules/stock/lines.js";
 import { groupBy } from "../../server/db/batches.js";
 import { findImbalances } from "../../server/stock/verify.js";
 import { apiClient } from "../support/api.js";
 
 const KEY_LENGTH = 36;
-const MOVES_ITS_QUANTITY = ["deduct", "pick", "addToContainer", "removeFromContainer"];
-const LEGAL_HISTORY = /^(accept (start (pause start )*(pause )?(complete )?)?)?$/;
 
-const rowsOf = (db, table, columns) => db.selectFrom(table).select(columns).execute();
-const byAction = (rows) => groupBy(rows, ({ clientOpId }) => clientOpId.slice(0, KEY_LENGTH));
+const rowsOf = ({ db }, plant, table, columns) =>
+	db.selectFrom(table).select(columns).where("companyId", "=", plant.company.id);
+const byAction = async (rows) =>
+	groupBy(await rows.execute(), ({ clientOpId }) => clientOpId.slice(0, KEY_LENGTH));
+const sumOf = (rows = []) => fromThousandths(rows.reduce((sum, { qty }) => sum + qty, 0));
 
 /**
- * Each action that beeped is booked once, to its user, unless it was shown as failed and discarded.
- * `beeped` are `{key, kind, qty, userId}`, and `discarded` is a set of keys.
+ * Each action that beeped reached the server, and is booked once in its worker's name. The exceptions
+ * are one that was refused and taken back, and one that leaves the books nothing to do.
+ * `beeped` are `{key, kind, label, userId, movedQty, undoes}`.
  */
-export async function checkEachActionOnce(db, beeped, discarded) {
-	const operations = await rowsOf(db, "operations", [
-		"clientOpId",
-		"userId",
-		"originalUserId",
-		"status",
-	]);
-	const booked = byAction(operations.filter(({ status }) => status < 300));
-	const movements = await rowsOf(db, "movements", ["clientOpId", "type", "qty"]);
-	const moved = byAction(movements.filter(({ type }) => type !== "adjust"));
-	for (const { key, kind, qty, userId } of beeped) {
-		const authors = (booked.get(key) ?? []).map((row) => row.originalUserId ?? row.userId);
-		assert.deepEqual(authors, discarded.has(key) ? [] : [userId], `${kind} ${key}`);
-		if (!MOVES_ITS_QUANTITY.includes(kind)) continue;
-		const thousandths = (moved.get(key) ?? []).reduce((sum, row) => sum + row.qty, 0);
-		assert.equal(thousandths, authors.length * qty * 1000, `${kind} ${key}`);
+export async function checkEachActionOnce(server, plant, beeped) {
+	const read = (table, ...columns) =>
+		rowsOf(server, plant, table, ["clientOpId", "userId", ...columns]);
+	const operations = await byAction(read("operations", "originalUserId", "status"));
+	const items = await byAction(read("refusedActions", "status"));
+	const moved = await byAction(
+		read("movements", "qty").where("type", "not in", ["adjust", "produce"]),
+	);
+	const undone = new Set(beeped.flatMap(({ undoes }) => undoes));
+	const isWithdrawn = (key) => undone.has(key) && items.get(key)?.[0].status === "dismissed";
+
+	for (const { key, kind, label, userId, movedQty, undoes } of beeped) {
+		const what = `${label} (${key})`;
+		const tries = operations.get(key) ?? [];
+		const listed = items.get(key) ?? [];
+		assert.ok(
+			tries.length + listed.length > 0 || !definitionOf({ kind }).changesBooks,
+			`Never heard of: ${what}`,
+		);
+		assert.ok(tries.filter(({ status }) => status < 300).length <= 1, `Booked twice: ${what}`);
+		assert.ok(
+			listed.every(({ status }) => status !== "open"),
+			`Still open: ${what}`,
+		);
+		for (const row of [...tries, ...listed, ...(moved.get(key) ?? [])]) {
+			assert.equal(row.originalUserId ?? row.userId, userId, `In another's name: ${what}`);
+		}
+		assert.equal(sumOf(moved.get(key)), [key, ...undoes].some(isWithdrawn) ? 0 : movedQty, what);
 	}
-	assert.deepEqual(await findImbalances(db), []);
+	assert.deepEqual(await findImbalances(server.db), []);
 }
 
-/** No order took an illegal step, and just the completed ones have a produce movement, one each. */
-export async function checkOrders({ db }, plant) {
-	const orders = await db
-		.selectFrom("orders")
-		.select("id")
-		.where("companyId", "=", plant.company.id)
-		.execute();
-	for (const { id } of orders) {
-		const { events, status } = await plant.get(`/production-orders/${id}`);
-		assert.match(
-			events.map(({ step }) => (step === "set" ? "" : `${step} `)).join(""),
-			LEGAL_HISTORY,
-		);
-		const produced = await plant.list(`/movements?orderId=${id}&type=produce`);
-		assert.equal(produced.length, status === "completed" ? 1 : 0);
+/** The books hold what lies on each shelf, and of each order what it made. */
+export async function checkBooksEqualShelves(server, plant, { shelves, world }) {
+	const inStock = rowsOf(server, plant, "stockLines", ["key", "qty"]).where("qty", ">", 0);
+	const lines = await inStock.where("productId", "not in", world.madeIds).execute();
+	const held = shelves.all().filter(({ qtyBase }) => qtyBase > 0);
+	assert.deepEqual(
+		Object.fromEntries(lines.map(({ key, qty }) => [key, fromThousandths(qty)])),
+		Object.fromEntries(held.map((line) => [placeKey(line), line.qtyBase])),
+	);
+
+	const produced = rowsOf(server, plant, "movements", ["orderId", "productId", "qty"]).where(
+		"type",
+		"=",
+		"produce",
+	);
+	const byOrder = groupBy(
+		await produced.execute(),
+		({ orderId, productId }) => orderId + productId,
+	);
+	for (const order of await rowsOf(server, plant, "orders", [
+		"id",
+		"number",
+		"productId",
+		"producedQty",
+	]).execute()) {
+		const made = shelves.madeByOrder.get(order.id) ?? 0;
+		const booked = [
+			fromThousandths(order.producedQty),
+			sumOf(byOrder.get(order.id + order.productId)),
+		];
+		assert.deepEqual([order.number, ...booked], [order.number, made, made]);
 	}
 }
 

@@ -6,7 +6,7 @@ const [actions = 100_000, seed = 1] = process.argv.slice(2).map(Number);
 const server = await startServer();
 try {
 	console.table(await simulate(server, { seed, actions, devices: 6 }));
-	console.log(`Each of ${actions} actions was booked once, or failed visibly and was discarded.`);
+	console.log(`Each of ${actions} actions is accounted for, and the books equal the shelves.`);
 } finally {
 	await server.close();
 }

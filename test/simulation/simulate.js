@@ -4,35 +4,58 @@ import assert from "node:assert/strict";
 import { setImmediate as nextTurn, setTimeout as sleep } from "node:timers/promises";
 import { isStuck } from "../../client/services/queue/decisions.js";
 import { findLeftBehind, takeOver } from "../../client/services/queue/leftBehind.js";
+import { applyAction } from "../../client/services/queue/overlay.js";
+import { ACTIONS } from "../../rules/actions/index.js";
+import { draftOf } from "../../rules/facts/view.js";
 import { total } from "../../rules/quantities.js";
-import { Refusal } from "../../rules/refusal.js";
+import { outcomeOf, Refusal } from "../../rules/refusal.js";
+import { isoTime } from "../../rules/time.js";
 import { revokeToken } from "../../server/auth/tokens.js";
 import { Handheld, memoryStore } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
 import { seeded } from "../support/seeded.js";
-import { checkEachActionOnce, checkOrders, checkShowsServerState } from "./checks.js";
-import { movesOn } from "./moves.js";
+import { checkBooksEqualShelves, checkEachActionOnce, checkShowsServerState } from "./checks.js";
+import { startClock } from "./clock.js";
+import { openShelves } from "./shelves.js";
+import { supervisorOf } from "./supervisor.js";
+import { triesOn } from "./tries/index.js";
 import { buildWorld } from "./world.js";
 
 const FLOOR_ROLES = ["operator", "picker", "handler", "counter"];
 const FAULTS = ["lost", "replyLost", "timedOut", "serverError"];
 const FAULT_SHARE = 0.15;
-const TRIES_A_ROUND = 150;
+const TRIES_A_ROUND = 200;
+const HOUR_MS = 3_600_000;
 
 const stuckOn = (handheld) => handheld.unsynced.filter(isStuck);
 
-/**
- * Runs until `actions` have beeped, of these `kinds` or of all. Gives how often each fault
- * happened, and how often each kind was booked.
- */
-export async function simulate(server, { seed, actions, devices, kinds }) {
+function handheldOnWeakWifi(server, plant, radio, note) {
+	const handheld = new Handheld(server, plant);
+	const fateOnAir = () => (radio.chance(FAULT_SHARE) ? radio.pick(FAULTS) : "delivered");
+	handheld.fateOf = () => {
+		const fate = handheld.isOffline ? "lost" : fateOnAir();
+		note(fate);
+		return fate;
+	};
+	return handheld;
+}
+
+/** Runs until `actions` have beeped. Gives how often each fault happened, and each kind was taken. */
+export async function simulate(server, { seed, actions, devices }) {
 	const random = seeded(seed);
 	const plant = await createPlant(server);
-	const [beeped, discarded, tally] = [[], new Set(), {}];
+	const beeped = [];
+	const tally = {};
 	const note = (what) => (tally[what] = (tally[what] ?? 0) + 1);
-	const supervise = await buildWorld(plant, random, note);
 	const crew = [plant];
 	while (crew.length <= devices) crew.push(await plant.member(...FLOOR_ROLES));
+	const handhelds = Array.from({ length: devices }, (_, index) =>
+		handheldOnWeakWifi(server, plant, seeded(seed * 100 + index), note),
+	);
+	const world = await buildWorld(plant, random);
+	const shelves = openShelves(world);
+	const clock = startClock(handhelds);
+	const supervisor = supervisorOf({ server, plant, world, shelves, clock, random, note });
 
 	async function changeUser(handheld, member = random.pick(crew)) {
 		const leaves = handheld.session && handheld.session.user.id !== member.userId;
@@ -48,18 +71,23 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 		}
 	}
 
-	async function discard(handheld, { key, label, lastStatus, lastError }) {
+	/** A supervisor's Discard would say that the work never happened, so only workers discard. */
+	async function dealWithStuck({ sync, session }, { key, label, lastStatus, lastError }) {
 		assert.notEqual(lastStatus, 400, `The app sent a malformed request. ${label}: ${lastError}`);
-		discarded.add(key);
-		await handheld.sync.discard(key);
+		if (random.chance(0.1) && note("retry")) await sync.retry([key]);
+		else if (random.chance(0.1) && session.user.id !== plant.userId && note("discard"))
+			await sync.discard([key]);
 	}
 
 	async function setAside({ unsynced, sync }) {
-		const jammed = unsynced.find(
+		const failing = unsynced.find(
 			({ status, lastStatus }) => status === "pending" && lastStatus === 500,
 		);
-		if (jammed && note("setAside")) await sync.setAside(jammed.key);
+		if (failing && note("setAside")) await sync.setAside(failing.key);
 	}
+
+	const someHours = (most) =>
+		random.chance(0.5) ? 0 : random.between(-most * HOUR_MS, most * HOUR_MS);
 
 	/** What befalls a handheld between two actions, with its chance. */
 	const EVENTS = {
@@ -68,7 +96,8 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 		hint: [0.3, (handheld) => handheld.sync.catchUp()],
 		save: [0.05, (handheld) => handheld.queue.saveSnapshot()],
 		restart: [0.02, (handheld) => handheld.restart()],
-		wrongClock: [0.02, (handheld) => (handheld.clockErrorMs = random.between(-9e7, 9e7))],
+		deviceClock: [0.005, (handheld) => clock.setDeviceError(handheld, someHours(25))],
+		serverClock: [0.002, () => clock.setServerError(someHours(3))],
 		expiry: [0.01, (handheld) => revokeToken(server.db, handheld.session.token)],
 		changeUser: [0.01, changeUser],
 	};
@@ -78,82 +107,91 @@ export async function simulate(server, { seed, actions, devices, kinds }) {
 			if (random.chance(chance) && note(name)) await happen(handheld);
 		}
 		if (handheld.life.expired) await changeUser(handheld);
-		for (const action of stuckOn(handheld)) {
-			if (random.chance(0.3) && note("retry")) await handheld.sync.retry(action.key);
-			else if (action.status === "failed") await discard(handheld, action);
-		}
+		for (const action of stuckOn(handheld)) await dealWithStuck(handheld, action);
 		if (random.chance(0.3)) await setAside(handheld);
 		for (const { key, skipped } of handheld.unsynced)
 			if (skipped) await handheld.sync.acknowledge(key);
 	}
 
 	async function act(handheld) {
-		const moves = movesOn(handheld.view, random);
-		const kind = random.pick(kinds ?? Object.keys(moves));
-		const input = moves[kind]();
-		if (!input) return;
+		const definition = random.pick(ACTIONS);
+		const { kind } = definition;
+		const isCounting = definition.document === "counts";
+		if (isCounting) await clock.step();
+		// No fetch may come between what the worker sees and what they do.
+		await handheld.queue.pickUp();
+		const { view, session, sync } = handheld;
+		const [params, body] =
+			triesOn(view, random, { onShelf: shelves.qtyAt, ...world })[kind]() || [];
+		if (!params) return;
+		const action = { definition, kind, params, body: definition.body.parse(body), at: isoTime() };
+		const foreseen = outcomeOf(() =>
+			applyAction(draftOf(view), { ...action, body: { ...action.body, id: "foreseen" } }),
+		).value;
+		if (!foreseen || !shelves.canHappen(action, foreseen)) return;
 		try {
-			const { key, body } = await handheld.sync.perform(kind, input);
-			const qty = body.parts ? total(body.parts, (part) => part.qty) : body.qty;
-			beeped.push({ key, kind, qty, userId: handheld.session.user.id });
+			const { key, label, decision } = await sync.perform(definition, params, body);
+			shelves.happen(action, decision, view);
+			shelves.observe(decision.records?.countLines ?? []);
+			const movedQty = total((decision.movements ?? []).filter(({ type }) => type !== "produce"));
+			beeped.push({
+				key,
+				kind,
+				label,
+				userId: session.user.id,
+				movedQty,
+				undoes: definition.undoes?.(action) ?? [],
+			});
+			note(kind);
 		} catch (error) {
 			if (!(error instanceof Refusal)) throw error;
 		}
+		if (isCounting) await clock.step();
 	}
 
-	/** The network mends, and the supervisor clears what is left on the handheld. */
-	async function wrapUp(handheld) {
+	/** The network mends, and the supervisor sends what is left on the handheld. */
+	async function sendAll(handheld) {
 		await handheld.settle();
 		await changeUser(handheld, plant);
 		while (handheld.departed.size > 0) await sleep(50);
 		await changeUser(handheld, plant);
-		do {
-			for (const action of stuckOn(handheld)) {
-				if (action.status === "failed") await discard(handheld, action);
-				else await handheld.sync.retry(action.key);
-			}
-			await handheld.settle();
-		} while (stuckOn(handheld).length > 0);
-		assert.deepEqual(
-			handheld.unsynced.filter(({ skipped }) => !skipped),
-			[],
+		await handheld.sync.retry(
+			handheld.unsynced.filter(({ status }) => status === "aside").map(({ key }) => key),
 		);
+		await handheld.settle();
 	}
 
-	const handhelds = Array.from({ length: devices }, (_, index) => {
-		const [handheld, radio] = [new Handheld(server, plant), seeded(seed * 100 + index)];
-		handheld.fateOf = () => {
-			const fate = handheld.isOffline
-				? "lost"
-				: radio.chance(FAULT_SHARE)
-					? radio.pick(FAULTS)
-					: "delivered";
-			note(fate);
-			return fate;
-		};
-		return handheld;
-	});
+	/** The cards of what the supervisor settled have cleared by themselves. */
+	async function checkDevice(handheld) {
+		await handheld.settle();
+		assert.deepEqual(
+			stuckOn(handheld).filter(({ refusedId }) => refusedId),
+			[],
+		);
+		await checkShowsServerState(handheld);
+	}
+
 	try {
 		for (const handheld of handhelds) await changeUser(handheld);
 		for (let tries = 0; beeped.length < actions; tries++) {
 			assert.ok(tries < 50 * actions, "The handhelds accept no more work");
-			if (tries % TRIES_A_ROUND === 0) await supervise();
+			if (tries % TRIES_A_ROUND === 0) await supervisor.round();
 			const handheld = random.pick(handhelds);
 			await act(handheld);
 			await nextTurn();
 			await live(handheld);
 		}
-		await Promise.all(handhelds.map(wrapUp));
-		for (const handheld of handhelds)
-			await handheld.settle().then(() => checkShowsServerState(handheld));
-		await checkEachActionOnce(server.db, beeped, discarded);
-		await checkOrders(server, plant);
+		await Promise.all(handhelds.map(sendAll));
+		await supervisor.closeTheBooks();
+		await checkEachActionOnce(server, plant, beeped);
+		await checkBooksEqualShelves(server, plant, { shelves, world });
+		for (const handheld of handhelds) await checkDevice(handheld);
 	} finally {
 		for (const { sync, departed } of handhelds) {
 			for (const cancel of departed.values()) cancel();
 			await sync?.stop();
 		}
+		clock.stop();
 	}
-	for (const { key, kind } of beeped) if (!discarded.has(key)) note(kind);
-	return { ...tally, discarded: discarded.size };
+	return tally;
 }

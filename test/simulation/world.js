@@ -1,10 +1,12 @@
 // The simulated plant, and the work that its supervisor releases.
+import { placeOf } from "../../rules/stock/lines.js";
 import { inDays } from "../support/warehouse.js";
 
 export async function buildWorld(plant, random) {
 	const shelves = [plant.shelf, await plant.location(), await plant.location()];
 	await plant.patch(`/work-centers/${plant.workCenter.id}`, { outputLocationId: plant.shelf.id });
 	for (const { id } of shelves) await plant.container({ locationId: id });
+	const pallet = await plant.container();
 	const made = await plant.product({ baseUnit: "kg", tracking: "batch", shelfLifeDays: 90 });
 	const flour = await plant.product({ baseUnit: "kg", tracking: "batch" });
 	const bolt = await plant.product({ unitWeightKg: 1 });
@@ -14,12 +16,11 @@ export async function buildWorld(plant, random) {
 		...["L1", "L2"].map((lot) => ({ productId: flour.id, lot })),
 	];
 	let round = 0;
-	let count = null;
 
-	for (const item of goods) {
-		for (const { id } of shelves)
-			await plant.post("/stock-adjustments", { ...item, locationId: id, qtyBase: 30 });
-	}
+	const firstStock = goods.flatMap((item) =>
+		shelves.map(({ id }) => ({ ...placeOf({ ...item, locationId: id }), qtyBase: 30 })),
+	);
+	for (const line of firstStock) await plant.post("/stock-adjustments", line);
 
 	/** A lot arrives with differing expiries, of which the earliest holds. */
 	function receiptLine(item) {
@@ -40,13 +41,16 @@ export async function buildWorld(plant, random) {
 			qtyBase: 1,
 		}));
 		await plant.post("/receipts", { number, lines: [...items, ...motors].map(receiptLine) });
-		const isOpen = count && (await plant.list("/counts?status=open")).length > 0;
-		if (!isOpen)
-			count = await plant.post("/counts", {
-				code: number,
-				locationIds: shelves.map(({ id }) => id),
-			});
+		if ((await plant.list("/counts?status=open")).length > 0) return;
+		await plant.post("/counts", { code: number, locationIds: shelves.map(({ id }) => id) });
 	}
 
-	return { shelves, goods, made, releaseWork, openCount: () => count };
+	return {
+		firstStock,
+		releaseWork,
+		madeIds: [made.id],
+		palletIds: [pallet.id],
+		/** The SKU or code of each id. */
+		codes: new Map([flour, bolt, ...shelves].map(({ id, sku, code }) => [id, sku ?? code])),
+	};
 }

@@ -33,7 +33,11 @@ const FATES = {
 axios.defaults.proxy = false;
 axios.defaults.adapter = (request) => {
 	const handheld = byToken.get(request.headers.authorization);
-	return FATES[handheld?.fateOf(request) ?? "delivered"](request, handheld);
+	if (!handheld) return overHttp(request);
+	handheld.requestsOut++;
+	return FATES[handheld.fateOf(request) ?? "delivered"](request, handheld).finally(
+		() => handheld.requestsOut--,
+	);
 };
 
 /** AsyncStorage over a Map. An app that was killed writes no more. */
@@ -52,6 +56,7 @@ export function memoryStore(items, isAlive = () => true) {
 export class Handheld {
 	saved = new Map();
 	clockErrorMs = 0;
+	requestsOut = 0;
 	fateOf = () => "delivered";
 	session = null;
 	/** Signed-out sessions that are still sending, each with its way to cancel that. */

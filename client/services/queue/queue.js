@@ -11,7 +11,7 @@ import { ownerOf } from "../server/queryKeys.js";
 import { savedSnapshot } from "../workingSet/savedSnapshot.js";
 import { changesIn, firstSnapshot } from "../workingSet/snapshot.js";
 import { draftOf, meIn } from "../../../rules/facts/view.js";
-import { isOpen, isSettledIn, takesEffect, timeOfAction } from "./decisions.js";
+import { isSettledIn, takesEffect, timeOfAction } from "./decisions.js";
 import { applyAction, overlay } from "./overlay.js";
 import { savedQueue } from "./savedQueue.js";
 
@@ -74,7 +74,11 @@ export async function openQueue(session, device, onChange) {
 			body,
 			label: describeAction(state.view, definition, { params, body }),
 			position: nextPosition(),
-			...timeOfAction(device.now(), state.snapshot, state.actions.findLast(isOpen)),
+			...timeOfAction(
+				device.now(),
+				state.snapshot,
+				state.actions.findLast(({ status }) => status === "pending"),
+			),
 			userName: session.user.name,
 			status: "pending",
 			attempts: 0,

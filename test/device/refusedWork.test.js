@@ -1,0 +1,208 @@
+// Every action that a device accepted ends up booked, or before a supervisor who can book it.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { deduct, undoDeduction } from "../../rules/actions/components.js";
+import { acceptOrder } from "../../rules/actions/orders.js";
+import { isoTime } from "../../rules/time.js";
+import { handheldOf } from "../support/handheld.js";
+import { createPlant } from "../support/plant.js";
+import { serverForSuite } from "../support/suite.js";
+
+const server = await serverForSuite();
+
+/** An operator's handheld that has gone offline, two running orders, and a bin of flour. */
+async function offlineAtWork(context, stock) {
+	const plant = await createPlant(server);
+	const member = await plant.operator();
+	const flour = await plant.product({ name: "Flour", baseUnit: "kg" });
+	const place = { productId: flour.id, containerId: (await plant.container()).id };
+	await plant.stock(flour, stock, place);
+	const order = await plant.runningOrder(member);
+	const other = await plant.runningOrder(member);
+	const released = await plant.order();
+	const handheld = await handheldOf(context, { server, plant, member });
+	handheld.fateOf = () => "lost";
+	const open = () => plant.list("/refused-actions?status=open");
+	return {
+		...{ plant, member, place, order, other, released, handheld, open },
+		use: (qty, { id } = order) =>
+			handheld.sync.perform(deduct, { id }, { ...place, qty, seenQty: stock }),
+		colleagueTakes: (qty) => plant.post(`${other.path}/component-uses`, { ...place, qty }),
+		balance: () => plant.balance(flour),
+		settle: async (decision, more) =>
+			plant.post("/refused-actions/settle", {
+				ids: (await open()).map(({ id }) => id),
+				decision,
+				...more,
+			}),
+	};
+}
+
+test("50 deductions for a cancelled order hold back none of 150 others, and can be booked", async (t) => {
+	const { plant, member, order, other, handheld, open, use, balance, settle } = await offlineAtWork(
+		t,
+		1000,
+	);
+	await plant.post(`${order.path}/cancel`, {
+		at: isoTime(handheld.queue.state().snapshot.serverNow),
+	});
+	for (let i = 0; i < 200; i++) await use(1, i < 50 ? order : other);
+	await handheld.settle();
+	assert.deepEqual(
+		[await balance(), (await open()).length, handheld.unsynced.length],
+		[850, 50, 50],
+	);
+
+	const { done, stock } = await settle("book", { dryRun: true });
+	assert.deepEqual(
+		[done.length, stock.map(({ beforeQty, afterQty }) => [beforeQty, afterQty])],
+		[50, [[850, 800]]],
+	);
+	assert.deepEqual([await balance(), (await open()).length], [850, 50]);
+
+	await settle("book");
+	await handheld.settle();
+	assert.deepEqual([await balance(), await open(), handheld.unsynced], [800, [], []]);
+	const movements = await plant.list(`/movements?orderId=${order.id}`);
+	assert.deepEqual(
+		new Set(movements.map(({ userId, sentBy }) => `${userId} ${sentBy}`)),
+		new Set([`${member.userId} ${plant.userId}`]),
+	);
+});
+
+test("a refused Accept holds back no other order", async (t) => {
+	const { plant, released, handheld, use, balance } = await offlineAtWork(t, 100);
+	await handheld.sync.perform(acceptOrder, { id: released.id });
+	await use(10);
+	const elsewhere = await plant.post("/work-centers", { code: "WC-B", name: "Line B" });
+	await plant.patch(released.path, { workCenterId: elsewhere.id });
+	await handheld.settle();
+	assert.deepEqual(
+		[await balance(), handheld.unsynced.map(({ lastError }) => lastError)],
+		[90, ["Order not at this work center"]],
+	);
+});
+
+test("a refused deduction and its undo cancel, and the one after them is booked", async (t) => {
+	const { plant, order, handheld, open, use, colleagueTakes, balance } = await offlineAtWork(t, 30);
+	const { key } = await use(25);
+	await handheld.sync.perform(undoDeduction, { id: order.id, useId: key });
+	await use(5);
+	await colleagueTakes(20);
+	await handheld.settle();
+	assert.deepEqual([await balance(), handheld.unsynced, await open()], [5, [], []]);
+	assert.deepEqual(
+		(await plant.get(order.path)).uses.map(({ qtyBase }) => qtyBase),
+		[5],
+	);
+});
+
+test("an action is booked once, whichever of Retry and Book comes first", async (t) => {
+	for (const first of ["book", "retry"]) {
+		const { plant, other, handheld, open, use, colleagueTakes, balance, settle } =
+			await offlineAtWork(t, 30);
+		const { key } = await use(20);
+		const { uses } = await colleagueTakes(20);
+		await handheld.settle();
+		await plant.post(`${other.path}/component-uses/${uses[0].id}/reverse`);
+		const ids = (await open()).map(({ id }) => id);
+		if (first === "book") await settle("book");
+		await handheld.sync.retry([key]);
+		await handheld.settle();
+		const { done, skipped } = await settle("book", { ids });
+		assert.deepEqual([done, skipped.map(({ code }) => code)], [[], ["already_settled"]]);
+		assert.deepEqual([await balance(), handheld.unsynced], [10, []]);
+		assert.deepEqual(
+			(await plant.list("/refused-actions")).map(({ status }) => status),
+			["booked"],
+		);
+	}
+});
+
+test("a Retry of a dismissed action changes nothing", async (t) => {
+	const { plant, place, handheld, open, use, colleagueTakes, balance, settle } =
+		await offlineAtWork(t, 30);
+	const { key } = await use(20);
+	await colleagueTakes(20);
+	await handheld.settle();
+	await settle("dismiss", { note: "Poured back" });
+	await plant.post("/stock-adjustments", { ...place, qtyBase: 50 });
+	await handheld.sync.retry([key]);
+	await handheld.settle();
+	assert.deepEqual([await balance(), await open(), handheld.unsynced], [50, [], []]);
+	assert.deepEqual(await plant.list("/movements?type=consume").then(({ length }) => length), 1);
+});
+
+test("Book finds just what the books lack, even when a later action brings some of it back", async (t) => {
+	const { plant, member, order, place, colleagueTakes, balance, settle } = await offlineAtWork(
+		t,
+		30,
+	);
+	await colleagueTakes(30);
+	await member.refusal(`${order.path}/component-uses`, { ...place, qty: 8 });
+	await plant.patch(`/memberships/${member.userId}`, { roles: ["picker"] });
+	await plant.stock({ id: place.productId }, 5);
+	await member.refusal(`/containers/${place.containerId}/add`, {
+		productId: place.productId,
+		qty: 5,
+	});
+	const { stock } = await settle("book");
+	assert.deepEqual(stock.map(({ foundQty, afterQty }) => [foundQty, afterQty]).sort(), [
+		[0, 0],
+		[3, 0],
+	]);
+	assert.equal(await balance(), 0);
+});
+
+test("a set-aside action that is discarded reaches the list, and books nothing", async (t) => {
+	const { handheld, open, use, balance } = await offlineAtWork(t, 30);
+	const { key } = await use(20);
+	await handheld.sync.setAside(key);
+	await handheld.sync.discard([key]);
+	assert.deepEqual(handheld.unsynced, []);
+	await handheld.settle();
+	const [item] = await open();
+	assert.deepEqual(
+		[await balance(), item.code, Boolean(item.discardedAt)],
+		[30, "discarded", true],
+	);
+});
+
+test("work for an order that a restore has lost is listed with what was entered, and stays open", async (t) => {
+	const { order, handheld, open, use, settle } = await offlineAtWork(t, 30);
+	await use(20);
+	await server.db.deleteFrom("orders").where("id", "=", order.id).execute();
+	await handheld.settle();
+	assert.match((await open())[0].action, /^Deduct 20 kg Flour from BIN-\d+ for an unknown record$/);
+	assert.deepEqual(
+		(await settle("book")).skipped.map(({ message }) => message),
+		["Production order not found"],
+	);
+	assert.equal((await open()).length, 1);
+});
+
+test("an unknown field is a 400 that names it, and the action is listed as it came", async (t) => {
+	const { member, order, place, open, balance, settle } = await offlineAtWork(t, 30);
+	const refusal = await member.refusal(`${order.path}/component-uses`, {
+		...place,
+		qty: 2,
+		unitcode: "box",
+	});
+	assert.deepEqual([refusal, await balance()], [[400, "unitcode is not a known field"], 30]);
+	assert.match((await open())[0].action, /"unitcode":"box"/);
+	assert.deepEqual(
+		(await settle("book")).skipped.map(({ message }) => message),
+		["unitcode is not a known field"],
+	);
+});
+
+test("a refusal is kept as its code and facts, with no sentence", async (t) => {
+	const { plant, member, order, place } = await offlineAtWork(t, 30);
+	await member.refusal(`${order.path}/component-uses`, { ...place, qty: 31 });
+	const rows = server.db
+		.selectFrom("refusedActions")
+		.select("refusal")
+		.where("companyId", "=", plant.company.id);
+	const { code, facts, ...rest } = JSON.parse((await rows.executeTakeFirstOrThrow()).refusal);
+	assert.deepEqual([code, facts.wanted, facts.line.qtyBase, rest], ["shortfall", 31, 30, {}]);
+});
