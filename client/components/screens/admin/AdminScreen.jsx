@@ -1,5 +1,6 @@
 // The supervisor's home: first steps, open work, the latest refusals, and on a phone the menu.
 import { SECTION_GROUPS } from "../../../constants/adminSections";
+import { useServerData } from "../../../hooks/admin/useServer";
 import { useIsTablet } from "../../../hooks/ui/useLook";
 import { useHasData, useLiveTopics, useView } from "../../../hooks/queue/useWork";
 import { openCount } from "../../../services/admin/kinds";
