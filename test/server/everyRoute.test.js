@@ -3,6 +3,7 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
+import { ACTIONS } from "../../rules/actions/index.js";
 import { ROLES } from "../../rules/roles.js";
 import { idAt, sendSample } from "../support/anyRoute.js";
 import { companyRows, putBack } from "../support/companyRows.js";
@@ -19,12 +20,16 @@ const OPEN_ROUTES = [
 	"POST /demo-requests",
 ];
 
-/** The first rule that matches names the role. They are stated here, apart from the routes' own. */
+/** An action's role is in its definition. For other routes, the first rule that matches names it. */
 const ROLE_RULES = [
+	...ACTIONS.map(({ path, role }) => [
+		new RegExp(`^POST ${path.replace(/:(\w+)/g, "{$1}")}$`),
+		role,
+	]),
 	[/^POST \/(auth\/sign-out|auth\/password|batch)$/, "any"],
 	[/^GET \/(products|locations|containers|work-centers|stock-lines|working-set)(\/{id})?$/, "any"],
-	[/^POST \/registrations$|^GET \/working-set\/orders$/, "operator"],
-	[/^(PATCH |POST \/[\w-]+$)|\/cancel$/, "supervisor"],
+	[/^GET \/working-set\/orders$/, "operator"],
+	[/^(PATCH |POST \/[\w-]+$)/, "supervisor"],
 	[/ \/(memberships|movements|lot-trace|refused-actions|imports|exports)\b/, "supervisor"],
 	[/ \/production-orders\b/, "operator"],
 	[/ \/pick-orders\b/, "picker"],
