@@ -7,6 +7,7 @@ export const LIMITS = {
 	lateDays: 7,
 	csvBytes: 20 * 1024 * 1024,
 	csvRows: 100_000,
+	workbookBytes: 64 * 1024 * 1024,
 	containerDepth: 8,
 	name: 200,
 	note: 2000,

@@ -26,3 +26,10 @@ const withLength = (_all, digits) => String(digits.length).padStart(3, "0") + di
 export const sortable = (text) => fold(text).replace(/0*(\d+)/g, withLength);
 
 export const ascending = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+/** Sorts by a text of each item, as people read codes and names. */
+export const sortedBy = (items, textOf = (text) => text) =>
+	items
+		.map((item) => [sortable(textOf(item)), item])
+		.sort(([a], [b]) => ascending(a, b))
+		.map(([, item]) => item);

@@ -2,13 +2,21 @@
 import { LOT_ORDERS } from "../stock/lotChoice.js";
 import { minus } from "../quantities.js";
 import { holderKey, isExpired } from "../stock/lines.js";
-import { sameText } from "../text.js";
+import { ascending, sameText, sortable } from "../text.js";
 import { isOpenLine, leftToPick } from "./order.js";
+
+const ranks = new WeakMap();
+
+/** Worked out once for each location, since a plant may give thousands the same sequence. */
+function rankOf(location) {
+	if (!ranks.has(location)) ranks.set(location, `${sortable(location.code)}\x01${location.code}`);
+	return ranks.get(location);
+}
 
 /** Compares locations as a picker walks them. No location comes last. */
 export function inWalkingOrder(a, b) {
 	if (!a || !b || a.id === b.id) return Number(!a) - Number(!b);
-	return a.sequence - b.sequence || (a.code < b.code ? -1 : 1);
+	return a.sequence - b.sequence || ascending(rankOf(a), rankOf(b));
 }
 
 /** A product's stock that may be suggested, best first, each with what is still `free` of it. */

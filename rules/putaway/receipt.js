@@ -13,7 +13,7 @@ export const isPending = ({ status }) => status === "pending";
 
 export const receiptStatus = (lines) => (lines.some(isPending) ? "pending" : "stored");
 
-function plannedLine(given, product) {
+export function plannedLine(given, product) {
 	const line = {
 		productId: product.id,
 		qtyBase: checkAboveZero(toBaseQty(product, given.qtyBase)),

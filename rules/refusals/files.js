@@ -3,8 +3,6 @@ import { LIMITS } from "../limits.js";
 import { catalogue } from "../refusal.js";
 import { plural } from "../text.js";
 
-export const WORKBOOK_BYTES = 64 * 1024 * 1024;
-
 const AS_TEXT = "Format the column as text, and enter the codes again";
 
 const quoted = (text) => `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
@@ -30,7 +28,7 @@ export const fileRefusals = catalogue({
 	workbookTooLarge: {
 		status: 413,
 		text:
-			`Too large: the limit is ${WORKBOOK_BYTES / 1024 / 1024} MB for a workbook's cells, ` +
+			`Too large: the limit is ${LIMITS.workbookBytes / 1024 / 1024} MB for a workbook's cells, ` +
 			"unpacked. Save the one sheet as CSV",
 	},
 	notUtf8: { text: 'The file is not UTF-8 text. Save it as "CSV UTF-8" or as .xlsx' },

@@ -47,6 +47,12 @@ export const generalRefusals = catalogue({
 			`Barcode ${barcode} already belongs to ${sku}${archived ? ", which is archived" : ""}`,
 	},
 	listedTwice: { text: (what) => `${what} is listed twice` },
+	feedPlaceUnknown: {
+		status: 409,
+		text:
+			"No movement has this id. If the server was restored from a backup, " +
+			"go on from the last movement that it still has",
+	},
 	setUpClosed: { status: 403, text: "This set-up link is not valid, or has been used" },
 	demoClosed: { status: 403, text: "This server does not offer a demo" },
 	demoFull: { status: 429, text: "All demo places are taken. Try again another day" },

@@ -4,7 +4,7 @@
 // record. `linesOf(record)` gives its lines, `toLine(given, product, before)` judges one, and
 // `toFields(values, lines, before)` puts them into the record.
 import { checkAboveZero, toBaseQty } from "../../rules/quantities.js";
-import { reviseReceiptLines } from "../../rules/putaway/receipt.js";
+import { plannedLine } from "../../rules/putaway/receipt.js";
 import { fileRefusals } from "../../rules/refusals/files.js";
 import { positive } from "../../rules/schemas/fields.js";
 import { groupBy } from "../db/batches.js";
@@ -53,12 +53,8 @@ export const receiptLayout = documentLayout({
 	kind: receipts,
 	named: { sku: ["productId", products], location: ["targetLocationId", locations] },
 	toLine(given, product) {
-		const [{ productId, qtyBase, lot, serial, expiry, targetLocationId }] = reviseReceiptLines(
-			[],
-			[given],
-			{ productOf: () => product, newId: () => null },
-		);
-		return { productId, qtyBase, lot, serial, expiry, targetLocationId };
+		const { id, ...line } = plannedLine(given, product);
+		return line;
 	},
 });
 

@@ -8,10 +8,9 @@ import { containers } from "../stock/containers.js";
 import { groupBy } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
-import { rowsOf } from "../records/store.js";
-import { bookObservations } from "../stock/ledger.js";
+import { bookMovements, bookObservations } from "../stock/ledger.js";
 import { serialKey, toLine } from "../stock/lines.js";
-import { openLines, storedLines } from "../stock/openLines.js";
+import { storedLines } from "../stock/openLines.js";
 import { changing, checkKeysOnce, columnAtFault, differences, loadNamed } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
 import {
@@ -77,8 +76,8 @@ async function compareWithBooks({ db }, entries) {
 	return entries;
 }
 
-/** What is archived can be emptied, and takes nothing in. */
-function checkArchivedGainNothing(entries, faults) {
+/** Finds the rows for which the ledger would refuse the whole file. */
+function checkArchived(entries, faults) {
 	for (const { row, archivedName, observation, current } of entries) {
 		if (!archivedName || observation.qtyBase <= (current?.qty ?? 0)) continue;
 		faults.add(row, archivedName.column, generalRefusals.archived(archivedName.value));
@@ -91,15 +90,17 @@ function archivedNameIn({ values, named }) {
 }
 
 /** A row that only gives a lot its expiry says nothing new about the quantity. */
-async function saveExpiries(write, observations) {
-	const places = observations.map(({ place }) => place);
-	const lines = await openLines(write, places);
-	for (const { place, expiry } of observations) lines.setExpiry(lines.at(place), expiry);
-	await lines.save();
-}
+const toRedating = ({ product, place, expiry }) => ({
+	type: "adjust",
+	product,
+	to: place,
+	qtyBase: 0,
+	expiry,
+	setsExpiry: true,
+});
 
 export const stockImport = {
-	dependsOn: [products, locations],
+	dependsOn: [products],
 
 	async judge(scope, rows, faults) {
 		const recordsOf = await loadNamed(scope, NAMED, rows, faults);
@@ -129,27 +130,20 @@ export const stockImport = {
 	async judgeTogether(scope, entries, faults) {
 		const byKey = checkKeysOnce(entries, "sku", titleOf, faults);
 		checkExpiries(entries, faults);
+		checkArchived(entries, faults);
 		await checkSerials(scope, byKey, faults);
 		await checkZerosKept(scope, byKey, faults);
 	},
 
-	judgeUses: (_scope, entries, faults) => checkArchivedGainNothing(entries, faults),
-
 	describe: (_scope, entries) =>
 		entries.map((entry) => ({ title: titleOf(entry), cells: cellsOf(entry) })),
-
-	async touchedSince(write, rev) {
-		const changed = await rowsOf(write, containers).where("rev", ">", rev).execute();
-		const ids = new Set(changed.filter(({ archived }) => archived).map(({ id }) => id));
-		return ({ observation }) => ids.has(observation.place.containerId);
-	},
 
 	/** A row that agrees with the books is no observation: work that has yet to sync must count. */
 	async save(write, entries) {
 		const keepsQty = ({ observation, current }) => observation.qtyBase === current?.qty;
 		const observationsOf = (some) => some.map(({ observation }) => observation);
-		const redated = observationsOf(changing(entries).filter(keepsQty));
-		for await (const part of inParts(redated, SAVED_ROWS)) await saveExpiries(write, part);
+		const redated = observationsOf(changing(entries).filter(keepsQty)).map(toRedating);
+		for await (const part of inParts(redated, SAVED_ROWS)) await bookMovements(write, part);
 		const observations = observationsOf(changing(entries).filter((entry) => !keepsQty(entry)));
 		// Emptied lines go first, so that a serial can leave one place and turn up in another.
 		observations.sort((a, b) => Math.sign(a.qtyBase) - Math.sign(b.qtyBase));

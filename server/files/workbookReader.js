@@ -2,8 +2,9 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import readExcelFile from "read-excel-file/node";
 import { bestHeader, likeliestHeader } from "../../rules/files/header.js";
+import { LIMITS } from "../../rules/limits.js";
 import { Refusal } from "../../rules/refusal.js";
-import { fileRefusals, WORKBOOK_BYTES } from "../../rules/refusals/files.js";
+import { fileRefusals } from "../../rules/refusals/files.js";
 
 const ERROR_CELL = /(<(?:\w+:)?c\s[^<>]*\bt=)"e"/g;
 
@@ -13,7 +14,7 @@ function unpack(bytes) {
 	function filter({ name, size, originalSize }) {
 		if (!/\.(xml|rels)$/.test(name)) return false;
 		total += Math.max(size, originalSize);
-		if (total > WORKBOOK_BYTES) throw fileRefusals.workbookTooLarge();
+		if (total > LIMITS.workbookBytes) throw fileRefusals.workbookTooLarge();
 		return true;
 	}
 	return unzipSync(bytes, { filter });

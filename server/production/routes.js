@@ -8,6 +8,7 @@ import { recordRoutes } from "../records/recordRoutes.js";
 
 import { lotTraceRoutes } from "./lotTrace.js";
 import { orders } from "./orders.js";
+import { ORDER_SORTS } from "./orderSorts.js";
 
 const byStatus = statusFilter(ORDER_STATUSES, "completed");
 
@@ -18,6 +19,7 @@ export function productionRoutes(app) {
 		readRole: "operator",
 		filters: { workCenterId: field.id.optional(), ...byStatus.filters },
 		source: byStatus.source,
+		sorts: ORDER_SORTS,
 		filter: (query, { workCenterId }) => whereEqual(query, { workCenterId }),
 	});
 

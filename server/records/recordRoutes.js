@@ -4,6 +4,7 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import * as field from "../../rules/schemas/fields.js";
 import { flag, pageQuery, readPage, whereWords } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
+import { readSortedPage } from "./sortedPage.js";
 import { readRecord, requireRecord, rowsOf, saveRecord, toRecord } from "./store.js";
 import { checkUses } from "./uses.js";
 
@@ -16,12 +17,17 @@ const seenVersion = field.whole
 /**
  * `schema` is the record's zod object, and `readRole` who may read (every member by default).
  * `filters` are the list's extra query fields, which `filter(query, values)` applies.
+ * `sorts` is `{name: (scope) => sort}` for the orders that the list offers (see sortedPage.js).
  * `source(scope, kind, values)` gives the rows that the list starts from.
  * `detailQuery` are those of GET by id. `prepare(request)` gives fields that are slow to work out.
  */
 export function recordRoutes(app, kind, options) {
 	const { path, schema, readRole, filters, filter = (query) => query, detailQuery } = options;
-	const { source = rowsOf } = options;
+	const { source = rowsOf, sorts = {} } = options;
+	const sorting = {
+		sort: z.enum([kind.keyField, ...Object.keys(sorts)]).optional(),
+		descending: flag.optional(),
+	};
 	const fieldsOf = ({ body: { clientOpId, at, originalUserId, ...fields }, prepared }) => ({
 		...fields,
 		...prepared,
@@ -36,7 +42,7 @@ export function recordRoutes(app, kind, options) {
 		path,
 		role: readRole,
 		summary: `List each ${kind.noun}, by ${kind.keyField}`,
-		query: pageQuery({ archived: flag.default(false), ...filters }),
+		query: pageQuery({ archived: flag.default(false), ...sorting, ...filters }),
 		run(scope, { query }) {
 			const rows = source(scope, kind, query).where("archived", "=", query.archived ? 1 : 0);
 			const matching = filter(whereWords(rows, "search", query.q), query);
@@ -44,10 +50,10 @@ export function recordRoutes(app, kind, options) {
 			const read = listed
 				? matching.clearSelect().select([...ALWAYS_LISTED, ...listed.columns])
 				: matching;
-			return readPage(read, query, {
-				by: "sortKey",
-				toItem: (row) => toRecord(listed ?? kind, row),
-			});
+			const toItem = (row) => toRecord(listed ?? kind, row);
+			const sort = sorts[query.sort]?.(scope);
+			if (sort) return readSortedPage(read, query, sort, toItem);
+			return readPage(read, query, { by: "sortKey", descending: query.descending, toItem });
 		},
 	});
 

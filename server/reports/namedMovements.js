@@ -7,8 +7,9 @@ export const movementsWithNames = ({ db, companyId }) =>
 		.selectFrom("movements")
 		.leftJoin("products", "products.id", "movements.productId")
 		.leftJoin("members as worker", "worker.id", "movements.userId")
+		.leftJoin("members as sender", "sender.id", "movements.sentBy")
 		.selectAll("movements")
-		.select(["sku", "baseUnit", "worker.email as userEmail"])
+		.select(["sku", "baseUnit", "worker.email as userEmail", "sender.email as sentByEmail"])
 		.where("movements.companyId", "=", companyId);
 
 /** `rows` come from `movementsWithNames`. */

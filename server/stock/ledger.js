@@ -6,6 +6,7 @@ import { isAfter, isOrderUnknown, oldestFirst } from "../../rules/stock/moments.
 import { applyMovements, sidesOf } from "../../rules/stock/movements.js";
 import { insertAll, updateRows } from "../db/batches.js";
 import { newId } from "../db/ids.js";
+import { checkArchivedGainNothing } from "./archived.js";
 import { earliestFor, loadHistory, MOMENT_COLUMNS, momentColumns } from "./history.js";
 import { toLine } from "./lines.js";
 import { openLines } from "./openLines.js";
@@ -47,6 +48,7 @@ function movementRow(write, lines, movement) {
 async function book(write, lines, movements, offsets = []) {
 	const dated = movements.map((movement) => ({ ...movement, at: movement.moment.at }));
 	const applied = applyMovements(lines.books, dated, { findsMissing: write.approved });
+	await checkArchivedGainNothing(write, applied.movements);
 	await lines.save(applied);
 	const rows = [...applied.movements, ...offsets]
 		.filter(({ type, qtyBase }) => type !== "adjust" || qtyBase !== 0)

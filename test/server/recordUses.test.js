@@ -193,6 +193,7 @@ test("stock that an earlier release left in an archived place can be emptied, an
 	const plant = await createPlant(server);
 	const csv = csvApi(server, plant);
 	const bolt = await plant.product({ sku: "BOLT" });
+	const bin = await plant.container();
 	await plant.stock(bolt, 10);
 	await server.db
 		.updateTable("locations")
@@ -203,8 +204,31 @@ test("stock that an earlier release left in an archived place can be emptied, an
 	assert.deepEqual(await csv.errors("stock", file(11)), [[2, "location", "A-01 is archived"]]);
 	await csv.imports("stock", file(10));
 	await csv.imports("stock", file(4));
+	await assert.rejects(plant.stock(bolt, 5), /422 A-01 is archived/);
+	await assert.rejects(plant.stock(bolt, 1, { containerId: bin.id }), /422 A-01 is archived/);
+	await plant.post(`/containers/${bin.id}/add`, { productId: bolt.id, qty: 4 });
+	await plant.post(`/containers/${bin.id}/remove`, { productId: bolt.id, qty: 4 });
 	assert.equal(await plant.balance(bolt), 4);
 	await plant.stock(bolt, 0);
+	assert.equal(await plant.balance(bolt), 0);
+});
+
+test("no count, adjustment or undo books into what was archived while it was empty", async () => {
+	const plant = await createPlant(server);
+	const bolt = await plant.product({ sku: "BOLT" });
+	const bin = await plant.container({ code: "BIN" });
+	const inBin = { productId: bolt.id, containerId: bin.id, locationId: null };
+	await plant.stock(bolt, 3, inBin);
+	const order = await plant.runningOrder(await plant.operator());
+	await plant.post(`${order.path}/component-uses`, { ...inBin, qty: 3, id: "last-three" });
+	await plant.patch(`/containers/${bin.id}`, { archived: true });
+	const undo = await plant.refusal(`${order.path}/component-uses/last-three/reverse`);
+	assert.deepEqual(undo, [422, "BIN is archived"]);
+
+	await plant.patch(`/products/${bolt.id}`, { archived: true });
+	await assert.rejects(plant.stock(bolt, 1), /422 BOLT is archived/);
+	const count = await openCount(plant);
+	await assert.rejects(count.enter(bolt, 2).then(count.post), /BOLT is archived/);
 	assert.equal(await plant.balance(bolt), 0);
 });
 

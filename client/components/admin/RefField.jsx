@@ -1,6 +1,7 @@
 // A formik field that refers to other records, which are searched for or scanned.
 import { getIn } from "formik";
 import { useMemo, useState } from "react";
+import { sortedBy } from "../../../rules/text";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { useView } from "../../hooks/queue/useWork";
@@ -16,7 +17,7 @@ function CodeChooser({ table, ...chooser }) {
 	const rows = useView((view) => view[table]);
 	const items = useMemo(() => {
 		const inUse = rows.all().filter(({ archived }) => !archived);
-		return inUse.sort((a, b) => (a.code < b.code ? -1 : 1));
+		return sortedBy(inUse, ({ code }) => code);
 	}, [rows]);
 	return <Chooser items={items} describe={describe} {...chooser} />;
 }

@@ -1,10 +1,10 @@
 // Scans a container, or finds it by its code or its location.
 import { useMemo, useState } from "react";
-import { searchable, searchWords } from "../../../rules/text";
+import { searchable, searchWords, sortedBy } from "../../../rules/text";
 import { SPACE } from "../../constants/theme";
 import { Screen } from "../layout";
 import { Empty, List, Row, SearchBox } from "../ui";
-import { containerRow, sortedBy } from "./contentRows";
+import { containerRow } from "./contentRows";
 
 const SEARCH_MARGIN = { padding: SPACE.md };
 const NO_MATCH = { icon: "search-outline", title: "No match", hint: "Try a code or a location." };

@@ -2,11 +2,12 @@
 import { useCallback, useMemo } from "react";
 import { familyOf } from "../../../rules/stock/containers";
 import { inWalkingOrder } from "../../../rules/picking/route";
+import { sortedBy } from "../../../rules/text";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { childrenIn } from "../../../rules/facts/stock";
 import { attempt } from "../../hooks/queue/attempt";
 import { Chooser } from "../layout";
-import { containerRow, productEntries, sortedBy } from "./contentRows";
+import { containerRow, productEntries } from "./contentRows";
 import TransferDialog from "./TransferDialog";
 
 const rowOf = ({ row }) => row;

@@ -2,7 +2,7 @@
 import { LOT_ORDERS } from "../../../rules/stock/lotChoice";
 import { total } from "../../../rules/quantities";
 import { holderKey, placeKey } from "../../../rules/stock/lines";
-import { ascending, plural, sortable } from "../../../rules/text";
+import { plural, sortedBy } from "../../../rules/text";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { childrenIn, placeText } from "../../../rules/facts/stock";
 import { aboveExpiry, insideText } from "../warehouse";
@@ -11,13 +11,6 @@ const KINDS = {
 	container: { icon: "cube-outline", noun: "Container" },
 	package: { icon: "archive-outline", noun: "Package" },
 };
-
-/** Sorts by a text of each item, as people read codes and names. */
-export const sortedBy = (items, textOf) =>
-	items
-		.map((item) => [sortable(textOf(item)), item])
-		.sort(([a], [b]) => ascending(a, b))
-		.map(([, item]) => item);
 
 /** "Container at A-01", or "Package in PAL-1 at A-01". */
 export function whereabouts(view, { kind, parentId, locationId }) {

@@ -1,5 +1,6 @@
 // The picker's route settings in brief, and the dialog that changes them.
 import { useState } from "react";
+import { sortedBy } from "../../../rules/text";
 import { dotted } from "../../../rules/wording";
 import { useRouteSettings } from "../../hooks/picking/usePickRoute";
 import { useView } from "../../hooks/queue/useWork";
@@ -17,9 +18,10 @@ const RULES = [
 
 function zoneOptions(locations, chosen) {
 	const zones = locations.filter(({ archived }) => !archived).map(({ zone }) => zone);
-	return [...new Set(["", chosen, ...zones])]
-		.sort()
-		.map((zone) => ({ value: zone, label: zone || "All zones" }));
+	return sortedBy([...new Set(["", chosen, ...zones])]).map((zone) => ({
+		value: zone,
+		label: zone || "All zones",
+	}));
 }
 
 export default function RouteSettings() {

@@ -1,6 +1,6 @@
 // Stock by product, location or container, from the working set.
 import { total } from "../../../rules/quantities.js";
-import { fold, plural, searchable, searchWords } from "../../../rules/text.js";
+import { fold, plural, searchable, searchWords, sortedBy } from "../../../rules/text.js";
 import { isExpired, placeKey } from "../../../rules/stock/lines.js";
 import { amountText, dotted } from "../../../rules/wording.js";
 import { linesAt, linesAtLocation, locationIdOf, placeText } from "../../../rules/facts/stock.js";
@@ -42,7 +42,7 @@ const OWNERS = {
 	containerId: containersAround,
 };
 
-const inOrder = (entries) => entries.sort((a, b) => (a.text < b.text ? -1 : 1));
+const inOrder = (entries) => sortedBy(entries, ({ text }) => text);
 
 /** Each product, location or container that has stock, as `{key, text, record, lines}`. */
 export function stockGroups(view, by) {
