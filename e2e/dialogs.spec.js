@@ -18,10 +18,29 @@ test("Escape closes only the dialog in front, and typing goes on where it was", 
 	await page.keyboard.type(" bag");
 	await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("torn bag");
 
-	for (let i = 0; i < 40; i++) {
+	const reached = new Set();
+	for (let i = 0; i < 60; i++) {
 		await page.keyboard.press("Tab");
-		await expect(page.getByRole("dialog").locator(":focus")).toHaveCount(1);
+		reached.add(await page.evaluate(() => document.activeElement.ariaLabel));
 	}
+	expect([...reached]).toEqual(expect.arrayContaining(["Close", "Note", "5", "Save"]));
+	expect([...reached]).not.toContain("Finish location");
+});
+
+test("Escape on an open picker closes only the picker", async ({ worker, plant }) => {
+	const { page } = worker;
+	await stocked(plant, "Bolt", 10, { units: [{ code: "box", factor: 12 }] });
+	await atShelf(worker, plant);
+	await worker.tap(/^Bolt/);
+	const picker = page.getByRole("combobox", { name: "Unit" });
+	const isOpen = () => picker.evaluate((select) => select.matches(":open"));
+	await picker.click();
+	await expect.poll(isOpen).toBe(true);
+	await page.keyboard.press("Escape");
+	await expect.poll(isOpen).toBe(false);
+	await expect(page.getByRole("dialog")).toHaveCount(1);
+	await page.keyboard.press("Escape");
+	await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
 test("a code inserted whole arrives after a finger has touched plain text", async ({

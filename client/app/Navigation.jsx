@@ -1,7 +1,7 @@
 // The navigator: entry screens without a session, and with one the screens of the user's roles.
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { Platform } from "react-native";
+
 import { hasRole } from "../../rules/roles";
 import { DialogHost } from "../components/layout";
 import { useLook } from "../hooks/ui/useLook";
@@ -9,18 +9,10 @@ import { meIn } from "../../rules/facts/view";
 import { useAccountStore } from "../src/stores/accountStore";
 import { clearError } from "../src/stores/noticeStore";
 import { useWorkStore } from "../src/stores/workStore";
+import { LINKING } from "./linking";
 import { ENTRY_ROUTES, SET_UP_ROUTE, WORK_ROUTES } from "./routes";
 
 const Stack = createNativeStackNavigator();
-const PATHS = [SET_UP_ROUTE, ...ENTRY_ROUTES, ...WORK_ROUTES].map(({ name, path }) => [
-	name,
-	`app/${path}`,
-]);
-const LINKING = {
-	enabled: Platform.OS === "web",
-	prefixes: [],
-	config: { screens: Object.fromEntries(PATHS) },
-};
 const RESTARTED = { routes: [{ name: "Hub" }] };
 const TITLE = { formatter: () => "Warehouse Scanning" };
 

@@ -13,14 +13,32 @@ import FilesScreen from "../../components/screens/admin/FilesScreen";
 const role = "supervisor";
 
 export const ADMIN_ROUTES = [
-	{ name: "Admin", path: "admin", component: AdminScreen, role },
-	{ name: "Records", path: "admin/records/:kind", component: RecordsScreen, role },
-	{ name: "Record", path: "admin/records/:kind/:id", component: RecordScreen, role },
-	{ name: "Balances", path: "admin/stock", component: BalancesScreen, role },
-	{ name: "SetStock", path: "admin/stock/set", component: SetStockScreen, role },
-	{ name: "Correction", path: "admin/stock/correct", component: CorrectionScreen, role },
-	{ name: "Movements", path: "admin/movements", component: MovementsScreen, role },
-	{ name: "Refused", path: "admin/refused", component: RefusedScreen, role },
-	{ name: "Files", path: "admin/files", component: FilesScreen, role },
-	{ name: "Password", path: "password", component: PasswordScreen },
+	{ name: "Admin", path: "admin", parent: "Hub", component: AdminScreen, role },
+	{ name: "Records", path: "admin/records/:kind", parent: "Admin", component: RecordsScreen, role },
+	{
+		name: "Record",
+		path: "admin/records/:kind/:id",
+		parent: "Records",
+		component: RecordScreen,
+		role,
+	},
+	{ name: "Balances", path: "admin/stock", parent: "Admin", component: BalancesScreen, role },
+	{
+		name: "SetStock",
+		path: "admin/stock/set",
+		parent: "Balances",
+		component: SetStockScreen,
+		role,
+	},
+	{
+		name: "Correction",
+		path: "admin/stock/correct",
+		parent: "Balances",
+		component: CorrectionScreen,
+		role,
+	},
+	{ name: "Movements", path: "admin/movements", parent: "Admin", component: MovementsScreen, role },
+	{ name: "Refused", path: "admin/refused", parent: "Admin", component: RefusedScreen, role },
+	{ name: "Files", path: "admin/files", parent: "Admin", component: FilesScreen, role },
+	{ name: "Password", path: "password", parent: "Settings", component: PasswordScreen },
 ];

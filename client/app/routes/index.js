@@ -1,4 +1,5 @@
-// Every screen as `{name, path, component, role?}`. Paths are those of the web client, under /app.
+// Every screen as `{name, path, component, role?, parent?}`. Paths are those of the web client,
+// under /app. A screen that is opened by its address goes back to its `parent`.
 import HubScreen from "../../components/screens/HubScreen";
 import ServerEntryScreen from "../../components/screens/ServerEntryScreen";
 import SettingsScreen from "../../components/screens/SettingsScreen";

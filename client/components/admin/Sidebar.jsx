@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, useRef } from "react";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { OVERVIEW, SECTION_GROUPS } from "../../constants/adminSections";
+import { OVERVIEW, SECTION_GROUPS, sectionOf } from "../../constants/adminSections";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { Icon, Scroll, Stack, Touchable, Txt } from "../ui";
@@ -13,13 +13,15 @@ const EDGES = ["top", "left", "bottom"];
 let scrolledTo = 0;
 const noteScroll = ({ nativeEvent }) => (scrolledTo = nativeEvent.contentOffset.y);
 
-/** Sections replace each other, so the way back is always the overview and then the hub. */
-function openSection(navigation, { name, params }) {
-	const { routes: stack } = navigation.getState();
-	const below = ["Hub", OVERVIEW.name].map(
-		(kept) => stack.find((route) => route.name === kept) ?? { name: kept },
-	);
-	navigation.reset({ routes: name === OVERVIEW.name ? below : [...below, { name, params }] });
+const MOST_SCREENS = 20;
+
+const isSection = ({ name, params }) => Boolean(sectionOf(name === "Records" ? params.kind : name));
+
+/** Back leads to the section before, as it was left. An open form is closed, after its question. */
+function openSection(navigation, { name, params }, isOpen) {
+	const [first, ...others] = navigation.getState().routes;
+	const sections = others.filter(isSection).slice(-MOST_SCREENS, isOpen ? -1 : undefined);
+	navigation.reset({ routes: [first, ...sections, { name, params }] });
 }
 
 function SectionLink({ section, active }) {
@@ -29,7 +31,7 @@ function SectionLink({ section, active }) {
 		<Touchable
 			label={section.title}
 			aria-current={active ? "page" : undefined}
-			onPress={() => openSection(navigation, section)}
+			onPress={() => openSection(navigation, section, active)}
 			style={[styles.link, active && styles.active]}
 		>
 			<Icon name={section.icon} size={20} tone={active ? "accent" : "soft"} />

@@ -42,7 +42,11 @@ export default function AdminScreen({ navigation }) {
 	const groups = SECTION_GROUPS.filter(({ title }) => !hasSidebar || repeated.includes(title));
 	const connect = session && <ConnectCard session={session} />;
 	return (
-		<AdminFrame title="Admin" subtitle={session?.company.name}>
+		<AdminFrame
+			title="Admin"
+			subtitle={session?.company.name}
+			onBack={() => navigation.popTo("Hub")}
+		>
 			{!online && (
 				<Banner tone="warn" text="Offline" detail="Changes in Admin need a connection." />
 			)}

@@ -4,6 +4,7 @@ import { useMemo, useState } from "react";
 import { total } from "../../../../rules/quantities";
 import { placeOf } from "../../../../rules/stock/lines";
 import { amountText } from "../../../../rules/wording";
+import { useAddressState } from "../../../hooks/admin/useAddressState";
 import { useLiveTopics, useView } from "../../../hooks/queue/useWork";
 import {
 	describeGroup,
@@ -31,11 +32,13 @@ const NO_FILTER = {};
 
 const withoutBlanks = (place) => Object.fromEntries(Object.entries(place).filter(([, set]) => set));
 
-export default function BalancesScreen({ navigation, route: { params: filter = NO_FILTER } }) {
+export default function BalancesScreen({ navigation, route: { params = NO_FILTER } }) {
+	const { group: _group, q: _q, ...filter } = params;
 	const view = useView();
 	const inFront = useIsFocused();
-	const [by, setBy] = useState("productId");
-	const [query, setQuery] = useState("");
+	const [group, setGroup] = useAddressState("group", "productId");
+	const [query, setQuery] = useAddressState("q", "");
+	const by = group in STOCK_FILTERS ? group : "productId";
 	// Sorting all stock is not worth doing behind another screen.
 	const [shown, setShown] = useState(view);
 	if (inFront && shown !== view) setShown(view);
@@ -50,9 +53,7 @@ export default function BalancesScreen({ navigation, route: { params: filter = N
 	const narrow = (name, { id }) =>
 		navigation[only ? "replace" : "push"]("Balances", { [name]: id });
 
-	const groupRow = (group) => (
-		<Row {...describeGroup(group)} onPress={() => narrow(by, group.record)} />
-	);
+	const groupRow = (sum) => <Row {...describeGroup(sum)} onPress={() => narrow(by, sum.record)} />;
 	const lineRow = ({ line, words }) => (
 		<Row {...words} onPress={() => navigation.push("Correction", withoutBlanks(placeOf(line)))} />
 	);
@@ -80,7 +81,7 @@ export default function BalancesScreen({ navigation, route: { params: filter = N
 		<ListFrame
 			pages={{ items }}
 			row={groupRow}
-			tabs={{ label: "Group", options: GROUPINGS, value: by, onChange: setBy }}
+			tabs={{ label: "Group", options: GROUPINGS, value: by, onChange: setGroup }}
 			search={{ value: query, onChange: setQuery }}
 			empty={NO_STOCK}
 			scan={{

@@ -1,8 +1,8 @@
 // The history of stock, newest first. Its route may narrow it to a product, lot, place or order.
-import { useState } from "react";
 import { MOVEMENT_TYPES } from "../../../../rules/actions";
 import { MOVEMENT_REASONS } from "../../../../rules/stock/movements";
 import { amountText, authorText, dotted, itemText } from "../../../../rules/wording";
+import { useAddressState } from "../../../hooks/admin/useAddressState";
 import { useServerPages } from "../../../hooks/admin/useServer";
 import { useDebounced } from "../../../hooks/ui/useDebounced";
 import { useView } from "../../../hooks/queue/useWork";
@@ -49,8 +49,8 @@ function MovementRow({ movement }) {
 
 export default function MovementsScreen({ navigation, route: { params: filter = {} } }) {
 	const view = useView();
-	const [type, setType] = useState();
-	const [query, setQuery] = useState("");
+	const [type, setType] = useAddressState("type");
+	const [query, setQuery] = useAddressState("q", "");
 	const q = useDebounced(query.trim()) || undefined;
 	const params = { ...filter, type, q, newestFirst: true, named: true };
 	const narrowedTo = Object.entries(STOCK_FILTERS).map(([name, table]) =>

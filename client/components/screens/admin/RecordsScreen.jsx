@@ -3,6 +3,7 @@ import { useState } from "react";
 import { generalRefusals } from "../../../../rules/refusals/general";
 import { plural } from "../../../../rules/text";
 import { sectionOf } from "../../../constants/adminSections";
+import { useAddressState } from "../../../hooks/admin/useAddressState";
 import { useLabelSelection } from "../../../hooks/admin/useLabelSelection";
 import { useServerPages } from "../../../hooks/admin/useServer";
 import { useDebounced } from "../../../hooks/ui/useDebounced";
@@ -13,10 +14,11 @@ import { Button, IconButton, Pill, Row, Stack } from "../../ui";
 
 function RecordsScreen({ kind, session, navigation }) {
 	const view = useView();
-	const [tab, setTab] = useState(0);
-	const [query, setQuery] = useState("");
+	const [tabLabel, setTabLabel] = useAddressState("show", kind.tabs[0].label);
+	const [query, setQuery] = useAddressState("q", "");
+	const tab = kind.tabs.find(({ label }) => label === tabLabel) ?? kind.tabs[0];
 	const [labels, setLabels] = useState(null);
-	const params = { ...kind.tabs[tab].params, q: useDebounced(query.trim()) || undefined };
+	const params = { ...tab.params, q: useDebounced(query.trim()) || undefined };
 	useLiveTopics(kind.table);
 	const pages = useServerPages(kind.path, params, view[kind.table]);
 	const { chosen, ...selection } = useLabelSelection(kind.path, params);
@@ -74,15 +76,15 @@ function RecordsScreen({ kind, session, navigation }) {
 			tabs={
 				kind.tabs.length > 1 && {
 					label: "Show",
-					options: kind.tabs.map(({ label }, value) => ({ value, label })),
-					value: tab,
-					onChange: setTab,
+					options: kind.tabs.map(({ label }) => ({ value: label, label })),
+					value: tab.label,
+					onChange: setTabLabel,
 				}
 			}
 			empty={{
 				icon: section.icon,
 				title: `No ${kind.noun}s here`,
-				hint: tab === 0 ? kind.purpose : `Look under ${kind.tabs[0].label}.`,
+				hint: tab === kind.tabs[0] ? kind.purpose : `Look under ${kind.tabs[0].label}.`,
 			}}
 			actions={
 				<IconButton
