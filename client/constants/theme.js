@@ -60,6 +60,10 @@ export const LARGEST_FONT_SCALE = 1.4;
 /** A gloved thumb needs 48, and the one main action gets 56. */
 export const TOUCH = { least: 48, main: 56 };
 export const TABLET_WIDTH = 840;
+/** Small handhelds are lower than this, and any phone that is held sideways. */
+export const LOW_HEIGHT = 700;
+/** Lower than this, and at least this wide. */
+export const SIDEWAYS = { height: 500, width: 540 };
 export const COLUMN_WIDTH = 840;
 export const TEXT_SCALES = [
 	{ value: 1, label: "Normal" },

@@ -61,6 +61,7 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 			title={task.isNew ? product.name : itemText(product, task.place)}
 			subtitle={dotted(product.sku, whereText(view, entry.named), expected)}
 			scan={scanFor(entry, task, nextScans)}
+			keypad={!entry.byWeight && !bySerial && <QuantityPad product={product} entry={entry.typed} />}
 			footer={
 				<LineButtons
 					entry={entry}
@@ -82,7 +83,7 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 				</Card>
 			)}
 			{entry.byWeight && <WeightCount entry={entry} />}
-			{!entry.byWeight && !bySerial && <QuantityPad product={product} entry={entry.typed} />}
+
 			<Chips
 				label="Options"
 				options={bySerial ? MARKS : [WEIGH, ...MARKS]}

@@ -27,15 +27,17 @@ function SampleDialog({ product, onUse, onClose }) {
 				prompt: "Scan the scale with the sample on",
 				on: { scale: scale.take, container: scale.takeVessel },
 			}}
+			keypad={
+				<QuantityPad
+					label="Sample size"
+					product={{ baseUnit: product.baseUnit, units: [] }}
+					entry={typed}
+				/>
+			}
 			footer={<Button main title="Use sample" why={why} onPress={use} />}
 			onClose={onClose}
 		>
 			<ScalePanel scale={scale} />
-			<QuantityPad
-				label="Sample size"
-				product={{ baseUnit: product.baseUnit, units: [] }}
-				entry={typed}
-			/>
 		</Dialog>
 	);
 }

@@ -26,10 +26,10 @@ export default function QuantityDialog({
 	const footer = (
 		<Button main title={action} why={entry.qty === null && "Type a quantity"} onPress={confirm} />
 	);
+	const keypad = <QuantityPad product={product} entry={entry} decimals={decimals} />;
 	return (
-		<Dialog {...dialog} footer={footer}>
+		<Dialog {...dialog} keypad={keypad} footer={footer}>
 			{children}
-			<QuantityPad product={product} entry={entry} decimals={decimals} />
 		</Dialog>
 	);
 }

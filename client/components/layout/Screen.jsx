@@ -2,9 +2,11 @@
 import { useIsFocused } from "@react-navigation/native";
 import { KeyboardAvoidingView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/ui/useLook";
+import { COLUMN_WIDTH, SPACE, TOUCH } from "../../constants/theme";
+import { useCameraIsOpen } from "../../hooks/scanning/useCameraIsOpen";
 import { LayerContext, useScanLayer } from "../../hooks/scanning/useScanLayer";
+import { themedStyles } from "../../hooks/ui/useLook";
+import { useRoom } from "../../hooks/ui/useRoom";
 import { ScanDock } from "../scanning";
 import { Scroll } from "../ui";
 import Header from "./Header";
@@ -17,19 +19,27 @@ import Header from "./Header";
 export default function Screen({ scan, footer, list, centered, children, ...header }) {
 	const styles = useStyles();
 	const layer = useScanLayer(scan, useIsFocused());
+	const { isSideways } = useRoom();
+	const cameraIsOpen = useCameraIsOpen();
+	const dockIsBeside = isSideways && Boolean(scan?.prompt && (footer || cameraIsOpen));
 	return (
 		<LayerContext value={layer}>
 			<SafeAreaView style={styles.page}>
-				<KeyboardAvoidingView behavior="padding" style={styles.fill}>
-					{Boolean(header.title) && <Header {...header} />}
-					{list ? (
-						<View style={styles.fill}>{children}</View>
-					) : (
-						<Scroll contentContainerStyle={[styles.column, centered && styles.centered]}>
-							{children}
-						</Scroll>
-					)}
-					<ScanDock prompt={scan?.prompt} layerId={layer.id} style={styles.foot}>
+				<KeyboardAvoidingView
+					behavior="padding"
+					style={[styles.fill, dockIsBeside && styles.columns]}
+				>
+					<View style={styles.main}>
+						{Boolean(header.title) && <Header {...header} />}
+						{list ? (
+							<View style={styles.fill}>{children}</View>
+						) : (
+							<Scroll contentContainerStyle={[styles.column, centered && styles.centered]}>
+								{children}
+							</Scroll>
+						)}
+					</View>
+					<ScanDock prompt={scan?.prompt} isBeside={dockIsBeside}>
 						{footer}
 					</ScanDock>
 				</KeyboardAvoidingView>
@@ -40,7 +50,10 @@ export default function Screen({ scan, footer, list, centered, children, ...head
 
 const useStyles = themedStyles(({ colors }) => ({
 	page: { flex: 1, backgroundColor: colors.page },
-	fill: { flex: 1, minHeight: 0 },
+	fill: { flex: 1 },
+	columns: { flexDirection: "row" },
+	// The header and one row of the content.
+	main: { flex: 1, minHeight: 2 * TOUCH.main },
 	column: {
 		width: "100%",
 		maxWidth: COLUMN_WIDTH,
@@ -49,11 +62,4 @@ const useStyles = themedStyles(({ colors }) => ({
 		gap: SPACE.lg,
 	},
 	centered: { flexGrow: 1, justifyContent: "center" },
-	foot: {
-		paddingHorizontal: SPACE.md,
-		paddingVertical: SPACE.sm,
-		borderTopWidth: 1,
-		borderColor: colors.line,
-		backgroundColor: colors.card,
-	},
 }));

@@ -1,9 +1,9 @@
 // Says what to scan next, beside the two other ways to give a code: the camera and typing.
 import { useState } from "react";
-import { usePrefsStore } from "../../src/stores/prefsStore";
-import { deliverScan, setCameraOpen, useScanStore } from "../../src/stores/scanStore";
+import { useCameraIsOpen, useUsesCamera } from "../../hooks/scanning/useCameraIsOpen";
+import { useRoom } from "../../hooks/ui/useRoom";
+import { deliverScan, setCameraOpen } from "../../src/stores/scanStore";
 import { Icon, IconButton, Input, Stack, Txt } from "../ui";
-import Viewfinder from "./Viewfinder";
 
 const GROW = { flex: 1 };
 
@@ -30,35 +30,33 @@ function TypedCode({ onDone }) {
 	);
 }
 
-export default function ScanBar({ prompt, inFront }) {
+export default function ScanBar({ prompt }) {
 	const [typing, setTyping] = useState(false);
-	const usesCamera = usePrefsStore(({ scannerMode }) => scannerMode === "camera");
-	const cameraOpen = useScanStore((scan) => scan.cameraOpen) && usesCamera;
+	const { isLow } = useRoom();
+	const usesCamera = useUsesCamera();
+	const cameraOpen = useCameraIsOpen();
 	if (typing) return <TypedCode onDone={() => setTyping(false)} />;
 	return (
-		<>
-			{cameraOpen && inFront && <Viewfinder />}
-			<Stack row>
-				<Icon name="scan-outline" size={24} tone="accent" />
-				<Txt bold style={GROW}>
-					{prompt}
-				</Txt>
+		<Stack row gap={isLow ? "xs" : "sm"}>
+			<Icon name="scan-outline" size={isLow ? 20 : 24} tone="accent" />
+			<Txt bold size={isLow ? "small" : "body"} style={GROW}>
+				{prompt}
+			</Txt>
+			<IconButton
+				raised
+				icon="keypad-outline"
+				label="Type a code"
+				onPress={() => setTyping(true)}
+			/>
+			{usesCamera && (
 				<IconButton
 					raised
-					icon="keypad-outline"
-					label="Type a code"
-					onPress={() => setTyping(true)}
+					active={cameraOpen}
+					icon="camera-outline"
+					label={cameraOpen ? "Close camera" : "Open camera"}
+					onPress={() => setCameraOpen(!cameraOpen)}
 				/>
-				{usesCamera && (
-					<IconButton
-						raised
-						active={cameraOpen}
-						icon="camera-outline"
-						label={cameraOpen ? "Close camera" : "Open camera"}
-						onPress={() => setCameraOpen(!cameraOpen)}
-					/>
-				)}
-			</Stack>
-		</>
+			)}
+		</Stack>
 	);
 }

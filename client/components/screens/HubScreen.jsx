@@ -146,8 +146,9 @@ export default function HubScreen({ navigation }) {
 	);
 }
 
-const useStyles = themedStyles(() => ({
-	half: { flexBasis: "45%", flexGrow: 1 },
+const useStyles = themedStyles(({ type }) => ({
+	// Where two are too narrow for "Production", they stand one below the other.
+	half: { flexBasis: "45%", flexGrow: 1, minWidth: 5.8 * type.strong + 2 * SPACE.lg },
 	third: { flexBasis: "30%", flexGrow: 1, paddingVertical: SPACE.huge },
 	icon: { alignSelf: "flex-start", padding: SPACE.sm, borderRadius: RADIUS.lg },
 }));

@@ -3,12 +3,18 @@ import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
+import { useRoom } from "../../hooks/ui/useRoom";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 import Txt from "./Txt";
 
-/** "skip 2" never breaks before its number. */
-const keptTogether = (title) => title.replace(/ (?=\d)/g, "\u00a0");
+/** The number of "skip 2" never stands alone on the last line. */
+const keptTogether = (title) => title.replace(/ (?=\d+$)/, "\u00a0");
+
+/** About how wide a bold letter is, for its size. */
+const LETTER_WIDTH = 0.62;
+
+const longestWord = (text) => Math.max(...text.split(" ").map((word) => word.length));
 
 /**
  * `main` is a screen's one main action, amber unless `fill` says otherwise. `why` disables the
@@ -28,7 +34,17 @@ export default function Button({
 	style,
 }) {
 	const styles = useStyles();
-	const { colors } = useLook();
+	const { colors, type } = useLook();
+	const { isLow } = useRoom();
+	// On a small handheld, buttons that share a row need the room for their words.
+	const hidesIcon = isLow && grow;
+	const size = main && !isLow ? "strong" : "body";
+	const words = keptTogether(title);
+	const wordWidth = Math.round(longestWord(words) * LETTER_WIDTH * type[size]);
+	const share = grow && [
+		styles.grow,
+		{ minWidth: Math.max(TOUCH.least, wordWidth + 2 * SPACE.sm) },
+	];
 	const filled = Boolean(fill) && !why;
 	const ink = why ? "soft" : filled ? "onFill" : tone;
 	return (
@@ -37,17 +53,24 @@ export default function Button({
 			accessibilityHint={why || undefined}
 			disabled={Boolean(why || busy)}
 			onPress={onPress}
-			style={[styles.button, main && styles.main, grow && styles.grow, why && styles.off, style]}
+			style={[
+				styles.button,
+				main && styles.main,
+				isLow && styles.low,
+				share,
+				why && styles.off,
+				style,
+			]}
 		>
 			{filled && <LinearGradient colors={colors.fills[fill]} style={StyleSheet.absoluteFill} />}
 			<View style={styles.face}>
 				{busy ? (
 					<ActivityIndicator color={filled ? colors.onFill : colors.text} />
 				) : (
-					icon && <Icon name={icon} size={20} tone={ink} />
+					icon && !hidesIcon && <Icon name={icon} size={20} tone={ink} />
 				)}
-				<Txt bold center size={main ? "strong" : "body"} tone={ink} style={styles.title}>
-					{keptTogether(title)}
+				<Txt bold center size={size} tone={ink} style={styles.title}>
+					{words}
 				</Txt>
 			</View>
 			{Boolean(why) && (
@@ -71,6 +94,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		overflow: "hidden",
 	},
 	main: { minHeight: TOUCH.main },
+	low: { paddingHorizontal: SPACE.sm },
 	grow: { flex: 1 },
 	off: {
 		backgroundColor: "transparent",

@@ -5,6 +5,7 @@ import { amountText } from "../../../rules/wording";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { useTypedDigits } from "../../hooks/scanning/hardwareKeys";
 import { themedStyles } from "../../hooks/ui/useLook";
+import { useRoom } from "../../hooks/ui/useRoom";
 import { BACKSPACE } from "../../services/scanning/keyReader";
 import Keypad, { afterKey } from "./Keypad";
 import Select from "./Select";
@@ -34,15 +35,17 @@ export default function QuantityPad({ product, entry, label = "Quantity", decima
 		for (const char of chars) press(KEYPAD_KEYS[char] ?? char);
 		return () => entry.setTyped(entry.typed);
 	});
+	const { isLow } = useRoom();
+	const isSmall = entry.shown.length > LONG_QUANTITY || (isLow && Boolean(converted));
 	return (
-		<Stack>
+		<Stack gap={isLow ? "xs" : "sm"}>
 			<Stack row>
 				<Stack grow gap="none" style={styles.display}>
 					<Txt
 						aria-label={`${label}: ${entry.shown || "none"}`}
 						aria-live="polite"
 						bold
-						size={entry.shown.length > LONG_QUANTITY ? "title" : "figure"}
+						size={isSmall ? "title" : isLow ? "heading" : "figure"}
 						tone={entry.typed ? "amber" : "text"}
 					>
 						{entry.shown || "–"}
@@ -74,7 +77,7 @@ export default function QuantityPad({ product, entry, label = "Quantity", decima
 
 const useStyles = themedStyles(({ colors, type }) => ({
 	display: {
-		minHeight: TOUCH.main,
+		minHeight: TOUCH.least,
 		justifyContent: "center",
 		paddingHorizontal: SPACE.md,
 		borderRadius: RADIUS.lg,

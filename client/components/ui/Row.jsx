@@ -1,14 +1,14 @@
 // One row of a card or a list: an icon, a title over a detail, and something on the right.
 import { View } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
-import { themedStyles, useLook } from "../../hooks/ui/useLook";
+import { themedStyles } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
-import Stack from "./Stack";
+
 import Touchable from "./Touchable";
 import Txt from "./Txt";
 
-/** Characters times text size. A wider value goes under the title, which it would squeeze. */
-const WIDE_VALUE = 270;
+/** The title keeps room for a long word. Where that leaves too little, the value goes under it. */
+const TITLE_EMS = 6.5;
 
 /** With `checked` true or false, the row is a checkbox. `value` is an amount at its end. */
 export default function Row({
@@ -25,7 +25,7 @@ export default function Row({
 	children,
 }) {
 	const styles = useStyles();
-	const { type } = useLook();
+
 	const isCheck = checked !== undefined;
 	const leadsOn = Boolean(onPress) && !isCheck && !children;
 	const Frame = onPress ? Touchable : View;
@@ -35,12 +35,6 @@ export default function Row({
 		label,
 		...(isCheck && { role: "checkbox", "aria-checked": checked }),
 	};
-	const isWide = String(value).length * type.body > WIDE_VALUE;
-	const amount = value != null && (
-		<Txt bold tone={valueTone} style={!isWide && styles.value}>
-			{value}
-		</Txt>
-	);
 	return (
 		<Frame style={[styles.row, checked && styles.checked]} {...press}>
 			{isCheck && (
@@ -51,23 +45,28 @@ export default function Row({
 				/>
 			)}
 			{icon && !isCheck && <Icon name={icon} tone={tone} />}
-			<Stack grow gap="none">
-				<Txt bold>{title}</Txt>
-				{Boolean(detail) && (
-					<Txt size="small" tone="soft">
-						{detail}
+			<View style={styles.parts}>
+				<View style={styles.words}>
+					<Txt bold>{title}</Txt>
+					{Boolean(detail) && (
+						<Txt size="small" tone="soft">
+							{detail}
+						</Txt>
+					)}
+				</View>
+				{value != null && (
+					<Txt bold tone={valueTone} style={styles.value}>
+						{value}
 					</Txt>
 				)}
-				{isWide && amount}
-			</Stack>
-			{!isWide && amount}
-			{children}
+				{children}
+			</View>
 			{leadsOn && <Icon name="chevron-forward" size={18} />}
 		</Frame>
 	);
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, type }) => ({
 	row: {
 		minHeight: TOUCH.main,
 		flexDirection: "row",
@@ -81,5 +80,13 @@ const useStyles = themedStyles(({ colors }) => ({
 		borderColor: colors.line,
 	},
 	checked: { backgroundColor: colors.tones.emerald.tint },
-	value: { maxWidth: "45%", textAlign: "right" },
+	parts: {
+		flex: 1,
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		columnGap: SPACE.md,
+	},
+	words: { flex: 1, minWidth: TITLE_EMS * type.body },
+	value: { flexShrink: 1 },
 }));

@@ -74,7 +74,13 @@ export default function AmountDialog(props) {
 	);
 	const prompt = weighs && !scale.reading ? "Scan the scale" : "Confirm, or scan the scale";
 	return (
-		<Dialog {...dialog} scan={{ prompt, on }} footer={footer}>
+		<Dialog
+			{...dialog}
+			scan={{ prompt, on }}
+			keypad={!weighs && <QuantityPad product={product} entry={entry} />}
+			footer={footer}
+		>
+			{(weighs || scale.reading) && <ScalePanel scale={scale} />}
 			{children}
 			{stands === "implausible" && <Banner tone="warn" text={WRONG_UNIT_QUESTION} />}
 			{target && weighs && (
@@ -83,8 +89,7 @@ export default function AmountDialog(props) {
 			{target && !weighs && (
 				<Txt bold>{`${booked} of ${amountText(product, target.qtyBase)} deducted`}</Txt>
 			)}
-			{(weighs || scale.reading) && <ScalePanel scale={scale} />}
-			{!weighs && <QuantityPad product={product} entry={entry} />}
+
 			{asking && scale.weighing && (
 				<ExcessDialog
 					product={product}

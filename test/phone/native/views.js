@@ -2,7 +2,7 @@
 import { fabric } from "./fabric.js";
 import { isField, textFields } from "./fields.js";
 
-const INSETS = { top: 24, bottom: 24, left: 0, right: 0 };
+export const INSETS = { top: 24, bottom: 24, left: 0, right: 0 };
 
 export function mountedViews(app, device) {
 	let byTag = new Map();
