@@ -21,6 +21,7 @@ export default defineConfig({
 	expect: { timeout: 15_000 },
 	forbidOnly: Boolean(process.env.CI),
 	workers: 2,
+	fullyParallel: true,
 	reporter: "list",
 	use: {
 		launchOptions,
