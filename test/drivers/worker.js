@@ -10,7 +10,8 @@ const KEY_NAMES = { ".": "Decimal point" };
 const TICK_MS = 30;
 const TICKS_BETWEEN_KEYS = 4;
 const TICKS_AFTER_TYPING = 14;
-const POLLING = { intervals: [10, 20, 50, 100] };
+// Benchmarks run outside Playwright's runner, and so without its configured timeout.
+const POLLING = { intervals: [10, 20, 50, 100], timeout: 15_000 };
 
 const matching = (pattern) =>
 	typeof pattern === "string" ? pattern : expect.stringMatching(pattern);
