@@ -26,8 +26,7 @@ export default function Input({
 
 	function onBlur() {
 		typing.stop();
-		// On a phone, a Tab after a scan shows only by moving the focus.
-		if (Platform.OS !== "web") scanner.end();
+		if (Platform.OS !== "web") scanner.blur();
 	}
 
 	function onKeyPress(event) {

@@ -1,7 +1,7 @@
 // Where the keys go that no text field gets: a scanner's to the scans, a person's to the keypad.
 import { useContext, useEffect } from "react";
 import { keyReader } from "../../services/scanning/keyReader";
-import { deliverScan, topLayer, useScanStore } from "../../src/stores/scanStore";
+import { deliverScan, frontLayer } from "../../src/stores/scanStore";
 import { useLatest } from "../ui/useLatest";
 import { LayerContext } from "./useScanLayer";
 
@@ -11,7 +11,7 @@ const keypadsByLayer = new Map();
 export const hardwareKeys = keyReader({
 	onScan: deliverScan,
 	onTyped: deliverScan,
-	toKeypad: (chars) => keypadsByLayer.get(topLayer(useScanStore.getState())?.id)?.(chars),
+	toKeypad: (chars) => keypadsByLayer.get(frontLayer()?.id)?.(chars),
 });
 
 /** While its screen or dialog is in front, `type(chars)` gets typed digits, and gives their undo. */

@@ -1,13 +1,14 @@
 // A wedge scanner types into whichever text field has the focus. This takes its code out again.
-import { useLayoutEffect, useRef, useState } from "react";
+import { useContext, useLayoutEffect, useRef, useState } from "react";
 import { splitsAtCode } from "../../../rules/codes";
 import { outcomeOf } from "../../../rules/refusal";
 import { isCertain, resolveScan } from "../../../rules/resolveScan";
 import { keysBetween } from "../../services/scanning/fieldEdits";
 import { BACKSPACE, keyReader } from "../../services/scanning/keyReader";
-import { deliverScan } from "../../src/stores/scanStore";
+import { deliverScan, frontLayer } from "../../src/stores/scanStore";
 import { currentView } from "../../src/stores/workStore";
 import { useLatest } from "../ui/useLatest";
+import { LayerContext } from "./useScanLayer";
 
 const read = (code) => outcomeOf(() => resolveScan(currentView(), code));
 
@@ -23,10 +24,11 @@ function codeIn(text, scans) {
  * - "all": whatever comes at a scanner's pace.
  * - "typed": also a whole text that is a known code, such as an order number and Enter.
  *
- * Tell it of each `change`. `end()` at a Tab and `submit(text)` give whether they ended a scan.
+ * Tell it of each `change` and `blur`. `end()` at a Tab and `submit(text)` give whether they ended a scan.
  */
 export function useFieldScans(scans, value, onChangeText) {
 	const [keys] = useState(() => keyReader({ onScan: deliverScan, inTextField: true }));
+	const layer = useContext(LayerContext);
 	const setText = useLatest(onChangeText);
 	const held = useRef(value);
 	useLayoutEffect(() => {
@@ -52,5 +54,10 @@ export function useFieldScans(scans, value, onChangeText) {
 		return true;
 	}
 
-	return { change, end: keys.end, submit };
+	/** On a phone, a scanner's Tab shows only by moving the focus. A dialog that opens does so too. */
+	function blur() {
+		if (keys.hasJustRead() && frontLayer()?.id === layer.id) keys.end();
+	}
+
+	return { change, blur, end: keys.end, submit };
 }

@@ -100,5 +100,11 @@ export function keyReader({ onScan, onTyped, toKeypad, inTextField }) {
 		if (keys.length > 0) timer = setTimeout(tick, TICK_MS);
 	}
 
-	return { add, end, forget, isReading: () => unused().length > 0 };
+	return {
+		add,
+		end,
+		forget,
+		isReading: () => unused().length > 0,
+		hasJustRead: () => keys.length > 0 && silence < TICKS.toKeypad,
+	};
 }

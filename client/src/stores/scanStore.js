@@ -7,7 +7,9 @@ export const useScanStore = create(() => ({ layers: [], waiting: [], cameraOpen:
 export const topLayer = ({ layers }) =>
 	layers.reduce((top, layer) => (layer.depth >= top.depth ? layer : top), layers[0]);
 
-export const frontTakesScans = () => Boolean(topLayer(useScanStore.getState())?.scan.current);
+export const frontLayer = () => topLayer(useScanStore.getState());
+
+export const frontTakesScans = () => Boolean(frontLayer()?.scan.current);
 
 export function addLayer(layer) {
 	useScanStore.setState(({ layers }) => ({ layers: [...layers, layer] }));

@@ -190,3 +190,18 @@ test("every scroller lets the first tap through", BOTH_PHONES, async ({ newWorke
 	await worker.tapEach("Kanban board", "Open MO-1");
 	await worker.sees("Released");
 });
+
+test(
+	"a pasted word stays text when a dialog opens over it at once",
+	BOTH_PHONES,
+	async ({ worker, plant }) => {
+		await atShelf({ worker, plant });
+		const { phone } = worker;
+		await worker.tap("Something I can't identify");
+		await phone.paste("Blue drum");
+		await phone.tap("Close");
+		await phone.waitFor("wedge with the focus", () => phone.focused()?.props.testID === "wedge");
+		await worker.tap("Keep it");
+		await worker.seesField("Note", "Blue drum");
+	},
+);
