@@ -1,25 +1,36 @@
 // Counting lines, marking them missing, and what else a counter does at a shelf.
 import * as z from "zod";
 import { decideEntries, entryNeeds } from "../counts/entries.js";
+import { amountOf, entryIdsOf } from "../counts/entry.js";
 import { checkCountOpen, checkInScope, withLocationFinished } from "../counts/scope.js";
-import { entryOf, missingBodies, withoutEntries } from "../counts/tally.js";
+import { lastEntry, withoutEntries } from "../counts/tally.js";
 import { keyInCount } from "../facts/tables.js";
 import { need } from "../facts/view.js";
 import { outcomeOf } from "../refusal.js";
 import { countRefusals } from "../refusals/counts.js";
 import { generalRefusals } from "../refusals/general.js";
-import { countEntrySchema, countNoteSchema, countPlaceSchema } from "../schemas/counts.js";
+import {
+	countEntrySchema,
+	countNoteSchema,
+	countPlaceSchema,
+	countRemarkSchema,
+} from "../schemas/counts.js";
 import * as field from "../schemas/fields.js";
 import { fold, plural } from "../text.js";
 import { amountText, itemText } from "../wording.js";
 import { defineAction } from "./define.js";
 import { goodsText, nameIn, productIn } from "./words.js";
 
-const openCount = (facts, { id }) => checkCountOpen(need(facts.counts, id, "Count"));
+/** A supervisor can book refused work on a count that is posted or archived. */
+function countFor(facts, { id }, { approved }) {
+	const count = need(facts.counts, id, "Count");
+	return approved ? count : checkCountOpen(count);
+}
 
-function openCountAt(facts, params, locationId) {
-	const count = openCount(facts, params);
-	checkInScope(count, { location: need(facts.locations, locationId, "Location") });
+function countAt(facts, params, locationId, actor) {
+	const count = countFor(facts, params, actor);
+	const location = need(facts.locations, locationId, "Location");
+	if (!actor.approved) checkInScope(count, { location });
 	return count;
 }
 
@@ -47,55 +58,100 @@ export const countEntry = countAction({
 	needs: ({ params, body }, facts) => entryNeeds(facts, params.id, [body]),
 	describe(facts, { params, body }) {
 		const product = productIn(facts, body);
-		const entry = outcomeOf(() => entryOf({}, product, body, {})).value;
+		const entry = outcomeOf(() => amountOf(product, body)).value;
 		const goods = entry
 			? `${amountText(product, entry.qtyBase)} ${itemText(product, body)}`
 			: goodsText(product, body);
 		return `Count ${goods} ${whereText(facts, params, body)}`;
 	},
 	decide: (facts, { params, body }, actor) =>
-		decideEntries(facts, openCount(facts, params), [{ ...body, id: actor.entryId }], actor),
+		decideEntries(facts, countFor(facts, params, actor), [{ ...body, id: actor.entryId }], actor),
 });
 
+export const countRemark = countAction({
+	kind: "countRemark",
+	route: "remarks",
+	summary: "Flag a line as unmarked, or write a note on it, and leave its quantity as it is",
+	body: countRemarkSchema.shape,
+	answersWith: "countLines",
+	needs: countEntry.needs,
+	describe(facts, { params, body }) {
+		const flag = body.unmarked ? "unmarked" : "marked";
+		const what = body.note ? `"${body.note}"` : flag;
+		return `Note ${what} on ${itemText(productIn(facts, body), body)} ${whereText(facts, params, body)}`;
+	},
+	decide(facts, { params, body }, actor) {
+		if (!body.note && body.unmarked == null) throw countRefusals.remarkEmpty();
+		return countEntry.decide(facts, { params, body: { ...body, mode: "remark" } }, actor);
+	},
+});
+
+const ON_LINES = {
+	body: { id: field.opId.optional(), lines: field.listOf(z.strictObject(countPlaceSchema.shape)) },
+	needs: ({ params, body }, facts) => entryNeeds(facts, params.id, body.lines),
+};
+
+/** Makes the same entry on each of an action's lines. */
+function decideOnLines(facts, { params, body: { lines } }, actor, entry) {
+	const ids = entryIdsOf(actor.entryId, lines);
+	const bodies = lines.map((place, index) => ({ ...place, ...entry, id: ids[index] }));
+	return decideEntries(facts, countFor(facts, params, actor), bodies, actor);
+}
+
+/** Marks that change nothing, for a reason that the counter could see, get that reason. */
+function checkSomeAreMissing(facts, lines, { moment }) {
+	const isKnownFind = (line) => line.countedQty > 0 && !(lastEntry(line).rev > moment.seenRev);
+	if (lines.length === 0 || !lines.every(isKnownFind)) return;
+	const { name } = productIn(facts, lines[0]);
+	const location = nameIn(facts.locations, lines[0].locationId);
+	throw countRefusals.countedElsewhere({ name, location }, { moot: true });
+}
+
 export const countMissing = countAction({
+	...ON_LINES,
 	kind: "countMissing",
 	route: "missing",
 	summary: "Count lines as 0",
-	body: { id: field.opId.optional(), lines: field.listOf(z.strictObject(countPlaceSchema.shape)) },
-	needs: ({ params, body }, facts) => entryNeeds(facts, params.id, body.lines),
 	describe: (facts, { params, body: { lines } }) =>
 		`Mark ${plural(lines.length, "line")} missing ${whereText(facts, params, lines[0])}`,
-	decide: (facts, { params, body }, actor) =>
-		decideEntries(facts, openCount(facts, params), missingBodies(body.lines, actor.entryId), actor),
+	decide(facts, action, actor) {
+		const decision = decideOnLines(facts, action, actor, { mode: "set", qty: 0, missing: true });
+		checkSomeAreMissing(facts, decision.records.countLines, actor);
+		return decision;
+	},
 });
 
 const removedIds = ({ params, body }) => [params.entryId, ...body.alsoIds];
 const removedKeys = (action) =>
 	removedIds(action).map((id) => keyInCount(action.params.id, fold(id)));
-const lineHolding = (facts, keys) => keys.flatMap((key) => facts.countLines.by("entry", key))[0];
+const linesHolding = (facts, keys) => [
+	...new Set(keys.flatMap((key) => facts.countLines.by("entry", key))),
+];
 
 export const removeCountEntries = countAction({
 	kind: "countRemove",
 	route: "entries/:entryId/remove",
-	summary: "Remove an entry from its line, and with `alsoIds` more entries of that line",
+	summary: "Remove an entry, and with `alsoIds` more of them. What they replaced comes back",
 	body: { alsoIds: field.listOf(field.id).default([]) },
 	answersWith: "countLines",
 	undoes: removedIds,
-	needs: (action) => ({
+	needs: (action, facts) => ({
 		counts: [action.params.id],
 		countEntries: removedIds(action).map((id) => ({ countId: action.params.id, id })),
+		products: linesHolding(facts, removedKeys(action)).map(({ productId }) => productId),
 	}),
 	describe(facts, action) {
-		const line = lineHolding(facts, removedKeys(action));
+		const [line, other] = linesHolding(facts, removedKeys(action));
 		const entries = plural(removedIds(action).length, "entry", "entries");
-		const of = line ? ` of ${itemText(productIn(facts, line), line)}` : "";
+		const of = line && !other ? ` of ${itemText(productIn(facts, line), line)}` : "";
 		return `Remove ${entries}${of} ${whereText(facts, action.params, line)}`;
 	},
-	decide(facts, action) {
-		openCount(facts, action.params);
+	decide(facts, action, actor) {
+		countFor(facts, action.params, actor);
 		const keys = removedKeys(action);
-		const line = lineHolding(facts, keys);
-		if (line) return { records: { countLines: [withoutEntries(line, removedIds(action))] } };
+		const ids = new Set(removedIds(action).map(fold));
+		const countLines = linesHolding(facts, keys).map((line) => withoutEntries(line, ids));
+		if (countLines.length > 0) return { records: { countLines } };
 		const wasThere = keys.some((key) => facts.countEntries.get(key));
 		throw wasThere
 			? countRefusals.entryGone(null, { moot: true })
@@ -109,8 +165,9 @@ export const countNote = countAction({
 	summary: "Tell the supervisor of something that nobody can identify. Stock does not change",
 	body: { id: field.opId.optional(), locationId: field.id, ...countNoteSchema.shape },
 	describe: (facts, { params, body }) => `Note "${body.note}" ${whereText(facts, params, body)}`,
-	decide(facts, { params, body: { locationId, note } }, { entryId: id, userId, at }) {
-		const countId = openCountAt(facts, params, locationId).id;
+	decide(facts, { params, body: { locationId, note } }, actor) {
+		const { entryId: id, userId, at } = actor;
+		const countId = countAt(facts, params, locationId, actor).id;
 		return { records: { countNotes: [{ id, countId, locationId, note, userId, at }] } };
 	},
 });
@@ -122,7 +179,8 @@ export const finishLocation = countAction({
 	body: { locationId: field.id },
 	changesBooks: false,
 	describe: (facts, { params, body }) => `Finish counting ${whereText(facts, params, body)}`,
-	decide: (facts, { params, body: { locationId } }) => ({
-		records: { counts: [withLocationFinished(openCountAt(facts, params, locationId), locationId)] },
-	}),
+	decide(facts, { params, body: { locationId } }, actor) {
+		const count = countAt(facts, params, locationId, actor);
+		return { records: { counts: [withLocationFinished(count, locationId)] } };
+	},
 });

@@ -3,7 +3,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { inReviewOrder, isLarge } from "./review.js";
 import { sampleDoubt, unitWeightOf } from "./sample.js";
-import { blankLine, withCountEntry } from "./tally.js";
+import { blankLine, withCountEntry, withoutEntries } from "./tally.js";
 
 const BLANK = blankLine(
 	{ id: "count" },
@@ -35,17 +35,39 @@ test("entries give the same tally in whatever order they arrive", () => {
 	fc.assert(inAnyOrder, { seed: 1 });
 });
 
-test("a replaced tally stays visible as each counter's sum", () => {
-	const first = { userId: "first" };
-	const { replaced } = tallyOf([
-		entry(1, "set", 3, first),
-		entry(2, "add", 4, first),
-		entry(3, "set", 8),
-	]);
-	assert.deepEqual(
-		replaced.map(({ userId, qtyBase }) => [userId, qtyBase]),
-		[["first", 7]],
-	);
+test("a line is the same in whatever order its entries arrive and are removed", () => {
+	const anyEntry = fc.record({
+		mode: fc.constantFrom("set", "add", "missing", "remark", "recount"),
+		locationId: fc.constantFrom("A", "B"),
+		isRemoved: fc.boolean(),
+		turns: fc.tuple(fc.nat(20), fc.nat(20)),
+	});
+	const oneResult = fc.property(fc.array(anyEntry, { minLength: 1, maxLength: 9 }), (given) => {
+		const all = given.map(({ mode, ...more }, second) =>
+			mode === "missing"
+				? entry(second, "set", 0, { ...more, missing: true })
+				: entry(second, mode, second + 1, { ...more, note: `${second}` }),
+		);
+		const steps = all.flatMap((one) => {
+			const [first, wait] = one.turns;
+			const arrival = [first, (line) => withCountEntry(line, one)];
+			const removal = [first + wait + 0.5, (line) => withoutEntries(line, new Set([one.id]))];
+			return one.isRemoved ? [arrival, removal] : [arrival];
+		});
+		const line = steps.sort(([a], [b]) => a - b).reduce((last, [, step]) => step(last), BLANK);
+		const plain = tallyOf(all.filter(({ isRemoved }) => !isRemoved));
+		for (const name of ["countedQty", "entries", "replaced", "missing", "note", "sentBack"]) {
+			assert.deepEqual(line[name], plain[name]);
+		}
+	});
+	fc.assert(oneResult, { seed: 2, numRuns: 300 });
+});
+
+test("a line from 0.1.0 keeps its tally, and the sums that it had replaced", () => {
+	const sum = { userId: "first", qtyBase: 7, at: "2027-01-01T08:00:01.000Z" };
+	const stored = { ...BLANK, countedQty: 8, entries: [entry(2, "set", 8)], replaced: [sum] };
+	const line = withCountEntry(stored, entry(3, "add", 1));
+	assert.deepEqual([line.countedQty, line.replaced], [9, [sum]]);
 });
 
 test("a container that was found at one location is not lost by being missed at another", () => {

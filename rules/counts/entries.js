@@ -6,8 +6,9 @@ import { outcomeOf } from "../refusal.js";
 import { countRefusals } from "../refusals/counts.js";
 import { holderKey, placeKey } from "../stock/lines.js";
 import { fold } from "../text.js";
+import { countedPlace, entryOf } from "./entry.js";
 import { checkInScope, coversLocation } from "./scope.js";
-import { blankLine, countedPlace, entryOf, isCounted, withCountEntry } from "./tally.js";
+import { blankLine, isCounted, withCountEntry } from "./tally.js";
 
 /** The lines that can settle a body's lot or serial: a serial's anywhere, and a lot's in its place. */
 function knownLines(facts, countId, product, body) {
@@ -61,12 +62,12 @@ export function entryNeeds(facts, countId, bodies) {
 }
 
 /** The decision for bodies that each have their entry's `id`. */
-export function decideEntries(facts, count, bodies, { userId, sentBy, moment }) {
+export function decideEntries(facts, count, bodies, actor) {
 	const lines = new Map();
 	const countEntries = bodies.map((body) => {
 		const { product, location, container } = needPlace(facts, body);
 		if (body.carrierId) need(facts.containers, body.carrierId, "Container");
-		checkInScope(count, { product, location });
+		if (!actor.approved) checkInScope(count, { product, location });
 		const locationId = body.locationId ?? locationOfContainer(count, container, body);
 		const place = placeMeant(facts, count.id, body);
 		const stock = lineAt(facts, place);
@@ -75,8 +76,7 @@ export function decideEntries(facts, count, bodies, { userId, sentBy, moment }) 
 			lines.get(id) ??
 			facts.countLines.get(keyInCount(count.id, id)) ??
 			blankLine(count, product, { ...stock, ...place }, locationId);
-		const context = { ...moment, entryId: body.id, userId, sentBy, locationId };
-		const line = withCountEntry(before, entryOf(count, product, body, context));
+		const line = withCountEntry(before, entryOf(count, product, { ...body, locationId }, actor));
 		lines.set(id, { ...line, expectedQty: stock.qtyBase });
 		return { countId: count.id, id: fold(body.id), lineId: id };
 	});

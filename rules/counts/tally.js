@@ -1,30 +1,28 @@
-// A count line is a tally: the entries since the last one that set it, oldest first.
+// A count line is worked out from all of its entries that have not been removed.
+//
+// Its `entries` are those that make up the quantity, oldest first. Those that a later one took the
+// place of are `replaced`. Its `remarks` carry no quantity: flags, notes and requests for a recount.
 import { LIMITS } from "../limits.js";
-import { checkLargest, findUnit, plus, total } from "../quantities.js";
+import { checkLargest, total } from "../quantities.js";
 import { countRefusals } from "../refusals/counts.js";
 import { stockRefusals } from "../refusals/stock.js";
-import {
-	checkTracking,
-	chooseLine,
-	holderKey,
-	matchingLines,
-	placeKey,
-	placeOf,
-} from "../stock/lines.js";
-import { fold, sameText } from "../text.js";
-import { isKeptByWeight, measure, weighingOf } from "../weights.js";
-import { isAfter, momentOf, oldestFirst } from "../stock/moments.js";
-
-const MOST_REPLACED = 10;
+import { placeKey } from "../stock/lines.js";
+import { oldestFirst } from "../stock/moments.js";
+import { ascending, fold, sameText } from "../text.js";
 
 export const isCounted = (line) => line.countedQty !== null;
+
+/** Someone has left something on the line, if only a note. */
+export const isTouched = (line) => isCounted(line) || line.remarks?.length > 0;
 
 /** The entry whose moment is the line's. */
 export const lastEntry = (line) => line.entries.at(-1);
 
-/** An entry is never dated before its count was created, whatever a device's clock says. */
-export const momentIn = ({ openedAt }, moment) =>
-	momentOf({ ...moment, at: moment.at < openedAt ? openedAt : moment.at });
+const isRemark = ({ mode }) => mode === "remark" || mode === "recount";
+
+/** 0.1.0 kept only each counter's sum of what was replaced. Those have no id, and are only shown. */
+export const allEntries = ({ replaced, entries, remarks = [] }) =>
+	[...replaced, ...entries, ...remarks].filter(({ id }) => id);
 
 /** The uncounted line for a stock line that lies, loose or in a container, at `locationId`. */
 export const blankLine = (count, { baseUnit }, stock, locationId) => ({
@@ -48,109 +46,80 @@ export const blankLine = (count, { baseUnit }, stock, locationId) => ({
 	replaced: [],
 });
 
-/**
- * The stock line that a body means, among the `known` stock and count lines of its product.
- * A serial keeps its lot wherever it turns up.
- */
-export function countedPlace(product, known, body) {
-	const named = placeOf(body);
-	const here = known.filter((line) => holderKey(line) === holderKey(named));
-	const distinct = new Map(here.map((line) => [placeKey(line), line]));
-	const place = placeOf(chooseLine(product, [...distinct.values()], named));
-	const [same] = place.lot || place.serial ? matchingLines(known, place) : [];
-	checkTracking(product, place, 0);
-	if (body.expiry && !(same ?? place).lot) throw stockRefusals.expiryNeedsLot(product);
-	return same ? { ...place, lot: same.lot, serial: same.serial, expiry: same.expiry } : place;
+/** A container that was counted at one location is bound to be missing at another. */
+const isFindElsewhere = (last, locationId) =>
+	Boolean(last) && !last.missing && last.locationId !== locationId;
+
+export const isCountedElsewhere = (line, locationId) =>
+	isFindElsewhere(lastEntry(line), locationId);
+
+/** Goes through the entries as they were made. Gives those that stand, and an open recount request. */
+function standing(line, inOrder) {
+	let entries = [];
+	let sentBack;
+	for (const entry of inOrder) {
+		const last = entries.at(-1);
+		if (entry.mode === "recount") {
+			entries = [];
+			sentBack = entry;
+		} else if (!isRemark(entry) && !(entry.missing && isFindElsewhere(last, entry.locationId))) {
+			if (entry.mode === "set" || last?.missing || line.serial) entries = [];
+			entries.push(entry);
+			sentBack = undefined;
+		}
+	}
+	return { entries, sentBack };
 }
 
-/**
- * The entry that a body makes. `context` has its `entryId`, `userId`, `sentBy` and moment, and the
- * `locationId` at which the counter stood.
- */
-export function entryOf(count, product, body, { entryId, userId, sentBy, locationId, ...moment }) {
-	const weighed = weighingOf(body) !== null;
-	const qty = body.qty ?? (body.serial && !weighed ? 1 : null);
-	const { qtyBase, weighing } = qty === 0 ? { qtyBase: 0 } : measure(product, { ...body, qty });
-	const estimated = qty === null && !isKeptByWeight(product);
-	const given = ["missing", "unmarked", "note", "expiry", "tallyId", "carrierId"];
-	return {
-		id: entryId,
-		mode: body.mode,
-		qty: qty ?? qtyBase,
-		unitCode: findUnit(product, qty === null ? null : body.unitCode).code,
-		qtyBase,
-		...weighing,
-		...(estimated && { estimated, unitWeightKg: body.unitWeightKg ?? product.unitWeightKg }),
-		...Object.fromEntries(given.filter((name) => body[name]).map((name) => [name, body[name]])),
-		locationId,
-		userId,
-		...(sentBy && { sentBy }),
-		...momentIn(count, moment),
-	};
-}
-
-/** Marking places missing sets each to 0, by an entry whose id follows from the action's. */
-export const missingBodies = (places, id) =>
-	places.map((place, index) => ({
-		...place,
-		id: `${id}-${index}`,
-		mode: "set",
-		qty: 0,
-		missing: true,
-	}));
-
-function summed(line, entries) {
-	const notes = new Set(entries.flatMap(({ note }) => note ?? []));
+function tallied(line, all) {
+	const inOrder = all
+		.sort((a, b) => ascending(a.at, b.at) || ascending(a.id, b.id))
+		.sort(oldestFirst);
+	const { entries, sentBack } = standing(line, inOrder);
+	const stands = new Set(entries);
+	const remarks = inOrder.filter(isRemark);
+	const plusMinus = total(entries, (entry) => entry.plusMinus ?? 0);
 	return {
 		...line,
 		entries,
+		replaced: [
+			...line.replaced.filter(({ id }) => !id),
+			...inOrder.filter((entry) => !stands.has(entry) && !isRemark(entry)),
+		],
+		remarks: remarks.length > 0 ? remarks : undefined,
+		sentBack,
+		tally: entries[0]?.mode === "set" ? { id: entries[0].id } : null,
 		countedQty: entries.length > 0 ? checkLargest(total(entries)) : null,
-		locationId: entries.at(-1)?.locationId ?? line.locationId,
-		unitCode: entries.at(-1)?.unitCode ?? line.unitCode,
-		unmarked: entries.some(({ unmarked }) => unmarked),
-		missing: entries.length > 0 && entries.every(({ missing }) => missing),
+		plusMinus: plusMinus || undefined,
+		locationId: (entries.at(-1) ?? inOrder.at(-1) ?? line).locationId,
+		unitCode: (entries.at(-1) ?? line).unitCode,
+		unmarked: inOrder.findLast((entry) => "unmarked" in entry)?.unmarked ?? false,
+		missing: Boolean(entries.at(-1)?.missing),
 		estimated: entries.some(({ estimated }) => estimated),
-		note: [...notes].join("; "),
+		note: [...new Set(inOrder.flatMap(({ note }) => note ?? []))].join("; "),
 	};
 }
 
-/** What each counter had found before, so that two who disagree can be seen to. */
-function withReplaced(line, entries) {
-	const sums = new Map();
-	for (const { userId, qtyBase, at } of entries) {
-		sums.set(userId, { userId, qtyBase: plus(sums.get(userId)?.qtyBase ?? 0, qtyBase), at });
-	}
-	return { ...line, replaced: [...line.replaced, ...sums.values()].slice(-MOST_REPLACED) };
-}
-
-/** The line with one more entry. Entries give the same tally in whatever order they arrive. */
 export function withCountEntry(line, entry) {
-	// A container that was found at one location is bound to be missing at another.
-	const elsewhere = isCounted(line) && line.locationId !== entry.locationId;
-	if (elsewhere && entry.missing && !line.missing) return line;
-	if (elsewhere && line.missing && !entry.missing) {
-		return withCountEntry(summed({ ...line, tally: null }, []), entry);
-	}
-	if (line.tally && isAfter(line.tally, entry)) return withReplaced(line, [entry]);
-
-	const entries = [...line.entries, entry].sort(oldestFirst);
-	const replaced = entry.mode === "set" ? entries.splice(0, entries.indexOf(entry)) : [];
-	const tally = entry.mode === "set" ? { id: entry.id, ...momentOf(entry) } : line.tally;
-	if (entries.length > LIMITS.bulkRecords) throw countRefusals.tallyFull();
-	if (line.serial && total(entries) > entry.qtyBase && entry.qtyBase > 0) {
+	if (line.serial && entry.mode === "add" && line.countedQty > 0) {
 		throw countRefusals.serialCounted(line.serial);
 	}
-	if (line.serial && ![0, 1].includes(entry.qtyBase)) throw stockRefusals.serialQuantity();
-	return summed(withReplaced({ ...line, tally }, replaced), entries);
+	if (line.serial && entry.qtyBase && entry.qtyBase !== 1) throw stockRefusals.serialQuantity();
+	const all = [...allEntries(line), entry];
+	if (all.length > 2 * LIMITS.bulkRecords) throw countRefusals.lineFull();
+	const next = tallied(line, all);
+	if (next.entries.length > LIMITS.bulkRecords) throw countRefusals.tallyFull();
+	return next;
 }
 
-export function withoutEntries(line, ids) {
-	const gone = new Set(ids.map(fold));
-	const kept = line.entries.filter(({ id }) => !gone.has(fold(id)));
-	if (kept.length === line.entries.length) throw countRefusals.entryGone(null, { moot: true });
-	return summed(line, kept);
-}
+/** `ids` is a set of folded ids. */
+export const withoutEntries = (line, ids) =>
+	tallied(
+		line,
+		allEntries(line).filter(({ id }) => !ids.has(fold(id))),
+	);
 
-/** Someone added to a tally that, unknown to them, someone else had already replaced. */
+/** An entry now lies on top of another tally than the one that its counter added it to. */
 export const isCrossed = ({ entries, tally }) =>
-	entries.some(({ mode, tallyId }) => mode === "add" && tallyId && !sameText(tallyId, tally?.id));
+	Boolean(tally) &&
+	entries.some(({ mode, tallyId }) => mode === "add" && tallyId && !sameText(tallyId, tally.id));

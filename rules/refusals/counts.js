@@ -1,12 +1,18 @@
 // Refusals about inventory counts.
+import { recountReason } from "../counts/reasons.js";
 import { LIMITS } from "../limits.js";
 import { catalogue } from "../refusal.js";
 
+import { itemText } from "../wording.js";
+
 const MOST_NAMED = 10;
 
-function recountText(names) {
-	const more = names.length > MOST_NAMED ? `; and ${names.length - MOST_NAMED} more` : "";
-	return `Nothing was posted. Recount or clear: ${names.slice(0, MOST_NAMED).join("; ")}${more}`;
+const recountLine = (line) =>
+	`${itemText(line, line)} (${line.sku}) at ${line.location}, as ${recountReason(line)}`;
+
+function recountText(lines) {
+	const more = lines.length > MOST_NAMED ? `; and ${lines.length - MOST_NAMED} more` : "";
+	return lines.slice(0, MOST_NAMED).map(recountLine).join("; ") + more;
 }
 
 export const countRefusals = catalogue({
@@ -24,9 +30,23 @@ export const countRefusals = catalogue({
 		text: ({ code }) => `${code} is not expected in this count. Choose where you found it first`,
 	},
 	serialCounted: { stale: true, text: (serial) => `Serial ${serial} is already counted` },
-	entryGone: { stale: true, text: "This entry is already removed or replaced" },
+	countedElsewhere: {
+		stale: true,
+		text: ({ name, location }) => `${name} was counted at ${location}, so it is not missing`,
+	},
+	entryGone: { stale: true, text: "This entry is already removed" },
 	tallyFull: {
 		text: `A line holds at most ${LIMITS.bulkRecords} entries. Replace them with their total`,
 	},
-	recountNeeded: { status: 409, text: recountText },
+	lineFull: { text: "This line was counted too many times. Clear it, and count it again" },
+	remarkEmpty: { text: "Give a note, or say whether it is unmarked" },
+	recountNeeded: {
+		status: 409,
+		text: (lines) => `Nothing was posted. Recount or clear: ${recountText(lines)}`,
+	},
+	tooUnsureToBook: { status: 409, text: (lines) => `Count this again: ${recountText(lines)}` },
+	approvalNeeded: {
+		status: 403,
+		text: (pct) => `A difference is over ${pct}%, so a supervisor has to post this count`,
+	},
 });

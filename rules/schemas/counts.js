@@ -7,6 +7,8 @@ export const countSchema = z.object({
 	code: field.label,
 	locationIds: field.listOf(field.id).nullish(),
 	productIds: field.listOf(field.id).nullish(),
+	blind: z.boolean("must be true or false").optional(),
+	approveOverPct: field.quantity.nullish(),
 	archived: z.boolean().optional(),
 });
 
@@ -28,6 +30,13 @@ export const countEntrySchema = countPlaceSchema.extend({
 	unmarked: z.boolean().nullish(),
 	note: field.note.nullish(),
 	tallyId: field.id.nullish().describe("The line's tally.id, as the counter who adds saw it"),
+	tookMs: field.whole.min(0).max(1e9).nullish().describe("How long before `at` counting began"),
+});
+
+export const countRemarkSchema = countPlaceSchema.extend({
+	id: field.opId.optional(),
+	unmarked: z.boolean().nullish(),
+	note: field.note.nullish(),
 });
 
 export const countNoteSchema = z.object({ note: field.note.min(1, "is required") });

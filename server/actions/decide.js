@@ -44,6 +44,8 @@ export async function decideAndBook(write, action) {
 		const pairs = rows.map((row) => [facts[table].get(FACT_TABLES[table].keyOf(row)), row]);
 		const saved = (await TABLES[table].save(write, pairs)) ?? rows;
 		if (table === answersWith) [record] = saved;
+		// A count's lines book stock by its whole history, which no decision is given.
+		movements.push(...((await TABLES[table].book?.(write, pairs, facts)) ?? []));
 	}
 	return { decision, movements, record };
 }

@@ -85,5 +85,5 @@ export async function actorOfToken(db, token) {
 			.execute();
 	}
 	const { memberId, companyId, roles, timeZone } = found;
-	return { userId: memberId, companyId, roles: JSON.parse(roles), timeZone };
+	return { userId: memberId, companyId, roles: JSON.parse(roles), timeZone, tokenHash: hash };
 }

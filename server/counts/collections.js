@@ -1,4 +1,7 @@
 // What a device keeps of counts. Lines travel one by one, so an entry never resends its count.
+import { withoutExpected } from "../../rules/counts/review.js";
+import { hasRole } from "../../rules/roles.js";
+import { rowsBy } from "../db/batches.js";
 import { recently, recordCollection } from "../records/collection.js";
 import { counts } from "./counts.js";
 import { NOTE_COLUMNS, toCountLine } from "./lines.js";
@@ -23,8 +26,19 @@ const partOfCounts = (table, columns, toItem = (row) => row) => ({
 	},
 });
 
+const allLines = partOfCounts("countLines", ["line"], toCountLine);
+
+async function readLines(scope, since) {
+	const lines = await allLines.read(scope, since);
+	if (hasRole(scope.roles, "supervisor")) return lines;
+	const countIds = lines.map(({ countId }) => countId);
+	const rows = await rowsBy(scope.db, "counts", "id", countIds);
+	const blindIds = new Set(rows.filter(({ blind }) => blind).map(({ id }) => id));
+	return lines.map((line) => (blindIds.has(line.countId) ? withoutExpected(line) : line));
+}
+
 export const countCollections = {
 	counts: recordCollection(counts, { role, current }),
-	countLines: partOfCounts("countLines", ["line"], toCountLine),
+	countLines: { role, read: readLines },
 	countNotes: partOfCounts("countNotes", NOTE_COLUMNS),
 };

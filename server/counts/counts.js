@@ -3,6 +3,7 @@ import {
 	checkCountOpen,
 	coversLocation,
 	coversProduct,
+	isCountOpen,
 	overlapOf,
 } from "../../rules/counts/scope.js";
 import { isCounted } from "../../rules/counts/tally.js";
@@ -12,6 +13,8 @@ import { products } from "../records/products.js";
 import { requireInUse, requireRecord, rowsOf, toRecord } from "../records/store.js";
 import { withLines } from "./details.js";
 import { savedLines } from "./lines.js";
+
+const coverOf = (count) => JSON.stringify([count?.locationIds, count?.productIds, count?.archived]);
 
 async function checkNoOverlap(write, count) {
 	const open = rowsOf(write, counts).where("status", "=", "open").where("archived", "=", 0);
@@ -24,8 +27,8 @@ async function checkNoOverlap(write, count) {
 }
 
 async function checkChange(write, count, before) {
-	const plan = ({ code, locationIds, productIds }) =>
-		JSON.stringify([code, locationIds, productIds]);
+	const plan = ({ code, locationIds, productIds, blind, approveOverPct }) =>
+		JSON.stringify([code, locationIds, productIds, blind, approveOverPct]);
 	if (plan(count) === plan(before)) return;
 	if (before.status === "posted") throw countRefusals.countPosted(before);
 	const stays = (line) =>
@@ -44,18 +47,21 @@ async function toRow(write, given, before) {
 	await requireInUse(write, locations, locationIds, before?.locationIds);
 	await requireInUse(write, products, productIds, before?.productIds);
 	if (before) await checkChange(write, count, before);
-	if (!count.archived && count.status !== "posted") await checkNoOverlap(write, count);
+
 	return {
 		code: count.code,
 		locationIds: JSON.stringify(locationIds),
 		productIds: JSON.stringify(productIds),
+		blind: count.blind ? 1 : 0,
+		approveOverPct: count.approveOverPct ?? null,
 		...(!before && { status: "open", finishedLocationIds: "[]", openedAt: write.at }),
 	};
 }
 
-/** Devices do not keep the work of an archived count, so it is sent again with the count. */
-async function resendIfRestored({ db, rev }, count, before) {
-	if (!before?.archived || count.archived) return;
+/** Devices do not keep the work of an archived count, nor what a blind one expects. */
+async function resendWork({ db, rev }, count, before) {
+	const isRestored = before.archived && !count.archived;
+	if (!isRestored && count.blind === before.blind) return;
 	for (const table of ["countLines", "countNotes"]) {
 		await db.updateTable(table).set({ rev }).where("countId", "=", count.id).execute();
 	}
@@ -72,12 +78,18 @@ export const counts = {
 		locationIds: JSON.parse(row.locationIds),
 		productIds: JSON.parse(row.productIds),
 		finishedLocationIds: JSON.parse(row.finishedLocationIds),
+		blind: row.blind === 1,
+		approveOverPct: row.approveOverPct,
 		openedAt: row.openedAt,
 		postedAt: row.postedAt,
 		postedBy: row.postedBy,
 	}),
 	toRow,
-	afterSave: resendIfRestored,
+	async afterSave(write, count, before) {
+		if (isCountOpen(count) && coverOf(count) !== coverOf(before))
+			await checkNoOverlap(write, count);
+		if (before) await resendWork(write, count, before);
+	},
 	withDetails: async (scope, [count], query) => [await withLines(scope, count, query)],
 };
 

@@ -1,11 +1,16 @@
 // Counts and their lines, as actions load and save them.
-import { momentIn } from "../../rules/counts/tally.js";
+import { momentIn } from "../../rules/counts/entry.js";
+import { hidesExpected, withoutExpected } from "../../rules/counts/review.js";
+import { isCountOpen } from "../../rules/counts/scope.js";
+import { lastEntry } from "../../rules/counts/tally.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { insertAll, selectIn } from "../db/batches.js";
 import { answerOf, loaderOf } from "../records/facts.js";
+import { requireRecord } from "../records/store.js";
 import { counts, updateCount } from "./counts.js";
-import { withLateNews } from "./lateNews.js";
+import { noteWorkOn } from "./devices.js";
 import { savedLines, saveTallies } from "./lines.js";
+import { bookLateEntries, repostContainers } from "./reposting.js";
 import { loadWhereabouts } from "./whereabouts.js";
 
 /** An action is about one count, which `counts` has loaded if it is the company's. */
@@ -67,6 +72,14 @@ async function insertNew(write, table, rows) {
 	write.topics.add("counts");
 }
 
+/** The containers that a counter has just seen, by the last entries of these lines. */
+function containersSeen(lines) {
+	return lines.flatMap((line) => {
+		const { qtyBase, carrierId } = lastEntry(line) ?? {};
+		return carrierId ?? (qtyBase > 0 && line.containerId ? line.containerId : []);
+	});
+}
+
 export const countTables = {
 	counts: {
 		...answerOf(counts),
@@ -87,11 +100,20 @@ export const countTables = {
 			),
 	},
 	countLines: {
-		save(write, pairs) {
+		async save(write, pairs) {
 			const lines = rowsOf(pairs);
 			write.topics.add("counts");
-			const containerId = lines.length === 1 && lines[0].containerId;
-			return withLateNews(write, containerId, () => saveTallies(write, lines));
+			if (!write.approved) await noteWorkOn(write, [lines[0].countId]);
+			return saveTallies(write, lines);
+		},
+		async book(write, pairs, facts) {
+			const count = facts.counts.get(pairs[0][1].countId);
+			const late = isCountOpen(count) ? [] : await bookLateEntries(write, count, pairs);
+			return [...late, ...(await repostContainers(write, containersSeen(rowsOf(pairs))))];
+		},
+		async answer(write, line) {
+			const count = await requireRecord(write, counts, line.countId);
+			return hidesExpected(count, write.roles) ? withoutExpected(line) : line;
 		},
 	},
 };

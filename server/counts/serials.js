@@ -9,7 +9,25 @@ const keyOf = ({ productId, serial }) => serialKey(productId, serial);
 
 /** Every stock row, empty or not, that the serials of these places have had. */
 export const rowsOfSerials = ({ db }, places) =>
-	selectIn(db.selectFrom("stockLines").selectAll(), "serialKey", places.map(keyOf));
+	selectIn(
+		db
+			.selectFrom("stockLines")
+			.leftJoin("containers", "containers.id", "stockLines.containerId")
+			.selectAll("stockLines")
+			.select(({ fn }) =>
+				fn.coalesce("stockLines.locationId", "containers.locationId").as("standsAt"),
+			),
+		"serialKey",
+		places.map(keyOf),
+	);
+
+/** Whether the books have later news of a serial, whose `rows` these are, than these observations. */
+export async function hasMovedOn({ db }, rows, observations) {
+	const { changesAfter } = await loadHistory(db, rows, observations);
+	const isObserved = (row) => observations.some(({ lineId }) => lineId === row.id);
+	const hasChanged = (row) => observations.some((one) => changesAfter(row, one).length > 0);
+	return rows.some((row) => hasChanged(row) || (row.qty > 0 && !isObserved(row)));
+}
 
 /**
  * For a count's counted lines, gives the finds that later news of their serial has `outdated`,

@@ -1,115 +1,118 @@
-// Where the books have containers, and where counters found them.
+// Where containers were, by their booked moves and by where counters saw them.
+import { allEntries, isCounted, lastEntry, withoutEntries } from "../../rules/counts/tally.js";
 import { familyOf } from "../../rules/stock/containers.js";
 import { isAfter, oldestFirst } from "../../rules/stock/moments.js";
-import { isCounted, lastEntry } from "../../rules/counts/tally.js";
+import { fold } from "../../rules/text.js";
+import { byId, groupBy, rowsBy, selectIn } from "../db/batches.js";
+import { requireRecords } from "../records/store.js";
 import { containers } from "../stock/containers.js";
 import { loadNesting } from "../stock/nesting.js";
-import { byId, groupBy, selectIn } from "../db/batches.js";
-import { requireRecords } from "../records/store.js";
 import { toCountLine } from "./lines.js";
 
-const byContainer = (rows) => groupBy(rows, ({ containerId }) => containerId);
+const byContainer = (rows) => groupBy(rows.sort(oldestFirst), ({ containerId }) => containerId);
 
 /** Loads these containers with their moves. An unknown one is a 404. */
 export async function loadWhereabouts(scope, ids) {
 	const records = await requireRecords(scope, containers, ids);
-	const columns = ["containerId", "fromLocationId", "locationId", "at", "rev"];
-	const all = scope.db.selectFrom("containerMoves").select(columns);
-	const moves = byContainer((await selectIn(all, "containerId", records.keys())).sort(oldestFirst));
+	const moves = byContainer(
+		await rowsBy(scope.db, "containerMoves", "containerId", records.keys()),
+	);
+	const movesOf = (id) => moves.get(id) ?? [];
 
-	/** The locations that a container had up to a moment, the last one first. */
+	/** The locations that the books gave a container up to a moment, the last one first. */
 	function trailOf(id, moment) {
-		const own = moves.get(id) ?? [];
-		const past = own.filter((move) => !isAfter(move, moment));
-		const trail = [own[0]?.fromLocationId, ...past.map(({ locationId }) => locationId)];
-		if (past.length === own.length) trail.push(records.get(id).locationId);
+		const past = movesOf(id).filter((move) => !isAfter(move, moment));
+		const trail = [movesOf(id)[0]?.fromLocationId, ...past.map(({ locationId }) => locationId)];
+		if (past.length === movesOf(id).length) trail.push(records.get(id).locationId);
 		return trail.reverse();
 	}
-	return { records, trailOf };
+	return { records, movesOf, trailOf };
 }
 
-/** Lines of all open counts that found stock in these containers. */
-async function findsOf({ db }, containerIds) {
-	const ofOpenCounts = db
+/** A 0 is no sighting, except that a stray container was there when it was first reported. */
+function sightingsIn(lines) {
+	const entries = lines
+		.flatMap((line) => allEntries(line).map((entry) => ({ ...line, ...entry })))
+		.filter(({ qtyBase, carrierId }) => qtyBase > 0 || (qtyBase === 0 && carrierId))
+		.sort(oldestFirst);
+	const reportOf = ({ countId, carrierId, locationId }) => [countId, carrierId, locationId].join();
+	const reports = groupBy(entries, reportOf);
+	return entries.flatMap((entry) => {
+		const { countId, locationId, at, rev, seenRev } =
+			entry.qtyBase > 0 ? entry : reports.get(reportOf(entry))[0];
+		const ids = new Set([entry.containerId, entry.carrierId].filter(Boolean));
+		return [...ids].map((containerId) => ({ containerId, countId, locationId, at, rev, seenRev }));
+	});
+}
+
+/** What this count, and those that ran beside it, saw of these containers until it was posted. */
+async function loadSightings({ db }, count, ids) {
+	const lines = db
 		.selectFrom("countLines")
 		.innerJoin("counts", "counts.id", "countLines.countId")
 		.select("line")
-		.where("status", "=", "open")
-		.where("archived", "=", 0);
-	const lines = (await selectIn(ofOpenCounts, "containerId", containerIds)).map(toCountLine);
-	return byContainer(lines.filter((line) => isCounted(line) && line.countedQty > 0));
+		.where((eb) => eb("archived", "=", 0).or("countId", "=", count.id))
+		.where((eb) => eb("status", "=", "open").or("postedAt", ">=", count.openedAt));
+	const all = sightingsIn((await selectIn(lines, "containerId", ids)).map(toCountLine));
+	return byContainer(all.filter(({ at }) => !count.postedAt || at <= count.postedAt));
 }
 
-/** A package follows its parent unless it was found apart from it, and then it moves first. */
-async function movesFor({ db }, sightings, trailOf) {
+/** A package follows its parent unless it was seen apart from it, and then it moves first. */
+async function movesTo({ db }, sightings, records) {
 	const strays = [...sightings.values()].filter(
-		(seen) => trailOf(seen.id, seen)[0] !== seen.locationId,
+		({ id, locationId }) => records.get(id).locationId !== locationId,
 	);
 	const strayIds = strays.map(({ id }) => id);
 	const childrenOf = await loadNesting(db, strayIds);
 	const inside = byId(strays.flatMap((stray) => familyOf(stray, childrenOf).slice(1)));
 	function movesOf({ id }, carriedTo) {
-		const locationId = sightings.get(id)?.locationId ?? carriedTo;
-		const own =
-			locationId === carriedTo ? [] : [{ containerId: id, locationId, at: sightings.get(id).at }];
+		const { locationId = carriedTo, at } = sightings.get(id) ?? {};
+		const own = locationId === carriedTo ? [] : [{ containerId: id, locationId, at }];
 		return [...childrenOf(id).flatMap((child) => movesOf(child, locationId)), ...own];
 	}
 	return strays.filter(({ id }) => !inside.has(id)).flatMap((stray) => movesOf(stray, null));
 }
 
 /**
- * Where each container was last seen. An `absent` line is no news of its container, beyond that it
- * came with a carrier when that was first found.
+ * A 0 for a container's line holds only if the container was there. Gives the `lines` without the
+ * zeros that do not hold, those that have no other count and are `elsewhere`, and the `moves` of
+ * the containers that were last seen where the books do not have them.
  */
-function sightingsOf(packed, absent) {
-	const findOf = ({ carrierId, locationId }) => `${carrierId} ${locationId}`;
-	const carried = packed.map(lastEntry).filter(({ carrierId }) => carrierId);
-	const finds = groupBy(carried.sort(oldestFirst), findOf);
-	const sightings = packed.flatMap((line) => {
-		const entry = absent.has(line) ? finds.get(findOf(lastEntry(line)))?.[0] : lastEntry(line);
-		if (!entry) return [];
-		const { carrierId, locationId, at, rev } = entry;
-		return [line.containerId, carrierId].filter(Boolean).map((id) => ({ id, locationId, at, rev }));
-	});
-	return byId(sightings.sort(oldestFirst));
-}
+export async function traceContainers(scope, count, given) {
+	const ids = given
+		.filter(({ containerId }) => containerId)
+		.flatMap((line) => [line.containerId, ...allEntries(line).flatMap((e) => e.carrierId ?? [])]);
+	const { records, movesOf, trailOf } = await loadWhereabouts(scope, ids);
+	const sightings = await loadSightings(scope, count, ids);
+	const eventsOf = (id) => [...movesOf(id), ...(sightings.get(id) ?? [])].sort(oldestFirst);
 
-/**
- * For a count's counted lines, gives those whose container had `left` before it was marked
- * missing, and the `moves` of the containers that were found where the books do not have them.
- */
-export async function traceContainers(scope, lines) {
-	const packed = lines.filter(({ containerId }) => containerId);
-	const ids = packed.flatMap((line) => [line.containerId, lastEntry(line).carrierId]);
-	const { trailOf } = await loadWhereabouts(scope, ids);
-
-	// A typed 0 for a container that has been here before says no more than "missing" does.
-	const absent = packed.filter(
-		(line) =>
-			line.missing ||
-			(line.countedQty === 0 &&
-				trailOf(line.containerId, lastEntry(line)).includes(line.locationId)),
-	);
-	const absentIds = absent.map(({ containerId }) => containerId);
-	const finds = await findsOf(scope, absentIds);
-	const sightings = sightingsOf(packed, new Set(absent));
-	function stoodAt({ containerId, locationId }, mark) {
-		const [booked] = trailOf(containerId, mark);
-		const seen = sightings.get(containerId);
-		const isStray = seen?.locationId === locationId && trailOf(containerId, seen)[0] === booked;
-		return booked === locationId || isStray;
+	function wasElsewhere(id, zero) {
+		const events = eventsOf(id);
+		const before = events.findLast((event) => !isAfter(event, zero));
+		const next = events.find((event) => isAfter(event, zero));
+		const turnedUp = next?.countId && next.locationId !== zero.locationId;
+		return turnedUp || (before ? before.locationId : trailOf(id, zero)[0]) !== zero.locationId;
 	}
-	const wasFoundElsewhere = ({ containerId, locationId }, mark) =>
-		(finds.get(containerId) ?? []).some(
-			(find) =>
-				find.locationId !== locationId &&
-				isAfter(mark, lastEntry(find)) &&
-				trailOf(containerId, lastEntry(find))[0] === locationId,
-		);
-	const hadLeft = (line) =>
-		!stoodAt(line, lastEntry(line)) || wasFoundElsewhere(line, lastEntry(line));
-	return {
-		left: new Set(absent.filter(hadLeft)),
-		moves: await movesFor(scope, sightings, trailOf),
-	};
+	const elsewhere = new Set();
+	const lines = given.map((whole) => {
+		let line = whole;
+		while (line.containerId && line.countedQty === 0) {
+			if (!wasElsewhere(line.containerId, lastEntry(line))) break;
+			line = withoutEntries(line, new Set([fold(lastEntry(line).id)]));
+		}
+		if (isCounted(line) || line.sentBack || line === whole) return line;
+		elsewhere.add(whole);
+		return whole;
+	});
+
+	const lastSeen = [...records.keys()].flatMap((id) => {
+		const events = eventsOf(id);
+		const own = events.findLastIndex(({ countId }) => countId === count.id);
+		const stayed = own >= 0 && new Set(events.slice(own).map((e) => e.locationId)).size === 1;
+		if (!stayed) return [];
+		// A move that is dated before the last one would only join the history.
+		const at = [events[own], ...movesOf(id)].map((event) => event.at).sort();
+		return { id, locationId: events[own].locationId, at: at.at(-1) };
+	});
+	return { lines, elsewhere, moves: await movesTo(scope, byId(lastSeen), records) };
 }

@@ -4,7 +4,7 @@ import { queueRefusals } from "../../rules/refusals/queue.js";
 import { checkTracking, shortfallRefusal } from "../../rules/stock/lines.js";
 import { isAfter, isOrderUnknown, oldestFirst } from "../../rules/stock/moments.js";
 import { applyMovements, sidesOf } from "../../rules/stock/movements.js";
-import { insertAll, updateRows } from "../db/batches.js";
+import { insertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
 import { checkArchivedGainNothing } from "./archived.js";
 import { earliestFor, loadHistory, MOMENT_COLUMNS, momentColumns } from "./history.js";
@@ -158,30 +158,4 @@ export async function bookObservations(write, given) {
 	});
 	await insertAll(write.db, "observations", rows);
 	return book(write, lines, adjustments);
-}
-
-/** Takes back a count's observation of a stock row, and the loss that it booked. A gain stands. */
-export async function withdrawObservation(write, row, { product, countId, moment, reason }) {
-	const { db } = write;
-	const { at } = moment;
-	const ofLine = db.selectFrom("observations").where("lineId", "=", row.id);
-	const all = await ofLine.select(["id", "countId", "at"]).orderBy("at").execute();
-	const observation = all.find((other) => other.countId === countId && other.at === at);
-	if (!observation) return;
-	const adjusts = await db
-		.selectFrom("movements")
-		.select("qty")
-		.where("toLineId", "=", row.id)
-		.where("at", "=", at)
-		.where("observationId", "=", observation.id)
-		.execute();
-	const lost = adjusts.reduce((sum, { qty }) => sum - qty, 0);
-	if (lost < 0) return;
-
-	const observedAt = all.findLast((other) => other !== observation)?.at ?? null;
-	await db.deleteFrom("observations").where("id", "=", observation.id).execute();
-	await updateRows(db, "stockLines", { observedAt, rev: write.rev }, [row.id]);
-	const back = { type: "adjust", product, to: row, qtyBase: fromThousandths(lost), moment };
-	if (lost > 0)
-		await bookMovements(write, [{ ...back, countId, observationId: observation.id, reason }]);
 }

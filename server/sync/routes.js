@@ -2,6 +2,7 @@
 import * as z from "zod";
 import * as field from "../../rules/schemas/fields.js";
 import { isoTime } from "../../rules/time.js";
+import { notePoll } from "../counts/devices.js";
 import { selectIn } from "../db/batches.js";
 import { prepared } from "../db/prepared.js";
 import { inSnapshot } from "../db/snapshot.js";
@@ -102,7 +103,17 @@ export function syncRoutes(app) {
 				.transform((text) => text.split(","))
 				.pipe(field.listOf(field.opId, 200))
 				.optional(),
+			counting: z
+				.string()
+				.transform((text) => text.split(","))
+				.pipe(field.listOf(field.id, 200))
+				.optional()
+				.describe("The counts that the device has open, or has unsent work for"),
 		}),
-		run: (scope, { query }) => inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query)),
+		async run(scope, { query }) {
+			if (permits(scope, "counter") && (await notePoll(scope, query.counting ?? [])))
+				app.hints.send(scope.companyId, ["counts"]);
+			return inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query));
+		},
 	});
 }

@@ -8,7 +8,7 @@ import { serverForSuite } from "../support/suite.js";
 
 const server = await serverForSuite();
 
-async function assertRecount(count, reason) {
+async function assertRecount(count, code, reason) {
 	const { status, body } = await count.tryPost();
 	assert.equal(status, 409);
 	assert.equal(
@@ -17,7 +17,7 @@ async function assertRecount(count, reason) {
 	);
 	assert.deepEqual(
 		body.lines.map(({ recount }) => recount),
-		[reason],
+		[code],
 	);
 	assert.deepEqual(await count.adjustments(), []);
 }
@@ -66,7 +66,7 @@ for (const [name, moment] of [
 		const { plant, bolt, count, balance } = await busyShelf(server);
 		await count.enter(bolt, 8, moment);
 		await plant.stock(bolt, 8, moment);
-		assert.equal((await count.post()).lines[0].skipped, "a later count or adjustment covers it");
+		assert.equal((await count.post()).lines[0].skipped, "countedLater");
 		assert.equal(await balance(), 8);
 	});
 }
@@ -116,10 +116,7 @@ test("a bin that had left before it was marked missing keeps its stock", async (
 	});
 	await count.missing(bolt, { ...place, locationId: null, ...minute(5) });
 	await moveBin(minute(4));
-	assert.equal(
-		(await count.post()).lines[0].skipped,
-		"its container had already left this location",
-	);
+	assert.equal((await count.post()).lines[0].skipped, "containerElsewhere");
 	assert.deepEqual([await balance(), await binIsAt()], [10, far.id]);
 });
 
@@ -214,7 +211,7 @@ test("a line that would make stock negative blocks the whole posting until it is
 	await count.enter(await plant.product(), 1);
 	await count.enter(bolt, 2);
 	await consume(5);
-	await assertRecount(count, "more has left since than was counted");
+	await assertRecount(count, "moreHasLeft", "more has left since than was counted");
 	await count.enter(bolt, 4);
 	await count.post();
 	assert.equal(await balance(), 4);
@@ -223,12 +220,91 @@ test("a line that would make stock negative blocks the whole posting until it is
 test("a tally whose stock moved between its entries is recounted, unless the move was undone", async () => {
 	const { bolt, count, consume, undo, balance } = await busyShelf(server);
 	await count.enter(bolt, 6, minute(2));
-	await count.add(bolt, 3, minute(4));
+	await count.add(bolt, 4, minute(4));
 	const use = await consume(1, minute(3));
-	await assertRecount(count, "its stock moved between the entries of its tally");
+	await assertRecount(count, "stockMoved", "stock moved while it was being counted");
 	await undo(use);
 	await count.post();
+	assert.equal(await balance(), 10);
+});
+
+test("a line is recounted when a deduction from before its count is undone", async () => {
+	const { bolt, count, consume, undo, balance } = await busyShelf(server);
+	const use = await consume(1);
+	await count.enter(bolt, 9);
+	await undo(use);
+	await assertRecount(
+		count,
+		"undoneSince",
+		"a deduction from before the count was undone afterwards",
+	);
+	await count.enter(bolt, 9);
+	await count.post();
 	assert.equal(await balance(), 9);
+});
+
+test("a line is recounted when its stock moved while the keypad was open", async () => {
+	const { bolt, count, consume } = await busyShelf(server);
+	await count.enter(bolt, 10, { tookMs: 120_000, ...minute(4) });
+	await consume(1, minute(3));
+	await assertRecount(count, "stockMoved", "stock moved while it was being counted");
+});
+
+test("output that is counted with too little stock is not booked twice", async () => {
+	const { plant, bolt, count } = await busyShelf(server);
+	const fields = { productId: bolt.id, outputLocationId: plant.shelf.id };
+	const order = await plant.runningOrder(plant, fields);
+	await plant.post(`${order.path}/output`, { addQty: 3 });
+	await count.enter(bolt, 9);
+	await plant.post(`${order.path}/complete`);
+	const reason = `${order.number} had output here that was not stored yet`;
+	await assertRecount(count, "outputNotStored", reason);
+});
+
+test("a bin that was marked missing and then found keeps the line that nobody counted", async () => {
+	const { plant, bolt, place, count, far, farCount, binIsAt, balance } = await busyShelf(server, {
+		inBin: true,
+	});
+	const nut = await plant.product();
+	await plant.stock(nut, 5, place);
+	await plant.patch(farCount.path, { archived: true });
+	await plant.patch(count.path, { locationIds: [plant.shelf.id, far.id] });
+	for (const product of [bolt, nut]) await count.missing(product, place);
+	await count.enter(nut, 4, { ...place, locationId: far.id });
+	assert.equal((await count.lineOf(bolt)).skipped, "containerElsewhere");
+	await count.post();
+	assert.deepEqual([await balance(), await plant.balance(nut), await binIsAt()], [10, 4, far.id]);
+});
+
+test("the review names the line that a serial leaves", async () => {
+	const { plant, farCount } = await busyShelf(server);
+	const motor = await plant.product({ tracking: "serial" });
+	await plant.stock(motor, 1, { serial: "S1" });
+	const { locationId } = await farCount.enter(motor, 1, { serial: "S1" });
+	const { lines } = await plant.get(`${farCount.path}?lines=review`);
+	assert.deepEqual(
+		lines.map((line) => [line.locationId, line.differenceQty, line.foundAt?.locationId]),
+		[
+			[locationId, 1, undefined],
+			[plant.shelf.id, -1, locationId],
+		],
+	);
+	await farCount.post();
+	assert.deepEqual(await farCount.adjustments(), [-1, 1]);
+});
+
+test("the review promises no move for a stray bin that has been moved since", async () => {
+	const { plant, bolt, place, farCount, moveBin, binIsAt } = await busyShelf(server, {
+		inBin: true,
+	});
+	const movesOf = async () => (await plant.get(farCount.path)).containerMoves;
+	await farCount.enter(bolt, 10, place);
+	assert.equal((await movesOf()).length, 1);
+	const { id: locationId } = await plant.location();
+	await moveBin({ locationId });
+	assert.deepEqual(await movesOf(), []);
+	await farCount.post();
+	assert.equal(await binIsAt(), locationId);
 });
 
 test("two tallies that crossed without Wi-Fi are recounted, not added up", async () => {
@@ -236,7 +312,11 @@ test("two tallies that crossed without Wi-Fi are recounted, not added up", async
 	const { tally } = await count.enter(bolt, 5, minute(2));
 	await count.add(bolt, 5, { tallyId: tally.id, ...minute(4) });
 	await count.enter(bolt, 10, minute(3));
-	await assertRecount(count, "two people counted it without seeing each other's entries");
+	await assertRecount(
+		count,
+		"crossed",
+		"an entry was added to a count that had been replaced or removed",
+	);
 });
 
 test("a surplus that may be an order's unbooked output is recounted, also once it is booked", async () => {
@@ -249,10 +329,10 @@ test("a surplus that may be an order's unbooked output is recounted, also once i
 	await count.enter(bolt, 15, minute(3));
 	await farCount.enter(bolt, 1);
 	await farCount.post();
-	const reason = `the surplus may be output of ${order.number} that was not booked yet`;
-	await assertRecount(count, reason);
+	const reason = `${order.number} had output here that was not stored yet`;
+	await assertRecount(count, "outputNotStored", reason);
 	await plant.post(`${order.path}/complete`);
-	await assertRecount(count, reason);
+	await assertRecount(count, "outputNotStored", reason);
 	await count.enter(bolt, 15);
 	await count.post();
 	assert.equal(await balance(), 16);

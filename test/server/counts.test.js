@@ -85,7 +85,7 @@ test("a tally adds up across units and people, and each entry can be removed", a
 	assert.equal((await second.post(remove("two-bags"))).countedQty, 317);
 	assert.deepEqual(await second.refusal(remove("two-bags")), [
 		422,
-		"This entry is already removed or replaced",
+		"This entry is already removed",
 	]);
 	assert.deepEqual(await second.refusal(remove("never-made")), [404, "Entry not found"]);
 	assert.equal((await count.refusal(product, 1, { id: "two-bags" }))[0], 422);

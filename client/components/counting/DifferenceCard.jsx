@@ -1,13 +1,13 @@
 // One line of a review: what was expected, what was counted, and what posting makes of it.
 import { isLarge, LARGE_PCT } from "../../../rules/counts/review";
-import { amountText, dotted, itemText } from "../../../rules/wording";
+import { dotted, itemText } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
 import {
 	countersText,
 	pctText,
 	remarkText,
 	replacedText,
-	signed,
+	differenceText,
 	stampText,
 	whereText,
 } from "../../services/counting/words";
@@ -17,7 +17,7 @@ export default function DifferenceCard({ line, onPress }) {
 	const view = useView();
 	const product = view.products.get(line.productId);
 	const tone = line.recount ? "rose" : isLarge(line) ? "amber" : "slate";
-	const overruled = line.replaced.filter(({ userId }) => userId !== line.entries[0].userId);
+	const overruled = line.replaced.filter(({ userId }) => userId !== line.entries[0]?.userId);
 	return (
 		<Card tone={tone} onPress={onPress}>
 			<Stack gap="none">
@@ -32,7 +32,7 @@ export default function DifferenceCard({ line, onPress }) {
 			<Stack row wrap>
 				{!line.skipped && (
 					<Txt bold size="title" tone={tone === "slate" ? "text" : tone}>
-						{amountText(product, signed(line.differenceQty))}
+						{differenceText(product, line.differenceQty)}
 					</Txt>
 				)}
 				{isLarge(line) && <Pill text={`Over ${LARGE_PCT}%`} />}

@@ -32,13 +32,13 @@ export default function TallyDialog({ count, line, onClose }) {
 		const removed = await once(() =>
 			perform(removeCountEntries, { id: count.id, entryId }, { alsoIds }),
 		);
-		if (removed && entries.length === line.entries.length) onClose();
+		if (removed && entries.length >= line.entries.length) onClose();
 	}
 	const miss = async () =>
 		(await once(() => markMissing(count, line.locationId, [line]))) && onClose();
 
 	const rowOf = (entry, index) =>
-		entry.id ? (
+		line.entries.includes(entry) ? (
 			<Row
 				key={entry.id}
 				title={entryText(entry)}
@@ -96,7 +96,7 @@ export default function TallyDialog({ count, line, onClose }) {
 					text={`This removes ${tallyText(product, line)}. The line keeps its stock unless it is counted again.`}
 					action="Clear"
 					decline="Keep it"
-					onConfirm={() => remove(line.entries)}
+					onConfirm={() => remove([...line.replaced.filter(({ id }) => id), ...line.entries])}
 					onClose={() => setClearing(false)}
 				/>
 			)}

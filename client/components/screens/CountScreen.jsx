@@ -11,7 +11,7 @@ export default function CountScreen({ navigation, route }) {
 	const { id } = route.params;
 	const count = useView((view) => view.counts.get(id));
 	const on = useCountScans(count);
-	useLiveTopics("counts", "stock");
+	useLiveTopics("counts", "stock", `counting:${id}`);
 	useProductIndexAhead();
 	if (!count || count.archived) return <CountGone id={id} />;
 

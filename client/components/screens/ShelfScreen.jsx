@@ -7,7 +7,7 @@ export default function ShelfScreen({ route }) {
 	const { id, locationId, containerId } = route.params;
 	const count = useView((view) => view.counts.get(id));
 	const location = useView((view) => view.locations.get(locationId));
-	useLiveTopics("counts", "stock");
+	useLiveTopics("counts", "stock", `counting:${id}`);
 	useProductIndexAhead();
 	if (!count || !location) return <CountGone id={id} />;
 	return (

@@ -1,7 +1,7 @@
 // The entry that a counter is making on one line: typed or weighed, and how it joins the tally.
 import { useState } from "react";
 import { unitWeightOf } from "../../../rules/counts/sample";
-import { entryOf } from "../../../rules/counts/tally";
+import { amountOf } from "../../../rules/counts/entry";
 import { outcomeOf } from "../../../rules/refusal";
 import { countEntrySchema } from "../../../rules/schemas/counts";
 import { sameText } from "../../../rules/text";
@@ -70,9 +70,7 @@ export function useLineEntry(count, task, onDone) {
 	const lacking = line
 		? whatIsLacking({ product, byWeight, typed, scale, unitWeightKg })
 		: `Name the ${trackedBy}`;
-	const { value: entry, refusal } = lacking
-		? {}
-		: outcomeOf(() => entryOf(count, product, body, {}));
+	const { value: entry, refusal } = lacking ? {} : outcomeOf(() => amountOf(product, body));
 
 	const finishing = (job) => async () => (await once(job)) && onDone();
 	const add = () => enterCount(count, product, { ...body, ...onTopOf(line) });

@@ -1,5 +1,6 @@
 // A count's lines on a device: those that someone has counted, and a blank one for all other stock.
-import { blankLine, countedPlace, isCounted } from "../../../rules/counts/tally.js";
+import { countedPlace } from "../../../rules/counts/entry.js";
+import { blankLine, isCounted } from "../../../rules/counts/tally.js";
 import { inWalkingOrder } from "../../../rules/picking/route.js";
 import { placeKey } from "../../../rules/stock/lines.js";
 import { fold } from "../../../rules/text.js";

@@ -1,4 +1,5 @@
 // How count lines and their entries read.
+import { recountReason, skipReason } from "../../../rules/counts/reasons.js";
 import { differencePct } from "../../../rules/counts/review.js";
 import { gramsText } from "../../../rules/counts/sample.js";
 import { isCounted } from "../../../rules/counts/tally.js";
@@ -8,6 +9,9 @@ import { momentText } from "../ui/times.js";
 const MOST_TERMS = 6;
 
 export const signed = (number) => (number > 0 ? `+${number}` : String(number).replace("-", "−"));
+
+export const differenceText = (product, qty) =>
+	(qty > 0 ? "+" : qty < 0 ? "−" : "") + amountText(product, Math.abs(qty));
 
 export const pctText = (line) => differencePct(line) && `${signed(differencePct(line))}%`;
 
@@ -21,6 +25,9 @@ export const countersText = (view, entries) =>
 
 /** Who did something, and when. */
 export const stampText = (view, { userId, at }) => dotted(nameOf(view, userId), momentText(at));
+
+export const deviceText = (view, { userId, heardAt }) =>
+	`${nameOf(view, userId)}, last heard from ${momentText(heardAt)}`;
 
 /** Where a line was counted, which for a container may not be where the books have it. */
 export const whereText = (view, { containerId, locationId }) =>
@@ -65,5 +72,6 @@ export function tallyText(product, line) {
 
 export const replacedText = (product, { qtyBase }) => `Replaced: ${amountText(product, qtyBase)}`;
 
-export const remarkText = ({ recount, skipped }) =>
-	(recount && `Recount: ${recount}`) || (skipped && `Posts nothing: ${skipped}`);
+export const remarkText = (line) =>
+	(line.recount && `Recount: ${recountReason(line)}`) ||
+	(line.skipped && `Posts nothing: ${skipReason(line)}`);

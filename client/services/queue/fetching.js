@@ -1,6 +1,7 @@
 // Keeps the snapshot fresh, at a pace that a busy plant's server and Wi-Fi can bear.
 
 import { cursorAt, nextSnapshot, withNewerOrders } from "../workingSet/snapshot.js";
+import { definitionOf } from "../../../rules/actions/index.js";
 import { meIn } from "../../../rules/facts/view.js";
 import { documentIdsOf, isUnsure } from "./decisions.js";
 
@@ -10,6 +11,7 @@ const ORDERS_EVERY_MS = 700;
 const SAVE_AFTER_MS = 500;
 const WHOLE_FETCH_TIMEOUT_MS = 120_000;
 
+const isOnACount = (action) => definitionOf(action).document === "counts";
 const idsOf = (actions) => actions.map(({ clientOpId }) => clientOpId);
 const bookedIds = (actions) => idsOf(actions.filter(({ status }) => status === "booked"));
 
@@ -23,6 +25,16 @@ function restAfter({ whole, changes }) {
 export function fetching({ queue, http, device, hasHints }, { timers, sendWhenFree }) {
 	let [waiting, watched, fetchedOnly] = [null, null, null];
 	let [isBehind, areOrdersBehind] = [false, false];
+
+	let countsOnScreen = [];
+
+	/** Whoever posts one of these counts is told that this device may still hold entries. */
+	function countsAtWork({ actions }) {
+		const unsent = actions.filter(
+			(action) => action.status !== "booked" && !action.refusedId && isOnACount(action),
+		);
+		return [...new Set([...countsOnScreen, ...unsent.map(({ params }) => params.id)])];
+	}
 
 	/** The user's work center, unless the screen or the queue has orders of another one. */
 	function onlyWorkCenter({ view, actions }) {
@@ -41,6 +53,7 @@ export function fetching({ queue, http, device, hasHints }, { timers, sendWhenFr
 			cursor,
 			unsure: idsOf(actions.filter(isUnsure)).join(",") || undefined,
 			workCenterId: fetchedOnly,
+			counting: countsAtWork(queue.state()).join(",") || undefined,
 		};
 		const answer = await http.get("/working-set", {
 			params,
@@ -105,6 +118,9 @@ export function fetching({ queue, http, device, hasHints }, { timers, sendWhenFr
 	function watch(topics) {
 		const [topic] = topics.filter((name) => /^(orders$|workCenter:)/.test(name));
 		watched = topic ? { topic, workCenterId: topic.split(":")[1] } : null;
+		const counting = topics.flatMap((name) => /^counting:(.*)/.exec(name)?.[1] ?? []);
+		if (counting.join() !== countsOnScreen.join()) timers.cancel("rest");
+		countsOnScreen = counting;
 		// Orders elsewhere may be behind, and only a fetch of all changes brings them up.
 		if (watched && fetchedOnly && watched.workCenterId !== fetchedOnly) timers.cancel("rest");
 	}

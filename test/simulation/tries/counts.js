@@ -16,6 +16,7 @@ export function countTries({ view, any, given, stock, onShelf, pick }) {
 				(place) => ({ lines: [place] }),
 			),
 		),
+		countRemark: onCount(() => given(placeWhere(), (place) => ({ ...place, unmarked: true }))),
 		countRemove: () =>
 			given(any("counts", isCountOpen), ({ id }) =>
 				given(pick(pick(view.countLines.by("count", id))?.entries ?? []), (entry) => [
