@@ -43,9 +43,9 @@ function productsByBarcode(view, text) {
 }
 
 /** A supplier's label may carry a lot or a serial by which this product is not tracked. */
-const asTracked = ({ tracking }, { gtin, sscc, lot, serial, expiry, ...facts }) => ({
+const asTracked = ({ tracking }, { gtin, sscc, lot, serial, ...facts }) => ({
 	...facts,
-	...(tracking === "batch" && { lot, expiry }),
+	...(tracking === "batch" && { lot }),
 	...(tracking === "serial" && { serial }),
 });
 

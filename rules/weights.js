@@ -54,6 +54,9 @@ export function readScaleCode(code) {
 	return { scaleId, weightKg: checkWeight(new Big(digits).times(kgIn(unitCode))) };
 }
 
+/** Whether text was meant as a scale's code, however wrong the rest of it is. */
+export const isScaleCode = (text) => fold(cleanScan(text)).startsWith("sc:");
+
 export const scaleCodeFor = (scaleId, number, unit) => `SC:${scaleId};W:${number};U:${unit}`;
 
 /** A GS1 label's net weight counts as a reading too. */

@@ -12,8 +12,8 @@ export const kgText = (kg, product) => spokenText(spokenWeightUnit(kg, product),
 
 /** "12 pcs", "0.5 kg" or "2 g". */
 export function amountText({ baseUnit }, qtyBase) {
-	const unit = spokenUnit(qtyBase, baseUnit);
-	return unit.times === 1 ? qtyText(qtyBase, baseUnit) : spokenText(unit, qtyBase);
+	if (!Number.isFinite(qtyBase)) return qtyText(qtyBase, baseUnit);
+	return spokenText(spokenUnit(qtyBase, baseUnit), qtyBase);
 }
 
 /** "3 of 12 kg", with both figures in one unit. */

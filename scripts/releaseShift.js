@@ -1,6 +1,6 @@
 // The shift that fills a release's device: every kind of action and every state, on the demo's data.
 import { ownerOf } from "../client/services/server/queryKeys.js";
-import { deduct, undoDeduction } from "../rules/actions/components.js";
+import { deduct, returnComponent, undoDeduction } from "../rules/actions/components.js";
 import { addToContainer, moveContainer, removeFromContainer } from "../rules/actions/containers.js";
 import {
 	countEntry,
@@ -75,6 +75,8 @@ async function produce(act, id) {
 		await act(undo, { id: orderId, [undo.paramNames[1]]: key });
 		await act(kind, { id: orderId }, right);
 	}
+	const { key: useId } = await act(deduct, { id: orderId }, { ...oats, weightKg: 2 });
+	await act(returnComponent, { id: orderId, useId }, { weightKg: 0.5 });
 	await act(completeOrder, { id: orderId }, { seenQty: 98.5, outputLocationId: id("FG-02") });
 }
 

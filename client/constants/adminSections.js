@@ -29,6 +29,7 @@ export const SECTION_GROUPS = [
 			records("locations", "Locations", "location-outline"),
 			records("containers", "Containers", "cube-outline"),
 			records("work-centers", "Work centers", "hammer-outline"),
+			records("scales", "Scales", "speedometer-outline"),
 			records("memberships", "Members", "people-outline"),
 		],
 	},

@@ -1,79 +1,139 @@
-// Deducting components for an order, and undoing that.
-import { linesAt, needPlace, placeNeeds } from "../facts/stock.js";
-import { deductComponent, undoComponent } from "../production/components.js";
+// Deducting components for an order, returning part of one, and undoing either.
+import * as z from "zod";
+import { placeNeeds } from "../facts/stock.js";
+import { deductComponent } from "../production/components.js";
+import {
+	checkReasonGiven,
+	checkTakesComponents,
+	findUse,
+	returnPart,
+	undoUse,
+} from "../production/corrections.js";
+import { productIdsIn } from "../production/recipe.js";
+import { outcomeOf } from "../refusal.js";
 import * as field from "../schemas/fields.js";
-import { placeOf } from "../stock/lines.js";
-import { sameText } from "../text.js";
+import { weighingOf } from "../weights.js";
 import { defineAction } from "./define.js";
 import { orderIn } from "./orders.js";
-import { goodsText, holderName, nameIn, productIn } from "./words.js";
+import { goodsText, holderName, measuredText, nameIn, productIn } from "./words.js";
 
-const consumption = (order, entryId, product, place, qtyBase) => ({
-	type: "consume",
-	product,
-	qtyBase,
-	from: placeOf(place),
-	ref: order.id,
-	orderId: order.id,
-	entryId,
-});
+const PATH = "/production-orders/:id/component-uses";
+const ON_AN_ORDER = { role: "operator", document: "orders" };
+const AMOUNT = { qty: field.quantity.nullish(), unitCode: field.name.nullish(), ...field.weight };
+const reason = field.note
+	.nullish()
+	.describe("Needed on a finished order, or for an unlisted product");
+
+/** The order with its uses, and every product that its lines are judged by. */
+function orderNeeds({ params }, facts, productIds = []) {
+	const order = facts.orders.get(params.id);
+	const used = order?.uses?.map(({ productId }) => productId) ?? [];
+	return {
+		wholeOrders: [params.id],
+		products: [...productIds, ...productIdsIn(order?.components), ...used],
+	};
+}
+
+const decisionOf = ({ order, movements = [] }) => ({ records: { orders: [order] }, movements });
+
+/** Takes a referred weighing off its order, once it is dismissed or undone. */
+const withdrawal = {
+	document: "orders",
+	needs: orderNeeds,
+	decide(facts, { params, body }, actor) {
+		const order = facts.orders.get(params.id);
+		const use = order && findUse(order, params.useId ?? body.id);
+		if (!use?.referred || use.reversed) return {};
+		return decisionOf(undoUse(facts, order, use.id, {}, actor));
+	},
+};
+
+function deductionText(product, body) {
+	const goods = goodsText(product, body);
+	const isOnlyEmptied = body.emptied && !measuredText(product, body);
+	if (isOnlyEmptied) return `Write off the rest of ${goods}`;
+	return `${body.replaces ? "Correct to" : "Deduct"} ${goods}${body.emptied ? ", the last of it," : ""}`;
+}
 
 export const deduct = defineAction({
+	...ON_AN_ORDER,
 	kind: "deduct",
-	path: "/production-orders/:id/component-uses",
-	role: "operator",
+	path: PATH,
 	summary: "Deduct a component, by quantity or by weight",
 	body: {
 		id: field.opId.optional(),
 		...field.place,
-		qty: field.quantity.nullish(),
-		unitCode: field.name.nullish(),
-		...field.weight,
+		...AMOUNT,
 		seenQty: field.quantity.nullish(),
+		lineId: field.id.nullish().describe("Which of its product's stages, or whose substitute it is"),
+		batch: field.whole.min(1, "counts from 1").nullish(),
+		expiry: field.day.nullish().describe("As on the supplier's label"),
+		emptied: z.boolean().nullish().describe("Writes off what the books still have there"),
+		replaces: field.opId.nullish().describe("The use that this one corrects, at its moment"),
+		reason,
+		refer: z.boolean().nullish().describe("Rather than be refused, it waits for a supervisor"),
 	},
-	document: "orders",
 	movementTypes: { consume: "Consumed" },
-	needs: ({ params, body }) => ({
-		ordersWithEntry: [{ id: params.id, entryId: body.id }],
-		...placeNeeds([body]),
-	}),
-	describe: (facts, { params, body }) =>
-		`Deduct ${goodsText(productIn(facts, body), body)} from ${holderName(facts, body)} for ${nameIn(facts.orders, params.id)}`,
-	decide(facts, { params, body }, actor) {
-		const before = orderIn(facts, params);
-		const { product } = needPlace(facts, body);
-		const context = { ...actor, product, lines: linesAt(facts, body) };
-		const { order, draws, shortfall } = deductComponent(before, body, context);
-		const movements = draws.map(({ line, qtyBase }) => ({
-			...consumption(order, actor.entryId, product, line, qtyBase),
-			shortfall,
-		}));
-		return { records: { orders: [order] }, movements };
+	needs(action, facts) {
+		const { body } = action;
+		const scaleId = body.scaleCode && outcomeOf(() => weighingOf(body)).value?.scaleId;
+		return {
+			...placeNeeds([body]),
+			...orderNeeds(action, facts, [body.productId]),
+			scalesByCode: [scaleId],
+		};
 	},
+	describe: (facts, { params, body }) =>
+		`${deductionText(productIn(facts, body), body)} from ${holderName(facts, body)} for ${nameIn(facts.orders, params.id)}`,
+	decide(facts, { params, body }, actor) {
+		const { referral, ...outcome } = deductComponent(facts, orderIn(facts, params), body, actor);
+		if (!referral) return decisionOf(outcome);
+		const { refer, ...listed } = { ...body, id: actor.entryId };
+		const action = { definition: deduct, params, body: listed };
+		return { ...decisionOf(outcome), referred: { action, refusal: referral } };
+	},
+	withdrawal,
 });
 
-export const undoDeduction = defineAction({
+/** An action on one use of an order, by `rule(facts, order, useId, body, actor)`. */
+const onUse = ({ route, rule, ...definition }) =>
+	defineAction({
+		...ON_AN_ORDER,
+		path: `${PATH}/:useId/${route}`,
+		needs: orderNeeds,
+		decide(facts, { params, body }, actor) {
+			const order = orderIn(facts, params);
+			checkTakesComponents(order, actor);
+			checkReasonGiven(order, body, actor);
+			return decisionOf(rule(facts, order, params.useId, body, actor));
+		},
+		...definition,
+	});
+
+export const undoDeduction = onUse({
 	kind: "undoDeduction",
-	path: "/production-orders/:id/component-uses/:useId/reverse",
-	role: "operator",
-	summary: "Undo a deduction by a linked reversal",
-	document: "orders",
+	route: "reverse",
+	summary: "Undo a deduction or a return by a linked reversal",
+	body: { reason },
 	undoes: ({ params }) => [params.useId],
-	needs: ({ params }, facts) => ({
-		ordersWithEntry: [{ id: params.id, entryId: params.useId }],
-		products: [
-			facts.orders.get(params.id)?.uses?.find(({ id }) => sameText(id, params.useId))?.productId,
-		],
-	}),
 	describe: (facts, { params }) => `Undo a deduction for ${nameIn(facts.orders, params.id)}`,
-	decide(facts, { params }, actor) {
-		const { order, use, returns } = undoComponent(orderIn(facts, params), params.useId, actor);
-		// The material never left, so the reversal is dated like the mistake.
-		const movements = returns.map((draw) => ({
-			...consumption(order, use.id, productIn(facts, use), draw, -draw.qtyBase),
-			at: use.at,
-			datedLike: use.id,
-		}));
-		return { records: { orders: [order] }, movements };
+	rule: undoUse,
+	withdrawal,
+});
+
+export const returnComponent = onUse({
+	kind: "returnComponent",
+	route: "return",
+	summary: "Return part of a deduction to where it came from, by quantity or by weight",
+	body: { id: field.opId.optional(), ...AMOUNT, reason },
+	describe(facts, { params, body }) {
+		const order = facts.orders.get(params.id);
+		const use = order?.uses && findUse(order, params.useId);
+		const product = facts.products.get(use?.productId);
+		const what = product
+			? goodsText(product, { ...use, scaleCode: null, weightKg: null, tareKg: null, ...body })
+			: `${measuredText({ baseUnit: "", units: [] }, body).trim()} of a deduction`;
+		return `Return ${what} from ${nameIn(facts.orders, params.id)}`;
 	},
+	rule: returnPart,
 });

@@ -21,6 +21,8 @@ import { outcomeOf } from "../refusal.js";
  * - `describe(facts, action)`: the action in a worker's words.
  * - `decide(facts, action, actor)`: gives `{records: {table: rows}, movements}`, or throws a refusal.
  *   A bulk action adds the ids that are `done`, and the others as `skipped: [{id, refusal}]`.
+ *   One that leaves part of its work to a supervisor adds `referred: {action, refusal}`, and has a
+ *   `withdrawal`, `{needs, decide}`, which clears up when that is dismissed or undone.
  * - `movementTypes`: the types of movement that it books, each with its label.
  * - `changesBooks`: false if no stock, output or count depends on it, so that no supervisor needs to
  *   hear of its refusal.

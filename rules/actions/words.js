@@ -1,7 +1,7 @@
 // The phrases that actions are described with.
 import { need } from "../facts/view.js";
 import { outcomeOf } from "../refusal.js";
-import { measure } from "../weights.js";
+import { measure, weighingOf } from "../weights.js";
 import { amountText, itemText, kgText, qtyText } from "../wording.js";
 
 /** A document may have been lost in a restore, and what the worker entered must still show. */
@@ -21,7 +21,8 @@ export function measuredText(product, body) {
 	const { value } = outcomeOf(() => measure(product, body));
 	if (value) return amountText(product, value.qtyBase);
 	if (body.qty != null) return qtyText(body.qty, body.unitCode ?? product.baseUnit);
-	return body.weightKg == null ? (body.scaleCode ?? "") : kgText(body.weightKg);
+	const weightKg = outcomeOf(() => weighingOf(body)).value?.weightKg ?? body.weightKg;
+	return weightKg == null ? (body.scaleCode ?? "") : kgText(weightKg);
 }
 
 /** "25 kg Flour, lot L1". */

@@ -35,6 +35,7 @@ export const TABLES = {
 	people: table(),
 	workCenters: table({ code: code("code") }),
 	locations: table({ code: code("code") }),
+	scales: table({ code: code("code") }),
 	products: table({ code: code("sku"), barcode: (row) => row.barcodes.map(barcodeKey) }),
 	containers: table({
 		code: code("code"),

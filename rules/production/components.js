@@ -1,55 +1,166 @@
-// Deducting components for an order, and undoing a deduction.
-import { planDraws } from "../stock/draws.js";
-import { total } from "../quantities.js";
+// Deducting a component: which line and batch it counts for, and who has to approve it.
+import { putMovements } from "../facts/stock.js";
+import { draftOf, need } from "../facts/view.js";
+import { componentRefusals } from "../refusals/components.js";
+import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
-import { checkUsable, placeOf } from "../stock/lines.js";
-import { measure } from "../weights.js";
-import { inEffect, isFinished, isUnderWay, reverseEntry, withEntry } from "./order.js";
-
-/** Material that was used before the order was finished is booked, however late it syncs. */
-export function checkTakesComponents(order, at) {
-	if (isUnderWay(order)) return;
-	if (!isFinished(order)) throw orderRefusals.startFirst();
-	const hasRun = order.events.some(({ step }) => step === "start");
-	if (!hasRun || at >= order.statusAt) throw orderRefusals.alreadyThere(order.status);
-}
+import { hasRole } from "../roles.js";
+import { dayAt } from "../time.js";
+import { batchCount, latestBatch } from "./batches.js";
+import {
+	checkReasonGiven,
+	checkTakesComponents,
+	findUse,
+	isAfterFinish,
+	undoUse,
+	withUseChanged,
+} from "./corrections.js";
+import { approvalsFor, scaleDoubts, scaleNamed } from "./guards.js";
+import { withEntry } from "./order.js";
+import { lineIdOf, takesProduct } from "./recipe.js";
+import { lineProgress, nextComponent } from "./targets.js";
+import { movementsOf, planUse } from "./uses.js";
 
 export const needsProduct = ({ components }, productId) =>
-	components.length === 0 || components.some((component) => component.productId === productId);
+	components.length === 0 || components.some((line) => takesProduct(line, productId));
 
-export const usedQty = (order, productId) =>
-	total(inEffect(order.uses).filter((use) => use.productId === productId));
-
-/**
- * Judges a deduction from `context.lines`, the stock at the body's place.
- * Gives the order with its new use, and the `draws` and `shortfall` for the ledger.
- */
-export function deductComponent(order, body, context) {
-	const { product, lines } = context;
-	checkTakesComponents(order, context.at);
-	if (!needsProduct(order, product.id)) throw orderRefusals.notAComponent(product);
-	const { qtyBase, weighing } = measure(product, body);
-	const { line, draws, shortfall } = planDraws(product, lines, body, qtyBase);
-	checkUsable(line, context);
-
-	const use = {
-		id: context.entryId,
-		...placeOf(line),
-		qtyBase,
-		weightKg: null,
-		...weighing,
-		reversed: false,
-		// Kept only when nested packages shared the deduction, so that an undo refills each.
-		...(draws.length > 1 && {
-			draws: draws.map((draw) => ({ ...placeOf(draw.line), qtyBase: draw.qtyBase })),
-		}),
-	};
-	return { order: withEntry(order, "uses", use, context), draws, shortfall };
+/** Of a product's stages, the first that is not done. It stands in for another only if it has none. */
+export function lineFor(order, productId, productOf, batch) {
+	const own = order.components.filter((line) => line.productId === productId);
+	const lines =
+		own.length > 0 ? own : order.components.filter((line) => takesProduct(line, productId));
+	const isShort = (line) =>
+		lineProgress(order, lineIdOf(line), productOf, batch).standing === "under";
+	return lines.length > 1 ? (lines.find(isShort) ?? lines.at(-1)) : lines[0];
 }
 
-/** Undoes a deduction. Gives the order, the use, and the stock that goes back. */
-export function undoComponent(order, useId, context) {
-	checkTakesComponents(order, context.at);
-	const { order: next, entry: use } = reverseEntry(order, "uses", useId, context);
-	return { order: next, use, returns: use.draws ?? [use] };
+/** A body that names no batch goes into the latest one, until all of that is weighed. */
+function batchFor(order, batch, productOf, { approved }) {
+	if (batch > batchCount(order) && !approved) {
+		throw componentRefusals.noSuchBatch({ batch, count: batchCount(order) });
+	}
+	if (!order.batchQty) return null;
+	const latest = latestBatch(order);
+	return batch ?? nextComponent(order, productOf, latest)?.batch ?? latest;
+}
+
+/** The facts and the order as if a use had not been made. Gives them with `undoUse`'s results. */
+export function withoutUse(facts, order, useId, body, actor) {
+	const undone = undoUse(facts, order, useId, body, actor);
+	if (undone.use.returnOf || undone.use.referred) throw componentRefusals.notCorrectable();
+	const draft = draftOf(facts);
+	putMovements(draft, undone.movements);
+	return { ...undone, facts: draft };
+}
+
+/**
+ * Works out a deduction, and refuses neither for a shortfall nor for want of approval. Gives the
+ * `order` that it would go on, its `use`, its line's `progress` with it, the `approvals` that it
+ * needs, the `shortfall()` refusal if any, and the `replaced` use with its `reversals`.
+ */
+export function judgeDeduction(givenFacts, givenOrder, body, actor) {
+	const undone = body.replaces && withoutUse(givenFacts, givenOrder, body.replaces, body, actor);
+	const { facts, order, use: replaced } = undone || { facts: givenFacts, order: givenOrder };
+	const productOf = (id) => need(facts.products, id, "Product");
+	const product = productOf(body.productId);
+	const batch = batchFor(order, body.batch ?? replaced?.batch, productOf, actor);
+	const sameLineId = replaced?.productId === product.id && (replaced.lineId ?? product.id);
+	const named = order.components.find((line) => lineIdOf(line) === (body.lineId ?? sameLineId));
+	const line = named ?? lineFor(order, product.id, productOf, batch);
+	const lineId = line ? lineIdOf(line) : product.id;
+
+	// A correction stands at the moment of the mistake, and an addition to a finished order at its end.
+	const isLate = isAfterFinish(order, actor.at);
+	const takenAt = replaced
+		? (replaced.takenAt ?? replaced.at)
+		: isLate && !actor.approved && order.statusAt;
+	const at = takenAt || actor.at;
+	const planned = planUse(facts, order, { ...body, lineId, batch }, { ...actor, at });
+	const withUse = { ...order, uses: [...order.uses, planned.use] };
+	const progress = lineProgress(withUse, lineId, productOf, batch);
+	const scale = scaleNamed(facts, planned.use.scaleId);
+	const today = scale && dayAt(actor.at, actor.timeZone);
+	const { target } = progress;
+	const doubts = scaleDoubts(scale, planned.use, {
+		today,
+		target,
+		product: productOf(progress.productId),
+	});
+
+	const use = {
+		...planned.use,
+		...(doubts.length > 0 && { scaleDoubts: doubts }),
+		...(replaced && { replaces: replaced.id }),
+		...(takenAt && { takenAt }),
+		...(isLate && { late: true }),
+		...(body.reason && { reason: body.reason }),
+	};
+	const approvals = approvalsFor(order, use, progress, { product, isKeyed: body.qty != null });
+	const reversals = undone?.movements ?? [];
+	return { order, use, progress, approvals, shortfall: planned.shortfall, replaced, reversals };
+}
+
+/** A supervisor approves by booking the refused action, or by taking it themselves. */
+function approverOf({ approved, sentBy, userId, roles }) {
+	if (approved) return sentBy ?? userId;
+	return !sentBy && hasRole(roles, "supervisor") ? userId : null;
+}
+
+function refusalFor({ approvals, progress, use }, facts, actor) {
+	if (approvals.length === 0 || actor.approved) return null;
+	const product = facts.products.get(use.productId);
+	const isUnlisted = approvals.includes("unlisted");
+	// A wrong material is no matter for a supervisor until someone says why it is meant.
+	if (isUnlisted && !use.reason) throw orderRefusals.notAComponent(product);
+	if (approverOf(actor)) return null;
+	if (isUnlisted) return componentRefusals.substituteNeedsApproval({ product, reason: use.reason });
+	if (!approvals.includes("over")) return componentRefusals.typedNeedsApproval(product);
+	const { productId, used, target } = progress;
+	return componentRefusals.excessNeedsApproval({
+		product: facts.products.get(productId),
+		used,
+		target,
+	});
+}
+
+/** The entry that tells colleagues what is already in the mix, while it waits for a supervisor. */
+function referredUse({ qtyBase, weightKg, draws, writeOffs, ...use }) {
+	return { ...use, qtyBase: 0, weightKg: null, referred: { qtyBase, weightKg } };
+}
+
+/**
+ * Gives the `order` and the `movements`. With `body.refer`, what would be refused for a shortfall or
+ * for want of approval goes on the order unbooked, and that refusal is given as `referral`.
+ */
+export function deductComponent(facts, before, body, actor) {
+	checkTakesComponents(before, actor);
+	checkReasonGiven(before, body, actor);
+	const waiting = actor.entryId && findUse(before, actor.entryId);
+	if (waiting && !(waiting.referred && actor.approved)) throw generalRefusals.idTaken();
+	if (waiting?.reversed) throw orderRefusals.alreadyUndone(null, { moot: true });
+	const others = waiting ? withUseChanged(before, { ...waiting, reversed: true }) : before;
+	const judged = judgeDeduction(facts, others, body, actor);
+	const { approvals, shortfall, replaced, reversals } = judged;
+
+	const refusal = refusalFor(judged, facts, actor);
+	const referral = body.refer && !actor.approved && (refusal ?? shortfall?.());
+	if (referral)
+		return { order: withEntry(before, "uses", referredUse(judged.use), actor), referral };
+	if (refusal) throw refusal;
+
+	const approvedFor = [...approvals, ...(shortfall && actor.approved ? ["shortfall"] : [])];
+	const isApproved = approvedFor.length > 0 || judged.use.expired || actor.approved;
+	const approval = isApproved && { approvedBy: actor.sentBy ?? actor.userId, approvedFor };
+	const use = { ...judged.use, ...approval };
+	const order = waiting
+		? withUseChanged(judged.order, { userId: waiting.userId, at: waiting.at, ...use })
+		: withEntry(judged.order, "uses", use, actor);
+	const product = facts.products.get(use.productId);
+	const dating = use.takenAt && { datedLike: replaced?.id ?? use.id };
+	const movements = movementsOf(order, findUse(order, use.id), product).map((movement) => ({
+		...movement,
+		...dating,
+		shortfall,
+	}));
+	return { order, movements: [...reversals, ...movements] };
 }

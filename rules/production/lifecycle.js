@@ -1,6 +1,6 @@
 // The steps of an order: released → accepted → running ↔ paused → completed, or cancelled.
 import { linesOfSerial } from "../facts/stock.js";
-import { roundQty } from "../quantities.js";
+import { toBaseQty } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { stockRefusals } from "../refusals/stock.js";
@@ -38,7 +38,8 @@ export function timesAt(order, at) {
 
 function completion(order, body, { product, workCenter, at, timeZone }) {
 	checkSeenQty(order, body.seenQty, product);
-	const producedQty = body.producedQty == null ? order.producedQty : roundQty(body.producedQty);
+	const producedQty =
+		body.producedQty == null ? order.producedQty : toBaseQty(product, body.producedQty);
 	if (producedQty <= 0) throw orderRefusals.nothingProduced();
 
 	const outputLocationId =

@@ -22,6 +22,10 @@ export const stockRefusals = catalogue({
 	},
 	shortfall: { stale: true, text: (facts) => `Not enough stock. ${shortText(facts)}` },
 	stockChanged: { status: 409, stale: true, text: (facts) => `Stock changed. ${shortText(facts)}` },
+	noneThere: {
+		stale: true,
+		text: ({ product, line }) => `There is no ${itemText(product, line)} there`,
+	},
 	placeMissing: { status: 400, text: "Name a location or a container" },
 	lotNeeded: { text: (product) => `${product.name} is tracked by batch and needs a lot` },
 	lotAmbiguous: {
@@ -38,7 +42,8 @@ export const stockRefusals = catalogue({
 	serialQuantity: { text: "A serial always has quantity 1" },
 	serialInStock: { stale: true, text: (serial) => `Serial ${serial} is already in stock` },
 	lotExpired: {
-		text: ({ lot, expiry }) => `Lot ${lot} expired on ${expiry}. Only a supervisor can use it`,
+		text: ({ lot, expiry }) =>
+			`${lot ? `Lot ${lot}` : "This"} expired on ${expiry}. Only a supervisor can use it`,
 	},
 	containerCycle: { text: "A container cannot go inside itself or its own contents" },
 	containerTooDeep: { text: `Containers nest at most ${LIMITS.containerDepth} deep` },

@@ -1,15 +1,23 @@
 // The records that a supervisor keeps, as their forms and routes take them.
 import * as z from "zod";
+import { LIMITS } from "../limits.js";
 import { ROLES } from "../roles.js";
 import * as field from "./fields.js";
 
 const archived = z.boolean().optional();
+const flag = z.boolean("must be true or false").optional();
+const batchQty = field.quantity.min(0.001, "must be above 0").nullish();
 
 export const componentsSchema = field.listOf(
 	z.object({
+		id: field.id.optional(),
 		productId: field.id,
 		qtyBase: field.positive,
 		tolerancePct: field.percentage.nullish(),
+		stage: field.text(LIMITS.name).nullish(),
+		strict: flag,
+		automatic: flag,
+		substitutes: field.listOf(field.id, 50).nullish(),
 	}),
 );
 
@@ -43,9 +51,17 @@ export const productSchema = z.object({
 	units: field.listOf(z.object({ code: field.name, factor: field.positive }), 50).optional(),
 	barcodes: field.listOf(field.label, 50).optional(),
 	unitWeightKg: field.positive.nullish(),
-	divisible: z.boolean("must be true or false").optional(),
+	divisible: flag,
 	shelfLifeDays: field.whole.min(0, "cannot be negative").max(36_500).nullish(),
-	recipe: z.object({ perQty: field.positive, components: componentsSchema }).nullish(),
+	recipe: z.object({ perQty: field.positive, batchQty, components: componentsSchema }).nullish(),
+	archived,
+});
+
+export const scaleSchema = z.object({
+	code: field.label,
+	capacityKg: field.positive,
+	readabilityKg: field.positive,
+	checkDueOn: field.day.nullish(),
 	archived,
 });
 

@@ -1,5 +1,5 @@
 // A supervisor's setting of one balance, from a form or from a row of a file.
-import { roundQty } from "../quantities.js";
+import { toBaseQty } from "../quantities.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { checkTracking, chooseLine, holderKey, placeOf } from "./lines.js";
 
@@ -7,7 +7,7 @@ import { checkTracking, chooseLine, holderKey, placeOf } from "./lines.js";
 export function judgeAdjustment(product, lines, { qtyBase: given, expiry, note, ...named }) {
 	const own = lines.filter((line) => holderKey(line) === holderKey(named));
 	const place = placeOf(chooseLine(product, own, named));
-	const qtyBase = roundQty(given);
+	const qtyBase = toBaseQty(product, given);
 	checkTracking(product, place, qtyBase);
 	if (expiry && !place.lot) throw stockRefusals.expiryNeedsLot(product);
 	return { product, place, qtyBase, expiry, note };

@@ -11,13 +11,17 @@ const SMALL = 0.1;
 /** Above this, nobody reads out a fraction of a gram. */
 const HEAVY_KG = 10;
 
-const isSmall = (number) => number !== 0 && Math.abs(number) < SMALL;
+const hasAtMost = (decimals, number) => new Big(number).round(decimals).eq(number);
+
+/** Also one below 1 that three decimals would blur, such as a target of 0.1234 kg. */
+const isSmall = (number) =>
+	number !== 0 && (Math.abs(number) < SMALL || (Math.abs(number) < 1 && !hasAtMost(3, number)));
 
 /** `{code, times}`: the unit to say `qty` of `unitCode` in, and how many of it make one of those. */
 export function spokenUnit(qty, unitCode) {
 	const smaller = isSmall(qty) && SMALLER_UNITS[knownUnit(unitCode)?.symbol];
 	if (!smaller) return { code: unitCode, times: 1 };
-	const { code, times } = spokenUnit(qty * 1000, smaller);
+	const { code, times } = spokenUnit(new Big(qty).times(1000).toNumber(), smaller);
 	return { code, times: times * 1000 };
 }
 
@@ -28,7 +32,8 @@ const GRAMS = { code: "g", times: 1000 };
 export function spokenWeightUnit(kg, product) {
 	if (Math.abs(kg) >= HEAVY_KG) return KILOGRAMS;
 	const keptInGrams = Number(kgIn(product?.baseUnit) ?? 1) <= 0.001;
-	const splitsAGram = !new Big(kg).round(3).eq(kg);
+	// As a scale shows it, such as 1234.5 g. A sum that runs to the milligram is rounded instead.
+	const splitsAGram = !hasAtMost(3, kg) && hasAtMost(5, kg);
 	return isSmall(kg) || keptInGrams || splitsAGram ? GRAMS : KILOGRAMS;
 }
 

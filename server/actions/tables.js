@@ -8,6 +8,8 @@ import { saveProgress } from "../records/documents.js";
 import { answerOf, loaderOf } from "../records/facts.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
+import { scales } from "../records/scales.js";
+import { findByKeys } from "../records/store.js";
 import { stockLoaders } from "../stock/facts.js";
 
 /** Each is `load(write, keys, facts)`, and gives the company's rows by table. A key is an id by default. */
@@ -16,6 +18,9 @@ export const LOADERS = {
 	locations: loaderOf(locations),
 	pickOrders: loaderOf(pickOrders),
 	receipts: loaderOf(receipts),
+	scalesByCode: async (scope, codes) => ({
+		scales: [...(await findByKeys(scope, scales, codes)).values()],
+	}),
 	...stockLoaders,
 	...productionLoaders,
 	...countLoaders,

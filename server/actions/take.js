@@ -2,15 +2,27 @@
 import { decideAndBook } from "./decide.js";
 import { keepRefused, refusedIdOf, withdrawRefused } from "./refused.js";
 
+/** Clears up after an action that was referred to a supervisor, and will now never be booked. */
+export async function withdraw(write, action) {
+	const { withdrawal: definition } = action.definition;
+	return definition
+		? decideAndBook(write, { ...action, definition })
+		: { decision: {}, movements: [] };
+}
+
 /** Gives what `decideAndBook` gives. Each part that a bulk action skips is refused on its own. */
 export async function takeAction(write, action) {
 	const { definition } = action;
 	if (definition.undoes && (await withdrawRefused(write, action, definition.undoes(action)))) {
-		return { decision: {}, movements: [] };
+		return withdraw(write, action);
 	}
 	const taken = await decideAndBook(write, action);
-	for (const { id, refusal } of taken.decision.skipped ?? []) {
-		const part = definition.partOf(action, id);
+	const { skipped = [], referred = [] } = taken.decision;
+	const parts = skipped.map(({ id, refusal }) => ({
+		action: definition.partOf(action, id),
+		refusal,
+	}));
+	for (const { action: part, refusal } of parts.concat(referred)) {
 		await keepRefused(write, refusedIdOf(write.userId, part, write.at), part, refusal);
 	}
 	return taken;

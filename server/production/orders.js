@@ -1,19 +1,20 @@
 // Production orders as records, and the saving of what work does to them.
 import { codeFor } from "../../rules/codes.js";
-import { componentsFor, isFinished } from "../../rules/production/order.js";
+import { isFinished } from "../../rules/production/order.js";
 import {
 	checkAboveZero,
 	fromThousandths,
-	roundQty,
+	toBaseQty,
 	toThousandths,
 } from "../../rules/quantities.js";
 import { orderRefusals } from "../../rules/refusals/orders.js";
 import { byId, groupBy, updateRows } from "../db/batches.js";
 import { locations } from "../records/locations.js";
-import { checkComponents, products } from "../records/products.js";
+import { products } from "../records/products.js";
 import { findRecords, requireInUse } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { saveEntries, withAllEntries } from "./entries.js";
+import { linesOfPlan } from "./orderLines.js";
 
 const topicsOf = (order) => ["orders", `workCenter:${order.workCenterId}`];
 
@@ -55,14 +56,6 @@ function checkPlanChange(order, before) {
 		throw orderRefusals.planFixed("work center", { field: "workCenterId" });
 }
 
-/** Components that came from the recipe follow a new plan. Those typed by hand stay. */
-function listedComponents(order, before, product) {
-	if (!before || order.components !== before.components) return order.components;
-	if (order.productId !== before.productId) return null;
-	const fromRecipe = JSON.stringify(componentsFor(product, before.plannedQty));
-	return fromRecipe === JSON.stringify(before.components) ? null : before.components;
-}
-
 async function toRow(write, order, before) {
 	const { number, workCenterId, productId, dueDate = null, outputLocationId = null } = order;
 	if (before) checkPlanChange(order, before);
@@ -70,9 +63,13 @@ async function toRow(write, order, before) {
 	await requireInUse(write, locations, [outputLocationId], [before?.outputLocationId]);
 	const found = await requireInUse(write, products, [productId], [before?.productId]);
 	const product = found.get(productId);
-	const plannedQty = checkAboveZero(roundQty(order.plannedQty));
-	const components = componentsFor(product, plannedQty, listedComponents(order, before, product));
-	await checkComponents(write, components, before?.components);
+	const plannedQty = checkAboveZero(toBaseQty(product, order.plannedQty));
+	const { components, batchQty } = await linesOfPlan(
+		write,
+		product,
+		{ ...order, plannedQty },
+		before,
+	);
 	return {
 		number,
 		workCenterId,
@@ -80,13 +77,14 @@ async function toRow(write, order, before) {
 		plannedQty: toThousandths(plannedQty),
 		dueDate,
 		components: JSON.stringify(components),
+		batchQty: batchQty && toThousandths(batchQty),
 		...progressColumns({ ...NO_PROGRESS, statusAt: write.now, ...before, outputLocationId }),
 	};
 }
 
 const LISTED_COLUMNS = [
 	...["number", "workCenterId", "productId", "plannedQty", "producedQty", "dueDate"],
-	...["outputLocationId", "status", "components"],
+	...["outputLocationId", "status", "statusAt", "components", "batchQty"],
 ];
 
 const listedFields = (row) => ({
@@ -99,7 +97,9 @@ const listedFields = (row) => ({
 	outputLocationId: row.outputLocationId,
 	kanbanCode: codeFor("order", row.id),
 	status: row.status,
+	statusAt: row.statusAt,
 	components: JSON.parse(row.components),
+	batchQty: row.batchQty && fromThousandths(row.batchQty),
 });
 
 export const orders = {
@@ -110,7 +110,6 @@ export const orders = {
 	listed: { columns: LISTED_COLUMNS, fromRow: listedFields },
 	fromRow: (row) =>
 		Object.assign(listedFields(row), {
-			statusAt: row.statusAt,
 			runMs: row.runMs,
 			pausedMs: row.pausedMs,
 			operatorId: row.operatorId,

@@ -1,8 +1,9 @@
 // The records that unfinished orders depend on. records/uses.js says what a use is.
 import { OPEN_STATUSES } from "../../rules/production/order.js";
+import { productIdsIn } from "../../rules/production/recipe.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
-import { productIdsOf, usesBy } from "../records/uses.js";
+import { usesBy } from "../records/uses.js";
 import { workCenters } from "../records/workCenters.js";
 import { orders } from "./orders.js";
 
@@ -12,6 +13,6 @@ export const orderUses = usesBy(orders, {
 		[workCenters, (order) => order.workCenterId],
 		[locations, (order) => order.outputLocationId],
 		[products, (order) => order.productId],
-		[products, (order) => productIdsOf(order.components)],
+		[products, (order) => productIdsIn(order.components)],
 	],
 });

@@ -1,14 +1,15 @@
 // The records that recipes and work centers depend on. uses.js says what a use is.
+import { productIdsIn } from "../../rules/production/recipe.js";
 import { locations } from "./locations.js";
 import { products } from "./products.js";
-import { productIdsOf, usesBy } from "./uses.js";
+import { usesBy } from "./uses.js";
 import { workCenters } from "./workCenters.js";
 
 export const catalogueUses = [
 	usesBy(products, {
 		only: (query) => query.where("recipe", "is not", null),
 		by: ({ sku }) => `the recipe of ${sku}`,
-		names: [[products, ({ recipe }) => productIdsOf(recipe?.components)]],
+		names: [[products, ({ recipe }) => productIdsIn(recipe?.components)]],
 	}),
 	usesBy(workCenters, {
 		names: [[locations, (workCenter) => workCenter.outputLocationId]],

@@ -1,4 +1,5 @@
 // Products, with their units, barcodes and recipe.
+import { productIdsIn } from "../../rules/production/recipe.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { fold } from "../../rules/text.js";
 import { sameUnit } from "../../rules/units/table.js";
@@ -13,12 +14,9 @@ export function checkListedOnce(values, describe) {
 	}
 }
 
-/** Checks the components of a recipe or an order. Those in `kept` may stay archived. */
-export async function checkComponents(write, components, kept = []) {
-	const idsOf = (list) => list.map(({ productId }) => productId);
-	const found = await requireInUse(write, products, idsOf(components), idsOf(kept));
-	checkListedOnce(idsOf(components), (id) => found.get(id).sku);
-}
+/** The products that a recipe's or an order's lines name, by id. Those in `kept` may stay archived. */
+export const checkComponents = (write, components, kept) =>
+	requireInUse(write, products, productIdsIn(components), productIdsIn(kept));
 
 /** A loop through other recipes is real work, such as regrind or repacking, and stays allowed. */
 export function checkNotOwnComponent(product, components, field) {

@@ -1,11 +1,11 @@
 // A supervisor books refused actions, or dismisses them.
 import { fromThousandths } from "../../rules/quantities.js";
-import { Refusal } from "../../rules/refusal.js";
+import { outcomeOf, Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { queueRefusals } from "../../rules/refusals/queue.js";
 import { oldestFirst } from "../../rules/stock/moments.js";
 import { changeRefused, findRefused, refusalColumns, settleRefused } from "../actions/refused.js";
-import { takeAction } from "../actions/take.js";
+import { takeAction, withdraw } from "../actions/take.js";
 import { byId, rowsBy } from "../db/batches.js";
 import { allOrNothing } from "../db/sharedCommits.js";
 import { products } from "../records/products.js";
@@ -56,6 +56,12 @@ async function takeBackUnneeded(write, movements) {
 	return takenBack;
 }
 
+/** An item whose body cannot be read was never referred, so it has left nothing behind. */
+async function dismiss(write, item) {
+	const action = outcomeOf(() => storedAction(item)).value;
+	if (action) await withdraw(write, action);
+}
+
 /** How these movements change each balance, and how much of that was booked as found. */
 async function stockChanges({ db }, movements) {
 	const changes = new Map();
@@ -101,6 +107,7 @@ export async function settle(whole, { ids, decision, note, readings }) {
 			if (item.status !== "open") throw queueRefusals.alreadySettled(item.status);
 			if (decision === "book")
 				movements.push(...(await allOrNothing(write.db, () => book(write, item, readings?.[id]))));
+			else await dismiss(write, item);
 			await settleRefused(write, [item], decision === "book" ? "booked" : "dismissed", note);
 			done.push(id);
 		} catch (refusal) {

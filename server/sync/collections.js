@@ -6,6 +6,7 @@ import { putawayCollections } from "../putaway/collections.js";
 import { locations } from "../records/locations.js";
 import { memberships } from "../records/memberships.js";
 import { products } from "../records/products.js";
+import { scales } from "../records/scales.js";
 import { rowsOf } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { refusedCollection } from "../refused/items.js";
@@ -34,6 +35,7 @@ export const COLLECTIONS = {
 	locations: recordCollection(locations),
 	products: recordCollection(products),
 	containers: recordCollection(containers),
+	scales: recordCollection(scales),
 	stockLines,
 	people,
 	refusedActions: refusedCollection,

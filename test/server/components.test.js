@@ -32,7 +32,8 @@ test("a recipe is scaled to the plan, and other products are refused", async () 
 		recipe: { perQty: 3, components: [{ productId: flour.id, qtyBase: 2 }] },
 	});
 	const order = await running({ productId: dough.id });
-	assert.deepEqual(order.components, [{ productId: flour.id, qtyBase: 6.667, tolerancePct: 2 }]);
+	const [{ productId, qtyBase, targetKg, tolerancePct }] = order.components;
+	assert.deepEqual([productId, qtyBase, targetKg, tolerancePct], [flour.id, 6.667, 6.666667, 2]);
 	const pinch = { perQty: 1e6, components: [{ productId: sand.id, qtyBase: 1 }] };
 	const tiny = await running({ productId: (await plant.product({ recipe: pinch })).id });
 	assert.equal(tiny.components[0].qtyBase, 0.001);

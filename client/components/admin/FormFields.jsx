@@ -44,6 +44,24 @@ function Choice({ form, name, label, hint, options }) {
 	);
 }
 
+function Flag({ form, name, label, hint }) {
+	return (
+		<Stack gap="xs">
+			<Chips
+				label={label}
+				options={[{ value: true, label }]}
+				value={getIn(form.values, name) ? [true] : []}
+				onChange={(chosen) => form.setFieldValue(name, chosen.length > 0)}
+			/>
+			{Boolean(hint) && (
+				<Txt size="small" tone="soft">
+					{hint}
+				</Txt>
+			)}
+		</Stack>
+	);
+}
+
 function Lines({ form, name, label, hint, noun, fields }) {
 	const lines = getIn(form.values, name);
 	// A long document opens at its end, where lines are added.
@@ -107,6 +125,7 @@ function Typed({ form, name, label, hint, type, optional, input, inLine }) {
 }
 
 const CONTROLS = {
+	flag: Flag,
 	choice: Choice,
 	choices: Choice,
 	ref: RefField,

@@ -23,10 +23,12 @@ import SerialList from "./SerialList";
 
 function Shortages({ order }) {
 	const products = useView((view) => view.products);
-	const texts = shortComponents(order).map(({ productId, target, used }) => {
-		const product = products.get(productId);
-		return `${amountText(product, remainingOf(target, used))} ${product.name}`;
-	});
+	const texts = shortComponents(order, (id) => products.get(id)).map(
+		({ productId, target, used }) => {
+			const product = products.get(productId);
+			return `${amountText(product, remainingOf(target, used))} ${product.name}`;
+		},
+	);
 	return (
 		texts.length > 0 && (
 			<Banner tone="warn" text="Components still short" detail={texts.join(", ")} />

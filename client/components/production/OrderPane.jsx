@@ -50,7 +50,7 @@ function CancelButton({ order }) {
 	);
 }
 
-const Sections = memo(function Sections({ order, titled, onChooseComponent, onWeighOutput }) {
+const Sections = memo(function Sections({ order, titled, controls }) {
 	const product = useView((view) => view.products.get(order.productId));
 	const mayBeCut =
 		order.number.length > FITS_HEADER.number || product.name.length > FITS_HEADER.name;
@@ -64,9 +64,9 @@ const Sections = memo(function Sections({ order, titled, onChooseComponent, onWe
 				>{`${order.number} · ${product.name}`}</Txt>
 			)}
 			<OrderSummary order={order} product={product} />
-			<ComponentsSection order={order} onChoose={onChooseComponent} />
+			<ComponentsSection order={order} controls={controls} />
 			<AfterPaint>
-				<WeightSection order={order} product={product} onWeigh={onWeighOutput} />
+				<WeightSection order={order} product={product} onWeigh={controls.weighOutput} />
 				<QuantitySection order={order} product={product} />
 				<Section title="Output location">
 					<Card flush>

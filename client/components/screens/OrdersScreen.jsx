@@ -113,8 +113,7 @@ export default function OrdersScreen({ navigation, route }) {
 						order={order}
 						titled={isSplit}
 						covered={Boolean(weighing.task)}
-						onChooseComponent={weighing.chooseProduct}
-						onWeighOutput={weighing.weighOutput}
+						controls={weighing.controls}
 					/>
 				)}
 				{showsOrder && !product && (

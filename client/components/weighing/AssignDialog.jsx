@@ -1,6 +1,6 @@
 // Shows a weight that was scanned with nothing selected, and asks what it belongs to.
 import { componentProgress } from "../../../rules/production/targets";
-import { kgText } from "../../../rules/wording";
+import { dotted, kgText } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
 import { attempt } from "../../hooks/queue/attempt";
 import { Dialog } from "../layout";
@@ -12,26 +12,34 @@ export default function AssignDialog({ order, weighing }) {
 		<Dialog
 			title="What did you weigh?"
 			onClose={weighing.close}
-			scan={{ prompt: "Scan its container, or tap it", on: weighing.on }}
+			scan={{
+				prompt: "Scan its container, or tap it",
+				on: weighing.on,
+				onRefused: weighing.onRefused,
+			}}
 		>
 			<Txt bold center size="giant" tone="amber">
 				{kgText(weighing.scale.reading.weightKg)}
 			</Txt>
 			<Card flush>
-				{componentProgress(order).map(({ productId }) => (
+				{componentProgress(order, (id) => products.get(id)).map(({ id, line, productId }) => (
 					<Row
-						key={productId}
+						key={id}
 						icon="enter-outline"
 						title={products.get(productId).name}
-						detail="Component"
-						onPress={() => attempt((view) => weighing.chooseProduct(view, productId))}
+						detail={dotted("Component", line?.stage)}
+						onPress={() =>
+							attempt((view) =>
+								line ? weighing.chooseLine(view, line) : weighing.chooseProduct(view, productId),
+							)
+						}
 					/>
 				))}
 				<Row
 					icon="exit-outline"
 					title={products.get(order.productId).name}
 					detail="Output"
-					onPress={weighing.weighOutput}
+					onPress={() => attempt(weighing.weighOutput)}
 				/>
 			</Card>
 		</Dialog>

@@ -1,79 +1,89 @@
 // What an order needs, how much of each is deducted, and where more of it lies.
 import { useState } from "react";
-import { undoDeduction } from "../../../rules/actions/components";
+import { placeText } from "../../../rules/facts/stock";
+import { batchCount } from "../../../rules/production/batches";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { componentProgress } from "../../../rules/production/targets";
-import { isExpired } from "../../../rules/stock/lines";
-import { amountText } from "../../../rules/wording";
+import { refusalOf } from "../../../rules/refusal";
+import { checkUsable } from "../../../rules/stock/lines";
+import { amountText, dotted, partText } from "../../../rules/wording";
 import { STANDINGS } from "../../constants/standings";
+import { attempt } from "../../hooks/queue/attempt";
 import { useView } from "../../hooks/queue/useWork";
 import { sourcesFor } from "../../services/weighing/componentSources";
-import { placeText } from "../../../rules/facts/stock";
-import { attempt } from "../../hooks/queue/attempt";
 import { actorNow } from "../../src/stores/workStore";
 import { ProductChooser } from "../layout";
 import { Button, Card, Row, Section, Txt } from "../ui";
-import EntryList from "./EntryList";
+import BatchStepper from "./BatchStepper";
+import UseList from "./UseList";
 
 function whereToFind(view, order, productId) {
-	const { at, timeZone } = actorNow();
-	const first = sourcesFor(view, order, { productId }).find(
-		(line) => !isExpired(line, at, timeZone),
-	);
+	const operator = { ...actorNow(), roles: [] };
+	const isGood = (line) => !refusalOf(() => checkUsable(line, operator));
+	const first = sourcesFor(view, order, { productId }).find(isGood);
 	return first ? placeText(view, first) : "None in stock";
 }
 
-function ComponentCard({ order, component: { productId, target, used, standing }, onChoose }) {
-	const product = useView((view) => view.products.get(productId));
+function ComponentCard({ order, progress, controls }) {
+	const { line, productId, target, used, uses, standing } = progress;
+	const products = useView((view) => view.products);
+	const product = products.get(productId);
 	const isWanted = standing === "under" && !isFinished(order);
 	const place = useView((view) => isWanted && whereToFind(view, order, productId));
 	const { icon, tone, label } = STANDINGS[standing ?? "within"];
-	const value = target
-		? `${used} of ${amountText(product, target.qtyBase)}`
-		: amountText(product, used);
+	const value = target ? partText(product, used, target.qtyBase) : amountText(product, used);
+	const title = dotted(product.name, line?.stage);
+	const others = isWanted && line.substitutes?.map((id) => products.get(id)?.name).join(" or ");
+	const detail = dotted(
+		place || (standing && label),
+		line?.strict && "Strict",
+		line?.automatic && "Automatic",
+		others && `or ${others}`,
+	);
+	const isOpen = isUnderWay(order) || controls.mayCorrect;
+	const choose = (view) =>
+		line ? controls.chooseLine(view, line) : controls.chooseProduct(view, productId);
 	return (
 		<Card flush>
 			<Row
-				icon={icon}
-				tone={tone}
-				title={product.name}
-				detail={place || (standing && label)}
-				value={value}
+				{...{ icon, tone, title, detail, value }}
 				valueTone={tone}
-				label={`${product.name}, ${value}`}
-				onPress={isUnderWay(order) ? () => attempt((view) => onChoose(view, productId)) : undefined}
+				label={`${title}, ${value}`}
+				onPress={isOpen ? () => attempt(choose) : undefined}
 			/>
-			<EntryList
-				order={order}
-				product={product}
-				entries={order.uses.filter((use) => use.productId === productId)}
-				undo={undoDeduction}
-			/>
+			<UseList uses={uses} lineProductId={productId} onChange={isOpen && controls.changeUse} />
 		</Card>
 	);
 }
 
-/** `onChoose(view, productId)` starts a deduction. */
-export default function ComponentsSection({ order, onChoose }) {
+/** `controls` are `useWeighing`'s. */
+export default function ComponentsSection({ order, controls }) {
 	const [searching, setSearching] = useState(false);
+	const products = useView((view) => view.products);
 	const takesAny = order.components.length === 0;
+	const count = batchCount(order);
+	const showsBatch = count > 1 && (!isFinished(order) || controls.mayCorrect);
+	const items = componentProgress(order, (id) => products.get(id), showsBatch && controls.batch);
 
 	async function choose({ id }) {
-		if (await attempt((view) => onChoose(view, id))) setSearching(false);
+		if (await attempt((view) => controls.chooseProduct(view, id))) setSearching(false);
 	}
 
 	return (
 		<Section title="Components">
-			{componentProgress(order).map((component) => (
-				<ComponentCard
-					key={component.productId}
-					order={order}
-					component={component}
-					onChoose={onChoose}
+			{showsBatch && (
+				<BatchStepper
+					batch={controls.batch}
+					count={count}
+					isDone={items.every(({ line, standing }) => line?.automatic || standing !== "under")}
+					onChoose={controls.chooseBatch}
 				/>
+			)}
+			{items.map((progress) => (
+				<ComponentCard key={progress.id} {...{ order, progress, controls }} />
 			))}
 			{takesAny && <Txt tone="soft">This order lists no components, so it takes any.</Txt>}
-			{takesAny && isUnderWay(order) && (
+			{takesAny && (isUnderWay(order) || controls.mayCorrect) && (
 				<Button title="Choose a component" icon="search" onPress={() => setSearching(true)} />
 			)}
 			{searching && (

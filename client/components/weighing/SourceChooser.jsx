@@ -2,12 +2,14 @@
 import { isExpiredOn } from "../../../rules/stock/lines";
 import { amountText, trackingText } from "../../../rules/wording";
 import { useToday, useView } from "../../hooks/queue/useWork";
-import { sourcesFor } from "../../services/weighing/componentSources";
+import { sourcesFor, withAllowed } from "../../services/weighing/componentSources";
 import { placeText } from "../../../rules/facts/stock";
 import { attempt } from "../../hooks/queue/attempt";
 import { Chooser } from "../layout";
+import { Button } from "../ui";
 
-export default function SourceChooser({ order, weighing: { task, on, select, close } }) {
+export default function SourceChooser({ order, weighing }) {
+	const { task, on, onRefused, select, offerAnother, close } = weighing;
 	const view = useView();
 	const today = useToday();
 
@@ -29,11 +31,15 @@ export default function SourceChooser({ order, weighing: { task, on, select, clo
 	return (
 		<Chooser
 			title="Which one?"
-			items={sourcesFor(view, order, task.clues)}
+			items={sourcesFor(view, withAllowed(order, task), task.clues)}
+			empty="None in stock"
+			footer={
+				task.lineId && <Button title="Another product" onPress={() => attempt(offerAnother)} />
+			}
 			describe={describe}
-			onChoose={(source) => attempt(() => select(source))}
+			onChoose={(source) => attempt((fresh) => select(fresh, source))}
 			onClose={close}
-			scan={{ prompt: "Scan its label, or tap it", on }}
+			scan={{ prompt: "Scan its label, or tap it", on, onRefused }}
 		/>
 	);
 }

@@ -1,7 +1,7 @@
 // The target, the sum and what remains, over a bar with the tolerance band.
 import { View } from "react-native";
-import { remainingOf, standing, toleranceBand } from "../../../rules/production/targets";
-import { minus, plus } from "../../../rules/quantities";
+import { deviationOf, standing, toleranceBand } from "../../../rules/production/targets";
+import { figureIn, spokenUnit } from "../../../rules/units/spoken";
 import { STANDINGS } from "../../constants/standings";
 import { RADIUS } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
@@ -10,23 +10,21 @@ import { Figures, Stack, Txt } from "../ui";
 /** The bar goes on past the band, so that an excess shows. */
 const BAR_REACH = 1.15;
 
-/** `pending` is the amount that waits for Confirm. The figures already count it. */
-export default function TargetGauge({ target, unit, booked, pending }) {
+/** `sum` is what is `booked` together with the amount that waits for Confirm. */
+export default function TargetGauge({ product, target, booked, sum }) {
 	const styles = useStyles();
 	const { tones } = useLook().colors;
-	const sum = plus(booked, pending);
+	const unit = spokenUnit(target.qtyBase, product.baseUnit);
+	const figure = (qty) => figureIn(unit, qty);
 	const { label, tone } = STANDINGS[standing(target, sum)];
 	const { least, most } = toleranceBand(target);
 	const share = (qty) => `${Math.min(100, (100 * qty) / (most * BAR_REACH || 1))}%`;
 	const fill = (qty, opacity) => ({ width: share(qty), opacity, backgroundColor: tones[tone].ink });
-	const rest =
-		sum > target.qtyBase
-			? { name: `Over, ${unit}`, text: minus(sum, target.qtyBase) }
-			: { name: `Remaining, ${unit}`, text: remainingOf(target, sum) };
+	const off = deviationOf(target, sum);
 	const figures = [
-		{ name: `Target, ${unit}`, text: target.qtyBase },
-		{ name: `${pending > 0 ? "With this" : "So far"}, ${unit}`, text: sum },
-		{ ...rest, tone },
+		{ name: `Target, ${unit.code}`, text: figure(target.qtyBase) },
+		{ name: `${sum === booked ? "So far" : "With this"}, ${unit.code}`, text: figure(sum) },
+		{ name: `${off > 0 ? "Over" : "Remaining"}, ${unit.code}`, text: figure(Math.abs(off)), tone },
 	];
 	return (
 		<Stack gap="xs">
@@ -42,7 +40,10 @@ export default function TargetGauge({ target, unit, booked, pending }) {
 				<Txt bold size="small" tone={tone}>
 					{label}
 				</Txt>
-				<Txt size="small" tone="soft">{`Tolerance ${least} to ${most} ${unit}`}</Txt>
+				<Txt
+					size="small"
+					tone="soft"
+				>{`Tolerance ${figure(least)} to ${figure(most)} ${unit.code}`}</Txt>
 			</Stack>
 		</Stack>
 	);

@@ -26,5 +26,6 @@ export function useOrderScans({ order, selection, weighing }) {
 	return {
 		prompt: isUnderWay(order) ? "Scan a component or the scale" : "Scan a Kanban card",
 		on: { ...weighing.on, location, ...always },
+		onRefused: weighing.onRefused,
 	};
 }

@@ -23,6 +23,16 @@ function dispatch(scan, { text, at }, view) {
 	throw unknownCodeRefusal(view, text);
 }
 
+/** The layer hears of a refusal at once, and not after the server has been asked about it. */
+function dispatchOrTell(scan, next, view) {
+	try {
+		return dispatch(scan, next, view);
+	} catch (error) {
+		scan?.onRefused?.(next.text);
+		throw error;
+	}
+}
+
 /** The next scan waits until what the last one changed is on screen, so it meets fresh handlers. */
 export function useScanPump() {
 	const next = useScanStore(({ waiting }) => waiting[0]);
@@ -37,6 +47,6 @@ export function useScanPump() {
 		if (started.current === next) return;
 		started.current = next;
 		const scanInFront = () => topLayer(useScanStore.getState())?.scan.current;
-		attempt((view) => dispatch(scanInFront(), next, view)).then(() => setHandled(next));
+		attempt((view) => dispatchOrTell(scanInFront(), next, view)).then(() => setHandled(next));
 	}, [next, hasLayer, handled]);
 }

@@ -1,39 +1,47 @@
 // The weight that waits for Confirm, and its tare. A new reading replaces the last one.
 import { useState } from "react";
+import { linesAt } from "../../../rules/facts/stock";
 import { outcomeOf } from "../../../rules/refusal";
 import { codeRefusals } from "../../../rules/refusals/codes";
-import { weighingOf } from "../../../rules/weights";
+import { sameText } from "../../../rules/text";
+import { TYPED_SCALE, weighingOf } from "../../../rules/weights";
 import { kgText } from "../../../rules/wording";
-import { linesAt } from "../../../rules/facts/stock";
-import { usePersonalPref } from "../ui/usePersonalPref";
 
-const NO_TARES = {};
+/** A reading is `{weightKg, scaleCode?, from}`, and is from the "scale", a "label", or "typed". */
+export function readingOf({ kind, scaleId, scaleCode, weightKg }) {
+	const from = kind === "product" ? "label" : sameText(scaleId, TYPED_SCALE) ? "typed" : "scale";
+	return { weightKg, scaleCode, from };
+}
 
-export const isEmptyVessel = (view, { id, tareKg }) =>
-	tareKg > 0 && linesAt(view, { containerId: id }).length === 0;
+export const typedReading = (kg) => ({ weightKg: kg, from: "typed" });
+
+function bodyOf(reading, tareKg, isTyped) {
+	if (!reading || tareKg === null) return {};
+	const { scaleCode, weightKg } = reading;
+	return { ...(scaleCode && !isTyped ? { scaleCode } : { weightKg }), tareKg };
+}
 
 /**
- * The tare is remembered under `tareKey`, or else only while the caller is mounted. Gives:
+ * `tare` is `{kg, set, isTyped?}`, with a `kg` of null while it is not known. Left out, the tare
+ * lasts while the caller is mounted. Gives:
  * - `take(match)`, the scan handler for a scale code or a GS1 label with a net weight;
  * - `takeVessel(match, view)`, the scan handler for an empty container whose weight is the tare;
  * - `body`, the weight fields of an action, which are none without a reading;
  * - `weighing`, whose `weightKg` is the net, or else null and maybe a `problem` to show.
  */
-export function useScaleReading(tareKey) {
+export function useScaleReading(tare) {
 	const [reading, setReading] = useState(null);
-	const [ownTare, setOwnTare] = useState(0);
-	const [tares, saveTares] = usePersonalPref("tares", NO_TARES);
+	const [ownKg, setOwnKg] = useState(0);
+	const { kg, set, isTyped } = tare ?? { kg: ownKg, set: setOwnKg };
 
 	// A label states what is inside the package, so nothing comes off it.
-	const tareKg = reading?.isNet ? 0 : tareKey ? (tares[tareKey] ?? 0) : ownTare;
-	const { scaleCode, weightKg } = reading ?? {};
-	const body = reading ? { ...(scaleCode ? { scaleCode } : { weightKg }), tareKg } : {};
+	const tareKg = reading?.from === "label" ? 0 : kg;
+	const body = bodyOf(reading, tareKg, isTyped);
 	const { value: weighing, refusal } = outcomeOf(() => weighingOf(body));
 
-	function setTare(kg) {
-		if (tareKey) saveTares({ ...tares, [tareKey]: kg || undefined });
-		else setOwnTare(kg);
-		return kg ? `Tare ${kgText(kg)}` : "No tare";
+	function setTare(newKg, tareReading) {
+		set(newKg, tareReading);
+		return newKg ? `Tare ${kgText(newKg)}` : "No tare";
 	}
 
 	return {
@@ -43,16 +51,13 @@ export function useScaleReading(tareKey) {
 		weighing,
 		problem: refusal?.message,
 		setTare,
+		setReading,
 		clear: () => setReading(null),
-		type: (kg) => setReading({ weightKg: weighingOf({ weightKg: kg }).weightKg }),
-		take: (match) =>
-			setReading({
-				scaleCode: match.scaleCode,
-				weightKg: match.weightKg,
-				isNet: match.kind === "product",
-			}),
+		type: (typedKg) => setReading(typedReading(weighingOf({ weightKg: typedKg }).weightKg)),
+		take: (match) => setReading(readingOf(match)),
 		takeVessel({ container }, view) {
-			if (!isEmptyVessel(view, container)) throw codeRefusals.notAVessel(container);
+			const isEmpty = linesAt(view, { containerId: container.id }).length === 0;
+			if (!(container.tareKg > 0 && isEmpty)) throw codeRefusals.notAVessel(container);
 			return setTare(container.tareKg);
 		},
 	};

@@ -6,9 +6,11 @@ import {
 	locationSchema,
 	membershipSchema,
 	productSchema,
+	scaleSchema,
 	workCenterSchema,
 } from "../../../rules/schemas/records.js";
-import { dotted } from "../../../rules/wording.js";
+import { isKeptInPieces } from "../../../rules/units/table.js";
+import { dotted, kgText } from "../../../rules/wording.js";
 import { componentsField, locationField, optionsOf } from "../forms/fields.js";
 import { productLabel } from "../printing/labels.js";
 import { nameIn } from "./names.js";
@@ -32,7 +34,14 @@ const products = {
 		{
 			name: "baseUnit",
 			label: "Base unit",
-			hint: "Such as pcs or kg. With kg or g, a scale gives the quantity.",
+			hint: "Such as pcs, kg or l. With a unit of mass, a scale gives the quantity.",
+		},
+		{
+			name: "divisible",
+			label: "Divisible",
+			type: "flag",
+			when: isKeptInPieces,
+			hint: "Pieces are whole numbers, unless they are divisible.",
 		},
 		{
 			name: "tracking",
@@ -48,7 +57,7 @@ const products = {
 			type: "number",
 			unit: () => "kg",
 			optional: true,
-			hint: "Lets a scale count pieces.",
+			hint: "Lets a scale count pieces. For a liquid in litres, it is the density.",
 		},
 		{
 			name: "shelfLifeDays",
@@ -75,12 +84,23 @@ const products = {
 			label: "Recipe",
 			type: "group",
 			fields: [
-				componentsField("An order takes these, scaled to its planned quantity."),
+				componentsField(
+					"An order takes these, scaled to its planned quantity. On a strict line, an excess or " +
+						"a typed weight needs a supervisor. An automatic one follows the output.",
+				),
 				{
 					name: "perQty",
 					label: "Quantity that they make",
 					type: "number",
 					initial: 1,
+					when: ({ components }) => components.length > 0,
+				},
+				{
+					name: "batchQty",
+					label: "Batch size",
+					type: "number",
+					optional: true,
+					hint: "A larger order is weighed batch by batch.",
 					when: ({ components }) => components.length > 0,
 				},
 			],
@@ -194,6 +214,38 @@ const workCenters = {
 	label: ({ code, name }) => ({ code: codeFor("workCenter", code), title: code, detail: name }),
 };
 
+const weightField = (name, label, hint) => ({
+	name,
+	label,
+	type: "number",
+	unit: () => "kg",
+	hint,
+});
+
+const describeScale = ({ code, capacityKg, readabilityKg, checkDueOn }) => ({
+	title: code,
+	detail: dotted(
+		`Up to ${kgText(capacityKg)} in steps of ${kgText(readabilityKg)}`,
+		checkDueOn && `check by ${checkDueOn}`,
+	),
+});
+
+const scales = {
+	noun: "scale",
+	keyField: "code",
+	table: "scales",
+	purpose: "List a scale, and a weighing that it is not fit for is questioned.",
+	schema: scaleSchema,
+	fields: [
+		{ ...CODE_FIELD, hint: "The scale id in the codes that it shows." },
+		weightField("capacityKg", "Capacity", "The most that it weighs."),
+		weightField("readabilityKg", "Readability", "Its smallest step: 0.001 for 1 g."),
+		{ name: "checkDueOn", label: "Next check", type: "day", optional: true },
+	],
+	describe: describeScale,
+	label: (scale) => ({ code: scale.code, ...describeScale(scale) }),
+};
+
 const PERSON_FIELDS = [
 	{ ...NAME_FIELD, input: { autoCapitalize: "words" } },
 	{ name: "email", label: "E-mail", input: { inputMode: "email", autoComplete: "off" } },
@@ -262,5 +314,6 @@ export const COMPANY_KINDS = {
 	locations,
 	containers,
 	"work-centers": workCenters,
+	scales,
 	memberships,
 };

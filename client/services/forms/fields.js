@@ -48,6 +48,10 @@ export const componentsField = (hint) => ({
 		PRODUCT_FIELD,
 		quantityField(),
 		{ name: "tolerancePct", label: "Tolerance", type: "number", unit: () => "%", optional: true },
+		{ name: "stage", label: "Stage", optional: true },
+		{ name: "strict", label: "Strict", type: "flag" },
+		{ name: "automatic", label: "Automatic", type: "flag" },
+		{ name: "substitutes", label: "Substitutes", type: "refs", table: "products", optional: true },
 	],
 });
 

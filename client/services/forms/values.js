@@ -1,6 +1,6 @@
 // Turns a record into what a form holds, and back.
 //
-// A field is `{name, label, type}`. Its type is "text" (the default), "password", "number", "day",
+// A field is `{name, label, type}`. Its type is "text" (the default), "password", "number", "day", "flag",
 // "choice" or "choices" (of `options`), "ref" or "refs" (to rows of a `table`), "texts", "lines"
 // (of `fields`) or "group" (of `fields`). It may add `initial`, `required`, and `when(values, view)`
 // if it applies only at times. Its `hint` may be a function of the same two, as its `unit` is.
@@ -17,6 +17,7 @@ export const applies = (field, values, view) => !field.when || Boolean(field.whe
 function valueOf(field, saved) {
 	const value = saved ?? field.initial;
 	if (field.type === "group") return formValues(field.fields, value);
+	if (field.type === "flag") return Boolean(value);
 	if (value == null) return LIST_TYPES.includes(field.type) ? [] : "";
 	if (field.type === "number") return typedNumberText(value, DECIMAL_MARK);
 	if (field.type !== "lines") return value;

@@ -1,18 +1,31 @@
 // Tries at an order's components.
 import { isUnderWay } from "../../../rules/production/order.js";
 
-export function componentTries({ any, given, stock, qtyOf, pick, chance }) {
+export function componentTries({ any, given, stock, qtyOf, pick, chance, isAlone }) {
 	const onRunning = (tryOn) => () => given(any("orders", isUnderWay), tryOn);
+	const amountOf = (qty) =>
+		pick([
+			{ qty },
+			{ qty, scaleCode: `SC:S1;W:${qty};U:kg` },
+			{ weightKg: isAlone ? qty - 0.0004 : qty },
+		]);
 	return {
-		deduct: onRunning(({ id, productId }) =>
+		// Two devices could both return all of one use, which no shelf would show.
+		returnComponent: onRunning(({ id, uses }) =>
+			given(isAlone && pick(uses), (use) => [{ id, useId: use.id }, amountOf(1)]),
+		),
+		deduct: onRunning(({ id, productId, uses }) =>
 			given(
 				stock((line) => line.productId !== productId),
 				(line) => {
 					const qty = qtyOf(line);
-					return [
-						{ id },
-						{ ...line, qty, ...(chance(0.5) && { scaleCode: `SC:S1;W:${qty};U:kg` }) },
+					const fromTheBooks = [
+						{ refer: true, qty: qty * 10 },
+						{ replaces: pick(uses)?.id },
+						{ emptied: chance(0.3) },
 					];
+					const more = isAlone && chance(0.6) ? pick(fromTheBooks) : {};
+					return [{ id }, { ...line, ...amountOf(qty), ...more }];
 				},
 			),
 		),

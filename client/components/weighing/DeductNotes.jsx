@@ -1,0 +1,64 @@
+// What a worker must know about the open deduction before Confirm.
+import { batchCount } from "../../../rules/production/batches";
+import { scaleNamed } from "../../../rules/production/guards";
+import { nextComponent } from "../../../rules/production/targets";
+import { earlierExpiry } from "../../../rules/production/uses";
+import { isExpiredOn } from "../../../rules/stock/lines";
+import { amountText } from "../../../rules/wording";
+import { attempt } from "../../hooks/queue/attempt";
+import { useToday, useView } from "../../hooks/queue/useWork";
+import { doubtsAbout } from "../../services/weighing/doubts";
+import { Banner, Button } from "../ui";
+
+function BatchDone({ order, batch, onStart }) {
+	const products = useView((view) => view.products);
+	const next = nextComponent(order, (id) => products.get(id), batch)?.batch;
+	if (!(next > batch)) return null;
+	return (
+		<Banner tone="warn" text={`Batch ${batch} of ${batchCount(order)} is all weighed`}>
+			<Button title={`Start batch ${next}`} onPress={() => onStart(next)} />
+		</Banner>
+	);
+}
+
+export default function DeductNotes({ order, weighing, deduction, onRefer }) {
+	const view = useView();
+	const today = useToday();
+	const { source, label, replaces } = weighing.task;
+	const { product, progress, judged, available, batch } = deduction;
+	const expiry = earlierExpiry(source?.expiry, label?.expiry);
+	const isShort = Boolean(judged?.shortfall);
+	const chooseNext = (fresh) =>
+		progress.line
+			? weighing.chooseLine(fresh, progress.line)
+			: weighing.chooseProduct(fresh, product.id);
+	return (
+		<>
+			{batch && !replaces && progress.standing !== "under" && (
+				<BatchDone order={order} batch={batch} onStart={weighing.startBatch} />
+			)}
+			{progress.productId !== product.id && (
+				<Banner tone="info" text={`In place of ${view.products.get(progress.productId).name}`} />
+			)}
+			{isExpiredOn({ expiry }, today) && (
+				<Banner tone="warn" text={`This lot expired on ${expiry}`} />
+			)}
+			{doubtsAbout(scaleNamed(view, judged?.use.scaleId), judged?.use.scaleDoubts).map((doubt) => (
+				<Banner key={doubt.title} tone="warn" text={doubt.title} />
+			))}
+			{isShort && judged.progress.standing !== "implausible" && (
+				<Banner tone="warn" text={`The books have only ${amountText(product, available)} here`}>
+					<Button title="Send to supervisor" onPress={onRefer} />
+				</Banner>
+			)}
+			{!isShort && (!source || available === 0) && (
+				<Banner
+					tone="info"
+					text={source ? "Used up here. Scan the next lot or container" : "No source"}
+				>
+					<Button title="Choose" onPress={() => attempt(chooseNext)} />
+				</Banner>
+			)}
+		</>
+	);
+}

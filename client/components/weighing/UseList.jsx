@@ -1,0 +1,59 @@
+// What was used for one line, newest first.
+import { memo, useState } from "react";
+import { remarksOn, usedText, weightsOf } from "../../../rules/production/componentWording";
+import { isReturnable } from "../../../rules/production/corrections";
+import { inEffect } from "../../../rules/production/order";
+import { authorText, dotted } from "../../../rules/wording";
+import { attempt } from "../../hooks/queue/attempt";
+import { useView } from "../../hooks/queue/useWork";
+import { momentText } from "../../services/ui/times";
+import { IconButton, Row } from "../ui";
+
+const SHOWN_AT_FIRST = 3;
+
+const UseRow = memo(function UseRow({ use, lineProductId, onChange }) {
+	const product = useView((view) => view.products.get(use.productId));
+	const people = useView((view) => view.people);
+	const text = usedText(product, use);
+	const facts = dotted(weightsOf(use), authorText(people, use), momentText(use.at));
+	const button = (kind, icon, verb) => (
+		<IconButton
+			icon={icon}
+			label={`${verb} ${text}`}
+			onPress={() => attempt(() => onChange(kind, use))}
+		/>
+	);
+	return (
+		<Row
+			icon={use.referred ? "hourglass-outline" : "return-down-forward"}
+			tone={use.referred ? "amber" : "soft"}
+			title={use.productId === lineProductId ? text : `${product.name}: ${text}`}
+			detail={[...remarksOn(use, product, people), facts].join("\n")}
+		>
+			{onChange && isReturnable(use) && button("change", "create-outline", "Change")}
+			{onChange && button("undo", "arrow-undo", "Undo")}
+		</Row>
+	);
+});
+
+/** `onChange(kind, use)` is `useWeighing`'s `changeUse`. Without it, the uses only show. */
+export default function UseList({ uses, lineProductId, onChange }) {
+	const [showsAll, setShowsAll] = useState(false);
+	const all = inEffect(uses).reverse();
+	const shown = showsAll ? all : all.slice(0, SHOWN_AT_FIRST);
+	return (
+		<>
+			{shown.map((use) => (
+				<UseRow key={use.id} {...{ use, lineProductId, onChange }} />
+			))}
+			{shown.length < all.length && (
+				<Row
+					icon="ellipsis-horizontal"
+					tone="soft"
+					title={`Show all ${all.length}`}
+					onPress={() => setShowsAll(true)}
+				/>
+			)}
+		</>
+	);
+}
