@@ -11,7 +11,7 @@ const FEATURE_PARTS = "client/components/!(screens)/**";
 /** Each of the server's folders imports only from those before it. */
 const SERVER_FOLDERS = [
 	...["db", "auth", "http", "records", "companies", "stock"],
-	...["production", "counts", "containers", "picking", "putaway"],
+	...["production", "counts", "containers", "picking", "putaway", "recall"],
 	...["actions", "refused", "reports", "files", "sync", "demo", "commands"],
 ].map((folder) => `server/${folder}`);
 

@@ -4,7 +4,7 @@ import { linesAt, linesAtLocation } from "./facts/stock.js";
 import { readGs1 } from "./gs1.js";
 import { matchingLines } from "./stock/lines.js";
 import { barcodeKey, otherUpcForm } from "./gtin.js";
-import { fold } from "./text.js";
+import { fold, sameText } from "./text.js";
 
 /** `byId` kinds carry the record's id after their prefix; the others carry its code. */
 const RECORD_KINDS = {
@@ -81,17 +81,29 @@ function gs1Matches(view, text) {
 	return [...containers, ...labelledProducts(view, labels, text)];
 }
 
+/** A serial is known from its receipt on, and for a while after it was picked. */
+function serialMatches(view, text) {
+	const among = (table) => table.by("serial", fold(text));
+	const picksOf = ({ productId, picks }) => picks.map(({ serial }) => ({ productId, serial }));
+	const known = [
+		...among(view.stockLines),
+		...among(view.receipts).flatMap(({ lines }) => lines),
+		...among(view.pickOrders).flatMap(({ lines }) => lines.flatMap(picksOf)),
+	].filter(({ serial }) => serial && sameText(serial, text));
+	const serials = new Map(known.map(({ productId, serial }) => [productId, serial]));
+	return [...serials].map(([id, serial]) => ({
+		kind: "product",
+		product: view.products.get(id),
+		serial,
+	}));
+}
+
 function bareMatches(view, text) {
 	const byCode = Object.keys(RECORD_KINDS).flatMap((kind) =>
 		recordsByCode(view, kind, text).map((record) => ({ kind, [kind]: record })),
 	);
 	const byBarcode = productsByBarcode(view, text).map((product) => ({ kind: "product", product }));
-	const bySerial = view.stockLines.by("serial", fold(text)).map(({ productId, serial }) => ({
-		kind: "product",
-		product: view.products.get(productId),
-		serial,
-	}));
-	const matches = [...byCode, ...byBarcode, ...bySerial];
+	const matches = [...byCode, ...byBarcode, ...serialMatches(view, text)];
 	return matches.length > 0 ? matches : gs1Matches(view, text);
 }
 

@@ -39,5 +39,8 @@ export const authorText = (people, { userId, sentBy }) =>
 export const trackingText = ({ lot, serial }) =>
 	serial ? `Serial ${serial}` : lot ? `Lot ${lot}` : null;
 
+/** "On hold: Metal found", and null for stock that is free. */
+export const holdText = ({ hold }) => (hold ? `On hold: ${hold.reason}` : null);
+
 /** The parts that are there, with dots between them. */
 export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

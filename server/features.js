@@ -8,6 +8,7 @@ import { demoRoutes } from "./demo/routes.js";
 import { pickingRoutes } from "./picking/routes.js";
 import { productionRoutes } from "./production/routes.js";
 import { putawayRoutes } from "./putaway/routes.js";
+import { holdRoutes } from "./recall/holdRoutes.js";
 import { catalogueRoutes } from "./records/routes.js";
 import { refusedRoutes } from "./refused/routes.js";
 import { movementRoutes } from "./reports/movements.js";
@@ -27,6 +28,7 @@ export const FEATURES = [
 	countRoutes,
 	pickingRoutes,
 	putawayRoutes,
+	holdRoutes,
 	actionRoutes,
 	refusedRoutes,
 	movementRoutes,

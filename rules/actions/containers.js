@@ -2,12 +2,23 @@
 import { childrenIn, linesAt } from "../facts/stock.js";
 import { need, needInUse } from "../facts/view.js";
 import { stockRefusals } from "../refusals/stock.js";
+import { warehouseRefusals } from "../refusals/warehouse.js";
 import * as field from "../schemas/fields.js";
 import { checkNesting, familyOf, planTransfer, transferEnds } from "../stock/containers.js";
 import { defineAction } from "./define.js";
 import { goodsText, nameIn, productIn } from "./words.js";
 
 const containerIn = (facts, id) => need(facts.containers, id, "Container");
+
+/** The loose stock is where the handler stood, wherever the books have the container. */
+function containerAsSeen(facts, id, locationId, { approved }) {
+	const container = containerIn(facts, id);
+	if (!locationId || locationId === container.locationId) return container;
+	const seen = need(facts.locations, locationId, "Location").code;
+	if (approved) return { ...container, locationId };
+	const now = facts.locations.get(container.locationId)?.code;
+	throw warehouseRefusals.containerMoved({ code: container.code, seen, now });
+}
 
 /** `words(goods, code)` describes it. */
 const transferAction = ({ type, label, words, ...definition }) =>
@@ -22,21 +33,25 @@ const transferAction = ({ type, label, words, ...definition }) =>
 			qty: field.quantity,
 			unitCode: field.name.nullish(),
 			seenQty: field.quantity.nullish(),
+			locationId: field.id.nullish().describe("Where the handler saw the container"),
 		},
 		document: "containers",
 		movementTypes: { [type]: label },
-		needs({ params, body: { productId } }, facts) {
-			const locationId = facts.containers.get(params.id)?.locationId;
+		needs({ params, body }, facts) {
+			const { productId } = body;
+			const standsAt = facts.containers.get(params.id)?.locationId;
+			const locationId = body.locationId ?? standsAt;
 			return {
 				containersAsTheyStood: [params.id],
 				products: [productId],
+				locations: standsAt === locationId ? [] : [locationId, standsAt],
 				stock: [type === "add" ? { productId, locationId } : { productId, containerId: params.id }],
 			};
 		},
 		describe: (facts, { params, body }) =>
 			words(goodsText(productIn(facts, body), body), nameIn(facts.containers, params.id)),
-		decide(facts, { params, body }) {
-			const container = containerIn(facts, params.id);
+		decide(facts, { params, body }, actor) {
+			const container = containerAsSeen(facts, params.id, body.locationId, actor);
 			const product = productIn(facts, body);
 			const ends = transferEnds(type, container);
 			const { moves, shortfall } = planTransfer(product, linesAt(facts, ends.from), ends, body);

@@ -1,6 +1,6 @@
 // Picking a line, and closing one short.
 import * as z from "zod";
-import { lineOf } from "../documents.js";
+import { knownLine, lineOf } from "../documents.js";
 import { linesAt, locationIdOf } from "../facts/stock.js";
 import { need } from "../facts/view.js";
 import { closeShort, pickLine, replacedBy } from "../picking/picks.js";
@@ -23,20 +23,20 @@ const partFields = {
 	seenQty: field.quantity.nullish(),
 };
 
-const knownLine = (facts, { id, lineId }) =>
-	facts.pickOrders.get(id)?.lines.find((line) => line.id === lineId);
+/** With it, a pick can be booked even if its order was lost in a restore. */
+const pickedProduct = { productId: field.id.nullish() };
 
-function lineIn(facts, { id, lineId }) {
-	const order = need(facts.pickOrders, id, "Picking order");
-	const line = lineOf(order, lineId);
-	return { order, line, product: productIn(facts, line) };
-}
+const lineIn = (facts, { id, lineId }) => knownLine(facts.pickOrders.get(id), lineId);
+
+const productIdOf = (facts, { params, body }) => body.productId ?? lineIn(facts, params)?.productId;
+
+const orderIn = (facts, { id }) => need(facts.pickOrders, id, "Picking order");
 
 const saysSuggestion = (part) => "suggestedLot" in part || "suggestedSerial" in part;
 
 /** A client that does not say what its picker was shown is taken to have shown the FEFO choice. */
 function withSuggestions(facts, { order, line }, parts, { at, timeZone }) {
-	if (parts.every(saysSuggestion)) return parts;
+	if (!line || parts.every(saysSuggestion)) return parts;
 	const alike = order.lines.filter(({ productId }) => productId === line.productId);
 	const located = (stock) => ({ ...stock, locationId: locationIdOf(facts, stock) });
 	const stock = suggestStock(alike, {
@@ -61,11 +61,12 @@ const pickAction = ({ partsOf, ...definition }) =>
 		movementTypes: { pick: "Picked" },
 		needs({ params, body }, facts) {
 			const parts = partsOf(body);
-			const { productId, locationId } = knownLine(facts, params) ?? {};
+			const line = lineIn(facts, params);
+			const productId = productIdOf(facts, { params, body });
 			return {
 				pickOrders: [params.id],
-				products: [productId],
-				locations: [locationId, ...parts.map((part) => part.locationId)],
+				products: [productId, line?.productId],
+				locations: [line?.locationId, ...parts.map((part) => part.locationId)],
 				containers: [parts[0].containerId],
 				containersAsTheyStood: parts.map((part) => part.containerId),
 				stock: parts.map((part) => ({
@@ -79,18 +80,22 @@ const pickAction = ({ partsOf, ...definition }) =>
 		describe(facts, { params, body }) {
 			const parts = partsOf(body);
 			const qty = total(parts, (part) => part.qty);
-			const product = facts.products.get(knownLine(facts, params)?.productId);
+			const product = facts.products.get(productIdOf(facts, { params, body }));
 			const single = parts.length === 1 ? parts[0] : undefined;
 			const goods = product ? `${amountText(product, qty)} ${itemText(product, single)}` : qty;
 			return `Pick ${goods} from ${holderName(facts, parts[0])} for ${nameIn(facts.pickOrders, params.id)}`;
 		},
 		decide(facts, { params, body }, actor) {
-			const picking = lineIn(facts, params);
-			const { product } = picking;
+			const productId = productIdOf(facts, { params, body });
+			const isLost = actor.approved && productId && !facts.pickOrders.get(params.id);
+			const before = isLost ? { id: params.id, lines: [] } : orderIn(facts, params);
+			const product = productIn(facts, productId ? { productId } : lineOf(before, params.lineId));
+			const picking = { order: before, line: lineIn(facts, params) };
 			const parts = withSuggestions(facts, picking, partsOf(body), actor);
-			const { order, taken } = pickLine(picking.order, params.lineId, parts, {
+			const { order, taken } = pickLine(before, params.lineId, parts, {
 				...actor,
 				product,
+				productOf: (line) => productIn(facts, line),
 				locationOf: (id) => id && need(facts.locations, id, "Location"),
 				holderOf: (part) => ({
 					container: part.containerId && need(facts.containers, part.containerId, "Container"),
@@ -109,7 +114,7 @@ const pickAction = ({ partsOf, ...definition }) =>
 					shortfall,
 				})),
 			);
-			return { records: { pickOrders: [order] }, movements };
+			return { records: { pickOrders: isLost ? [] : [order] }, movements };
 		},
 	});
 
@@ -117,7 +122,7 @@ export const pick = pickAction({
 	kind: "pick",
 	path: "/pick-orders/:id/lines/:lineId/pick",
 	summary: "Pick part or all of a line. Another lot than the suggested one is a substitution",
-	body: partFields,
+	body: { ...partFields, ...pickedProduct },
 	partsOf: (body) => [body],
 });
 
@@ -125,7 +130,10 @@ export const pickParts = pickAction({
 	kind: "pickParts",
 	path: "/pick-orders/:id/lines/:lineId/pick-parts",
 	summary: "Pick several lots or serials for a line: all of them, or none",
-	body: { parts: field.listOf(z.strictObject(partFields)).min(1, "needs at least one") },
+	body: {
+		parts: field.listOf(z.strictObject(partFields)).min(1, "needs at least one"),
+		...pickedProduct,
+	},
 	partsOf: (body) => body.parts,
 });
 
@@ -139,15 +147,16 @@ export const closeLineShort = defineAction({
 	changesBooks: false,
 	needs: ({ params, body }, facts) => ({
 		pickOrders: [params.id],
-		products: [knownLine(facts, params)?.productId],
+		products: [lineIn(facts, params)?.productId],
 		locations: [body.locationId],
 	}),
 	describe(facts, { params }) {
-		const { order, product } = lineIn(facts, params);
-		return `Close ${product.name} short on ${order.number}`;
+		const product = productIn(facts, lineIn(facts, params) ?? {});
+		return `Close ${product.name} short on ${nameIn(facts.pickOrders, params.id)}`;
 	},
 	decide(facts, { params, body }, actor) {
-		const { order, product } = lineIn(facts, params);
+		const order = orderIn(facts, params);
+		const product = productIn(facts, lineOf(order, params.lineId));
 		if (body.locationId) need(facts.locations, body.locationId, "Location");
 		return {
 			records: { pickOrders: [closeShort(order, params.lineId, body, { ...actor, product })] },

@@ -1,5 +1,6 @@
 // Reading stock from the facts, and putting into a draft what movements do to it.
 import { familyOf } from "../stock/containers.js";
+import { holdCovering } from "../stock/holds.js";
 import { holderKey, placeKey, placeOf } from "../stock/lines.js";
 import { applyMovements } from "../stock/movements.js";
 import { fold, sameText } from "../text.js";
@@ -44,6 +45,10 @@ const linesOfLot = (view, { productId, lot }) =>
 		.flatMap((table) => table.by("product", productId))
 		.filter((line) => sameText(line.lot, lot));
 
+/** On a device, the hold on any lot or serial, in stock or not. A stock line has its own `hold`. */
+export const holdOn = (view, goods) =>
+	holdCovering(goods, (key) => view.lotHolds.by("goods", key)[0]);
+
 export function putLine(draft, line) {
 	draft.put("stockLines", line);
 	if (line.qtyBase === 0 || draft.emptyLines.get(placeKey(line))) draft.put("emptyLines", line);
@@ -56,6 +61,7 @@ export function putMovements(draft, movements, options) {
 			draft.stockLines.get(placeKey(place)) ?? draft.emptyLines.get(placeKey(place)),
 		lineOfLot: (place) => linesOfLot(draft, place)[0],
 		linesOfSerial: (place) => linesOfSerial(draft, place),
+		holdOn: (place) => holdOn(draft, place),
 	};
 	const { lines, redated } = applyMovements(books, movements, options);
 	for (const lot of redated) {

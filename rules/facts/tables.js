@@ -1,5 +1,6 @@
 // The tables of facts that actions are decided on. Their rows are those of `GET /working-set`.
 import { barcodeKey } from "../gtin.js";
+import { holdKey } from "../stock/holds.js";
 import { holderKey, placeKey } from "../stock/lines.js";
 import { fold } from "../text.js";
 
@@ -23,6 +24,8 @@ const column = (field) => (row) => row[field];
 export const keyInCount = (countId, id) => `${countId};${id}`;
 const shelfOf = (line) => keyInCount(line.countId, line.locationId);
 const OF_A_COUNT = { keyOf: (row) => keyInCount(row.countId, row.id) };
+
+const serialsIn = (rows) => rows.flatMap(({ serial }) => (serial ? fold(serial) : []));
 
 const STOCK_INDEXES = {
 	product: column("productId"),
@@ -59,7 +62,11 @@ export const TABLES = {
 	),
 	countEntries: table({}, OF_A_COUNT),
 	countNotes: table({ count: column("countId") }, OF_A_COUNT),
-	pickOrders: table({ code: code("number") }),
-	receipts: table({ code: code("number") }),
+	pickOrders: table({
+		code: code("number"),
+		serial: ({ lines }) => serialsIn(lines.flatMap(({ picks }) => picks)),
+	}),
+	receipts: table({ code: code("number"), serial: ({ lines }) => serialsIn(lines) }),
+	lotHolds: table({ goods: holdKey }, { keep: (hold) => !hold.releasedAt }),
 	refusedActions: table({ status: column("status") }),
 };

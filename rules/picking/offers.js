@@ -4,7 +4,7 @@ import { LIMITS } from "../limits.js";
 import { LOT_ORDERS } from "../stock/lotChoice.js";
 import { checkAboveZero, total } from "../quantities.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
-import { isExpired, shortfallRefusal } from "../stock/lines.js";
+import { isSuggestable, shortfallRefusal } from "../stock/lines.js";
 import { leftToPick } from "./order.js";
 import { replacedBy } from "./picks.js";
 
@@ -25,16 +25,32 @@ export const bestFirst = (line, stock, rule) =>
 				LOT_ORDERS[rule](a, b),
 		);
 
-/** All of a container's matching content. Expired lots are offered only where it has no others. */
-export function contentOffer(content, { at, timeZone }) {
-	const good = content.filter((stock) => !isExpired(stock, at, timeZone));
+/** All of a container's matching content. Expired and held lots come up only where it has no others. */
+export function contentOffer(content, actor) {
+	const good = content.filter((stock) => isSuggestable(stock, actor));
 	return (good.length > 0 ? good : content).slice(0, LIMITS.bulkRecords);
 }
 
 export const offeredQty = (line, offer) => Math.min(leftToPick(line), total(offer));
 
+/**
+ * How `qtyBase` is taken from the offer, as `{stock, qty, replaced}`. Another lot replaces nothing
+ * only once the suggested one has run out among all that is `lyingThere`, at the same location.
+ */
+export function sharesOf({ line, offer, lyingThere }, qtyBase) {
+	const draws = spreadOver(offer, qtyBase);
+	const isSuggestedLot = (stock) => stock.productId === line.productId && !replaces(line, stock);
+	const taken = total(draws.filter((draw) => isSuggestedLot(draw.line)));
+	const hasRunOut = taken > 0 && taken >= total(lyingThere.filter(isSuggestedLot));
+	return draws.map(({ line: stock, qtyBase: qty }) => ({
+		stock,
+		qty,
+		replaced: hasRunOut ? null : replacedBy(stock, line),
+	}));
+}
+
 /** The parts of a pick of `qtyBase` from the offered stock lines at a location. */
-export function partsOf({ product, line, offer, locationId }, qtyBase) {
+export function partsOf({ product, line, offer, lyingThere, locationId }, qtyBase) {
 	const left = leftToPick(line);
 	if (checkAboveZero(qtyBase) > left) throw warehouseRefusals.beyondLine({ product, left });
 	if (qtyBase > total(offer)) {
@@ -44,16 +60,14 @@ export function partsOf({ product, line, offer, locationId }, qtyBase) {
 			qtyBase,
 		);
 	}
-	// What follows the suggested lot, once that has run out, replaces nothing.
-	const replacing = replaces(line, offer[0]);
-	return spreadOver(offer, qtyBase).map(({ line: stock, qtyBase: qty }) => ({
+	return sharesOf({ line, offer, lyingThere }, qtyBase).map(({ stock, qty, replaced }) => ({
 		locationId,
 		containerId: stock.containerId,
 		lot: stock.lot,
 		serial: stock.serial,
 		qty,
 		seenQty: stock.qtyBase,
-		suggestedLot: replacing ? line.suggestedLot : stock.lot,
-		suggestedSerial: replacing ? line.suggestedSerial : stock.serial,
+		suggestedLot: replaced ? line.suggestedLot : stock.lot,
+		suggestedSerial: replaced ? line.suggestedSerial : stock.serial,
 	}));
 }

@@ -4,7 +4,8 @@ import { checkAboveZero, minus, toBaseQty } from "../quantities.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
 
-export const leftToPick = (line) => minus(line.qtyBase, line.pickedQty);
+/** A supervisor may have booked more than the line asked for. */
+export const leftToPick = (line) => Math.max(0, minus(line.qtyBase, line.pickedQty));
 
 export const isOpenLine = (line) => !line.closedAt && line.pickedQty < line.qtyBase;
 
@@ -24,7 +25,7 @@ export function revisePickLines(before, edited, { productOf, newId }) {
 		(line, old) => line.qtyBase === old.qtyBase && (line.locationId ?? null) === old.locationId,
 	);
 	function checkCovers(line, qtyBase) {
-		if (qtyBase >= line.pickedQty) return;
+		if (qtyBase >= Math.min(line.pickedQty, line.qtyBase ?? 0)) return;
 		throw warehouseRefusals.pickedLineFixed({ product: productOf(line), line });
 	}
 	for (const line of dropped) checkCovers(line, 0);

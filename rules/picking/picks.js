@@ -1,5 +1,5 @@
 // Picking part or all of a line, and closing one short.
-import { lineOf } from "../documents.js";
+import { checkSameProduct, knownLine, lineOf, linesWith } from "../documents.js";
 import { planDraws } from "../stock/draws.js";
 import { checkAboveZero, plus, toBaseQty } from "../quantities.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
@@ -8,7 +8,7 @@ import { sameText } from "../text.js";
 import { leftToPick, pickStatus } from "./order.js";
 
 function withLine(order, changed) {
-	const lines = order.lines.map((line) => (line.id === changed.id ? changed : line));
+	const lines = linesWith(order, changed);
 	return { ...order, lines, status: pickStatus(lines) };
 }
 
@@ -35,21 +35,34 @@ export function checkStandsAt(container, location) {
 	throw warehouseRefusals.notThere({ what: container.code, where: location.code });
 }
 
-function pickPart(order, lineId, body, context) {
-	const { product, locationOf, holderOf, userId, sentBy, at } = context;
-	const { container, lines } = holderOf(body);
-	const line = lineOf(order, lineId);
-	const wanted = { ...body, productId: product.id };
-	checkNotPicked(order, wanted);
+/** What the order asked for binds a picker. Goods that have left all the same are a supervisor's to book. */
+function checkAsOrdered(line, { location, container, qtyBase }, { product, locationOf, at }) {
 	const left = leftToPick(line);
 	if (left === 0) throw warehouseRefusals.linePicked(product);
 	// Goods that were taken before someone else closed the line have left the shelf all the same.
 	if (line.closedAt && at >= line.closedAt) throw warehouseRefusals.lineClosed(product);
-	const location = locationOf(body.locationId);
 	checkPickLocation(location, locationOf(line.locationId));
 	if (container) checkStandsAt(container, location);
-	const qtyBase = checkAboveZero(toBaseQty(product, body.qty));
 	if (qtyBase > left) throw warehouseRefusals.beyondLine({ product, left });
+}
+
+/** A removed line comes back for what was picked on it, and asks for no more. */
+function lineToBook(order, id, { product, qtyBase }) {
+	const line = order.lines.find((other) => other.id === id);
+	const unpicked = { productId: product.id, locationId: null, pickedQty: 0, picks: [] };
+	return line ?? { id, ...unpicked, ...knownLine(order, id), qtyBase };
+}
+
+function pickPart(order, lineId, body, context) {
+	const { product, productOf, locationOf, holderOf, userId, sentBy, at, approved } = context;
+	const { container, lines } = holderOf(body);
+	const location = locationOf(body.locationId);
+	const qtyBase = checkAboveZero(toBaseQty(product, body.qty));
+	const line = approved ? lineToBook(order, lineId, { product, qtyBase }) : lineOf(order, lineId);
+	const wanted = { ...body, productId: product.id };
+	checkSameProduct(line, product, productOf);
+	checkNotPicked(order, wanted);
+	if (!approved) checkAsOrdered(line, { location, container, qtyBase }, context);
 	const { line: stock, draws, shortfall } = planDraws(product, lines, wanted, qtyBase);
 	checkUsable(stock, context);
 
@@ -75,7 +88,7 @@ function pickPart(order, lineId, body, context) {
 }
 
 /**
- * Judges a pick in `parts`, each of one lot or serial. `context` adds the line's `product`,
+ * Judges a pick in `parts`, each of one lot or serial. `context` adds the `product`, `productOf(line)`,
  * `locationOf(id)`, and `holderOf(part)`: its `container` as it stood, and the stock `lines` there.
  * Gives the order, and for each part its `pick` with the `draws` and `shortfall` for the ledger.
  */
@@ -92,7 +105,7 @@ export function pickLine(before, lineId, parts, context) {
 /** Ends a line with less than its quantity. No stock moves. `locationId` is where it fell short. */
 export function closeShort(order, lineId, { locationId = null }, { product, userId, at }) {
 	const line = lineOf(order, lineId);
-	if (leftToPick(line) === 0) throw warehouseRefusals.linePicked(product);
-	if (line.closedAt) throw warehouseRefusals.lineClosed(product);
+	if (leftToPick(line) === 0) throw warehouseRefusals.linePicked(product, { moot: true });
+	if (line.closedAt) throw warehouseRefusals.lineClosed(product, { moot: true });
 	return withLine(order, { ...line, closedAt: at, closedBy: userId, closedLocationId: locationId });
 }

@@ -1,7 +1,7 @@
 // Where each line of a picking order is picked, which lot, and in what order.
 import { LOT_ORDERS } from "../stock/lotChoice.js";
 import { minus } from "../quantities.js";
-import { holderKey, isExpired } from "../stock/lines.js";
+import { holderKey, isSuggestable } from "../stock/lines.js";
 import { ascending, sameText, sortable } from "../text.js";
 import { isOpenLine, leftToPick } from "./order.js";
 
@@ -22,7 +22,7 @@ export function inWalkingOrder(a, b) {
 /** A product's stock that may be suggested, best first, each with what is still `free` of it. */
 function supplyOf(productId, { stockOf, locationOf, rule = "fefo", at, timeZone }) {
 	return stockOf(productId)
-		.filter((stock) => stock.locationId && !isExpired(stock, at, timeZone))
+		.filter((stock) => stock.locationId && isSuggestable(stock, { at, timeZone }))
 		.sort(
 			(a, b) =>
 				LOT_ORDERS[rule](a, b) ||
@@ -63,7 +63,7 @@ export function suggestStock(lines, facts) {
 	return suggestions;
 }
 
-/** A finished line shows where it was last picked, and what was suggested then. */
+/** A finished line shows where it was last picked and what was suggested then. One whose stock ran out stays there. */
 function routedLine(line, position, suggested) {
 	const last = line.picks.at(-1);
 	const shown = isOpenLine(line)
@@ -73,7 +73,8 @@ function routedLine(line, position, suggested) {
 		...line,
 		position,
 		plannedLocationId: line.locationId,
-		locationId: shown?.locationId ?? line.closedLocationId ?? line.locationId,
+		locationId:
+			shown?.locationId ?? line.closedLocationId ?? line.locationId ?? last?.locationId ?? null,
 		containerId: shown?.containerId ?? null,
 		suggestedLot: shown?.lot ?? null,
 		suggestedSerial: shown?.serial ?? null,
@@ -87,13 +88,17 @@ function routedLine(line, position, suggested) {
 /**
  * The order's lines with their suggestions, in the order of the walk. `facts` are
  * `{stockOf, locationOf, at, timeZone}` and the route settings `{rule, zone, bySequence}`.
+ * `withUnplaced`, a zone also has the lines with no stock anywhere, so that someone closes them.
  */
 export function planRoute({ lines }, facts) {
-	const { locationOf, zone, bySequence = true } = facts;
+	const { locationOf, zone, bySequence = true, withUnplaced = false } = facts;
 	const suggestions = suggestStock(lines, facts);
 	const route = lines
 		.map((line, position) => routedLine(line, position, suggestions.get(line.id)))
-		.filter(({ locationId }) => !zone || sameText(locationOf(locationId)?.zone, zone));
+		.filter(
+			({ locationId }) =>
+				!zone || (locationId ? sameText(locationOf(locationId)?.zone, zone) : withUnplaced),
+		);
 	if (!bySequence) return route;
 	return route.sort((a, b) => inWalkingOrder(locationOf(a.locationId), locationOf(b.locationId)));
 }

@@ -1,11 +1,12 @@
 // A receipt's lines: a supervisor's changes to them, and storing them.
-import { lineOf, traceLines } from "../documents.js";
+import { checkSameProduct, knownLine, lineOf, linesWith, traceLines } from "../documents.js";
 import { checkAboveZero, toBaseQty } from "../quantities.js";
-import { refusalOf } from "../refusal.js";
+
 import { stockRefusals } from "../refusals/stock.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
 import { hasRole } from "../roles.js";
 import { checkTracking } from "../stock/lines.js";
+import { sameText } from "../text.js";
 
 const NOT_STORED = { status: "pending", storedLocationId: null, storedAt: null, storedBy: null };
 
@@ -13,19 +14,25 @@ export const isPending = ({ status }) => status === "pending";
 
 export const receiptStatus = (lines) => (lines.some(isPending) ? "pending" : "stored");
 
-export function plannedLine(given, product) {
-	const line = {
+/** Goods as they can enter stock: `{productId, qtyBase, lot, serial, expiry}`. */
+export function checkGoods(given, product) {
+	const goods = {
 		productId: product.id,
 		qtyBase: checkAboveZero(toBaseQty(product, given.qtyBase)),
 		lot: given.lot || null,
 		serial: given.serial || null,
 		expiry: given.expiry ?? null,
-		targetLocationId: given.targetLocationId,
 	};
-	checkTracking(product, line, line.qtyBase);
-	if (line.expiry && !line.lot) throw stockRefusals.expiryNeedsLot(product);
-	return { id: given.id, ...line };
+	checkTracking(product, goods, goods.qtyBase);
+	if (goods.expiry && !goods.lot) throw stockRefusals.expiryNeedsLot(product);
+	return goods;
 }
+
+export const plannedLine = (given, product) => ({
+	id: given.id,
+	...checkGoods(given, product),
+	targetLocationId: given.targetLocationId,
+});
 
 const samePlan = (line, old) =>
 	Object.keys(line).every((name) => name === "id" || line[name] === old[name]);
@@ -43,47 +50,85 @@ export function reviseReceiptLines(before, edited, { productOf, newId }) {
 	}));
 }
 
-function storedLine(line, locationId, context) {
-	const { productOf, locationOf, serialInStock, roles, userId, sentBy, at } = context;
-	if (!isPending(line)) throw warehouseRefusals.alreadyStored({ product: productOf(line), line });
+/** What came: what the handler confirmed, and for the rest what the line says. */
+export function confirmedGoods(line = {}, confirmed) {
+	const lot = confirmed.lot || line.lot || null;
+	return {
+		productId: confirmed.productId ?? line.productId,
+		qtyBase: confirmed.qtyBase ?? line.qtyBase,
+		lot,
+		serial: confirmed.serial || line.serial || null,
+		// The line's date is that of the line's lot.
+		expiry: confirmed.expiry ?? (sameText(lot, line.lot) ? (line.expiry ?? null) : null),
+	};
+}
+
+/** What a stored line brought into stock. A pending one gives what is expected. */
+export const goodsOf = (line) =>
+	line.storedQty == null
+		? confirmedGoods(line, {})
+		: {
+				productId: line.productId,
+				qtyBase: line.storedQty,
+				lot: line.storedLot,
+				serial: line.storedSerial,
+				expiry: line.storedExpiry,
+			};
+
+/** The fields in which these goods are not what their line expects. */
+export const differences = (line, goods) =>
+	["qtyBase", "lot", "serial", "expiry"].filter(
+		(name) => !sameText(String(line[name] ?? ""), String(goods[name] ?? "")),
+	);
+
+function lineToStore(receipt, lineId, { productOf }) {
+	const line = lineOf(receipt, lineId);
+	if (isPending(line)) return line;
+	throw warehouseRefusals.alreadyStored({ product: productOf(line), line: goodsOf(line) });
+}
+
+/** Goods whose line is gone, or was stored by someone else, get an `unplanned` line of their own. */
+function lineToBook(receipt, lineId, planned, { entryId }) {
+	const line = receipt.lines.find(({ id }) => id === lineId);
+	if (line && isPending(line)) return line;
+	return { ...planned, id: `${lineId}-${entryId}`.toLowerCase(), unplanned: true };
+}
+
+/**
+ * Stores a line at the body's location. `context` adds `productOf(line)`, `locationOf(id)` and
+ * `serialInStock(goods)`. Gives the `receipt`, and the `goods` that enter stock.
+ */
+export function storeGoods(receipt, lineId, body, context) {
+	const { productOf, locationOf, serialInStock, roles, userId, sentBy, at, approved } = context;
+	const { locationId } = body;
+	const known = knownLine(receipt, lineId);
+	const isSpelledOut = approved && body.productId && body.qtyBase;
+	const expected =
+		approved && (known || isSpelledOut) ? known : lineToStore(receipt, lineId, context);
+	const confirmed = confirmedGoods(expected, body);
+	const product = productOf(confirmed);
+	if (expected) checkSameProduct(expected, product, productOf);
+	const goods = checkGoods(confirmed, product);
+	const line = approved
+		? lineToBook(receipt, lineId, { ...goods, targetLocationId: locationId }, context)
+		: expected;
 	if (locationId !== line.targetLocationId && !hasRole(roles, "supervisor")) {
 		const [given, wanted] = [locationId, line.targetLocationId].map((id) => locationOf(id).code);
 		throw warehouseRefusals.offTarget({ given, wanted });
 	}
-	checkTracking(productOf(line), line, line.qtyBase);
-	if (line.serial && serialInStock(line)) throw stockRefusals.serialInStock(line.serial);
-	return {
+	if (goods.serial && serialInStock(goods)) throw stockRefusals.serialInStock(goods.serial);
+
+	const lines = linesWith(receipt, {
 		...line,
 		status: "stored",
 		storedLocationId: locationId,
+		storedQty: goods.qtyBase,
+		storedLot: goods.lot,
+		storedSerial: goods.serial,
+		storedExpiry: goods.expiry,
 		storedAt: at,
 		storedBy: userId,
 		...(sentBy && { sentBy }),
-	};
-}
-
-/**
- * Stores each of the lines that may go to the location. `context` adds `productOf(line)`,
- * `locationOf(id)` and `serialInStock(line)`.
- * Gives the `receipt`, the `stored` lines, and the others as `refused: [{id, refusal}]`.
- */
-export function storeLines(receipt, lineIds, locationId, context) {
-	const [stored, refused] = [new Map(), []];
-	for (const id of new Set(lineIds)) {
-		const refusal = refusalOf(() =>
-			stored.set(id, storedLine(lineOf(receipt, id), locationId, context)),
-		);
-		if (refusal) refused.push({ id, refusal });
-	}
-	const lines = receipt.lines.map((line) => stored.get(line.id) ?? line);
-	return {
-		receipt: { ...receipt, lines, status: receiptStatus(lines) },
-		stored: [...stored.values()],
-		refused,
-	};
-}
-
-/** What a stored line brings into stock, and where. */
-export function arrivalOf({ productId, storedLocationId, lot, serial, qtyBase, expiry }) {
-	return { qtyBase, expiry, to: { productId, locationId: storedLocationId, lot, serial } };
+	});
+	return { receipt: { ...receipt, lines, status: receiptStatus(lines) }, goods };
 }

@@ -3,11 +3,23 @@ import { catalogue } from "../refusal.js";
 import { amountText, itemText } from "../wording.js";
 
 export const warehouseRefusals = catalogue({
+	lineRemoved: {
+		status: 404,
+		stale: true,
+		text: (number) => `This line was removed from ${number}`,
+	},
+	otherProduct: {
+		status: 409,
+		stale: true,
+		text: ({ given, wanted }) => `This is for ${wanted}, not ${given}`,
+	},
+
 	wrongLocation: { text: ({ given, wanted }) => `Wrong location: ${given}. Go to ${wanted}` },
 	wrongProduct: { text: ({ given, wanted }) => `Wrong product: ${given}. Pick ${wanted}` },
 	locationFirst: { text: "Scan the location first" },
 	notThere: { stale: true, text: ({ what, where }) => `${what} is not at ${where}` },
 	notInside: { stale: true, text: ({ what, where }) => `${what} is not in ${where}` },
+	nothingToPick: { text: "Nothing is left to pick here. Scan the next picking order" },
 	serialPicked: { text: (serial) => `Serial ${serial} is already picked` },
 	linePicked: { stale: true, text: (product) => `${product.name} is already picked in full` },
 	lineClosed: { stale: true, text: (product) => `The line of ${product.name} was closed short` },
@@ -26,12 +38,26 @@ export const warehouseRefusals = catalogue({
 		stale: true,
 		text: (code) => `${code} is at no location. Move it to one first`,
 	},
+	containerMoved: {
+		status: 409,
+		stale: true,
+		text: ({ code, seen, now }) =>
+			`${code} was moved: it is at ${now ?? "no location"}, not ${seen}`,
+	},
+	alreadyLiesThere: { text: "It lies there already. Scan where it goes" },
 	chooseFirst: { text: (what) => `Choose the ${what} first` },
-	notLoose: { stale: true, text: ({ what, where }) => `${what} is not loose at ${where}` },
+	notLoose: {
+		stale: true,
+		text: ({ what, where }) => `${where} has no ${what} outside a container`,
+	},
 
 	itemFirst: { text: "Scan the item first, then its destination" },
 	notOnReceipt: { stale: true, text: ({ what, number }) => `${what} is not on ${number}` },
 	alreadyStored: { text: ({ product, line }) => `${itemText(product, line)} is already stored` },
+	otherLineThere: {
+		text: ({ code, amount }) =>
+			`${code} is the target of the line with ${amount}. To store that, scan ${code} again`,
+	},
 	offTarget: {
 		status: 403,
 		text: ({ given, wanted }) => `The target is ${wanted}. Only a supervisor can store at ${given}`,

@@ -4,6 +4,7 @@ import { stockRefusals } from "../refusals/stock.js";
 import { hasRole } from "../roles.js";
 import { fold, LABEL_TEXT, sameText } from "../text.js";
 import { dayAt } from "../time.js";
+import { checkNotHeld } from "./holds.js";
 
 /** Where stock lies: in a container, or else loose at a location. */
 export const holderKey = ({ containerId, locationId }) =>
@@ -78,7 +79,13 @@ export const isExpiredOn = ({ expiry }, day) => Boolean(expiry) && expiry < day;
 export const isExpired = (line, at, timeZone) =>
 	Boolean(line.expiry) && isExpiredOn(line, dayAt(at, timeZone));
 
-export function checkUsable(line, { at, timeZone, roles }) {
+export const isSuggestable = (line, { at, timeZone }) =>
+	!line.hold && !isExpired(line, at, timeZone);
+
+/** Every use and every pick of a stock line goes through this. */
+export function checkUsable(line, actor) {
+	const { at, timeZone, roles } = actor;
+	checkNotHeld(line, actor);
 	if (isExpired(line, at, timeZone) && !hasRole(roles, "supervisor")) {
 		throw stockRefusals.lotExpired(line);
 	}

@@ -16,6 +16,7 @@ import { checkTracking, lotKey, placeKey, placeOf, shortfallRefusal } from "./li
 export const MOVEMENT_REASONS = {
 	found: "Found, so that refused work could be booked",
 	containerHadLeft: "Its container had already left when it was marked missing",
+	emptied: "Written off, since the bin was empty",
 	alreadyCounted: "Offsets late work that was already in the balance",
 };
 
@@ -49,8 +50,8 @@ function checkSerialsOnce(books, lines) {
 
 /**
  * Works out movements, each with its `at`, and changes nothing. `books` gives `lineAt(place)`,
- * any `lineOfLot(place)`, and the `linesOfSerial(place)` that are in stock. With `findsMissing`,
- * stock that the books lack is first booked as found.
+ * any `lineOfLot(place)`, the `linesOfSerial(place)` that are in stock, and `holdOn(place)` for a
+ * new line. With `findsMissing`, stock that the books lack is first booked as found.
  *
  * Gives the changed `lines` by key, the `redated` lots whose other lines take their new expiry, and
  * the `movements` to book.
@@ -66,6 +67,8 @@ export function applyMovements(books, given, { findsMissing = false } = {}) {
 		if (lines.has(key)) return lines.get(key);
 		const stored = books.lineAt(place);
 		const line = { ...placeOf(place), expiry: null, receivedAt: at, qtyBase: 0, ...stored };
+		const hold = !stored && books.holdOn(place);
+		if (hold) line.hold = hold;
 		if (line.lot && !lots.has(lotKey(line))) {
 			const known = stored ?? books.lineOfLot(place);
 			const { productId, lot, expiry, receivedAt } = known ?? line;

@@ -1,5 +1,6 @@
 // The kinds of record that are a number and lines: picking orders and receipts.
 import * as z from "zod";
+import { removedLinesOf } from "../../rules/documents.js";
 import * as field from "../../rules/schemas/fields.js";
 import { newId } from "../db/ids.js";
 import { locations } from "./locations.js";
@@ -24,11 +25,25 @@ export function documentKind({ locationField, revise, statusOf, ...kind }) {
 	return {
 		keyField: "number",
 		topics: () => [kind.table],
-		fromRow: ({ number, status, lines }) => ({ number, status, lines: JSON.parse(lines) }),
-		async toRow(write, { number, lines: given }, before) {
+		searchText: ({ number, partner }) => `${number} ${partner ?? ""}`.trim(),
+		fromRow: ({ number, partner, status, lines, removedLines }) => ({
+			number,
+			partner,
+			status,
+			lines: JSON.parse(lines),
+			...(removedLines && { removedLines: JSON.parse(removedLines) }),
+		}),
+		async toRow(write, { number, partner, lines: given }, before) {
 			const lines =
 				given === before?.lines ? given : await editedLines(write, given, before?.lines);
-			return { number, status: statusOf(lines), lines: JSON.stringify(lines) };
+			const removed = before ? removedLinesOf(before, lines) : [];
+			return {
+				number,
+				partner: partner || null,
+				status: statusOf(lines),
+				lines: JSON.stringify(lines),
+				removedLines: removed.length > 0 ? JSON.stringify(removed) : null,
+			};
 		},
 		...kind,
 	};

@@ -15,6 +15,7 @@ export const toLine = (row) => ({
 	expiry: row.expiry,
 	receivedAt: row.receivedAt,
 	qtyBase: fromThousandths(row.qty),
+	...(row.hold && { hold: JSON.parse(row.hold) }),
 });
 
 const inStock = ({ db }) => db.selectFrom("stockLines").selectAll().where("qty", ">", 0);

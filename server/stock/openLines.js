@@ -4,6 +4,7 @@ import { lotKey, placeKey, placeOf } from "../../rules/stock/lines.js";
 import { fold } from "../../rules/text.js";
 import { chunks, groupBy, rowsBy, selectIn, updateIn, upsertAll } from "../db/batches.js";
 import { newId } from "../db/ids.js";
+import { loadHolds } from "./holds.js";
 import { serialKey, toLine } from "./lines.js";
 
 const SAVED_COLUMNS = ["qty", "expiry", "receivedAt", "observedAt", "rev"];
@@ -27,6 +28,7 @@ const emptyRow = ({ companyId }, place) => ({
 
 /** The spelling, expiry and age that the books have for these rows' lots, by `lotKey`. */
 async function loadLots(db, rows) {
+	if (rows.length === 0) return new Map();
 	const storedLots = db
 		.selectFrom("stockLines")
 		.select("productId")
@@ -73,12 +75,13 @@ export async function openLines(write, places) {
 		if (!rows.has(placeKey(place))) rows.set(placeKey(place), emptyRow(write, place));
 	}
 	const all = [...rows.values()];
-	const lots = all.some((row) => row.lot && !lines.has(row.key))
-		? await loadLots(
-				db,
-				all.filter((row) => row.lot && !lines.has(row.key)),
-			)
-		: new Map();
+	const added = all.filter((row) => !lines.has(row.key));
+	const lots = await loadLots(
+		db,
+		added.filter((row) => row.lot),
+	);
+	const holdOn = await loadHolds(db, added);
+	for (const row of added) row.hold = JSON.stringify(holdOn(row)) ?? null;
 	const numbered = await rowsBy(
 		db,
 		"stockLines",
@@ -97,6 +100,7 @@ export async function openLines(write, places) {
 			lineAt: (place) => lines.get(placeKey(place)),
 			lineOfLot: (place) => lots.get(lotKey(place)),
 			linesOfSerial: (place) => serials.get(keyOfSerial(place)) ?? [],
+			holdOn,
 		},
 		async save({ lines: changed, redated }) {
 			const saved = [...changed].map(([key, { lot, expiry, receivedAt, qtyBase }]) =>

@@ -10,6 +10,7 @@ import { scales } from "../records/scales.js";
 import { rowsOf } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { refusedCollection } from "../refused/items.js";
+import { holdCollection } from "../stock/holds.js";
 import { toLine } from "../stock/lines.js";
 import { changedRows, recordCollection } from "../records/collection.js";
 
@@ -39,6 +40,7 @@ export const COLLECTIONS = {
 	stockLines,
 	people,
 	refusedActions: refusedCollection,
+	lotHolds: holdCollection,
 	...countCollections,
 	...pickingCollections,
 	...putawayCollections,

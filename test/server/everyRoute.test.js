@@ -27,10 +27,16 @@ const ROLE_RULES = [
 		role,
 	]),
 	[/^POST \/(auth\/sign-out|auth\/password|batch)$/, "any"],
-	[/^GET \/(products|locations|containers|work-centers|stock-lines|working-set)(\/{id})?$/, "any"],
+	[
+		/^GET \/(products|locations|containers|work-centers|scales|stock-lines|working-set)(\/{id})?$/,
+		"any",
+	],
 	[/^GET \/working-set\/orders$/, "operator"],
 	[/^(PATCH |POST \/[\w-]+$)/, "supervisor"],
-	[/ \/(memberships|movements|lot-trace|refused-actions|imports|exports)\b/, "supervisor"],
+	[
+		/ \/(memberships|movements|lot-trace|lot-holds|recall|refused-actions|imports|exports)\b/,
+		"supervisor",
+	],
 	[/ \/production-orders\b/, "operator"],
 	[/ \/pick-orders\b/, "picker"],
 	[/ \/(containers|receipts)\b/, "handler"],

@@ -120,7 +120,7 @@ test("work of each module is worded with its quantities, lots and places", async
 			`/pick-orders/${pick.id}/lines/${pick.lines[0].id}/pick`,
 			{ locationId: plant.shelf.id, containerId: bin.id, lot: "L1", qty: 6 },
 		],
-		"Store Flour, lot L2 of RC-1 at A-01": store,
+		"Store 9 kg Flour, lot L2 of RC-1 at A-01": store,
 	};
 	for (const request of Object.values(tries)) await plant.refusal(...request);
 	assert.deepEqual((await actionsOf(plant)).sort(), Object.keys(tries).sort());

@@ -8,6 +8,7 @@ const ALSO_SENT = {
 	"POST /production-orders/{id}/component-uses": ["locationId", ["qty", 1]],
 	"POST /production-orders/{id}/output": [["addQty", 1]],
 	"POST /production-orders/bulk": [["action", "complete"]],
+	"POST /lot-holds": ["lot"],
 	"POST /counts": ["locationIds"],
 	"POST /counts/{id}/entries": ["locationId", ["qty", 1]],
 	"POST /counts/{id}/missing": ["lines.locationId"],

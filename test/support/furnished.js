@@ -42,8 +42,18 @@ export async function furnish(plant, mark) {
 	const pickOrder = await plant.post("/pick-orders", { number: code("pick"), lines });
 	const receipt = await plant.post("/receipts", { number: code("receipt"), lines });
 	const { userId } = await plant.member("operator");
+	const hold = await plant.post("/lot-holds", {
+		productId: batched.id,
+		lot: code("held"),
+		reason: code("reason"),
+	});
 
-	const withLine = ({ id, lines: [line] }) => ({ id, lineId: line.id, lineIds: line.id });
+	const withLine = ({ id, lines: [line] }) => ({
+		id,
+		lineId: line.id,
+		lineIds: line.id,
+		confirmed: line.id,
+	});
 	const byPath = {
 		"work-centers": { id: workCenterId },
 		locations: { id: locationId },
@@ -54,6 +64,12 @@ export async function furnish(plant, mark) {
 		counts: { id: countId, entryId, tallyId: entryId, alsoIds: entryId, carrierId: containerId },
 		"pick-orders": withLine(pickOrder),
 		receipts: withLine(receipt),
+		scales: {
+			id: await idOf(
+				plant.post("/scales", { code: code("scale"), capacityKg: 30, readabilityKg: 0.01 }),
+			),
+		},
+		"lot-holds": { id: hold.id, productId: batched.id },
 	};
 	const byRoute = {
 		"PATCH /production-orders/{id}": { id: released.id },

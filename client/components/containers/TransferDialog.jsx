@@ -12,11 +12,16 @@ import { insideText } from "../warehouse";
 /** What tells two stock lines of a product apart. */
 const CHOICES = { batch: "Lot", serial: "Serial", none: "Package" };
 
-/** `source` is the place to take from, once that is chosen. */
-function Amount({ actions, source, ...dialog }) {
+/** `source` is the place to take from, once that is chosen. `onLabel` gets the line that a scan names. */
+function Amount({ actions, source, onLabel, ...dialog }) {
 	const { product } = actions.question;
+	const choice = CHOICES[product.tracking].toLowerCase();
+	const scan = product.tracking !== "none" && {
+		prompt: `Scan the ${choice}, or choose it`,
+		on: { product: (label, view) => onLabel(actions.lineOfLabel(view, label)) },
+	};
 	function confirm(entry, view) {
-		if (!source) throw warehouseRefusals.chooseFirst(CHOICES[product.tracking].toLowerCase());
+		if (!source) throw warehouseRefusals.chooseFirst(choice);
 		return actions.transfer(view, source, entry);
 	}
 	return (
@@ -25,6 +30,7 @@ function Amount({ actions, source, ...dialog }) {
 			title={`${dialog.action} ${product.name}`}
 			product={product}
 			offered={product.tracking === "serial" ? 1 : null}
+			scan={scan || undefined}
 			onConfirm={confirm}
 			onClose={actions.dismiss}
 		/>
@@ -45,6 +51,7 @@ function Adding({ view, location, actions }) {
 			subtitle={`${there} loose at ${location.code}`}
 			actions={actions}
 			source={source}
+			onLabel={(stock) => setValue(stock[name])}
 		>
 			<LotField product={product} lines={lines} value={value} onChange={setValue} />
 		</Amount>
@@ -62,6 +69,7 @@ function Removing({ view, location, actions }) {
 			stock.serial ?? stock.lot,
 			amountText(product, stock.qtyBase),
 			spread && insideText(view, stock),
+			stock.hold && "on hold",
 		),
 	}));
 	if (!key) options.unshift({ value: "", label: `Choose a ${label.toLowerCase()}` });
@@ -73,6 +81,7 @@ function Removing({ view, location, actions }) {
 			subtitle={dotted(inside, `Goes loose to ${location.code}`)}
 			actions={actions}
 			source={source}
+			onLabel={(stock) => setKey(placeKey(stock))}
 		>
 			{(lines.length > 1 || product.tracking !== "none") && (
 				<Labelled icon="pricetags-outline" label={label}>

@@ -33,10 +33,12 @@ export function productEntries(view, lines) {
 		const { size } = new Set(own.map(trackingText).filter(Boolean));
 		const tracked = size > 0 && plural(size, product.tracking === "serial" ? "serial" : "lot");
 		const value = amountText(product, total(own));
+		const held = own.filter(({ hold }) => hold);
+		const heldText = held.length > 0 && `${amountText(product, total(held))} on hold`;
 		return {
 			key,
 			product,
-			row: { title: product.name, detail: dotted(product.sku, tracked), value },
+			row: { title: product.name, detail: dotted(product.sku, tracked, heldText), value },
 		};
 	});
 	return sortedBy(entries, ({ product }) => product.name);

@@ -3,6 +3,7 @@ import { useMemo, useState } from "react";
 import { LIMITS } from "../../../rules/limits";
 import { LOT_ORDERS } from "../../../rules/stock/lotChoice";
 import { fold } from "../../../rules/text";
+import { dotted } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
 import { Input, Labelled, Select } from "../ui";
 
@@ -16,9 +17,12 @@ const TYPE_ONE = ";";
 
 function optionsOf(lines, name) {
 	const options = new Map();
-	for (const { [name]: value, expiry } of [...lines].sort(LOT_ORDERS.fefo)) {
+	for (const { [name]: value, expiry, hold } of [...lines].sort(LOT_ORDERS.fefo)) {
 		if (!value || options.has(fold(value))) continue;
-		options.set(fold(value), { value, label: expiry ? `${value} · expires ${expiry}` : value });
+		options.set(fold(value), {
+			value,
+			label: dotted(value, hold && "on hold", expiry && `expires ${expiry}`),
+		});
 	}
 	return options;
 }

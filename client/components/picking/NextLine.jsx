@@ -43,10 +43,16 @@ export default function NextLine({ view, walk, onCloseShort }) {
 				<Txt tone="soft">{line.pickedQty > 0 ? `left of ${line.qtyBase}` : "to pick"}</Txt>
 			</Stack>
 			{!line.inStock && (
-				<Banner tone="warn" text="No stock to suggest" detail="Skip the line, or close it short." />
+				<Banner
+					tone="warn"
+					text={`${amountText(product, leftToPick(line))} left, no stock`}
+					detail="None that can be picked is in the books. Skip the line, or close it short."
+				/>
 			)}
 			<Stack row align="stretch">
+				{/* A button of its own for each line, so that a double tap does not skip the next one too. */}
 				<Button
+					key={line.id}
 					grow
 					title="Skip"
 					why={walk.linesLeft === 1 && "Last line"}

@@ -1,8 +1,8 @@
 // The dialogs of a line: which item, how much of it, whether to replace a lot, and closing short.
-import { spreadOver } from "../../../rules/stock/draws";
-import { isSuggested, offeredQty } from "../../../rules/picking/offers";
+import { linesAtLocation } from "../../../rules/facts/stock";
+import { isSuggested, offeredQty, sharesOf } from "../../../rules/picking/offers";
 import { leftToPick } from "../../../rules/picking/order";
-import { replacedBy } from "../../../rules/picking/picks";
+
 import { toBaseQty, total } from "../../../rules/quantities";
 import { isExpired } from "../../../rules/stock/lines";
 import { amountText, dotted, itemText, trackingText } from "../../../rules/wording";
@@ -57,17 +57,21 @@ function WhichItem({ view, question, actions }) {
 }
 
 function HowMuch({ view, question, actions }) {
-	const { line, product, offer } = question;
+	const { line, product, offer, locationId } = question;
 	const [first] = offer;
-	const replaced = replacedBy(first, line);
+	const lyingThere = linesAtLocation(view, locationId);
+	const shares = sharesOf({ line, offer, lyingThere }, leftToPick(line));
+	const substitutes = shares.filter((share) => share.replaced);
+	const replaced = substitutes[0]?.replaced;
 	const item = itemText(product, offer.length === 1 ? first : {});
 	const dialog = {
-		title: replaced ? "Replace lot?" : item,
+		title: replaced ? `Replace ${first.serial ? "serial" : "lot"}?` : item,
 		action: replaced ? "Replace and pick" : "Confirm pick",
 		onClose: actions.dismiss,
 	};
 	const warnings = [
-		replaced && `${trackingText(first)} instead of ${replaced}`,
+		replaced &&
+			`${[...new Set(substitutes.map(({ stock }) => trackingText(stock)))].join(", ")} instead of ${replaced}`,
 		hasExpired(view, first) && `Lot ${first.lot} expired on ${first.expiry}`,
 	].map((text) => text && <Banner key={text} tone="warn" text={text} />);
 
@@ -82,9 +86,8 @@ function HowMuch({ view, question, actions }) {
 			</ConfirmOnce>
 		);
 	}
-	const shares = spreadOver(offer, leftToPick(line)).map(({ line: stock, qtyBase }) =>
-		dotted(trackingText(stock), amountText(product, qtyBase), insideText(view, stock)),
-	);
+	const shareText = ({ stock, qty }) =>
+		dotted(trackingText(stock), amountText(product, qty), insideText(view, stock));
 	return (
 		<QuantityDialog
 			{...dialog}
@@ -103,7 +106,7 @@ function HowMuch({ view, question, actions }) {
 			{warnings}
 			{offer.length > 1 && (
 				<Labelled label="Taken in this order">
-					<Txt bold>{shares.join("\n")}</Txt>
+					<Txt bold>{shares.map(shareText).join("\n")}</Txt>
 				</Labelled>
 			)}
 		</QuantityDialog>

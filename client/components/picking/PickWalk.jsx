@@ -48,8 +48,12 @@ export default function PickWalk({ view, order }) {
 			list
 			icon="cart-outline"
 			title={order.number}
-			subtitle={dotted(`${linesLeft} of ${plural(route.length, "line")} left`, settings.zone)}
-			scan={{ prompt, on: { ...(line && actions.on), pickOrder } }}
+			subtitle={dotted(
+				`${linesLeft} of ${plural(route.length, "line")} left`,
+				settings.zone,
+				order.partner,
+			)}
+			scan={{ prompt, on: { ...actions.on, pickOrder } }}
 			footer={button.title && <Button main {...button} />}
 		>
 			<RouteLines view={view} order={order} walk={walk} onCloseShort={actions.askToClose} />

@@ -57,7 +57,7 @@ function RouteLines({ view, order, walk, onCloseShort }) {
 					id={line.id}
 					title={product.name}
 					detail={dotted(
-						locations.get(line.locationId)?.code ?? (isOpenLine(line) && "No stock"),
+						isOpenLine(line) && !line.inStock ? "No stock" : locations.get(line.locationId)?.code,
 						word,
 						...lots,
 					)}

@@ -1,15 +1,17 @@
 // Putting one receipt away: its lines along the route, and what to do with those in hand.
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useMemo } from "react";
-import { inWalkingOrder } from "../../../rules/picking/route";
+
 import { isPending } from "../../../rules/putaway/receipt";
 import { plural } from "../../../rules/text";
+import { dotted } from "../../../rules/wording";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { usePutAway } from "../../hooks/putaway/usePutAway";
+import { inListedOrder, receiptRow } from "../../services/putaway/lines";
 import { Screen } from "../layout";
 import { Button, Card, IconButton, List, Row, Stack } from "../ui";
 import { LineRow } from "../warehouse";
-import { receiptRow } from "./receiptRow";
+
 import StoreQuestion from "./StoreQuestion";
 
 const STORED = { icon: "checkmark-done", tone: "emerald" };
@@ -32,7 +34,13 @@ function LineButtons({ view, work, target }) {
 		<>
 			{line && (
 				<Card flush selected role="region" aria-label="In hand">
-					<Row {...receiptRow(view, line)} />
+					<Row {...receiptRow(view, line, work.goodsOn(line))}>
+						<IconButton
+							icon="create-outline"
+							label="Enter what came"
+							onPress={() => work.askWhatCame(line)}
+						/>
+					</Row>
 				</Card>
 			)}
 			<Stack row align="stretch">
@@ -51,24 +59,24 @@ function LineButtons({ view, work, target }) {
 
 export default function ReceiptWork({ view, receipt }) {
 	const navigation = useNavigation();
-	const { products, locations } = view;
-	const lines = useMemo(() => {
-		const targetOf = (line) => locations.get(line.targetLocationId);
-		return [...receipt.lines].sort((a, b) => inWalkingOrder(targetOf(a), targetOf(b)));
-	}, [receipt.lines, locations]);
+	const { products, locations, lotHolds } = view;
+	const lines = useMemo(
+		() => inListedOrder({ locations }, receipt.lines),
+		[receipt.lines, locations],
+	);
 	const work = usePutAway(receipt, lines);
-	const { chosen, toggle, pending, inHand } = work;
+	const { chosen, toggle, pending, inHand, goodsOn } = work;
 	const bulk = work.bulk && pending.length > 0;
 
 	const renderItem = useCallback(
 		({ item: line }) => (
 			<LineRow
 				id={line.id}
-				{...receiptRow({ products, locations }, line)}
+				{...receiptRow({ products, locations, lotHolds }, line, goodsOn(line))}
 				{...(isPending(line) ? { checked: chosen.has(line.id), onChoose: toggle } : STORED)}
 			/>
 		),
-		[products, locations, chosen, toggle],
+		[products, locations, lotHolds, chosen, toggle, goodsOn],
 	);
 
 	function nextStep() {
@@ -103,7 +111,10 @@ export default function ReceiptWork({ view, receipt }) {
 			list
 			icon="download-outline"
 			title={bulk ? `${inHand.length} selected` : receipt.number}
-			subtitle={`${pending.length} of ${plural(lines.length, "line")} left`}
+			subtitle={dotted(
+				`${pending.length} of ${plural(lines.length, "line")} left`,
+				receipt.partner,
+			)}
 			actions={selecting}
 			scan={{ prompt, on }}
 			footer={footer}

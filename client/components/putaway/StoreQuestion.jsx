@@ -1,21 +1,15 @@
-// The dialogs of put-away: which line, which location, the warning off target, and what was skipped.
-import { plural } from "../../../rules/text";
-import { itemText } from "../../../rules/wording";
+// The dialogs of put-away: which line, what came, which location, the warnings, and what was skipped.
 import { useOnce } from "../../hooks/ui/useOnce";
+import { receiptRow } from "../../services/putaway/lines";
 import { Chooser, Confirm, LocationChooser, SkippedDialog } from "../layout";
 import { Banner } from "../ui";
-import { receiptRow } from "./receiptRow";
-
-function offTargetText(view, [line, ...others]) {
-	if (others.length > 0) return `${plural(others.length + 1, "line")} have another target`;
-	const item = itemText(view.products.get(line.productId), line);
-	return `The target of ${item} is ${view.locations.get(line.targetLocationId).code}`;
-}
+import WhatCameDialog from "./WhatCameDialog";
 
 /** `work` comes from `usePutAway`. */
 export default function StoreQuestion({ view, work }) {
 	const once = useOnce();
-	const { ask, lines, location, stored, skipped } = work.question;
+	const { ask, lines, label, line, goods, location, some, warnings, stored, skipped } =
+		work.question;
 	const onClose = () => work.dismiss(ask);
 	switch (ask) {
 		case "line":
@@ -23,9 +17,19 @@ export default function StoreQuestion({ view, work }) {
 				<Chooser
 					title="Which one?"
 					items={lines}
-					describe={(line) => receiptRow(view, line)}
+					describe={(one) => receiptRow(view, one, work.goodsOn(one))}
 					scan={{ prompt: "Scan its lot or serial, or tap it", on: { product: work.on.product } }}
-					onChoose={work.takeUp}
+					onChoose={(one) => work.takeUpLabelled(one, label)}
+					onClose={onClose}
+				/>
+			);
+		case "came":
+			return (
+				<WhatCameDialog
+					product={view.products.get(line.productId)}
+					line={line}
+					goods={goods}
+					onConfirm={(came) => work.takeUp(line, came)}
 					onClose={onClose}
 				/>
 			);
@@ -34,12 +38,16 @@ export default function StoreQuestion({ view, work }) {
 		case "override":
 			return (
 				<Confirm
-					title={`Store at ${location.code} instead?`}
-					action="Override and store"
-					onConfirm={() => once((fresh) => work.storeAt(location, fresh, { overriding: true }))}
+					title={warnings.offTarget ? `Store at ${location.code} instead?` : "Store expired goods?"}
+					action={warnings.offTarget ? "Override and store" : "Store anyway"}
+					onConfirm={() =>
+						once((fresh) => work.storeAt(location, fresh, { overriding: true, some }))
+					}
 					onClose={onClose}
 				>
-					<Banner tone="warn" text={offTargetText(view, lines)} />
+					{Object.values(warnings).map(
+						(text) => text && <Banner key={text} tone="warn" text={text} />,
+					)}
 				</Confirm>
 			);
 		default:

@@ -5,7 +5,7 @@ import { Card, Empty, List, Meter, Pill, Stack, Txt } from "../ui";
 
 const NAMED_PRODUCTS = 6;
 
-function DocumentCard({ number, lines, open, state, onPress }) {
+function DocumentCard({ number, partner, lines, open, state, onPress }) {
 	const products = useView((view) => view.products);
 	const productIds = [...new Set(open.map(({ productId }) => productId))];
 	const names = productIds.slice(0, NAMED_PRODUCTS).map((id) => products.get(id).name);
@@ -20,6 +20,7 @@ function DocumentCard({ number, lines, open, state, onPress }) {
 				</Stack>
 				<Pill tone={state.tone} text={state.label} />
 			</Stack>
+			{Boolean(partner) && <Txt lines={1}>{partner}</Txt>}
 			<Txt tone="soft" lines={2}>
 				{names.join(" · ")}
 			</Txt>

@@ -7,6 +7,7 @@ import {
 } from "../../../rules/actions/containers";
 import { transferEnds } from "../../../rules/stock/containers";
 import { toBaseQty } from "../../../rules/quantities";
+import { stockRefusals } from "../../../rules/refusals/stock";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
 import { matchingLines } from "../../../rules/stock/lines";
 import { amountText, itemText } from "../../../rules/wording";
@@ -75,9 +76,20 @@ export function useContainerActions(container) {
 			else askQuantity(type, view, { product: view.products.get(productId) });
 		},
 
+		/** The stock line that a label names, while a quantity is asked for. */
+		lineOfLabel(view, label) {
+			const { type, product } = question;
+			if (label.product.id !== product.id) {
+				throw warehouseRefusals.otherProduct({ given: label.product.name, wanted: product.name });
+			}
+			if (!label.lot && !label.serial) throw stockRefusals.labelWithoutLot();
+			const { lines } = quantityQuestion(sourceOf(view, id, type), view, label);
+			return matchingLines(lines, { ...label, productId: product.id })[0];
+		},
+
 		/** `source` is the place to take from, which for a removal may be a nested package. */
 		async transfer(view, source, { qty, unitCode }) {
-			const { type, product } = question;
+			const { type, product, locationId } = question;
 			const { containerId, lot, serial, qtyBase: seenQty } = lineAt(view, source);
 			await perform(
 				TRANSFERS[type].action,
@@ -89,6 +101,7 @@ export function useContainerActions(container) {
 					qty,
 					unitCode,
 					seenQty,
+					locationId,
 				},
 			);
 			const amount = amountText(product, toBaseQty(product, qty, unitCode));

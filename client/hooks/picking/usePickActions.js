@@ -47,7 +47,7 @@ export function usePickActions(order, walk, product) {
 	function stockFor(view, { lot, serial }) {
 		const where = locationIn(view).code;
 		const wanted = { productId: product.id, lot, serial };
-		checkNotPicked(view.pickOrders.get(order.id) ?? order, wanted);
+
 		const stock = matchingLines(linesAtLocation(view, locationId), wanted);
 		if (stock.length > 0) return bestFirst(line, stock, settings.rule);
 		throw warehouseRefusals.notThere({ what: itemText(product, wanted), where });
@@ -60,11 +60,13 @@ export function usePickActions(order, walk, product) {
 
 	async function take(view, about, qtyBase) {
 		const offer = about.offer.map((stock) => lineAt(view, stock));
-		const parts = partsOf({ ...about, offer }, qtyBase);
+		const lyingThere = linesAtLocation(view, about.locationId);
+		const parts = partsOf({ ...about, offer, lyingThere }, qtyBase);
 		const params = { id: order.id, lineId: about.line.id };
+		const productId = about.product.id;
 		await (parts.length === 1
-			? perform(pick, params, parts[0])
-			: perform(pickParts, params, { parts }));
+			? perform(pick, params, { ...parts[0], productId })
+			: perform(pickParts, params, { parts, productId }));
 		setQuestion(null);
 		walk.afterPick(currentView());
 		const item = itemText(about.product, parts.length === 1 ? parts[0] : {});
@@ -77,6 +79,13 @@ export function usePickActions(order, walk, product) {
 	}
 
 	function scanItem(first, view, matches) {
+		for (const {
+			product: { id: productId },
+			serial,
+		} of matches) {
+			checkNotPicked(view.pickOrders.get(order.id) ?? order, { productId, serial });
+		}
+		if (!line) throw warehouseRefusals.nothingToPick();
 		const label = matches.find((match) => match.product.id === product.id);
 		if (!label) {
 			throw warehouseRefusals.wrongProduct({ given: first.product.name, wanted: product.name });
@@ -103,12 +112,13 @@ export function usePickActions(order, walk, product) {
 		askQuantity(view, { ...task, offer: contentOffer(content, judgedNow(view)) });
 	}
 
-	const goods = line ? { product: scanItem, container: scanContainer } : {};
+	const goods = { product: scanItem, container: line && scanContainer };
+	const place = { location: line && scanLocation };
 	return {
 		question,
 		goods,
 		dismiss: () => setQuestion(null),
-		on: locationId ? { ...goods, location: scanLocation } : { location: scanLocation, ...goods },
+		on: locationId ? { ...goods, ...place } : { ...place, ...goods },
 		askQuantity,
 		take,
 		chooseItem(view) {

@@ -1,110 +1,116 @@
-// What scans and taps do on a receipt: which lines are in hand, and storing them.
-import { useCallback, useMemo, useState } from "react";
+// What scans and taps do on a receipt, and the question that is open about it.
+import { useState } from "react";
 import { storeLine, storeManyLines } from "../../../rules/actions/putaway";
-import { isPending } from "../../../rules/putaway/receipt";
+import { areAlike, labelledGoods, linesForLabel } from "../../../rules/putaway/labels";
+import { differences } from "../../../rules/putaway/receipt";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
-import { matchingLines } from "../../../rules/stock/lines";
 import { plural } from "../../../rules/text";
-import { itemText } from "../../../rules/wording";
-
-import { clearError } from "../../src/stores/noticeStore";
+import { amountText, itemText } from "../../../rules/wording";
+import { inListedOrder, storeWarnings } from "../../services/putaway/lines";
 import { actorNow, perform } from "../../src/stores/workStore";
-
-const NOTHING = new Set();
-
-const nameIn = (view, line) => itemText(view.products.get(line.productId), line);
+import { useLinesInHand } from "./useLinesInHand";
 
 /**
- * `lines` are the receipt's, as the screen lists them. One is in hand, or in `bulk` several.
- * A question asks for the "line" that a label means, for a "location", or whether to "override"
- * the target; "skipped" reports what a bulk store left.
+ * `lines` are the receipt's, as the screen lists them. A question asks for the "line" that a label
+ * means, for what really "came", for a "location", or whether to "override" its `warnings`;
+ * "skipped" reports what a bulk store left.
  */
 export function usePutAway(receipt, lines) {
-	const [selecting, setSelecting] = useState(false);
-	const [chosen, setChosen] = useState(NOTHING);
+	const hand = useLinesInHand(lines);
+	const { inHand, chosen, goodsOn } = hand;
 	const [question, setQuestion] = useState(null);
-	const pending = useMemo(() => lines.filter(isPending), [lines]);
-	const inHand = pending.filter(({ id }) => chosen.has(id));
-	const bulk = selecting || inHand.length > 1;
+	const nameIn = (view, line) => itemText(view.products.get(line.productId), goodsOn(line));
 
-	const toggle = useCallback((id) => {
-		clearError();
-		setChosen((before) => {
-			const next = new Set(before);
-			return next.delete(id) ? next : next.add(id);
-		});
-	}, []);
-
-	function takeUp({ id }) {
-		setChosen(new Set(bulk ? chosen : []).add(id));
+	function takeUp(line, goods) {
+		hand.takeUp(line, goods);
 		setQuestion(null);
 	}
 
-	function scanItem({ product, lot, serial, unclear }, view) {
-		const wanted = { productId: product.id, lot, serial };
-		const matching = matchingLines((view.receipts.get(receipt.id) ?? receipt).lines, wanted);
-		if (matching.length === 0) {
-			throw warehouseRefusals.notOnReceipt({
-				what: itemText(product, wanted),
-				number: receipt.number,
-			});
-		}
-		const open = matching.filter(isPending);
-		if (open.length === 0) throw warehouseRefusals.alreadyStored({ product, line: wanted });
-		const alike = matchingLines(open, open[0]).length === open.length;
-		if (unclear || !alike) return setQuestion({ ask: "line", lines: open });
-		// Of lines that are alike, each scan takes up the next.
-		const next = open[open.findLastIndex(({ id }) => chosen.has(id)) + 1];
-		takeUp(next ?? open.find(({ id }) => !chosen.has(id)) ?? open[0]);
+	/** A label that says something else than its line is put to the handler. A date that the line lacks is not. */
+	function takeUpLabelled(line, label) {
+		const before = goodsOn(line);
+		const goods = labelledGoods(before, label);
+		const changed = differences(before, goods);
+		if (changed.some((name) => before[name])) setQuestion({ ask: "came", line, goods });
+		else takeUp(line, changed.length > 0 && goods);
 	}
 
-	async function storeAt(location, view, { overriding = false } = {}) {
-		if (inHand.length === 0) throw warehouseRefusals.itemFirst();
-		const params = { id: receipt.id };
-		const body = { lineIds: inHand.map(({ id }) => id), locationId: location.id };
-		const { done, skipped: refused } = storeManyLines.decide(view, { params, body }, actorNow());
-		const stored = inHand.filter(({ id }) => done.includes(id));
-		if (stored.length === 0) throw refused[0].refusal;
-		const astray = stored.filter((line) => line.targetLocationId !== location.id);
-		if (astray.length > 0 && !overriding) {
-			return setQuestion({ ask: "override", location, lines: astray });
+	function scanItem(label, view) {
+		const fresh = view.receipts.get(receipt.id) ?? receipt;
+		const open = linesForLabel(
+			{ ...fresh, lines: inListedOrder(view, fresh.lines) },
+			label,
+			goodsOn,
+		);
+		if (label.unclear || !open.every((line) => areAlike(goodsOn(line), goodsOn(open[0])))) {
+			return setQuestion({ ask: "line", lines: open, label });
 		}
-		await (done.length === 1
-			? perform(storeLine, { ...params, lineId: done[0] }, { locationId: location.id })
-			: perform(storeManyLines, params, { ...body, lineIds: done }));
+		// Of lines that are alike, each scan takes up the next.
+		const next = open[open.findLastIndex(({ id }) => chosen.has(id)) + 1];
+		takeUpLabelled(next ?? open.find(({ id }) => !chosen.has(id)) ?? open[0], label);
+	}
 
-		const reasons = new Map(refused.map(({ id, refusal }) => [id, refusal.message]));
-		const skipped = inHand
+	async function storeAt(location, view, { overriding = false, some = inHand } = {}) {
+		if (some.length === 0) throw warehouseRefusals.itemFirst();
+		const params = { id: receipt.id };
+		const locationId = location.id;
+		const bodyFor = (own) => ({
+			lineIds: own.map(({ id }) => id),
+			locationId,
+			confirmed: Object.fromEntries(own.map((line) => [line.id, goodsOn(line)])),
+		});
+		const trial = storeManyLines.decide(view, { params, body: bodyFor(some) }, actorNow());
+		const stored = some.filter(({ id }) => trial.done.includes(id));
+		if (stored.length === 0) throw trial.skipped[0].refusal;
+		const loads = stored.map((line) => ({ ...line, ...goodsOn(line) }));
+		const warnings = storeWarnings(view, loads, location, actorNow());
+		if ((warnings.offTarget || warnings.expired) && !overriding) {
+			return setQuestion({ ask: "override", location, some, warnings });
+		}
+		await (stored.length === 1
+			? perform(
+					storeLine,
+					{ ...params, lineId: stored[0].id },
+					{ locationId, ...goodsOn(stored[0]) },
+				)
+			: perform(storeManyLines, params, bodyFor(stored)));
+
+		const reasons = new Map(trial.skipped.map(({ id, refusal }) => [id, refusal.message]));
+		const skipped = some
 			.filter(({ id }) => reasons.has(id))
 			.map((line) => ({ id: line.id, name: nameIn(view, line), message: reasons.get(line.id) }));
-		// What was skipped is still on the cart, so it stays selected.
-		setChosen(new Set(reasons.keys()));
-		setSelecting(skipped.length > 0);
+		hand.keepOnly([...reasons.keys()]);
 		setQuestion(skipped.length > 0 ? { ask: "skipped", skipped, stored } : null);
 		const goods = stored.length === 1 ? nameIn(view, stored[0]) : plural(stored.length, "line");
 		return `Stored ${goods} at ${location.code}`;
 	}
 
-	const scanLocation = ({ location }, view) => storeAt(location, view);
+	/** An item's label does not say which of its lines is meant, but their targets do. */
+	function scanLocation({ location }, view) {
+		const [line] = inHand;
+		const isFor = (other) =>
+			other.targetLocationId === location.id && areAlike(goodsOn(other), goodsOn(line));
+		const other = line && !hand.bulk && !isFor(line) && hand.pending.find(isFor);
+		if (!other) return storeAt(location, view);
+		const { qtyBase } = goodsOn(other);
+		if (qtyBase === goodsOn(line).qtyBase) return storeAt(location, view, { some: [other] });
+		takeUp(other);
+		const amount = amountText(view.products.get(other.productId), qtyBase);
+		throw warehouseRefusals.otherLineThere({ code: location.code, amount });
+	}
+
 	return {
-		bulk,
-		chosen,
-		pending,
-		inHand,
+		...hand,
 		question,
-		toggle,
 		takeUp,
+		takeUpLabelled,
 		storeAt,
 		on:
 			inHand.length > 0
 				? { location: scanLocation, product: scanItem }
 				: { product: scanItem, location: scanLocation },
-		toggleBulk() {
-			if (bulk) setChosen(NOTHING);
-			setSelecting(!bulk);
-		},
-		chooseAll: () => setChosen(new Set(pending.map(({ id }) => id))),
 		askLocation: () => setQuestion({ ask: "location" }),
+		askWhatCame: (line) => setQuestion({ ask: "came", line, goods: goodsOn(line) }),
 		/** Closes that question, unless its answer has already opened the next one. */
 		dismiss: (ask) => setQuestion((open) => (open?.ask === ask ? null : open)),
 	};

@@ -2,7 +2,7 @@
 import { total } from "../../../rules/quantities.js";
 import { fold, plural, searchable, searchWords, sortedBy } from "../../../rules/text.js";
 import { isExpired, placeKey } from "../../../rules/stock/lines.js";
-import { amountText, dotted } from "../../../rules/wording.js";
+import { amountText, dotted, holdText } from "../../../rules/wording.js";
 import { linesAt, linesAtLocation, locationIdOf, placeText } from "../../../rules/facts/stock.js";
 import { meIn } from "../../../rules/facts/view.js";
 
@@ -63,7 +63,13 @@ export function stockGroups(view, by) {
 export function describeGroup({ record, lines }) {
 	if (record.sku) {
 		const value = amountText(record, total(lines));
-		return { title: record.name, detail: dotted(record.sku, plural(lines.length, "line")), value };
+		const held = lines.filter(({ hold }) => hold);
+		const heldText = held.length > 0 && `${amountText(record, total(held))} on hold`;
+		return {
+			title: record.name,
+			detail: dotted(record.sku, plural(lines.length, "line"), heldText),
+			value,
+		};
 	}
 	const products = new Set(lines.map(({ productId }) => productId));
 	return { title: record.code, value: plural(products.size, "product") };
@@ -78,12 +84,13 @@ function describeLine(view, line, byPlace, now) {
 		line.lot && `lot ${line.lot}`,
 		line.serial && `serial ${line.serial}`,
 		line.expiry && `${expired ? "expired" : "expiry"} ${line.expiry}`,
+		holdText(line),
 	);
 	return {
 		title: byPlace ? place : product.name,
 		detail: byPlace ? tracked : dotted(product.sku, place, tracked),
 		value: amountText(product, line.qtyBase),
-		...(expired && { icon: "warning", tone: "rose", valueTone: "rose" }),
+		...((expired || line.hold) && { icon: "warning", tone: "rose", valueTone: "rose" }),
 	};
 }
 

@@ -20,8 +20,17 @@ export function warehouseTries({ view, any, given, stock, qtyOf, pick, chance })
 			any("receipts", ({ lines }) => lines.some(isPending)),
 			(receipt) => tryOn(receipt, pick(receipt.lines)),
 		);
-	const goods = ({ productId, lot, serial, seenQty }) => ({
+	/** Mostly as the line says, and sometimes another quantity or lot. */
+	const came = ({ productId, qtyBase, lot, serial, expiry }) => ({
 		productId,
+		qtyBase: chance(0.3) ? qtyOf({ serial }) : qtyBase,
+		lot: lot && chance(0.2) ? pick(["L1", "L2"]) : lot,
+		serial,
+		expiry,
+	});
+	const goods = ({ productId, locationId, lot, serial, seenQty }) => ({
+		productId,
+		locationId,
 		lot,
 		serial,
 		qty: qtyOf({ serial }),
@@ -29,26 +38,25 @@ export function warehouseTries({ view, any, given, stock, qtyOf, pick, chance })
 	});
 
 	return {
-		pick: onPickLine(partOf),
+		pick: onPickLine((line) =>
+			given(partOf(line), (part) => ({ ...part, productId: line.productId })),
+		),
 		pickParts: onPickLine((line) =>
 			given(partOf(line), (part) => ({
 				parts: [part, partOf(line)].map((one) => ({ ...one, qty: 1 })),
+				productId: line.productId,
 			})),
 		),
 		closeShort: onPickLine(() => chance(0.3) && {}),
 		store: onReceipt(({ id }, line) => [
 			{ id, lineId: line.id },
-			{ locationId: line.targetLocationId },
+			{ locationId: line.targetLocationId, ...came(line) },
 		]),
-		bulkStore: onReceipt(({ id, lines }, { targetLocationId: locationId }) => [
-			{ id },
-			{
-				lineIds: lines
-					.filter((line) => line.targetLocationId === locationId && isPending(line))
-					.map((line) => line.id),
-				locationId,
-			},
-		]),
+		bulkStore: onReceipt(({ id, lines }, { targetLocationId: locationId }) => {
+			const here = lines.filter((line) => line.targetLocationId === locationId && isPending(line));
+			const confirmed = Object.fromEntries(here.map((line) => [line.id, came(line)]));
+			return [{ id }, { lineIds: Object.keys(confirmed), locationId, confirmed }];
+		}),
 		addToContainer: () =>
 			given(any("containers"), ({ id, locationId }) =>
 				given(
