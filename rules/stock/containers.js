@@ -5,7 +5,7 @@ import { checkAboveZero, toBaseQty } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
-import { placeOf } from "./lines.js";
+import { holderKey, placeOf } from "./lines.js";
 
 /** A container and all that it holds, outermost first. `childrenOf(id)` gives one level. */
 export function familyOf(container, childrenOf) {
@@ -37,10 +37,11 @@ export function transferEnds(type, { id, code, locationId, archived }) {
 }
 
 /**
- * Judges a transfer between those ends, where `lines` are the stock at `from`.
+ * Judges a transfer between any two holders, where `lines` are the stock at `from`.
  * Gives `moves` as `{product, qtyBase, from, to}`, and the `shortfall` for the ledger.
  */
 export function planTransfer(product, lines, { from, to }, body) {
+	if (holderKey(from) === holderKey(to)) throw warehouseRefusals.alreadyLiesThere();
 	const qtyBase = checkAboveZero(toBaseQty(product, body.qty, body.unitCode));
 	const { draws, shortfall } = planDraws(product, lines, { ...body, ...from }, qtyBase);
 	const moves = draws.map(({ line, ...draw }) => ({

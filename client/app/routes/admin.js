@@ -13,7 +13,19 @@ import FilesScreen from "../../components/screens/admin/FilesScreen";
 const role = "supervisor";
 
 export const ADMIN_ROUTES = [
-	{ name: "Admin", path: "admin", parent: "Hub", component: AdminScreen, role },
+	{
+		name: "Admin",
+		path: "admin",
+		parent: "Hub",
+		component: AdminScreen,
+		role,
+		tile: {
+			title: "Admin",
+			icon: "briefcase-outline",
+			tone: "slate",
+			hint: "Records, labels, board",
+		},
+	},
 	{ name: "Records", path: "admin/records/:kind", parent: "Admin", component: RecordsScreen, role },
 	{
 		name: "Record",

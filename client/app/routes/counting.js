@@ -7,7 +7,13 @@ import ShelfScreen from "../../components/screens/ShelfScreen";
 const role = "counter";
 
 export const COUNTING_ROUTES = [
-	{ name: "Counts", path: "counts", component: CountsScreen, role },
+	{
+		name: "Counts",
+		path: "counts",
+		component: CountsScreen,
+		role,
+		tile: { title: "Inventory", icon: "clipboard-outline", tone: "rose", hint: "Count stock" },
+	},
 	{ name: "Count", path: "counts/:id", component: CountScreen, role },
 	{ name: "Shelf", path: "counts/:id/locations/:locationId", component: ShelfScreen, role },
 	{ name: "CountReview", path: "counts/:id/review", component: CountReviewScreen, role },

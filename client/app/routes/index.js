@@ -1,5 +1,7 @@
-// Every screen as `{name, path, component, role?, parent?}`. Paths are those of the web client,
-// under /app. A screen that is opened by its address goes back to its `parent`.
+// Every screen as `{name, path, component, role?, parent?, tile?}`. Paths are the web client's,
+// under /app. A screen that is opened by its address goes back to its `parent`. With a `tile`,
+// `{title, icon, tone, hint}`, it is a module on the hub.
+import { createElement } from "react";
 import HubScreen from "../../components/screens/HubScreen";
 import ServerEntryScreen from "../../components/screens/ServerEntryScreen";
 import SettingsScreen from "../../components/screens/SettingsScreen";
@@ -18,12 +20,14 @@ export const ENTRY_ROUTES = [
 	{ name: "SignIn", path: "sign-in", component: SignInScreen },
 ];
 
+const Hub = (props) => createElement(HubScreen, { ...props, routes: WORK_ROUTES });
+
 export const WORK_ROUTES = [
-	{ name: "Hub", path: "", component: HubScreen },
+	{ name: "Hub", path: "", component: Hub },
 	{ name: "Settings", path: "settings", component: SettingsScreen },
 	{ name: "Unsynced", path: "unsynced", component: UnsyncedScreen },
 	...PRODUCTION_ROUTES,
-	...COUNTING_ROUTES,
 	...WAREHOUSE_ROUTES,
+	...COUNTING_ROUTES,
 	...ADMIN_ROUTES,
 ];

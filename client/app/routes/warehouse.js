@@ -6,9 +6,32 @@ import ReceiptScreen from "../../components/screens/ReceiptScreen";
 import ReceiptsScreen from "../../components/screens/ReceiptsScreen";
 
 export const WAREHOUSE_ROUTES = [
-	{ name: "PickOrders", path: "picking", component: PickOrdersScreen, role: "picker" },
+	{
+		name: "PickOrders",
+		path: "picking",
+		component: PickOrdersScreen,
+		role: "picker",
+		tile: { title: "Picking", icon: "cart-outline", tone: "sky", hint: "Pick along a route" },
+	},
 	{ name: "Pick", path: "picking/:id", component: PickScreen, role: "picker" },
-	{ name: "Container", path: "containers/:id?", component: ContainerScreen, role: "handler" },
-	{ name: "Receipts", path: "put-away", component: ReceiptsScreen, role: "handler" },
+	{
+		name: "Container",
+		path: "containers/:id?",
+		component: ContainerScreen,
+		role: "handler",
+		tile: {
+			title: "Containers",
+			icon: "cube-outline",
+			tone: "violet",
+			hint: "See and change contents",
+		},
+	},
+	{
+		name: "Receipts",
+		path: "put-away",
+		component: ReceiptsScreen,
+		role: "handler",
+		tile: { title: "Put-away", icon: "download-outline", tone: "emerald", hint: "Store receipts" },
+	},
 	{ name: "Receipt", path: "put-away/:id", component: ReceiptScreen, role: "handler" },
 ];

@@ -11,56 +11,6 @@ import { LeftBehindBanner } from "../queue";
 import { RefusedBanner } from "../refused";
 import { Card, Chips, Icon, IconButton, Section, Stack, Txt } from "../ui";
 
-const MODULES = [
-	{
-		title: "Production",
-		role: "operator",
-		icon: "construct-outline",
-		tone: "amber",
-		hint: "Run orders",
-	},
-	{
-		title: "Picking",
-		role: "picker",
-		icon: "cart-outline",
-		tone: "sky",
-		hint: "Pick along a route",
-		route: "PickOrders",
-	},
-	{
-		title: "Containers",
-		role: "handler",
-		icon: "cube-outline",
-		tone: "violet",
-		hint: "See and change contents",
-		route: "Container",
-	},
-	{
-		title: "Put-away",
-		role: "handler",
-		icon: "download-outline",
-		tone: "emerald",
-		hint: "Store receipts",
-		route: "Receipts",
-	},
-	{
-		title: "Inventory",
-		role: "counter",
-		icon: "clipboard-outline",
-		tone: "rose",
-		hint: "Count stock",
-		route: "Counts",
-	},
-	{
-		title: "Admin",
-		role: "supervisor",
-		icon: "briefcase-outline",
-		tone: "slate",
-		hint: "Records, labels, board",
-		route: "Admin",
-	},
-];
-
 const SCANNER_MODES = [
 	{ value: "camera", label: "Camera" },
 	{ value: "wedge", label: "External scanner" },
@@ -86,7 +36,8 @@ function Tile({ title, icon, tone, hint, onPress }) {
 	);
 }
 
-export default function HubScreen({ navigation }) {
+/** `routes` are all of the app's. Those with a `tile` are its modules. */
+export default function HubScreen({ navigation, routes }) {
 	const session = useAccountStore((account) => account.session);
 	const scannerMode = usePrefsStore((prefs) => prefs.scannerMode);
 	const { roles = [], workCenterId } = useMe() ?? {};
@@ -104,13 +55,9 @@ export default function HubScreen({ navigation }) {
 		container: opens("handler", "Container", "container"),
 		...(hasRole(roles, "operator") && productionScans),
 	};
-	const production = {
-		route: workCenter ? "Orders" : "WorkCenters",
-		...(workCenter && { hint: workCenter.name }),
-	};
-	const tiles = MODULES.filter(({ role }) => hasRole(roles, role)).map((tile) =>
-		tile.route ? tile : { ...tile, ...production },
-	);
+	const tiles = routes
+		.filter(({ tile, role }) => tile && hasRole(roles, role))
+		.map(({ name, tile }) => ({ route: name, ...tile, ...(workCenter && tile.at?.(workCenter)) }));
 
 	return (
 		<Screen
