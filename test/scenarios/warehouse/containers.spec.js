@@ -56,3 +56,34 @@ test("a tapped line is removed from the package that holds it", async ({ worker,
 	await worker.tap("Remove");
 	await expect.poll(() => contentOf(plant, box)).toEqual({ L1: 5 });
 });
+
+test("a lot's label answers Remove's lot chooser, and keeps the quantity", async ({
+	worker,
+	plant,
+}) => {
+	const bin = await plant.container();
+	await withFlour(worker, plant, bin, { containerId: bin.id });
+	await worker.tap("Remove");
+	await worker.keyIn(2);
+	await worker.scan("PR:FLOUR;L:L2");
+	await worker.seesField("Lot", /^L2/);
+	await worker.tap("Remove");
+	await expect.poll(() => contentOf(plant, bin)).toEqual({ L1: 5, L2: 3 });
+});
+
+test("an offline Add to a bin that someone has moved is a conflict", async ({ worker, plant }) => {
+	const bin = await plant.container({ code: "BIN" });
+	const far = await plant.location({ code: "B-01" });
+	const flour = await withFlour(worker, plant, bin);
+	await plant.stock(flour, 5, { lot: "L1", locationId: far.id });
+	await worker.goOffline();
+	await plant.post(`/containers/${bin.id}/move`, { locationId: far.id });
+	await worker.scan("PR:FLOUR;L:L1");
+	await worker.keyIn(3);
+	await worker.tap("Add");
+	await worker.goOnline();
+	await expect
+		.poll(() => plant.list("/refused-actions"))
+		.toMatchObject([{ message: "BIN was moved: it is at B-01, not A-01" }]);
+	expect(await contentOf(plant, bin)).toEqual({});
+});

@@ -21,6 +21,8 @@ layoutTest("a receipt and its lines", async ({ worker, plant, fits }) => {
 	await fits("Close");
 	await worker.tap(/Lot L2/);
 	await fits("Confirm and store");
+	await worker.tap("Enter what came");
+	await fits("Use this");
 });
 
 layoutTest("a container and its transfers", async ({ worker, plant, fits }) => {

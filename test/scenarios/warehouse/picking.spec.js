@@ -41,6 +41,7 @@ test("a replaced serial is the only one picked, and cannot be picked twice", asy
 	await startPicking(worker, plant, await pickOrderOf(plant, [[motor, 2]]));
 	await worker.scan("A-01");
 	await worker.scan("PR:MOTOR;S:S2");
+	await worker.sees("Replace serial?");
 	await worker.sees("Serial S2 instead of serial S1");
 	await worker.tap("Replace and pick");
 	await worker.sees("left of 2");
@@ -132,4 +133,88 @@ test("a label without its lot asks which one, and the lot's own label answers", 
 	await worker.sees("Flour, lot L1");
 	await worker.tap("Confirm pick");
 	await expect.poll(() => firstLine(plant, order)).toMatchObject({ pickedLot: "L1" });
+});
+
+test("in a zone, a line whose stock has run out stays, and is closed short", async ({
+	worker,
+	plant,
+}) => {
+	const bolt = await plant.product({ sku: "BOLT", name: "Bolt" });
+	await plant.stock(bolt, 4);
+	const order = await pickOrderOf(plant, [
+		[bolt, 6],
+		[await plant.product({ name: "Nut" }), 1],
+	]);
+	await worker.signIn(await plant.member("picker"));
+	await worker.tapEach("Picking", /^Route settings/, "A", "Done", /^PO-/);
+	await worker.scanEach("A-01", "BOLT");
+	await worker.tap("Confirm pick");
+	for (const left of ["2 pcs", "1 pcs"]) {
+		await worker.sees(`${left} left, no stock`);
+		await worker.tap("Close short");
+		await worker.sees(/will not be picked/);
+		await worker.tap("Close short");
+	}
+	await worker.sees("Picking finished");
+	await expect.poll(async () => (await plant.get(order.path)).status).toBe("done");
+});
+
+test("a bin's other lot is a replacement while the suggested one still lies there", async ({
+	worker,
+	plant,
+}) => {
+	const bin = await plant.container();
+	const flour = await flourIn(plant, { L1: [2, 5], L2: [20, 50] }, { containerId: bin.id });
+	await plant.stock(flour, 30, { lot: "L1" });
+	const order = await pickOrderOf(plant, [[flour, 10]]);
+	await startPicking(worker, plant, order);
+	await worker.scanEach("A-01", `CT:${bin.id}`);
+	await worker.sees("Replace lot?");
+	await worker.sees("Lot L2 instead of lot L1");
+	await worker.tap("Replace and pick");
+	await expect
+		.poll(async () => (await firstLine(plant, order)).picks)
+		.toMatchObject([
+			{ lot: "L1", qtyBase: 2, substituted: false },
+			{ lot: "L2", qtyBase: 8, substituted: true, suggestedLot: "L1" },
+		]);
+});
+
+test("a bare serial that was just picked says so, also once the order is finished", async ({
+	worker,
+	plant,
+}) => {
+	const motor = await motorsIn(plant, ["S1", "S2"]);
+	await startPicking(worker, plant, await pickOrderOf(plant, [[motor, 2]]));
+	await worker.scan("A-01");
+	for (const serial of ["S1", "S2"]) {
+		await worker.scan(serial);
+		await worker.sees(`Picked 1 pcs Motor, serial ${serial}`);
+		await worker.scan(serial);
+		await worker.seesError(`Serial ${serial} is already picked`);
+	}
+});
+
+test("a double tap on Skip skips one line", async ({ worker, plant }) => {
+	const lines = [];
+	for (const name of ["Bolt", "Nut", "Washer"]) {
+		lines.push([await plant.product({ name }), 1]);
+		await plant.stock(lines.at(-1)[0], 5);
+	}
+	await startPicking(worker, plant, await pickOrderOf(plant, lines));
+	await worker.doubleTap("Skip");
+	await worker.seesIn("Next line", "Nut");
+	await worker.seesList(/Skipped/, ["A-01 · Skipped"]);
+});
+
+test("a hold reaches a picker at work, who is sent to the next lot", async ({ worker, plant }) => {
+	const flour = await flourIn(plant, { L1: [10, 5], L2: [10, 50] });
+	await startPicking(worker, plant, await pickOrderOf(plant, [[flour, 5]]));
+	await worker.seesIn("Next line", "Lot L1");
+	await plant.post("/lot-holds", { productId: flour.id, lot: "L1", reason: "Metal found" });
+	await worker.seesIn("Next line", "Lot L2");
+	await worker.scanEach("A-01", "FLOUR");
+	await worker.sees(/On hold: Metal found/);
+	await worker.scan("PR:FLOUR;L:L1");
+	await worker.seesError("Lot L1 is on hold: Metal found");
 });

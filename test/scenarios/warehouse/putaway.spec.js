@@ -1,5 +1,5 @@
 // Put-away through the screens.
-import { receiptOf } from "../../support/warehouse.js";
+import { inDays, receiptOf } from "../../support/warehouse.js";
 import { expect, TABLET, test } from "../../drivers/fixtures.js";
 import { delivery, openReceipt, storedAt } from "./steps.js";
 
@@ -69,4 +69,86 @@ test("scanning an item again goes on through all of its lines", async ({ worker,
 		await worker.scan("BOLT");
 		await worker.seesIn("In hand", `${qty} pcs`);
 	}
+});
+
+test("an item with two targets is stored at either of them", async ({ worker, plant }) => {
+	const far = await plant.location({ code: "B-01" });
+	const bolt = await plant.product({ sku: "BOLT", name: "Bolt" });
+	const there = { targetLocationId: far.id };
+	const receipt = await receiptOf(plant, [
+		[bolt, 20, there],
+		[bolt, 10],
+		[bolt, 30],
+	]);
+	await openReceipt(worker, await plant.member("handler"), receipt);
+	await worker.scanEach("BOLT", "A-01");
+	await worker.sees("Stored Bolt at A-01");
+	await worker.scanEach("BOLT", "B-01");
+	await worker.seesError("B-01 is the target of the line with 20 pcs");
+	await worker.scan("B-01");
+	await expect.poll(() => storedAt(plant, receipt)).toEqual([far.id, plant.shelf.id, null]);
+});
+
+test("a bare serial finds its line, and an expired lot warns first", async ({ worker, plant }) => {
+	const motor = await plant.product({ name: "Motor", tracking: "serial" });
+	const milk = await plant.product({ sku: "MILK", name: "Milk", tracking: "batch" });
+	const receipt = await receiptOf(plant, [
+		[motor, 1, { serial: "S1" }],
+		[motor, 1, { serial: "S2" }],
+		[milk, 6, { lot: "L1", expiry: inDays(-1) }],
+	]);
+	await openReceipt(worker, await plant.member("handler"), receipt);
+	await worker.scan("s2");
+	await worker.seesIn("In hand", "Serial S2");
+	await worker.scanEach("A-01", "MILK", "A-01");
+	await worker.sees(`Lot L1 expired on ${inDays(-1)}`);
+	await worker.tap("Store anyway");
+	await expect.poll(() => storedAt(plant, receipt)).toEqual([null, plant.shelf.id, plant.shelf.id]);
+});
+
+test("offline, what really came is keyed in or read from a GS1 label, and the difference shows", async ({
+	worker,
+	plant,
+}) => {
+	const juice = await plant.product({
+		name: "Juice",
+		tracking: "batch",
+		barcodes: ["09506000134352"],
+	});
+	const flour = await plant.product({
+		sku: "FLOUR",
+		name: "Flour",
+		baseUnit: "kg",
+		tracking: "batch",
+	});
+	const receipt = await receiptOf(plant, [
+		[juice, 240, { lot: "J1" }],
+		[flour, 10, { lot: "X" }],
+	]);
+	await openReceipt(worker, await plant.member("handler"), receipt);
+	await worker.goOffline();
+	await plant.patch(receipt.path, {
+		lines: [receipt.lines[0], { ...receipt.lines[1], qtyBase: 100, lot: "Y" }],
+	});
+
+	await worker.scan("(01)09506000134352(17)491231(37)200(10)J2");
+	await worker.seesField("Lot", "J2");
+	await worker.tap("Use this");
+	await worker.seesIn("In hand", "Expected 240 pcs, lot J1");
+	await worker.scanEach("A-01", "FLOUR");
+	await worker.tap("Enter what came");
+	await worker.keyIn(9.5);
+	await worker.fill("Expiry", "3/4/2049");
+	await worker.tap("Use this");
+	await worker.seesError("2049-04-03");
+	await worker.fill("Expiry", "3.4.2049");
+	await worker.tapEach("Use this", "Confirm and store");
+	await worker.seesUnsynced(2);
+
+	await worker.goOnline();
+	await worker.sees(/Expected 100 kg, lot Y/);
+	expect(await plant.list("/stock-lines")).toMatchObject([
+		{ lot: "J2", qtyBase: 200, expiry: "2049-12-31" },
+		{ lot: "X", qtyBase: 9.5, expiry: "2049-04-03" },
+	]);
 });
