@@ -48,6 +48,7 @@ export function startSync({
 	const fetchSoon = () => timers.later("fetch", FETCH_AFTER_SEND_MS, fetches.catchUp);
 
 	async function sendAll() {
+		if (!nextToSend(queue.state().actions)) return;
 		while (!stopped && nextToSend(queue.state().actions)) {
 			if (!(await sendWhenFree(() => sendNext(parts, onNews)))) {
 				return timers.later("resend", retryDelay(++failures), drain);
@@ -55,8 +56,9 @@ export function startSync({
 			failures = 0;
 			timers.later("progress", PROGRESS_EVERY_MS, queue.show);
 			timers.cancel("fetch");
-			fetchSoon();
 		}
+		// Not sooner, since each fetch has the device decide all that is still queued again.
+		fetchSoon();
 		if (timers.has("progress")) queue.show();
 		timers.cancel("progress");
 	}
@@ -87,8 +89,8 @@ export function startSync({
 	return {
 		...fetches,
 
-		/** Each action sent brings a hint back, so hints wait for a pause in the sending. */
-		catchUp: () => (draining ? fetchSoon() : fetches.catchUp()),
+		/** Each action sent brings a hint back, so hints wait for the end of the sending. */
+		catchUp: () => draining ?? fetches.catchUp(),
 
 		/** The connection may be back: tries at once, without waiting out the delay. */
 		async wake() {
