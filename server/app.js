@@ -45,6 +45,7 @@ export async function buildApp({
 	db,
 	databaseUrl,
 	demo = false,
+	backups = null,
 	logger = false,
 	https,
 	trustProxy,
@@ -61,7 +62,7 @@ export async function buildApp({
 	});
 	app.decorate("db", db);
 	app.decorate("commit", sharedCommits(db));
-	app.decorate("settings", { demo });
+	app.decorate("settings", { demo, backups });
 	app.decorate("batchable", []);
 	app.decorate("uses", USES);
 	app.decorate("hints", startHints(app, databaseUrl));

@@ -51,6 +51,7 @@ command(program, "serve", "migrate, then serve the API and the web client")
 	.option("--tls-cert <file>", "serve HTTPS with this PEM certificate chain")
 	.option("--tls-key <file>", "the certificate's PEM private key")
 	.option("--trust-proxy <addresses>", "believe X-Forwarded-For from these addresses or ranges")
+	.option("--backup-dir <dir>", "where the daily backups go (default: backups in the data folder)")
 	.option("--demo", "take demo requests even when a real company exists")
 	.addOption(
 		new Option("--log-level <level>", "debug adds a line for every request")

@@ -1,6 +1,7 @@
 // Starts and ends a user's work on this device.
 import { device } from "../services/device";
 import { watchConnection } from "../services/device/connection";
+import { watchOtherTabs } from "../services/device/otherTabs";
 import { listenForHints } from "../services/server/hints";
 import { createHttp } from "../services/server/http";
 import { oneAtATime } from "../services/queue/oneAtATime";
@@ -63,25 +64,43 @@ async function startWork(session) {
 	};
 }
 
-/** Leaves the screens at once. Gives the end of the last request, which may take a while. */
-function leave(departed) {
+/** Gives the end of the last request, which may take a while. */
+function clearScreens() {
 	const stopped = stopWork?.();
-	useAccountStore.setState((account) => ({
-		session: null,
-		departed: [...account.departed, ...departed],
-	}));
 	useWorkStore.setState(NO_WORK);
 	setCameraOpen(false);
 	showNotice(null);
 	return stopped;
 }
 
-/** After a 401 the queue stays on the device, and waits for its user. */
-function expire(session) {
-	if (useAccountStore.getState().session?.token !== session.token) return;
-	leave([]);
-	showNotice({ tone: "bad", text: "You were signed out. Sign in again to send what is waiting" });
+function leave(departed) {
+	useAccountStore.setState((account) => ({
+		session: null,
+		departed: [...account.departed, ...departed],
+	}));
+	return clearScreens();
 }
+
+/** Another tab of a browser may have changed who is signed in, and this one then does as it did. */
+async function followSavedAccount() {
+	const { session: before } = useAccountStore.getState();
+	await useAccountStore.persist.rehydrate();
+	const { session } = useAccountStore.getState();
+	if (session?.token === before?.token) return;
+	clearScreens();
+	if (session) await startWork(session);
+}
+
+/** After a 401 the queue stays on the device, and waits for its user. */
+const expire = (session) =>
+	inTurn(async () => {
+		await followSavedAccount();
+		if (useAccountStore.getState().session?.token !== session.token) return;
+		leave([]);
+		showNotice({ tone: "bad", text: "You were signed out. Sign in again to send what is waiting" });
+	});
+
+watchOtherTabs("account", () => inTurn(followSavedAccount));
 
 function depart(session, after) {
 	function onGone() {

@@ -4,7 +4,7 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { companySchema } from "../../rules/schemas/access.js";
 import { isoTime } from "../../rules/time.js";
 import { hashPassword } from "../auth/passwords.js";
-import { forgetFailures } from "../auth/throttle.js";
+
 import { revokeTokensOf } from "../auth/tokens.js";
 import { createCompany, findCompany } from "../companies/companies.js";
 import { openDatabase, openExisting, withDatabase } from "../db/open.js";
@@ -28,13 +28,13 @@ async function replacePassword(db, { serverName, email }, passwordHash) {
 	if (!company) throw generalRefusals.companyNotFound();
 	const member = await db
 		.updateTable("members")
-		.set({ passwordHash, updatedAt: isoTime() })
+		.set({ passwordHash, passwordSetAt: isoTime(), updatedAt: isoTime() })
 		.where("companyId", "=", company.id)
 		.where("email", "=", email)
 		.returning(["id", "active"])
 		.executeTakeFirstOrThrow(() => generalRefusals.notFound("Member"));
 	await revokeTokensOf(db, member.id);
-	await forgetFailures(db, email);
+
 	return member;
 }
 

@@ -3,8 +3,8 @@ import { existsSync, statSync } from "node:fs";
 import { chmod, copyFile, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import path from "node:path";
 import { sql } from "kysely";
-import { renewEpochs } from "../companies/companies.js";
-import { databaseFile, openDatabase, openExisting, withDatabase } from "../db/open.js";
+
+import { databaseFile, openExisting, withDatabase } from "../db/open.js";
 
 const holdsData = (file) => statSync(file, { throwIfNoEntry: false })?.size > 0;
 
@@ -56,7 +56,6 @@ export async function restore(file, options) {
 		await withDatabase(openExisting({ data }, { anyRelease: true }), checkWhole).catch((cause) => {
 			throw new Error(`${file} is damaged, or is not a Warehouse Scanning backup`, { cause });
 		});
-		await withDatabase(openDatabase({ data }), renewEpochs);
 	});
 	console.log(`Restored ${file} into ${options.data}`);
 }

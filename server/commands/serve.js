@@ -1,8 +1,9 @@
 // The `serve` command. Messages for a person go to standard output, and the log to standard error.
 import { readFileSync } from "node:fs";
+import path from "node:path";
 import { createSecureContext } from "node:tls";
 import { buildApp } from "../app.js";
-import { renewEpochs } from "../companies/companies.js";
+import { beginEpochs } from "../companies/epochs.js";
 import { openDatabase, withDatabase } from "../db/open.js";
 
 function readTls({ tlsCert, tlsKey }) {
@@ -25,12 +26,13 @@ const stopSignal = () =>
 
 export async function serve({ port, host, demo, trustProxy, logLevel, ...options }) {
 	const https = readTls(options);
-	const { databaseUrl } = options;
+	const { data, databaseUrl, backupDir } = options;
+	if (databaseUrl && backupDir) throw new Error("--backup-dir is for the embedded database");
+	const backups = databaseUrl ? null : { data, folder: backupDir ?? path.join(data, "backups") };
 	await withDatabase(openDatabase(options), async (db) => {
-		// PostgreSQL is restored with its own tools, so any start may follow a restore.
-		if (databaseUrl) await renewEpochs(db);
+		await beginEpochs(db);
 		const logger = { level: logLevel, stream: process.stderr };
-		const app = await buildApp({ db, databaseUrl, demo, https, trustProxy, logger });
+		const app = await buildApp({ db, databaseUrl, demo, backups, https, trustProxy, logger });
 		try {
 			const address = await app.listen({ port, host });
 			const stopping = stopSignal();

@@ -6,12 +6,12 @@ import { bearerToken, revokeTokensOf } from "../auth/tokens.js";
 
 /** The old and the new hash, or null for a wrong current password, which a replay also carries. */
 export async function prepareChange(db, { actor, body }) {
-	const { email, passwordHash } = await db
+	const { passwordHash, ...account } = await db
 		.selectFrom("members")
-		.select(["email", "passwordHash"])
+		.select(["email", "passwordHash", "passwordSetAt"])
 		.where("id", "=", actor.userId)
 		.executeTakeFirstOrThrow();
-	const known = await throttled(db, email, () =>
+	const known = await throttled(db, account, () =>
 		passwordMatches(body.currentPassword, passwordHash),
 	);
 	return known ? { from: passwordHash, to: await hashPassword(body.newPassword) } : null;

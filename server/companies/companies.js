@@ -32,10 +32,6 @@ const withCompaniesLocked = (db, work) =>
 		return work(trx);
 	});
 
-/** Makes every device fetch afresh. After a restore, its cursor points into a history that is gone. */
-export const renewEpochs = (db) =>
-	withCompaniesLocked(db, (trx) => trx.updateTable("companies").set({ epoch: newId() }).execute());
-
 /**
  * Creates an empty company and its first supervisor. `check(db)` may refuse: it runs before the
  * costly hashing, and again under the lock.

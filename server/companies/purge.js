@@ -23,7 +23,17 @@ export async function purgeCompany(db, companyId) {
 	});
 }
 
-export async function purgeExpiredDemos(db) {
-	const expired = db.selectFrom("companies").select("id").where("expiresAt", "<", isoTime());
-	for (const { id } of await expired.execute()) await purgeCompany(db, id);
+/** A demo closes when it expires, or when the first real company is made, unless `demo` keeps them on. */
+export async function purgeClosedDemos(db, { demo }) {
+	const companies = db.selectFrom("companies");
+	const firstReal = companies
+		.select((eb) => eb.fn.min("createdAt").as("at"))
+		.where("expiresAt", "is", null);
+	const closed = companies
+		.select("id")
+		.where("expiresAt", "is not", null)
+		.where((eb) =>
+			eb.or([eb("expiresAt", "<", isoTime()), ...(demo ? [] : [eb("createdAt", "<=", firstReal)])]),
+		);
+	for (const { id } of await closed.execute()) await purgeCompany(db, id);
 }

@@ -23,7 +23,7 @@ export async function signIn(db, { serverName, email, password }) {
 	const accounts = await db.selectFrom("members").selectAll().where("email", "=", email).execute();
 	const own = accounts.find(({ companyId }) => companyId === company.id);
 	const candidates = own ? [own] : accounts.slice(0, MOST_OTHER_ACCOUNTS);
-	const member = await throttled(db, email, () => matchingAccount(candidates, password));
+	const member = await throttled(db, own ?? { email }, () => matchingAccount(candidates, password));
 	if (!member) throw generalRefusals.wrongCredentials();
 	if (member !== own || !member.active) throw generalRefusals.noAccess();
 

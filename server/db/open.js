@@ -10,7 +10,7 @@ export const databaseFile = (data) => path.join(data, "warehouse.sqlite");
 
 async function connect({ data, databaseUrl }, prepare) {
 	const dialect = databaseUrl
-		? postgresDialect(databaseUrl)
+		? postgresDialect(databaseUrl, { patient: true })
 		: new EmbeddedDialect(data ? databaseFile(data) : ":memory:");
 	const db = new Kysely({ dialect });
 	try {
@@ -25,7 +25,10 @@ async function connect({ data, databaseUrl }, prepare) {
 /** Creates or migrates the database as needed. With neither folder nor URL it is in memory. */
 export async function openDatabase({ data, databaseUrl } = {}) {
 	if (data && !databaseUrl) mkdirSync(data, { recursive: true, mode: 0o700 });
-	return connect({ data, databaseUrl }, migrate);
+	const db = await connect({ data, databaseUrl }, migrate);
+	if (!databaseUrl) return db;
+	await db.destroy();
+	return new Kysely({ dialect: postgresDialect(databaseUrl) });
 }
 
 /** Opens a database without creating or migrating it, since an older server may be running on it. */

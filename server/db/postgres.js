@@ -28,18 +28,35 @@ export function nameStatement(sql) {
 		statementNames.set(sql, `kept_${statementNames.size}`);
 }
 
-class Client extends pg.Client {
+const COMMIT_WITHIN_MS = 10_000;
+/** A write may wait for a large import. */
+const ANSWER_WITHIN_MS = 90_000;
+
+class PatientClient extends pg.Client {
 	query(text, values) {
 		return super.query({ name: statementNames.get(text), text, values });
 	}
 }
 
-export function postgresDialect(url) {
-	const pool = surviveDrops(new pg.Pool({ ...settingsFor(url), Client })).on(
-		"connect",
-		surviveDrops,
-	);
-	return new PostgresDialect({ pool });
+/** A connection that has gone silent would hold up its company's writes for good, so it is ended. */
+class Client extends PatientClient {
+	async query(text, values) {
+		const ms = /^(begin|start|commit|rollback)\b/.test(text) ? COMMIT_WITHIN_MS : ANSWER_WITHIN_MS;
+		const giveUp = () =>
+			this.connection.stream.destroy(new Error(`PostgreSQL gave no answer in ${ms} ms`));
+		const timer = setTimeout(giveUp, ms);
+		try {
+			return await super.query(text, values);
+		} finally {
+			clearTimeout(timer);
+		}
+	}
+}
+
+/** A `patient` one lets a statement take as long as it needs, as a migration's may. */
+export function postgresDialect(url, { patient } = {}) {
+	const pool = new pg.Pool({ ...settingsFor(url), Client: patient ? PatientClient : Client });
+	return new PostgresDialect({ pool: surviveDrops(pool).on("connect", surviveDrops) });
 }
 
 export const singleConnection = (url) => surviveDrops(new pg.Client(settingsFor(url)));

@@ -37,7 +37,7 @@ export const memberships = {
 			name,
 			roles: JSON.stringify([...new Set(roles)]),
 			active: active ? 1 : 0,
-			...(passwordHash && { passwordHash }),
+			...(passwordHash && { passwordHash, passwordSetAt: write.now }),
 		};
 	},
 };

@@ -3,6 +3,7 @@ import * as z from "zod";
 import * as field from "../../rules/schemas/fields.js";
 import { isoTime } from "../../rules/time.js";
 import { notePoll } from "../counts/devices.js";
+import { lastRevisionOf } from "../companies/epochs.js";
 import { selectIn } from "../db/batches.js";
 import { prepared } from "../db/prepared.js";
 import { inSnapshot } from "../db/snapshot.js";
@@ -18,16 +19,18 @@ import {
 	ordersOf,
 } from "./orders.js";
 
-/** A cursor holds only while the database's history and the user's roles are what they were. */
-const cursorBase = (company, roles) => `${company.epoch}_${roles.join("-")}_`;
-
-/** What a device holds by its cursor, or null when it has to start over. */
-function heldBy(cursor, base, latest) {
-	if (!cursor?.startsWith(base)) return null;
-	const [first, second, workCenterId] = cursor.slice(base.length).split("_");
-	const [rev, allOrdersRev] = [Number(first), Number(second)];
-	const isPast = (number) => Number.isSafeInteger(number) && number <= latest;
-	return isPast(rev) && isPast(allOrdersRev) ? { rev, allOrdersRev, workCenterId } : null;
+/**
+ * What a device holds by its cursor, or null when it has to start over: after a restore, or a change
+ * of the user's roles.
+ */
+function heldBy(cursor = "", company, roles) {
+	const [epoch, heldRoles, first, second, workCenterId] = cursor.split("_");
+	const rev = Number(first);
+	const allOrdersRev = Number(second);
+	const isPast = (number) =>
+		Number.isSafeInteger(number) && number <= lastRevisionOf(company, epoch);
+	const holds = heldRoles === roles.join("-") && isPast(rev) && isPast(allOrdersRev);
+	return holds ? { rev, allOrdersRev, workCenterId } : null;
 }
 
 async function bookedAmong({ db, companyId }, clientOpIds) {
@@ -49,14 +52,15 @@ async function readCollections(scope, since) {
 }
 
 const companyRevision = prepared((db, [id]) =>
-	db.selectFrom("companies").select(["rev", "epoch"]).where("id", "=", id),
+	db.selectFrom("companies").select(["rev", "epoch", "pastEpochs"]).where("id", "=", id),
 );
 
 async function readChanges(scope, { cursor, unsure = [], workCenterId = "" }) {
 	const { db, companyId, userId, roles, timeZone } = scope;
 	const [company] = await companyRevision(db, [companyId]);
-	const [{ rev }, base, now] = [company, cursorBase(company, roles), isoTime()];
-	const held = heldBy(cursor, base, rev);
+	const { rev, epoch } = company;
+	const now = isoTime();
+	const held = heldBy(cursor, company, roles);
 	const changes = held?.rev === rev ? {} : await readCollections(scope, held?.rev ?? null);
 	const { rows, allOrdersRev } = permits(scope, "operator")
 		? await orderChanges(scope, held, rev, workCenterId)
@@ -64,7 +68,7 @@ async function readChanges(scope, { cursor, unsure = [], workCenterId = "" }) {
 	const registeredAt = (await registrationAt(db, userId, now))?.workCenterId ?? null;
 	if (rows.length > 0) changes.orders = await ordersOf(scope, rows);
 	return {
-		cursor: `${base}${rev}_${allOrdersRev}_${workCenterId}`,
+		cursor: [epoch, roles.join("-"), rev, allOrdersRev, workCenterId].join("_"),
 		rev,
 		whole: !held,
 		now,

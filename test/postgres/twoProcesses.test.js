@@ -1,5 +1,7 @@
 // Two server processes on one PostgreSQL database.
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { connect, createServer } from "node:net";
 import { after, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { findImbalances } from "../../server/stock/verify.js";
@@ -102,11 +104,44 @@ test("while the database is away both answer 500, and then writes and hints resu
 	await changeUntilHeard(listener, plant.location);
 });
 
-test("a start makes devices fetch afresh, since it may follow pg_restore", async (t) => {
+test("a start sends no device back to the beginning", async (t) => {
 	const { cursor } = await plant.get("/working-set");
 	assert.equal((await sides[1].get(`/working-set?cursor=${cursor}`)).whole, false);
 	await serveDuring(t, storage);
-	assert.equal((await plant.get(`/working-set?cursor=${cursor}`)).whole, true);
+	assert.equal((await plant.get(`/working-set?cursor=${cursor}`)).whole, false);
+});
+
+test("a connection that goes silent at COMMIT is given up and logged, and the resend books once", async (t) => {
+	const { part, path, body } = await readyToDeduct(plant, 10);
+	const url = new URL(storage.databaseUrl);
+	const { port } = url;
+	let silences = 0;
+	const relay = createServer((socket) => {
+		const upstream = connect(port, "127.0.0.1");
+		for (const end of [socket, upstream])
+			end
+				.on("error", () => {})
+				.on("close", () => [socket, upstream].forEach((one) => one.destroy()));
+		socket.on(
+			"data",
+			(bytes) => silences > 0 && bytes.includes("commit") && silences-- && upstream.unpipe(socket),
+		);
+		socket.pipe(upstream).pipe(socket);
+	}).listen(0, "127.0.0.1");
+	await once(relay, "listening");
+	t.after(() => relay.close());
+	url.port = relay.address().port;
+	const served = await serveDuring(t, { databaseUrl: url.href });
+
+	silences = 1;
+	const send = () =>
+		apiClient(served.url, plant.token).send("POST", path, {
+			...body,
+			clientOpId: "silent-at-commit",
+		});
+	assert.deepEqual([(await send()).status, (await send()).status], [500, 200]);
+	assert.match(served.log(), /request failed/);
+	assert.equal(await plant.balance(part), 9);
 });
 
 test("backup points to PostgreSQL's own tool", () =>

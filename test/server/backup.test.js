@@ -5,6 +5,7 @@ import path from "node:path";
 import { after, test } from "node:test";
 import { databaseFile } from "../../server/db/open.js";
 import { apiClient } from "../support/api.js";
+import { until } from "../support/handheld.js";
 import { assertRefused, readyToDeduct, serveDuring, servedPlant } from "../support/processes.js";
 import { runCommand } from "../support/serveCommand.js";
 import { scratchFolder } from "../support/storage.js";
@@ -59,6 +60,27 @@ test("after a restore a device fetches afresh, and a resend is still booked once
 	assert.equal(whole, true);
 	assert.deepEqual(changes.locations.map(({ code }) => code).sort(), ["A-01", "NEW-1", "NEW-2"]);
 	assert.deepEqual(await restored.post(uses, sent), first);
+});
+
+test("a device that saw nothing after the backup goes on from its cursor", async (t) => {
+	const { cursor } = await plant.get("/working-set");
+	const restored = await serveRestored(t, await takeBackup());
+	assert.equal((await restored.get(`/working-set?cursor=${cursor}`)).whole, false);
+});
+
+test("serve makes today's backup by itself, keeps the last seven, and tells Admin", async (t) => {
+	const folder = scratchFolder();
+	const earlier = [1, 2, 3, 4, 5, 6, 7].map((day) => `warehouse-2020-01-0${day}.sqlite`);
+	for (const name of [...earlier, "notes.txt"]) writeFileSync(path.join(folder, name), "kept");
+	const storage = { data: scratchFolder() };
+	const { plant: own } = await servedPlant(t, { storage, args: ["--backup-dir", folder] });
+	await until(() => !readdirSync(folder).includes(earlier[0]), 120_000);
+
+	const [notes, ...backups] = readdirSync(folder).sort();
+	assert.deepEqual([notes, ...backups.slice(0, -1)], ["notes.txt", ...earlier.slice(1)]);
+	const today = path.join(folder, backups.at(-1));
+	assert.equal((await own.get("/upkeep")).backups.lastAt, statSync(today).mtime.toISOString());
+	assert.equal((await restoreInto(newPath(), today)).code, 0);
 });
 
 test("neither command overwrites data", async () => {

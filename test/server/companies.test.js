@@ -58,7 +58,7 @@ test("servers on one database honour each other's links, and only one set-up win
 	assert.equal((await start(t, { storage })).app.setUpToken, null);
 });
 
-test("demos are private, and are offered until a real company exists", async (t) => {
+test("demos are private, and close when the first real company is made", async (t) => {
 	const server = await start(t);
 	const one = await enterDemo(server);
 	const other = await enterDemo(server);
@@ -67,7 +67,14 @@ test("demos are private, and are offered until a real company exists", async (t)
 
 	assert.equal(await setUpStatus(server, server.app.setUpToken), 201);
 	assert.equal(await demoStatus(server), 403);
-	assert.equal((await one.get(`/products/${product.id}`)).id, product.id);
+	assert.equal((await one.send("GET", "/products")).status, 401);
+});
+
+test("with --demo, the first real company closes no demo", async (t) => {
+	const server = await start(t, { demo: true });
+	const demo = await enterDemo(server);
+	assert.equal(await setUpStatus(server, server.app.setUpToken), 201);
+	assert.equal((await demo.send("GET", "/products")).status, 200);
 });
 
 test("at most 20 demos are alive, also when the last place is asked for at once", async (t) => {
@@ -102,7 +109,7 @@ test("a demo closes after 7 days, and is then purged without a trace", async (t)
 	assert.equal((await demo.send("GET", "/products")).status, 401);
 	assert.equal((await open.refusal("/auth/sign-in", demo.access))[0], 401);
 
-	await start(t, { storage });
+	await start(t, { storage, demo: true });
 	assert.deepEqual(Object.values(await companyRows(db, id)).flat(), []);
 	assert.deepEqual(await keptRows(), before);
 });

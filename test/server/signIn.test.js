@@ -1,7 +1,10 @@
 // Who gets a token, and how long it holds.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { promisify } from "node:util";
+import { gzip } from "node:zlib";
 import { isoTime } from "../../rules/time.js";
+import { hashPassword } from "../../server/auth/passwords.js";
 import { MOST_FAILURES } from "../../server/auth/throttle.js";
 import { hashToken, purgeIdleTokens } from "../../server/auth/tokens.js";
 import { apiClient } from "../support/api.js";
@@ -148,6 +151,29 @@ test("failed tries lock one e-mail in every company for a while, and nobody else
 	await server.db.updateTable("failedTries").set({ expiresAt: isoTime() }).execute();
 	assert.equal(await signInStatus(member, "a wrong guess"), 401);
 	assert.equal(await signInStatus(member), 200);
+});
+
+test("a new password ends the block for that account alone, and Admin is told who is blocked", async () => {
+	const member = await plant.member("picker");
+	const twin = { email: member.email, name: "Twin", password: PASSWORD, roles: ["picker"] };
+	const { id: twinId } = await neighbour.post("/memberships", twin);
+	const blockedIds = async () => (await plant.get("/upkeep")).blocked.map(({ id }) => id);
+	await guesses(member, MOST_FAILURES);
+	await neighbour.patch(`/memberships/${twinId}`, { password: "another secret" });
+	assert.equal(await signInStatus(member), 429);
+	assert.ok((await blockedIds()).includes(member.userId));
+
+	await plant.patch(`/memberships/${member.userId}`, { password: "a new password" });
+	assert.equal(await signInStatus(member, "a new password"), 200);
+	assert.ok(!(await blockedIds()).includes(member.userId));
+});
+
+test("work on Node's shared threads waits for none of a shift's sign-ins", async () => {
+	let hashed = 0;
+	const hashing = Array.from({ length: 8 }, () => hashPassword(PASSWORD).then(() => hashed++));
+	await promisify(gzip)("a working set");
+	assert.equal(hashed, 0);
+	await Promise.all(hashing);
 });
 
 test("tries that are sent together are throttled too", async () => {

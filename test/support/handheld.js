@@ -153,8 +153,8 @@ export async function handheldOf(context, { server, plant, member = plant }) {
 	return handheld;
 }
 
-/** Waits until `holds()`, for at most 20 seconds. */
-export async function until(holds) {
-	const signal = AbortSignal.timeout(20_000);
+/** Waits until `holds()`, by default for at most 20 seconds. */
+export async function until(holds, ms = 20_000) {
+	const signal = AbortSignal.timeout(ms);
 	while (!holds()) await sleep(10, null, { signal });
 }

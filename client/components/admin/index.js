@@ -8,3 +8,4 @@ export { default as LoadFailure } from "./LoadFailure";
 export { default as RecordSummary } from "./RecordSummary";
 export { default as Retirement } from "./Retirement";
 export { default as screenOfKind } from "./screenOfKind";
+export { BlockedMembers, LastBackup } from "./Upkeep";

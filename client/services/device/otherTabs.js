@@ -1,0 +1,3 @@
+// A phone runs the app once.
+
+export function watchOtherTabs() {}
