@@ -3,7 +3,7 @@ import { expect, TABLET, test } from "./support/fixtures.js";
 import { readQr } from "./support/qr.js";
 import { supervising } from "./support/supervisor.js";
 
-test("a card read off the board  starts its order, and moves", async ({
+test("a card read off the board starts its order, and moves", async ({
 	newWorker,
 	worker,
 	plant,
@@ -23,6 +23,7 @@ test("a card read off the board  starts its order, and moves", async ({
 
 	await desk.tap("Print cards");
 	expect((await supervising(desk).print()).labels).toMatchObject([{ code: order.kanbanCode }]);
+	await desk.tap("Close");
 	server.setNetwork("cut");
 	await desk.seesError("Connection lost");
 });

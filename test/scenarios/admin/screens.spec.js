@@ -83,5 +83,5 @@ test("an order's work center is searched for in a long list", async ({ worker, p
 	await worker.fill("Search", "oven-7");
 	await worker.seesList(/^OVEN-/, ["OVEN-7"]);
 	await worker.tap(/^OVEN-7/);
-	await worker.seesControl(/^Work center: OVEN-7/);
+	await worker.seesControl("Work center: Oven (OVEN-7)");
 });
