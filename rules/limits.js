@@ -11,6 +11,7 @@ export const LIMITS = {
 	containerDepth: 8,
 	name: 200,
 	note: 2000,
+	instructions: 10_000,
 	code: 4000,
 	quantity: 1_000_000_000,
 	pageSize: 1000,

@@ -35,5 +35,6 @@ export const REASONS = {
 		"Quality check",
 	],
 	scrap: ["Damaged", "Out of spec", "Spilled", "Set-up waste"],
+	correct: ["Keyed wrongly", "Counted again", "Weighed again", "Never recorded"],
 	cancel: ["No longer needed", "Entered by mistake", "Material missing", "Batch spoiled"],
 };

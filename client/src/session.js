@@ -12,6 +12,7 @@ import { openQueue } from "../services/queue/queue";
 import { startSync } from "../services/queue/sync";
 import { plural } from "../../rules/text";
 import { useAccountStore } from "./stores/accountStore";
+import { useDraftStore } from "./stores/draftStore";
 import { reject, showNotice } from "./stores/noticeStore";
 import { usePrefsStore } from "./stores/prefsStore";
 import { setCameraOpen } from "./stores/scanStore";
@@ -115,7 +116,9 @@ function depart(session, after) {
 /** Loads what the device remembers, and carries on where it stopped. */
 export const resume = () =>
 	inTurn(async () => {
-		await Promise.all([useAccountStore, usePrefsStore].map((store) => store.persist.rehydrate()));
+		await Promise.all(
+			[useAccountStore, usePrefsStore, useDraftStore].map((store) => store.persist.rehydrate()),
+		);
 		const { session, departed } = useAccountStore.getState();
 		for (const gone of departed) if (!departures.has(gone.token)) depart(gone);
 		if (session && !stopWork) await startWork(session);

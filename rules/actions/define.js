@@ -21,8 +21,9 @@ import { outcomeOf } from "../refusal.js";
  * - `describe(facts, action)`: the action in a worker's words.
  * - `decide(facts, action, actor)`: gives `{records: {table: rows}, movements}`, or throws a refusal.
  *   A bulk action adds the ids that are `done`, and the others as `skipped: [{id, refusal}]`.
- *   One that leaves part of its work to a supervisor adds `referred: {action, refusal}`, and has a
- *   `withdrawal`, `{needs, decide}`, which clears up when that is dismissed or undone.
+ *   One that leaves part of its work to a supervisor adds `referred: [{action, refusal}]`, and may have
+ *   a `withdrawal`, `{needs, decide}`, which clears up when that is dismissed or undone.
+ *   One that takes the place of a refused action names it in `settles: [{params, entryId}]`.
  * - `movementTypes`: the types of movement that it books, each with its label.
  * - `changesBooks`: false if no stock, output or count depends on it, so that no supervisor needs to
  *   hear of its refusal.
@@ -56,7 +57,7 @@ export function putDecision(draft, { records = {}, movements = [] }, { at, appro
 /** The decision of a bulk action. Each of its parts is decided on what those before it left. */
 export function decideParts(facts, parts, actor) {
 	const draft = draftOf(facts);
-	const all = { records: {}, movements: [], done: [], skipped: [] };
+	const all = { records: {}, movements: [], referred: [], settles: [], done: [], skipped: [] };
 	for (const [id, { definition, ...action }] of parts) {
 		const { value: decision, refusal } = outcomeOf(() => {
 			const own = definition.decide(draft, action, actor);
@@ -68,7 +69,8 @@ export function decideParts(facts, parts, actor) {
 			continue;
 		}
 		all.done.push(id);
-		for (const movement of decision.movements ?? []) all.movements.push(movement);
+		for (const list of ["movements", "referred", "settles"])
+			for (const item of decision[list] ?? []) all[list].push(item);
 		for (const [table, rows] of Object.entries(decision.records))
 			(all.records[table] ??= []).push(...rows);
 	}

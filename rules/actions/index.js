@@ -6,9 +6,19 @@ import * as counts from "./counts.js";
 import * as orders from "./orders.js";
 import * as output from "./output.js";
 import * as picking from "./picking.js";
+import * as plannedUse from "./plannedUse.js";
 import * as putaway from "./putaway.js";
 
-export const ACTIONS = [orders, output, components, counts, picking, containers, putaway]
+export const ACTIONS = [
+	orders,
+	output,
+	components,
+	plannedUse,
+	counts,
+	picking,
+	containers,
+	putaway,
+]
 	.flatMap(Object.values)
 	.filter(({ decide }) => decide);
 

@@ -1,14 +1,19 @@
 // Registering at a work center, and moving its orders along, one or many at a time.
 import * as z from "zod";
 import { meIn, need, needInUse } from "../facts/view.js";
-import { checkSerialsAreNew, producedStock, takeStep } from "../production/lifecycle.js";
+import { cancel, complete } from "../production/finishing.js";
+import { takeStep } from "../production/lifecycle.js";
+import { withEntry } from "../production/order.js";
+import { remainderIdOf, remainderNumber } from "../production/remainder.js";
 import * as field from "../schemas/fields.js";
 import { plural } from "../text.js";
 import { amountText } from "../wording.js";
 import { decideParts, defineAction, needsOfAll } from "./define.js";
+import { ON_AN_ORDER, orderFor, orderIn, outputNeeds } from "./orderFacts.js";
+import { outputDecision } from "./plannedUse.js";
 import { nameIn, productIn } from "./words.js";
 
-export const orderIn = (facts, { id }) => need(facts.orders, id, "Production order");
+export { orderIn };
 
 export const register = defineAction({
 	kind: "register",
@@ -31,16 +36,16 @@ export const register = defineAction({
 });
 
 const reason = { reason: field.note.nullish() };
+const entryId = { id: field.opId.optional() };
 
 const stepAction = (step, verb, differences) =>
 	defineAction({
+		...ON_AN_ORDER,
 		kind: step,
 		verb,
 		path: `/production-orders/:id/${step}`,
-		role: "operator",
 		summary: `${verb} an order`,
 		body: reason,
-		document: "orders",
 		changesBooks: false,
 		needs: ({ params }) => ({ orders: [params.id], me: step === "accept" ? ["me"] : [] }),
 		describe: (facts, { params }) => `${verb} ${nameIn(facts.orders, params.id)}`,
@@ -54,28 +59,50 @@ const stepAction = (step, verb, differences) =>
 export const acceptOrder = stepAction("accept", "Accept");
 export const startOrder = stepAction("start", "Start");
 export const pauseOrder = stepAction("pause", "Pause");
-export const cancelOrder = stepAction("cancel", "Cancel", { role: "supervisor" });
+
+const storage = {
+	outputLocationId: field.id.nullish(),
+	lot: field.optionalLabel,
+	serials: field.serials,
+	containerId: field.id.nullish(),
+	expiry: field.day.nullish(),
+};
+
+const finishing = (rule) => ({
+	changesBooks: true,
+	needs: (action, facts) => outputNeeds(action, facts, { stores: true }),
+	decide(facts, { params, body }, actor) {
+		const decision = outputDecision(rule(facts, orderFor(facts, { params, body }), body, actor));
+		return { ...decision, settles: body.replaces ? [{ params, entryId: body.replaces }] : [] };
+	},
+});
+
+export const cancelOrder = stepAction("cancel", "Cancel", {
+	...finishing(cancel),
+	role: "supervisor",
+	body: { ...reason, ...storage, ...entryId },
+});
 
 const completion = {
 	producedQty: field.quantity.nullish(),
 	seenQty: field.quantity.nullish(),
-	outputLocationId: field.id.nullish(),
-	lot: field.optionalLabel,
-	serials: field.listOf(field.label, 10_000).nullish(),
+	...storage,
+	useAsPlanned: z.boolean().nullish().describe("Books what is still unused of each line"),
+	remainder: z.boolean().nullish().describe("Releases an order for what is short of the plan"),
+	replaces: field.opId.nullish().describe("The id of a refused Complete that this one settles"),
 };
 
 export const completeOrder = stepAction("complete", "Complete", {
-	body: completion,
-	changesBooks: true,
-	movementTypes: { produce: "Produced" },
-	needs({ params, body }, facts) {
-		const { productId, workCenterId } = facts.orders.get(params.id) ?? {};
+	...finishing(complete),
+	body: { ...completion, ...entryId },
+	needs(action, facts) {
+		const needs = outputNeeds(action, facts, { stores: true });
+		const order = action.body.remainder && facts.orders.get(action.params.id);
+		if (!order) return needs;
 		return {
-			orders: [params.id],
-			products: [productId],
-			workCenters: [workCenterId],
-			locations: [body.outputLocationId],
-			serials: productId ? (body.serials ?? []).map((serial) => ({ productId, serial })) : [],
+			...needs,
+			orders: [remainderIdOf(order)],
+			ordersByNumber: [remainderNumber(facts, order)],
 		};
 	},
 	describe(facts, { params, body }) {
@@ -83,24 +110,6 @@ export const completeOrder = stepAction("complete", "Complete", {
 		const qty = body.producedQty ?? body.seenQty;
 		const made = order && qty ? ` with ${amountText(productIn(facts, order), qty)}` : "";
 		return `Complete ${nameIn(facts.orders, params.id)}${made}`;
-	},
-	decide(facts, { params, body }, actor) {
-		const before = orderIn(facts, params);
-		if (body.outputLocationId) need(facts.locations, body.outputLocationId, "Location");
-		const product = productIn(facts, before);
-		const workCenter = need(facts.workCenters, before.workCenterId, "Work center");
-		const order = takeStep(before, "complete", body, { ...actor, product, workCenter });
-		checkSerialsAreNew(facts, product.id, order.serials);
-		const movements = producedStock(order, product).map(({ qtyBase, expiry, ...to }) => ({
-			type: "produce",
-			product,
-			qtyBase,
-			expiry,
-			to,
-			ref: order.id,
-			orderId: order.id,
-		}));
-		return { records: { orders: [order] }, movements };
 	},
 });
 
@@ -131,6 +140,7 @@ export const stepOrders = defineAction({
 		orderIds: field.listOf(field.id),
 		outputs: z.record(field.id, z.strictObject(completion)).nullish(),
 		...reason,
+		...entryId,
 	},
 	partIds: ({ body }) => body.orderIds,
 	partOf: stepOf,
@@ -138,4 +148,19 @@ export const stepOrders = defineAction({
 	describe: (_facts, { body }) =>
 		`${ORDER_STEPS[body.action].verb} ${plural(body.orderIds.length, "order")}`,
 	decide: (facts, action, actor) => decideParts(facts, stepsOf(action), actor),
+});
+
+export const noteOrder = defineAction({
+	...ON_AN_ORDER,
+	kind: "noteOrder",
+	path: "/production-orders/:id/notes",
+	summary: "Leave a note on an order, for whoever works on it next",
+	body: { text: field.note.min(1, "is required") },
+	changesBooks: false,
+	needs: ({ params }) => ({ orders: [params.id] }),
+	describe: (facts, { params }) => `Leave a note on ${nameIn(facts.orders, params.id)}`,
+	decide(facts, { params, body: { text } }, actor) {
+		const order = withEntry(orderIn(facts, params), "events", { step: "note", text }, actor);
+		return { records: { orders: [order] } };
+	},
 });

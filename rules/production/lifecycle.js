@@ -1,13 +1,7 @@
 // The steps of an order: released → accepted → running ↔ paused → completed, or cancelled.
-import { linesOfSerial } from "../facts/stock.js";
-import { toBaseQty } from "../quantities.js";
-import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
-import { stockRefusals } from "../refusals/stock.js";
-import { fold } from "../text.js";
-import { addDays, dayAt } from "../time.js";
+import { isAfter, isOrderUnknown, momentOf } from "../stock/moments.js";
 import { isFinished, withEntry } from "./order.js";
-import { checkSeenQty } from "./output.js";
 
 export const STEPS = {
 	accept: { from: ["released"], to: "accepted" },
@@ -22,7 +16,7 @@ export function stepRefusal({ status }, step) {
 	const { from, to } = STEPS[step];
 	if (from.includes(status)) return null;
 	if (status === to || step === "accept" || isFinished({ status })) {
-		return orderRefusals.alreadyThere(status);
+		return orderRefusals.alreadyThere(status, { moot: true });
 	}
 	return status === "released" ? orderRefusals.acceptFirst() : orderRefusals.startFirst();
 }
@@ -36,77 +30,57 @@ export function timesAt(order, at) {
 	};
 }
 
-function completion(order, body, { product, workCenter, at, timeZone }) {
-	checkSeenQty(order, body.seenQty, product);
-	const producedQty =
-		body.producedQty == null ? order.producedQty : toBaseQty(product, body.producedQty);
-	if (producedQty <= 0) throw orderRefusals.nothingProduced();
+const lastStepMoment = (order) => order.statusMoment ?? { at: order.statusAt };
+const momentOfActor = ({ moment, at }) => moment ?? { at };
 
-	const outputLocationId =
-		body.outputLocationId ?? order.outputLocationId ?? workCenter.outputLocationId;
-	if (!outputLocationId) throw orderRefusals.outputLocationMissing();
+/** Work that was done before the order was finished is ordinary work, however late it syncs. */
+export const isAfterFinish = (order, actor) =>
+	isFinished(order) && !isAfter(lastStepMoment(order), momentOfActor(actor));
 
-	const serials = body.serials ?? [];
-	if (product.tracking !== "serial" && serials.length > 0) {
-		throw stockRefusals.serialNotTracked(product);
-	}
-	if (product.tracking === "serial" && serials.length !== producedQty) {
-		throw orderRefusals.serialsMismatch({ producedQty, given: serials.length });
-	}
-	if (new Set(serials.map(fold)).size < serials.length) {
-		throw generalRefusals.listedTwice("A serial");
-	}
-
-	const lot = body.lot || order.number;
-	const keeps = product.tracking !== "none" && product.shelfLifeDays != null;
-	const expiry = keeps ? addDays(dayAt(at, timeZone), product.shelfLifeDays) : null;
-	return { producedQty, outputLocationId, lot, serials, expiry };
+/** Whether the order has been started, paused or finished since this step was taken. */
+export function isOvertaken(order, actor) {
+	if (order.status === "released" || order.status === "accepted") return false;
+	const last = lastStepMoment(order);
+	const own = momentOfActor(actor);
+	// Whatever a device's clock did, one worker's steps arrive in their order.
+	if (isOrderUnknown(last, own, actor.now)) return order.operatorId !== actor.userId;
+	return isAfter(last, own);
 }
 
-/** A Complete with a quantity, a lot or serials of its own says more than that the order is done. */
-const bringsOutput = ({ producedQty, seenQty, lot, serials }) =>
-	(producedQty != null && producedQty !== seenQty) || Boolean(lot) || serials?.length > 0;
+/** A step that came too late to change the state still shows in the timeline. */
+export const withLateStep = (order, step, details, actor) =>
+	withEntry(order, "events", { step, reason: null, ...details, late: true }, actor);
 
-/**
- * The order after one step. `context` has the actor (`userId`, `at`, `timeZone`), the work center
- * that they were registered at (`registeredAt`), and for Complete the `product` and `workCenter`.
- */
-export function takeStep(order, step, body, context) {
-	const refusal = stepRefusal(order, step);
-	if (refusal?.code === "already_there" && !bringsOutput(body)) refusal.details.moot = true;
-	if (refusal) throw refusal;
-	if (step === "accept" && context.registeredAt !== order.workCenterId) {
-		throw context.registeredAt ? orderRefusals.notAtWorkCenter() : orderRefusals.notRegistered();
-	}
-	const reason = body.reason || null;
+/** The order in the state that a step leads to. The step that ends a pause says how long it was. */
+export function withStep(order, step, { reason = null, ...details }, actor) {
+	const times = timesAt(order, actor.at);
+	const pause = order.status === "paused" && {
+		pausedMs: times.pausedMs - order.pausedMs,
+		pauseReason: order.pauseReason,
+	};
 	const next = {
 		...order,
-		...timesAt(order, context.at),
-		...(step === "complete" && completion(order, body, context)),
+		...times,
 		status: STEPS[step].to,
-		// A late step must not turn the order's clock back.
-		statusAt: context.at > order.statusAt || step === "accept" ? context.at : order.statusAt,
-		operatorId: step === "cancel" ? order.operatorId : context.userId,
+		// A wrong clock must not turn the order's own clock back.
+		statusAt: actor.at > order.statusAt || step === "accept" ? actor.at : order.statusAt,
+		statusMoment: momentOf(momentOfActor(actor)),
+		operatorId: step === "cancel" ? order.operatorId : actor.userId,
 		pauseReason: step === "pause" ? reason : null,
 	};
-	return withEntry(next, "events", { step, reason }, context);
+	return withEntry(next, "events", { step, reason, ...details, ...pause }, actor);
 }
 
-export function checkSerialsAreNew(facts, productId, serials) {
-	const twice = serials.find((serial) => linesOfSerial(facts, { productId, serial }).length > 0);
-	if (twice) throw stockRefusals.serialInStock(twice);
-}
-
-/** The stock that a completed order puts at its output location: a line, or a line a serial. */
-export function producedStock(order, product) {
-	const stock = {
-		productId: order.productId,
-		locationId: order.outputLocationId,
-		containerId: null,
-		lot: product.tracking === "none" ? null : order.lot,
-		expiry: order.expiry,
-	};
-	if (product.tracking !== "serial")
-		return [{ ...stock, serial: null, qtyBase: order.producedQty }];
-	return order.serials.map((serial) => ({ ...stock, serial, qtyBase: 1 }));
+/** Accepts, starts or pauses. `actor.registeredAt` is the work center that they were registered at. */
+export function takeStep(order, step, body, actor) {
+	const details = { reason: body.reason || null };
+	if (step !== "accept" && isOvertaken(order, actor)) {
+		return withLateStep(order, step, details, actor);
+	}
+	const refusal = stepRefusal(order, step);
+	if (refusal) throw refusal;
+	if (step === "accept" && actor.registeredAt !== order.workCenterId) {
+		throw actor.registeredAt ? orderRefusals.notAtWorkCenter() : orderRefusals.notRegistered();
+	}
+	return withStep(order, step, details, actor);
 }

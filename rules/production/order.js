@@ -1,6 +1,6 @@
 // The shape of a production order, and the entries that work adds to it.
 import Big from "big.js";
-import { roundQty } from "../quantities.js";
+import { minus, roundQty, total } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { sameText } from "../text.js";
@@ -8,11 +8,26 @@ import { sameText } from "../text.js";
 export const OPEN_STATUSES = ["released", "accepted", "running", "paused"];
 export const ORDER_STATUSES = [...OPEN_STATUSES, "completed", "cancelled"];
 
-/** The lists of an order that only grow: lifecycle steps, deductions, output and scrap. */
+/** The lists of an order that only grow: steps and notes, deductions, output and scrap. */
 export const ENTRY_LISTS = ["events", "uses", "outputs", "scraps"];
 
 const DEFAULT_TOLERANCE_PCT = 2;
 const LEAST_QTY = 0.001;
+
+/** What work changes on an order, as it stands at release. */
+export const NO_PROGRESS = {
+	producedQty: 0,
+	storedQty: 0,
+	status: "released",
+	statusMoment: null,
+	runMs: 0,
+	pausedMs: 0,
+	operatorId: null,
+	pauseReason: null,
+	lot: null,
+	expiry: null,
+	serials: [],
+};
 
 export const isFinished = ({ status }) => status === "completed" || status === "cancelled";
 export const isUnderWay = ({ status }) => status === "running" || status === "paused";
@@ -37,6 +52,11 @@ export function reverseEntry(order, list, entryId, { userId, at }) {
 }
 
 export const inEffect = (entries) => entries.filter(({ reversed }) => !reversed);
+
+export const scrapQty = (order) => total(inEffect(order.scraps));
+
+/** The output that is recorded, and not in stock yet. */
+export const unstoredQty = (order) => minus(order.producedQty, order.storedQty);
 
 /** The components that an order lists, or else its product's recipe scaled to the plan. */
 export function componentsFor(product, plannedQty, listed) {

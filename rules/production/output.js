@@ -1,57 +1,189 @@
-// What an order has produced so far. It enters stock only at Complete.
+// What an order has produced. Output is first recorded, and enters stock when it is stored.
+//
+// An entry is `{id, qtyBase, storedQty, weightKg}`: what it adds to the order's `producedQty` and to
+// its `storedQty`. Either can be 0 or negative. It may add:
+// - its weighing, and `totalQty` if it set the total, with the `reason` of a supervisor's correction;
+// - where it was stored: `locationId` or `containerId`, `lot`, `expiry` and `serials`;
+// - `takesBack`, the id of the stored entry that its negative `storedQty` comes out of;
+// - `productId`, for a by-product, which counts toward neither total.
+import { need } from "../facts/view.js";
 import { checkAboveZero, checkLargest, minus, plus, toBaseQty } from "../quantities.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { qtyFromWeight, weighingOf } from "../weights.js";
-import { isFinished, isUnderWay, reverseEntry, withEntry } from "./order.js";
+import { isAfterFinish } from "./lifecycle.js";
+import { isFinished, isUnderWay, unstoredQty } from "./order.js";
+import { returnAssumed, takeAsPlanned } from "./plannedUse.js";
+import { outputMovements, planStorage, takeBackExcess, undoEntry, withOutput } from "./storing.js";
 
-export function checkSeenQty({ producedQty }, seenQty, product) {
-	if (seenQty != null && seenQty !== producedQty) {
-		throw orderRefusals.producedChanged({ product, producedQty });
+export const productMadeBy = (facts, order) => need(facts.products, order.productId, "Product");
+
+/** Output from after the order was finished waits for a supervisor. */
+export function checkTakesOutput(order, actor) {
+	if (actor.approved || isUnderWay(order)) return;
+	if (!isFinished(order)) throw orderRefusals.startFirst();
+	if (isAfterFinish(order, actor)) throw orderRefusals.outputTooLate(order.status);
+}
+
+/** Gives `{order, movements, referred}` after each of the `changes(order)` in turn. */
+export function inTurn(order, ...changes) {
+	const all = { order, movements: [], referred: [] };
+	for (const change of changes) {
+		const { order: next, movements = [], referred = [] } = change(all.order);
+		all.order = next;
+		all.movements = all.movements.concat(movements);
+		all.referred = all.referred.concat(referred);
 	}
+	return all;
 }
 
-/** Output on a finished order is a conflict: its stock is already booked. */
-export function checkTakesOutput(order) {
-	if (isFinished(order)) throw orderRefusals.outputTooLate(order.status);
-	if (!isUnderWay(order)) throw orderRefusals.startFirst();
+/**
+ * The entry that sets the total. If a colleague has changed that since the worker saw it, either the
+ * worker's difference or their total can be meant, and `actor.reading` has to say which.
+ */
+export function entryForTotal(order, product, { producedQty, unitCode, seenQty }, { reading }) {
+	const typedQty = producedQty == null ? null : toBaseQty(product, producedQty, unitCode);
+	const seen = seenQty ?? order.producedQty;
+	const wanted = typedQty ?? seen;
+	if (seen !== order.producedQty && reading !== "add" && reading !== "replace") {
+		throw orderRefusals.producedChanged({ product, producedQty: order.producedQty, seen, wanted });
+	}
+	const qtyBase = minus(wanted, reading === "add" ? seen : order.producedQty);
+	return qtyBase === 0 ? { qtyBase } : { qtyBase, totalQty: plus(order.producedQty, qtyBase) };
 }
 
-function addOutput(order, body, weighing, context) {
-	const { product } = context;
+function entryForAddition(product, body, weighing) {
 	const qty =
 		body.addQty == null
 			? qtyFromWeight(product, weighing.weightKg)
 			: toBaseQty(product, body.addQty, body.unitCode);
+	if (qty === null && body.store) throw orderRefusals.storeNeedsQuantity(product);
 	// A weight that the product's unit cannot express is kept for the yield, and adds nothing.
-	const qtyBase = qty === null ? 0 : checkAboveZero(qty);
-	const entry = { id: context.entryId, qtyBase, weightKg: null, ...weighing, reversed: false };
-	const producedQty = checkLargest(plus(order.producedQty, qtyBase));
-	return withEntry({ ...order, producedQty }, "outputs", entry, context);
+	return { qtyBase: qty === null ? 0 : checkAboveZero(qty), ...weighing };
 }
 
-/** The order after a body that sets `producedQty`, adds `addQty` or a weight, or names the location. */
-export function recordOutput(order, body, context) {
+function checkTotal(order, product, { approved }) {
+	if (order.producedQty < 0) throw orderRefusals.producedBelowZero();
+	if (unstoredQty(order) >= 0 || approved || isFinished(order)) return;
+	throw orderRefusals.belowStored({ product, storedQty: order.storedQty });
+}
+
+/**
+ * Books one entry, and stores `storeQty` with it, or all that is left with "all". A finished order
+ * always has all of its output in stock. Automatic lines follow.
+ */
+export function bookOutput(facts, before, { entry, storeQty = 0, hasFallen }, body, actor) {
+	const product = productMadeBy(facts, before);
+	const changed = { ...before, producedQty: checkLargest(plus(before.producedQty, entry.qtyBase)) };
+	checkTotal(changed, product, actor);
+	const storesAll = storeQty === "all" || isFinished(before);
+	const qty = storesAll ? Math.max(0, unstoredQty(changed)) : storeQty;
+
+	function addEntry(order) {
+		const storage = planStorage(facts, order, product, qty, body, actor);
+		if (entry.qtyBase === 0 && !entry.weightKg && !storage) return { order };
+		const next = withOutput(order, { ...entry, ...storage }, actor);
+		return { order: next, movements: outputMovements(next, next.outputs.at(-1), product) };
+	}
+	const falls = hasFallen || entry.qtyBase < 0;
+	// Material comes first, since the expiry can depend on it.
+	return inTurn(
+		changed,
+		(order) => (falls ? returnAssumed(facts, order, body, actor) : { order }),
+		(order) => (storesAll || qty > 0 ? takeAsPlanned(facts, order, body, actor) : { order }),
+		addEntry,
+		(order) => takeBackExcess(facts, order, product, body, actor),
+	);
+}
+
+function storeByProduct(facts, before, body, weighing, actor) {
+	const product = need(facts.products, body.productId, "Product");
+	const listed = productMadeBy(facts, before).recipe?.byProducts ?? [];
+	if (!actor.approved && !listed.some(({ productId }) => productId === product.id)) {
+		throw orderRefusals.notAByProduct(product);
+	}
+	if (body.addQty == null && !weighing) throw orderRefusals.storeNeedsQuantity(product);
+	const entry = entryForAddition(product, { ...body, store: true }, weighing);
+	const storage = planStorage(facts, before, product, entry.qtyBase, body, actor);
+	const order = withOutput(before, { productId: product.id, ...entry, ...storage }, actor);
+	return { order, movements: outputMovements(order, order.outputs.at(-1), product) };
+}
+
+/** How much of what is recorded goes into stock: all of it, unless the worker said how much. */
+function recordedToStore(order, product, { storeQty, unitCode }, { approved }) {
+	const left = unstoredQty(order);
+	if (left <= 0) throw orderRefusals.nothingToStore(null, { moot: order.storedQty > 0 });
+	if (storeQty == null) return left;
+	const qty = checkAboveZero(toBaseQty(product, storeQty, unitCode));
+	if (qty > left && !approved) throw orderRefusals.moreThanRecorded({ product, qty: left });
+	return Math.min(qty, left);
+}
+
+const STORAGE_FIELDS = ["containerId", "lot", "expiry", "serials", "storeQty"];
+
+/** Sets `producedQty`, adds `addQty` or a weight, stores, or names the order's location. */
+export function recordOutput(facts, before, body, actor) {
 	const weighing = weighingOf(body);
 	const adds = body.addQty != null || weighing !== null;
 	const sets = body.producedQty != null;
+	const isByProduct = Boolean(body.productId) && body.productId !== before.productId;
+	const stores = body.store || isByProduct;
+	const unused = !stores && STORAGE_FIELDS.find((name) => body[name] && body[name].length !== 0);
+	if (unused) throw orderRefusals.onlyWhenStoring(unused);
 	if (adds && sets) throw orderRefusals.outputTwice();
-	if (!adds && !sets && !body.outputLocationId) throw orderRefusals.outputMissing();
-	checkTakesOutput(order);
+	if (!adds && !sets && !stores && !body.outputLocationId) throw orderRefusals.outputMissing();
+	const product = productMadeBy(facts, before);
+	const onlyStores = stores && !adds && !sets && !isByProduct;
+	const recordedQty = onlyStores && recordedToStore(before, product, body, actor);
+	checkTakesOutput(before, actor);
+	if (isByProduct) return storeByProduct(facts, before, body, weighing, actor);
 
-	const placed = { ...order, outputLocationId: body.outputLocationId ?? order.outputLocationId };
-	if (adds) return addOutput(placed, body, weighing, context);
-	if (!sets) return placed;
-	checkSeenQty(order, body.seenQty, context.product);
-	const producedQty = toBaseQty(context.product, body.producedQty, body.unitCode);
-	const event = { step: "set", producedQty, replaces: order.outputs.length };
-	return withEntry({ ...placed, producedQty }, "events", event, context);
+	// One pallet's place is not the order's, and a finished order's stock stays where it is.
+	const isPlaced = body.outputLocationId && !stores && !isFinished(before);
+	const order = isPlaced ? { ...before, outputLocationId: body.outputLocationId } : before;
+	const entry = adds
+		? entryForAddition(product, body, weighing)
+		: entryForTotal(order, product, sets ? body : {}, actor);
+	const storeQty = stores ? recordedQty || (adds ? entry.qtyBase : "all") : 0;
+	return bookOutput(facts, order, { entry, storeQty }, body, actor);
 }
 
-/** Undoes an output entry. One that a later set has replaced is no longer in the produced quantity. */
-export function undoOutput(order, entryId, context) {
-	checkTakesOutput(order);
-	const { order: next, entry } = reverseEntry(order, "outputs", entryId, context);
-	const position = order.outputs.indexOf(entry);
-	if (order.events.some(({ replaces }) => replaces > position)) return next;
-	return { ...next, producedQty: minus(order.producedQty, entry.qtyBase) };
+/** After an undo or scrap, stock and automatic lines follow the order's totals. */
+export const followTotals = (facts, order, hasFallen, actor) =>
+	bookOutput(facts, order, { entry: { qtyBase: 0 }, hasFallen }, {}, actor);
+
+/** An undo has no id of its own for the entries that follow from it. */
+export const asUndoOf = (entryId, actor) => ({ ...actor, entryId: `${entryId}-undo` });
+
+export function undoOutput(facts, before, entryId, actor) {
+	checkTakesOutput(before, actor);
+	return inTurn(
+		before,
+		(order) => undoEntry(facts, order, entryId, actor),
+		(order) => followTotals(facts, order, true, asUndoOf(entryId, actor)),
+	);
+}
+
+/** A supervisor's new total for a finished order. More goes where the last of it went. */
+export function correctOutput(facts, order, body, actor) {
+	if (!isFinished(order)) throw orderRefusals.correctUnfinished();
+	const entry = entryForTotal(order, productMadeBy(facts, order), body, actor);
+	if (entry.qtyBase === 0 && unstoredQty(order) === 0) {
+		throw orderRefusals.nothingToCorrect(null, { moot: true });
+	}
+	const last = order.outputs.findLast(
+		(one) => one.storedQty > 0 && !one.productId && !one.reversed,
+	);
+	const place = body.outputLocationId
+		? {}
+		: { outputLocationId: last?.locationId, containerId: last?.containerId };
+	const noted = { ...entry, totalQty: entry.totalQty ?? order.producedQty, reason: body.reason };
+	const outcome = bookOutput(facts, order, { entry: noted }, { ...body, ...place }, actor);
+	// The goods were there all along, so a count that has found them since must not get them twice.
+	const dating = { at: last?.at ?? order.statusAt, datedLike: last?.id ?? actor.entryId };
+	const movements = outcome.movements.map((movement) => ({
+		...movement,
+		...(!movement.datedLike && dating),
+		note: body.reason,
+	}));
+	return { ...outcome, movements };
 }

@@ -1,18 +1,17 @@
 // What an order made and threw away. Scrap has a reason, and never enters stock.
-import { checkAboveZero, toBaseQty, total } from "../quantities.js";
-import { inEffect, reverseEntry, withEntry } from "./order.js";
-import { checkTakesOutput } from "./output.js";
+import { checkAboveZero, toBaseQty } from "../quantities.js";
+import { reverseEntry, withEntry } from "./order.js";
+import { asUndoOf, checkTakesOutput, followTotals, productMadeBy } from "./output.js";
 
-export const scrapQty = (order) => total(inEffect(order.scraps));
-
-export function recordScrap(order, { qty, unitCode, reason }, context) {
-	checkTakesOutput(order);
-	const qtyBase = checkAboveZero(toBaseQty(context.product, qty, unitCode));
-	const entry = { id: context.entryId, qtyBase, reason, reversed: false };
-	return withEntry(order, "scraps", entry, context);
+export function recordScrap(facts, order, { qty, unitCode, reason }, actor) {
+	checkTakesOutput(order, actor);
+	const qtyBase = checkAboveZero(toBaseQty(productMadeBy(facts, order), qty, unitCode));
+	const entry = { id: actor.entryId, qtyBase, reason, reversed: false };
+	return followTotals(facts, withEntry(order, "scraps", entry, actor), false, actor);
 }
 
-export function undoScrap(order, entryId, context) {
-	checkTakesOutput(order);
-	return reverseEntry(order, "scraps", entryId, context).order;
+export function undoScrap(facts, before, entryId, actor) {
+	checkTakesOutput(before, actor);
+	const { order } = reverseEntry(before, "scraps", entryId, actor);
+	return followTotals(facts, order, true, asUndoOf(entryId, actor));
 }

@@ -54,6 +54,8 @@ export const listOf = (item, max = LIMITS.bulkRecords) =>
 /** Blank counts as left out: a scanner or a form gives "" for "no lot". */
 export const optionalLabel = z.union([z.literal(""), label]).nullish();
 
+export const serials = listOf(label, 10_000).nullish();
+
 export const place = {
 	productId: id,
 	locationId: id.nullish(),

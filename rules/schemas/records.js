@@ -21,6 +21,16 @@ export const componentsSchema = field.listOf(
 	}),
 );
 
+const recipeSchema = z.object({
+	perQty: field.positive,
+	batchQty,
+	components: componentsSchema,
+	byProducts: field
+		.listOf(z.object({ productId: field.id, qtyBase: field.positive }), 50)
+		.nullish(),
+	instructions: field.text(LIMITS.instructions).nullish(),
+});
+
 export const membershipSchema = z.object({
 	email: field.email,
 	name: field.name,
@@ -33,6 +43,7 @@ export const workCenterSchema = z.object({
 	code: field.label,
 	name: field.name,
 	outputLocationId: field.id.nullish(),
+	supplyLocationId: field.id.nullish(),
 	archived,
 });
 
@@ -53,7 +64,8 @@ export const productSchema = z.object({
 	unitWeightKg: field.positive.nullish(),
 	divisible: flag,
 	shelfLifeDays: field.whole.min(0, "cannot be negative").max(36_500).nullish(),
-	recipe: z.object({ perQty: field.positive, batchQty, components: componentsSchema }).nullish(),
+	expiryFromComponents: flag,
+	recipe: recipeSchema.nullish(),
 	archived,
 });
 

@@ -17,13 +17,16 @@ export async function takeAction(write, action) {
 		return withdraw(write, action);
 	}
 	const taken = await decideAndBook(write, action);
-	const { skipped = [], referred = [] } = taken.decision;
+	const { skipped = [], referred = [], settles = [] } = taken.decision;
+	for (const earlier of settles) await withdrawRefused(write, earlier, [earlier.entryId]);
 	const parts = skipped.map(({ id, refusal }) => ({
 		action: definition.partOf(action, id),
 		refusal,
 	}));
 	for (const { action: part, refusal } of parts.concat(referred)) {
-		await keepRefused(write, refusedIdOf(write.userId, part, write.at), part, refusal);
+		// A part with an id of its own stays on the list when the whole is undone.
+		const own = { ...write, entryId: part.body.id ?? write.entryId };
+		await keepRefused(own, refusedIdOf(write.userId, part, write.at), part, refusal);
 	}
 	return taken;
 }

@@ -1,8 +1,7 @@
 // Records as files that import again. The results of work follow, in columns that an import leaves out.
 import { columnNames } from "../../rules/files/columns.js";
 import { shortQty } from "../../rules/picking/order.js";
-import { isFinished } from "../../rules/production/order.js";
-import { scrapQty } from "../../rules/production/scrap.js";
+import { isFinished, scrapQty } from "../../rules/production/order.js";
 import { ascending } from "../../rules/text.js";
 import { chunks } from "../db/batches.js";
 import { whereWithin } from "../db/ranges.js";

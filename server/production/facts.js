@@ -1,31 +1,40 @@
 // Orders and registrations, as actions load and save them.
 import { loaderOf } from "../records/facts.js";
-import { findRecords } from "../records/store.js";
+import { groupBy } from "../db/batches.js";
+import { findByKeys, findRecords } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
-import { ANSWER_WITH_ORDER, withLists, withOneEntry } from "./entries.js";
+import { ANSWER_WITH_ORDER, withLists, withTotals } from "./entries.js";
 import { findOrders, orders, saveOrders } from "./orders.js";
 import { register, registrationAt } from "./registrations.js";
+
+/** Those that are loaded already keep their entries. */
+const bareOrders = (found, facts) => ({
+	orders: [...found.values()]
+		.filter(({ id }) => !facts.orders.get(id))
+		.map((one) => withLists(one)),
+});
 
 export const productionLoaders = {
 	workCenters: loaderOf(workCenters),
 
 	/** With no entries, so that a step costs the same on a long order. */
-	orders: async (scope, ids) => ({
-		orders: [...(await findRecords(scope, orders, ids)).values()].map((order) => withLists(order)),
-	}),
+	orders: async (scope, ids, facts) => bareOrders(await findRecords(scope, orders, ids), facts),
 
-	/** By `{id, entryId}`: with its steps, and that entry if it has it. */
-	async ordersWithEntry(scope, wanted) {
-		const found = await findRecords(
-			scope,
-			orders,
-			wanted.map(({ id }) => id),
-		);
+	ordersByNumber: async (scope, numbers, facts) =>
+		bareOrders(await findByKeys(scope, orders, numbers), facts),
+
+	/** By `{id, entryId}`: with its steps, that entry if it has it, and totals for the others. */
+	async orderTotals(scope, wanted) {
 		const loaded = [];
-		for (const { id, entryId = "" } of wanted) {
-			if (found.has(id)) loaded.push(await withOneEntry(scope, found.get(id), entryId));
+		for (const [entryId, alike] of groupBy(wanted, (one) => one.entryId)) {
+			const found = await findRecords(
+				scope,
+				orders,
+				alike.map(({ id }) => id),
+			);
+			loaded.push(await withTotals(scope, [...found.values()], entryId));
 		}
-		return { orders: loaded };
+		return { orders: loaded.flat() };
 	},
 
 	wholeOrders: async (scope, ids) => ({ orders: [...(await findOrders(scope, ids)).values()] }),

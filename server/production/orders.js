@@ -1,6 +1,6 @@
 // Production orders as records, and the saving of what work does to them.
 import { codeFor } from "../../rules/codes.js";
-import { isFinished } from "../../rules/production/order.js";
+import { isFinished, NO_PROGRESS } from "../../rules/production/order.js";
 import {
 	checkAboveZero,
 	fromThousandths,
@@ -11,7 +11,7 @@ import { orderRefusals } from "../../rules/refusals/orders.js";
 import { byId, groupBy, updateRows } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
-import { findRecords, requireInUse } from "../records/store.js";
+import { draftRow, findRecords, requireInUse, saveRows } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { saveEntries, withAllEntries } from "./entries.js";
 import { linesOfPlan } from "./orderLines.js";
@@ -21,9 +21,11 @@ const topicsOf = (order) => ["orders", `workCenter:${order.workCenterId}`];
 /** The columns that work on the floor changes. */
 const progressColumns = (order) => ({
 	producedQty: toThousandths(order.producedQty),
+	storedQty: toThousandths(order.storedQty),
 	outputLocationId: order.outputLocationId,
 	status: order.status,
 	statusAt: order.statusAt,
+	statusMoment: order.statusMoment && JSON.stringify(order.statusMoment),
 	runMs: order.runMs,
 	pausedMs: order.pausedMs,
 	operatorId: order.operatorId,
@@ -33,22 +35,29 @@ const progressColumns = (order) => ({
 	serials: JSON.stringify(order.serials),
 });
 
-const NO_PROGRESS = {
-	producedQty: 0,
-	status: "released",
-	runMs: 0,
-	pausedMs: 0,
-	operatorId: null,
-	pauseReason: null,
-	lot: null,
-	expiry: null,
-	serials: [],
-};
+const columnsOf = (order) => ({
+	number: order.number,
+	workCenterId: order.workCenterId,
+	productId: order.productId,
+	plannedQty: toThousandths(order.plannedQty),
+	dueDate: order.dueDate ?? null,
+	components: JSON.stringify(order.components),
+	batchQty: order.batchQty && toThousandths(order.batchQty),
+	movedRev: order.movedRev,
+	...progressColumns(order),
+});
 
 function checkPlanChange(order, before) {
 	const changed = (name) => JSON.stringify(order[name]) !== JSON.stringify(before[name]);
 	if (order.archived && !isFinished(before)) throw orderRefusals.archiveUnfinished();
-	const field = ["plannedQty", "components", "outputLocationId", "number"].find(changed);
+	// A finished order that has no location needs one before late output can be booked.
+	const fixed = [
+		"plannedQty",
+		"components",
+		"number",
+		before.outputLocationId && "outputLocationId",
+	];
+	const field = fixed.find((name) => name && changed(name));
 	if (field && isFinished(before)) throw orderRefusals.alreadyThere(before.status, { field });
 	if (before.status === "released") return;
 	if (changed("productId")) throw orderRefusals.planFixed("product", { field: "productId" });
@@ -57,34 +66,30 @@ function checkPlanChange(order, before) {
 }
 
 async function toRow(write, order, before) {
-	const { number, workCenterId, productId, dueDate = null, outputLocationId = null } = order;
+	const { workCenterId, productId, outputLocationId = null } = order;
 	if (before) checkPlanChange(order, before);
 	await requireInUse(write, workCenters, [workCenterId], [before?.workCenterId]);
 	await requireInUse(write, locations, [outputLocationId], [before?.outputLocationId]);
 	const found = await requireInUse(write, products, [productId], [before?.productId]);
 	const product = found.get(productId);
 	const plannedQty = checkAboveZero(toBaseQty(product, order.plannedQty));
-	const { components, batchQty } = await linesOfPlan(
-		write,
-		product,
-		{ ...order, plannedQty },
-		before,
-	);
-	return {
-		number,
-		workCenterId,
-		productId,
-		plannedQty: toThousandths(plannedQty),
-		dueDate,
-		components: JSON.stringify(components),
-		batchQty: batchQty && toThousandths(batchQty),
-		...progressColumns({ ...NO_PROGRESS, statusAt: write.now, ...before, outputLocationId }),
-	};
+	const lines = await linesOfPlan(write, product, { ...order, plannedQty }, before);
+	// A device at the old work center has to hear that the order has left.
+	const hasMoved = before && before.workCenterId !== workCenterId;
+	return columnsOf({
+		...NO_PROGRESS,
+		statusAt: write.now,
+		...order,
+		...lines,
+		plannedQty,
+		outputLocationId,
+		movedRev: hasMoved ? write.rev : (before?.movedRev ?? null),
+	});
 }
 
 const LISTED_COLUMNS = [
 	...["number", "workCenterId", "productId", "plannedQty", "producedQty", "dueDate"],
-	...["outputLocationId", "status", "statusAt", "components", "batchQty"],
+	...["outputLocationId", "status", "statusAt", "components", "batchQty", "storedQty"],
 ];
 
 const listedFields = (row) => ({
@@ -93,6 +98,7 @@ const listedFields = (row) => ({
 	productId: row.productId,
 	plannedQty: fromThousandths(row.plannedQty),
 	producedQty: fromThousandths(row.producedQty),
+	storedQty: fromThousandths(row.storedQty ?? 0),
 	dueDate: row.dueDate,
 	outputLocationId: row.outputLocationId,
 	kanbanCode: codeFor("order", row.id),
@@ -110,6 +116,8 @@ export const orders = {
 	listed: { columns: LISTED_COLUMNS, fromRow: listedFields },
 	fromRow: (row) =>
 		Object.assign(listedFields(row), {
+			statusMoment: JSON.parse(row.statusMoment),
+			movedRev: row.movedRev,
 			runMs: row.runMs,
 			pausedMs: row.pausedMs,
 			operatorId: row.operatorId,
@@ -134,9 +142,22 @@ function changedColumns([before, after]) {
 	return Object.entries(progressColumns(after)).filter(([name, value]) => value !== was[name]);
 }
 
+/** A decision has made these orders whole, so no supervisor's checks apply. */
+async function addOrders(write, added) {
+	const asDecided = { ...orders, toRow: (_write, order) => columnsOf(order) };
+	const rows = [];
+	for (const order of added) rows.push(await draftRow(write, asDecided, { ...order, version: 0 }));
+	await saveRows(write, orders, rows);
+}
+
 /** Saves `[before, after]` pairs. Orders that change alike, as in a bulk start, share one update. */
-export async function saveOrders(write, pairs) {
+export async function saveOrders(write, given) {
 	const { db, rev, now } = write;
+	const pairs = given.filter(([before]) => before);
+	await addOrders(
+		write,
+		given.filter(([before]) => !before).map(([, order]) => order),
+	);
 	const changed = pairs.map((pair) => ({ id: pair[0].id, columns: changedColumns(pair) }));
 	for (const alike of groupBy(changed, ({ columns }) => JSON.stringify(columns)).values()) {
 		const changes = { rev, updatedAt: now, ...Object.fromEntries(alike[0].columns) };

@@ -3,15 +3,18 @@ import { productIdsIn } from "../../rules/production/recipe.js";
 import { locations } from "./locations.js";
 import { products } from "./products.js";
 import { usesBy } from "./uses.js";
-import { workCenters } from "./workCenters.js";
+import { locationIdsOf, workCenters } from "./workCenters.js";
 
 export const catalogueUses = [
 	usesBy(products, {
 		only: (query) => query.where("recipe", "is not", null),
 		by: ({ sku }) => `the recipe of ${sku}`,
-		names: [[products, ({ recipe }) => productIdsIn(recipe?.components)]],
+		names: [
+			[products, ({ recipe }) => productIdsIn(recipe?.components)],
+			[products, ({ recipe }) => productIdsIn(recipe?.byProducts ?? [])],
+		],
 	}),
 	usesBy(workCenters, {
-		names: [[locations, (workCenter) => workCenter.outputLocationId]],
+		names: [[locations, locationIdsOf]],
 	}),
 ];

@@ -26,9 +26,17 @@ export function checkNotOwnComponent(product, components, field) {
 
 const changesUnit = (product, before) => !sameUnit(product.baseUnit, before.baseUnit);
 
+async function checkByProducts(write, product, before) {
+	const lines = product.recipe.byProducts ?? [];
+	const found = await checkComponents(write, lines, before?.recipe?.byProducts ?? []);
+	const ids = [product.id, ...productIdsIn(lines)];
+	checkListedOnce(ids, (id) => found.get(id).sku);
+}
+
 async function checkRecipe(write, product, before) {
 	const { sku, recipe } = product;
 	await checkComponents(write, recipe.components, before?.recipe?.components);
+	await checkByProducts(write, product, before);
 	if (recipe !== before?.recipe) checkNotOwnComponent(product, recipe.components, "recipe");
 	else if (changesUnit(product, before)) {
 		// The quantity that the recipe makes is in the old unit.
@@ -58,6 +66,7 @@ export const products = {
 		unitWeightKg: row.unitWeightKg,
 		divisible: row.divisible === 1,
 		shelfLifeDays: row.shelfLifeDays,
+		expiryFromComponents: row.expiryFromComponents === 1,
 		recipe: JSON.parse(row.recipe),
 	}),
 	async toRow(write, product, before) {
@@ -78,6 +87,7 @@ export const products = {
 			unitWeightKg: product.unitWeightKg ?? null,
 			divisible: product.divisible ? 1 : 0,
 			shelfLifeDays: product.shelfLifeDays ?? null,
+			expiryFromComponents: product.expiryFromComponents ? 1 : 0,
 			recipe: recipe && JSON.stringify(recipe),
 		};
 	},

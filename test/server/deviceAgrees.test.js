@@ -56,7 +56,7 @@ for (const seed of [1, 2, 3]) {
 	test(`the server books all that a device accepted, to the same end (seed ${seed})`, async (t) => {
 		const random = seeded(seed);
 		const plant = await createPlant(server);
-		const world = await buildWorld(plant, random);
+		const world = await buildWorld(plant, random, { isAlone: true });
 		const handheld = await handheldOf(t, { server, plant });
 		for (let shift = 0; shift < SHIFTS; shift++) {
 			await world.releaseWork();

@@ -71,7 +71,7 @@ test("producing more or less than planned completes with what was produced", asy
 	}
 });
 
-test("of two Completes one is refused, and late output is a conflict", async () => {
+test("of two Completes one is refused, and output after them is a conflict", async () => {
 	const order = await plant.runningOrder(operator);
 	const complete = () =>
 		operator.send("POST", `${order.path}/complete`, { producedQty: 5, outputLocationId });
@@ -122,11 +122,15 @@ test("output entries add up and can be undone, and scrap never enters stock", as
 	assert.deepEqual([lot, expiry, qtyBase], [number, statusAt.slice(0, 10), 62.4]);
 });
 
-test("undoing an output entry that a set has replaced leaves the set quantity", async () => {
+test("a Set is an entry for the difference, and undoing it brings back what was recorded", async () => {
 	const { path } = await plant.runningOrder(operator);
 	await operator.post(`${path}/output`, { id: "early-entry", addQty: 30 });
-	await operator.post(`${path}/output`, { producedQty: 10 });
-	assert.equal((await operator.post(`${path}/output/early-entry/reverse`)).producedQty, 10);
+	await operator.post(`${path}/output`, { id: "the-set-entry", producedQty: 10 });
+	assert.deepEqual(await operator.refusal(`${path}/output/early-entry/reverse`), [
+		422,
+		"That would take the produced quantity below 0. Set it instead",
+	]);
+	assert.equal((await operator.post(`${path}/output/the-set-entry/reverse`)).producedQty, 30);
 });
 
 test("a serial product needs one new serial a unit", async () => {

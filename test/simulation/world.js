@@ -2,15 +2,31 @@
 import { placeOf } from "../../rules/stock/lines.js";
 import { inDays } from "../support/warehouse.js";
 
-export async function buildWorld(plant, random) {
+/** Only a device that `isAlone` gets orders with automatic lines, which take what the books say. */
+export async function buildWorld(plant, random, { isAlone = false } = {}) {
 	const shelves = [plant.shelf, await plant.location(), await plant.location()];
-	await plant.patch(`/work-centers/${plant.workCenter.id}`, { outputLocationId: plant.shelf.id });
+	await plant.patch(`/work-centers/${plant.workCenter.id}`, {
+		outputLocationId: plant.shelf.id,
+		supplyLocationId: shelves[1].id,
+	});
 	for (const { id } of shelves) await plant.container({ locationId: id });
 	const pallet = await plant.container();
-	const made = await plant.product({ baseUnit: "kg", tracking: "batch", shelfLifeDays: 90 });
+	const bran = await plant.product({ baseUnit: "kg", tracking: "batch", shelfLifeDays: 20 });
+	const recipe = { perQty: 10, components: [], byProducts: [{ productId: bran.id, qtyBase: 1 }] };
+	const blend = { baseUnit: "kg", tracking: "batch", shelfLifeDays: 90 };
+	const made = await plant.product({ ...blend, recipe });
 	const flour = await plant.product({ baseUnit: "kg", tracking: "batch" });
 	const bolt = await plant.product({ unitWeightKg: 1 });
 	const motor = await plant.product({ tracking: "serial" });
+	const components = [
+		{ productId: bolt.id, qtyBase: 5, automatic: true },
+		{ productId: flour.id, qtyBase: 2 },
+	];
+	const kit = await plant.product({
+		...blend,
+		expiryFromComponents: true,
+		recipe: { ...recipe, components },
+	});
 	const goods = [
 		{ productId: bolt.id },
 		...["L1", "L2"].map((lot) => ({ productId: flour.id, lot })),
@@ -32,6 +48,7 @@ export async function buildWorld(plant, random) {
 	async function releaseWork() {
 		const number = `ROUND-${++round}`;
 		for (let i = 0; i < 4; i++) await plant.order({ productId: made.id });
+		if (isAlone) for (let i = 0; i < 3; i++) await plant.order({ productId: kit.id });
 		const picks = [bolt, flour, motor].map(({ id }) => ({ productId: id, qtyBase: 12 }));
 		await plant.post("/pick-orders", { number, lines: picks });
 		const items = Array.from({ length: 5 }, () => random.pick(goods));
@@ -48,7 +65,7 @@ export async function buildWorld(plant, random) {
 	return {
 		firstStock,
 		releaseWork,
-		madeIds: [made.id],
+		madeIds: [made.id, bran.id],
 		palletIds: [pallet.id],
 		/** The SKU or code of each id. */
 		codes: new Map([flour, bolt, ...shelves].map(({ id, sku, code }) => [id, sku ?? code])),

@@ -1,52 +1,51 @@
-// One state's column of the Kanban board, each card with the code that operators scan.
+// One state's column of the Kanban board. An open order's card has the code that operators scan.
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { isFinished } from "../../../rules/production/order";
+import { dotted } from "../../../rules/wording";
 import { ORDER_STATES } from "../../constants/orderStates";
-import { SPACE } from "../../constants/theme";
+import { SPACE, TOUCH } from "../../constants/theme";
 import { useView } from "../../hooks/queue/useWork";
-import { Card, Icon, IconButton, List, Pill, QrCode, Stack, Touchable, Txt } from "../ui";
-import { DueFact, Fact, ProducedMeter, progressText } from "./OrderFacts";
+import { Card, Icon, List, Pill, QrCode, Stack, Touchable, Txt } from "../ui";
+import MaterialFact from "./MaterialFact";
+import { DueFact, Fact, progressText } from "./OrderFacts";
 
-/** Four pixels a module, which a handheld reads from a monitor. */
-const QR_SIZE = 116;
+/** Three pixels a module, which is 0.8 mm on a monitor. */
+const QR_SIZE = 87;
 
 const KanbanCard = memo(function KanbanCard({ order, onOpen, onPrint }) {
 	const product = useView((view) => view.products.get(order.productId));
 	const operator = useView((view) => view.people.get(order.operatorId)?.name);
-	const workCenter = useView((view) => view.workCenters.get(order.workCenterId)?.name);
+	const workCenter = useView((view) => view.workCenters.get(order.workCenterId)?.code);
 	return (
-		<Card tone={ORDER_STATES[order.status].tone} style={styles.card}>
-			<Stack row gap="none">
-				<Touchable
-					label={`Open ${order.number}`}
-					onPress={() => onOpen(order.id)}
-					style={styles.title}
-				>
-					<Txt bold>{order.number}</Txt>
-					<Txt size="small" lines={2}>
-						{product.name}
-					</Txt>
+		<Card flush tone={ORDER_STATES[order.status].tone} style={styles.card}>
+			<Touchable
+				label={`Open ${order.number}`}
+				onPress={() => onOpen(order.id)}
+				style={styles.facts}
+			>
+				<Txt bold size="small" lines={1}>
+					{order.number}
+					<Txt size="small" tone="soft">{` ${dotted(workCenter, operator)}`}</Txt>
+				</Txt>
+				<Txt size="small" lines={1}>
+					{product.name}
+				</Txt>
+				<Txt bold size="small" tone="amber" lines={1}>
+					{progressText(order, product)}
+				</Txt>
+				{order.pauseReason ? (
+					<Fact icon="pause-outline" tone="violet" text={order.pauseReason} />
+				) : (
+					<DueFact order={order} />
+				)}
+				<MaterialFact order={order} />
+			</Touchable>
+			{!isFinished(order) && (
+				<Touchable label={`Print ${order.number}`} onPress={() => onPrint([order])}>
+					<QrCode code={order.kanbanCode} size={QR_SIZE} margin={SPACE.xs + 2} />
 				</Touchable>
-				<IconButton
-					icon="print-outline"
-					tone="soft"
-					label={`Print ${order.number}`}
-					onPress={() => onPrint([order])}
-				/>
-			</Stack>
-			<Stack align="center">
-				<QrCode code={order.kanbanCode} size={QR_SIZE} />
-			</Stack>
-			<Txt bold size="small" tone="amber">
-				{progressText(order, product)}
-			</Txt>
-			<ProducedMeter order={order} />
-			<Stack gap="none">
-				<Fact icon="pause-outline" tone="violet" text={order.pauseReason} />
-				<Fact icon="construct-outline" text={workCenter} />
-				<Fact icon="person-outline" text={operator} />
-				<DueFact order={order} />
-			</Stack>
+			)}
 		</Card>
 	);
 });
@@ -54,7 +53,12 @@ const KanbanCard = memo(function KanbanCard({ order, onOpen, onPrint }) {
 export default function BoardColumn({ status, orders, onOpen, onPrint }) {
 	const { label, tone, icon } = ORDER_STATES[status];
 	return (
-		<Stack role="region" aria-label={label} style={styles.column}>
+		<Stack
+			role="region"
+			aria-label={label}
+			gap="xs"
+			style={isFinished({ status }) ? styles.narrow : styles.column}
+		>
 			<Stack row>
 				<Icon name={icon} tone={tone} />
 				<Txt bold>{label}</Txt>
@@ -62,7 +66,7 @@ export default function BoardColumn({ status, orders, onOpen, onPrint }) {
 			</Stack>
 			<List
 				data={orders}
-				initialNumToRender={3}
+				initialNumToRender={6}
 				windowSize={3}
 				contentContainerStyle={styles.cards}
 				renderItem={({ item }) => <KanbanCard order={item} onOpen={onOpen} onPrint={onPrint} />}
@@ -72,8 +76,16 @@ export default function BoardColumn({ status, orders, onOpen, onPrint }) {
 }
 
 const styles = StyleSheet.create({
-	column: { flexGrow: 1, width: 188 },
-	cards: { padding: 0, gap: SPACE.sm },
-	card: { padding: SPACE.md, paddingTop: SPACE.sm },
-	title: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+	column: { flexGrow: 1, width: 264 },
+	narrow: { flexGrow: 1, width: 180 },
+	cards: { padding: 0, gap: SPACE.xs },
+	card: { flexDirection: "row", alignItems: "center" },
+	facts: {
+		flex: 1,
+		minWidth: 0,
+		minHeight: TOUCH.least,
+		paddingTop: SPACE.xs,
+		paddingLeft: SPACE.md,
+		paddingRight: SPACE.xs,
+	},
 });

@@ -7,10 +7,11 @@ import { STEP_ICONS, STEP_LABELS } from "../../constants/orderStates";
 import { useIsTablet } from "../../hooks/ui/useLook";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { bulkTitle, countByStatus } from "../../services/production/orderList";
-import { Button, Stack } from "../ui";
+import { Banner, Button, Stack } from "../ui";
 import BulkCompleteDialog from "./BulkCompleteDialog";
 import ReasonDialog from "./ReasonDialog";
 
+const WHOLE_ROW = { width: "100%" };
 const FILLS = { accept: "sky", start: "emerald", pause: null, complete: "amber" };
 
 function whyNot(count, selected) {
@@ -19,7 +20,27 @@ function whyNot(count, selected) {
 	return count > LIMITS.bulkRecords && `At most ${LIMITS.bulkRecords} at once`;
 }
 
-export default function BulkBar({ selection }) {
+/** A search or a tab can hide orders that a step would still change. */
+function HiddenOrders({ selection, shown }) {
+	const shownIds = new Set(shown.map(({ id }) => id));
+	const hidden = [...selection.ids].filter((id) => !shownIds.has(id));
+	return (
+		hidden.length > 0 && (
+			<Stack style={WHOLE_ROW}>
+				<Banner tone="warn" text={`${hidden.length} of these ${selection.ids.size} not shown`}>
+					<Button
+						title="Unselect"
+						label="Unselect the hidden"
+						onPress={() => selection.mark(hidden, false)}
+					/>
+				</Banner>
+			</Stack>
+		)
+	);
+}
+
+/** `shown` are the orders that the list shows. */
+export default function BulkBar({ selection, shown }) {
 	const [asking, setAsking] = useState(null);
 	const once = useOnce();
 	const share = { flexBasis: useIsTablet() ? "20%" : "45%", flexGrow: 1 };
@@ -35,6 +56,7 @@ export default function BulkBar({ selection }) {
 
 	return (
 		<Stack row wrap align="stretch">
+			<HiddenOrders selection={selection} shown={shown} />
 			{Object.keys(STEP_ICONS).map((step) => (
 				<Button
 					key={step}

@@ -1,29 +1,48 @@
 // One table of quantities and locations for the orders that are completed together.
 import { useState } from "react";
+import { placeText } from "../../../rules/facts/stock";
 import { isUnderWay } from "../../../rules/production/order";
-import { toBaseQty } from "../../../rules/quantities";
+import { shortOfPlan } from "../../../rules/production/remainder";
 import { plural } from "../../../rules/text";
 import { amountText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
+import { useDrafts } from "../../hooks/production/useDrafts";
+import { useView } from "../../hooks/queue/useWork";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { useOnce } from "../../hooks/ui/useOnce";
-import { useView } from "../../hooks/queue/useWork";
-import { draftBody, draftWith } from "../../services/production/completionDraft";
+import { completionOf } from "../../services/production/completionDraft";
+import { unusedMaterial } from "../../services/production/material";
 import { bulkTitle } from "../../services/production/orderList";
-import { Dialog, LocationChooser, QuantityDialog } from "../layout";
-import { Button, List, Stack, Txt } from "../ui";
+import { Dialog, LocationChooser } from "../layout";
+import { Button, List, Row, Stack, Txt } from "../ui";
+import CompleteButtons, { UnusedBanner } from "./CompleteButtons";
+import TotalEditor from "./TotalEditor";
 
-function OutputRow({ order, product, producedQty, location, onEdit }) {
+const needsSerials = ({ product, hasRest }) => product.tracking === "serial" && hasRest;
+const isPlaced = ({ hasRest, body }) =>
+	!hasRest || Boolean(body.outputLocationId ?? body.containerId);
+const isReady = (row) =>
+	row.body.producedQty > 0 && isPlaced(row) && !row.isStale && !needsSerials(row);
+
+function quantityText({ order, product, body, isStale }) {
+	if (isStale) return `${body.producedQty} or ${amountText(product, order.producedQty)}?`;
+	return body.producedQty > 0 ? amountText(product, body.producedQty) : "No quantity";
+}
+
+function OutputRow({ row, onEdit, onRemainder }) {
 	const styles = useStyles();
-	const quantity = producedQty > 0 ? amountText(product, producedQty) : "No quantity";
-	const place = location?.code ?? "No location";
+	const { order, product, body, shown, hasRest, isStale } = row;
+	const quantity = quantityText(row);
+	const chosen = useView((view) => placeText(view, { ...body, locationId: body.outputLocationId }));
+	const place = hasRest ? chosen || "No location" : "All in stock";
+	const shortQty = isReady(row) ? shortOfPlan(shown) : 0;
 	return (
 		<Stack gap="xs" style={styles.row}>
 			<Txt bold>
 				{order.number}
 				<Txt tone="soft">{` ${product.name}, planned ${amountText(product, order.plannedQty)}`}</Txt>
 			</Txt>
-			{product.tracking === "serial" ? (
+			{needsSerials(row) ? (
 				<Txt tone="amber">It needs serials, so complete it on its own.</Txt>
 			) : (
 				<Stack row align="stretch">
@@ -31,7 +50,7 @@ function OutputRow({ order, product, producedQty, location, onEdit }) {
 						grow
 						title={quantity}
 						label={`Quantity of ${order.number}: ${quantity}`}
-						tone={producedQty > 0 ? "amber" : "rose"}
+						tone={body.producedQty > 0 && !isStale ? "amber" : "rose"}
 						onPress={() => onEdit("quantity")}
 					/>
 					<Button
@@ -39,10 +58,17 @@ function OutputRow({ order, product, producedQty, location, onEdit }) {
 						icon="location-outline"
 						title={place}
 						label={`Location of ${order.number}: ${place}`}
-						tone={location ? "text" : "rose"}
+						tone={isPlaced(row) ? "text" : "rose"}
 						onPress={() => onEdit("location")}
 					/>
 				</Stack>
+			)}
+			{shortQty > 0 && (
+				<Row
+					title={`New order for the other ${amountText(product, shortQty)}`}
+					checked={Boolean(body.remainder)}
+					onPress={onRemainder}
+				/>
 			)}
 		</Stack>
 	);
@@ -51,102 +77,106 @@ function OutputRow({ order, product, producedQty, location, onEdit }) {
 export default function BulkCompleteDialog({ selection, onClose }) {
 	const styles = useStyles();
 	const view = useView();
-	const [drafts, setDrafts] = useState({});
+	const drafts = useDrafts();
 	const [editing, setEditing] = useState(null);
 	const once = useOnce();
 
-	const rows = selection.orders.filter(isUnderWay).map((order) => {
-		const { producedQty, outputLocationId } = { ...order, ...draftBody(order, drafts[order.id]) };
-		const usual = view.workCenters.get(order.workCenterId).outputLocationId;
-		const location = view.locations.get(outputLocationId ?? usual);
-		return {
-			id: order.id,
-			order,
-			product: view.products.get(order.productId),
-			producedQty,
-			outputLocationId,
-			location,
-		};
-	});
-	const ready = rows.filter(
-		(row) => row.producedQty > 0 && row.location && row.product.tracking !== "serial",
+	const rows = selection.orders
+		.filter(isUnderWay)
+		.map((order) => completionOf(view, order, drafts.draftOf(order)));
+	const ready = rows.filter(isReady);
+	const unplaced = rows.filter(
+		({ order }) => !order.outputLocationId && !drafts.draftOf(order).outputLocationId,
 	);
-	const unplaced = rows.filter((row) => !row.outputLocationId);
-	const uncounted = rows.filter((row) => row.producedQty === 0);
+	const uncounted = rows.filter((row) => row.body.producedQty === 0 && !needsSerials(row));
+	const unused = unusedMaterial(
+		view,
+		ready.map(({ shown }) => shown),
+	);
+	const edited = rows.filter(({ id }) => editing?.ids.includes(id));
+	const edit = (what, some) => setEditing({ what, ids: some.map(({ id }) => id) });
+	const fill = (some, fieldsOf) =>
+		drafts.change(
+			some.map(({ order }) => order),
+			fieldsOf,
+		);
 
-	function fill(filled, outputOf) {
-		const changes = filled.map(({ id, order }) => [
-			id,
-			draftWith(order, drafts[id], outputOf(order)),
-		]);
-		setDrafts({ ...drafts, ...Object.fromEntries(changes) });
-	}
-
-	function place(placed, { id, code }) {
-		fill(placed, () => ({ outputLocationId: id }));
+	async function place(placed, { id, code }) {
+		await fill(placed, () => ({ outputLocationId: id, containerId: null }));
 		return placed.length > 0
 			? `${code} for ${plural(placed.length, "order")}`
 			: "Each order has its location. Tap one to change it";
 	}
 
-	async function complete() {
-		const outputs = Object.fromEntries(
-			rows.map(({ id, order }) => [id, draftBody(order, drafts[id])]),
-		);
-		if (await once((fresh) => selection.act(fresh, "complete", { outputs }))) onClose();
+	async function complete(useAsPlanned) {
+		const bodyOf = ({ id, body }) =>
+			useAsPlanned && unused.orderIds.has(id) ? { ...body, useAsPlanned } : body;
+		const outputs = Object.fromEntries(rows.map((row) => [row.id, bodyOf(row)]));
+		const noteSent = ({ id, orderIds }) =>
+			fill(
+				rows.filter((row) => orderIds.includes(row.id)),
+				() => ({ sentAs: id }),
+			);
+		if (await once((fresh) => selection.act(fresh, "complete", { outputs }, noteSent))) onClose();
 	}
 
 	const footer = (
-		<Button
-			main
+		<CompleteButtons
 			title={bulkTitle("complete", ready.length, selection.orders.length)}
 			why={ready.length === 0 && "Each needs a quantity and a location"}
-			onPress={complete}
+			hasUnused={unused.items.length > 0}
+			onComplete={complete}
 		/>
 	);
 	const scan = {
 		prompt: "Scan a location for those without",
 		on: { location: ({ location }) => place(unplaced, location) },
 	};
-	return (
-		<Dialog list wide title="Complete orders" scan={scan} footer={footer} onClose={onClose}>
-			<Stack row align="stretch" style={styles.shortcuts}>
+	const shortcuts = (
+		<Stack style={styles.shortcuts}>
+			<Stack row align="stretch">
 				<Button
 					grow
 					title="As planned"
 					why={uncounted.length === 0 && "All have a quantity"}
-					onPress={() => fill(uncounted, (order) => ({ producedQty: order.plannedQty }))}
+					onPress={() =>
+						fill(uncounted, (order) => ({
+							producedQty: order.plannedQty,
+							seenQty: order.producedQty,
+						}))
+					}
 				/>
 				<Button
 					grow
 					title="One location"
 					why={unplaced.length === 0 && "All have one"}
-					onPress={() => setEditing({ what: "location", rows: unplaced })}
+					onPress={() => edit("location", unplaced)}
 				/>
 			</Stack>
+			<UnusedBanner items={unused.items} />
+		</Stack>
+	);
+	return (
+		<Dialog list wide title="Complete orders" scan={scan} footer={footer} onClose={onClose}>
 			<List
 				rows
 				data={rows}
+				ListHeaderComponent={shortcuts}
 				renderItem={({ item }) => (
-					<OutputRow {...item} onEdit={(what) => setEditing({ what, rows: [item], ...item })} />
+					<OutputRow
+						row={item}
+						onEdit={(what) => edit(what, [item])}
+						onRemainder={() => fill([item], () => ({ remainder: !item.body.remainder }))}
+					/>
 				)}
 			/>
-			{editing?.what === "quantity" && (
-				<QuantityDialog
-					title={`Produced for ${editing.order.number}`}
-					subtitle={`Planned ${amountText(editing.product, editing.order.plannedQty)}`}
-					product={editing.product}
-					offered={editing.producedQty || null}
-					onConfirm={({ qty, unitCode }) =>
-						fill(editing.rows, () => ({ producedQty: toBaseQty(editing.product, qty, unitCode) }))
-					}
-					onClose={() => setEditing(null)}
-				/>
+			{editing?.what === "quantity" && edited.length > 0 && (
+				<TotalEditor completion={edited[0]} onClose={() => setEditing(null)} />
 			)}
 			{editing?.what === "location" && (
 				<LocationChooser
 					title="Output location"
-					onChoose={(location) => place(editing.rows, location)}
+					onChoose={(location) => place(edited, location)}
 					onClose={() => setEditing(null)}
 				/>
 			)}

@@ -1,135 +1,127 @@
 // The one summary before an order is completed. It asks for whatever is missing.
 import { useState } from "react";
-import { remainingOf, shortComponents } from "../../../rules/production/targets";
-import { toBaseQty } from "../../../rules/quantities";
-import { generalRefusals } from "../../../rules/refusals/general";
-import { stockRefusals } from "../../../rules/refusals/stock";
-import { checkTracking } from "../../../rules/stock/lines";
-import { sameText } from "../../../rules/text";
-import { amountText } from "../../../rules/wording";
-import { useOnce } from "../../hooks/ui/useOnce";
+import { completeOrder } from "../../../rules/actions/orders";
+import { takeAsPlanned } from "../../../rules/production/plannedUse";
+import { shortOfPlan } from "../../../rules/production/remainder";
+import { minus } from "../../../rules/quantities";
+import { outcomeOf } from "../../../rules/refusal";
+import { amountText, dotted } from "../../../rules/wording";
+import { performStoring } from "../../hooks/production/orderSteps";
+import { placeScans, serialScans } from "../../hooks/production/storageScans";
+import { useDrafts } from "../../hooks/production/useDrafts";
 import { useView } from "../../hooks/queue/useWork";
-import { checkSerialsAreNew } from "../../../rules/production/lifecycle";
-import { draftBody } from "../../services/production/completionDraft";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { completionOf } from "../../services/production/completionDraft";
+import { unusedMaterial } from "../../services/production/material";
 import { clearError } from "../../src/stores/noticeStore";
-import { draftCompletion, stepOrder } from "../../hooks/production/orderSteps";
-import { useWorkStore } from "../../src/stores/workStore";
-import { Dialog, QuantityDialog } from "../layout";
-import { Banner, Button, Card, Input, Labelled, Row } from "../ui";
+import { actorNow } from "../../src/stores/workStore";
+import { Dialog } from "../layout";
+import { Button, Card, Row } from "../ui";
 import { MassFigures } from "../weighing";
+import CompleteButtons, { UnusedBanner } from "./CompleteButtons";
 import { progressText } from "./OrderFacts";
-import OutputLocationRow from "./OutputLocationRow";
 import SerialList from "./SerialList";
+import StorageFields from "./StorageFields";
+import TotalEditor from "./TotalEditor";
 
-function Shortages({ order }) {
-	const products = useView((view) => view.products);
-	const texts = shortComponents(order, (id) => products.get(id)).map(
-		({ productId, target, used }) => {
-			const product = products.get(productId);
-			return `${amountText(product, remainingOf(target, used))} ${product.name}`;
-		},
-	);
-	return (
-		texts.length > 0 && (
-			<Banner tone="warn" text="Components still short" detail={texts.join(", ")} />
-		)
-	);
+/** The order with its automatic lines booked, whose lots can shorten the expiry. */
+const withAutomaticUses = (view, order) =>
+	outcomeOf(() => takeAsPlanned(view, order, {}, { ...actorNow(), entryId: "preview" })).value
+		?.order ?? order;
+
+function producedDetail({ order, product, isStale, hasRest }) {
+	if (isStale) return `Changed to ${amountText(product, order.producedQty)} meanwhile`;
+	if (order.storedQty === 0) return null;
+	const expiry = !hasRest && order.expiry && `Expires ${order.expiry}`;
+	return dotted(`${amountText(product, order.storedQty)} in stock`, expiry);
 }
 
-/** What is entered here, such as a pallet's serials, outlasts a look at another order. */
-export default function CompleteDialog({ order, onClose }) {
-	const drafts = useWorkStore((work) => work.completionDrafts);
-	const draft = draftBody(order, drafts[order.id]);
-	const product = useView((view) => view.products.get(order.productId));
-	const [counting, setCounting] = useState(false);
+/** What is entered here, such as a pallet's serials, outlasts a look at another order and a restart. */
+export default function CompleteDialog({ order, open, onClose }) {
+	const view = useView();
+	const drafts = useDrafts();
+	const [isCounting, setCounting] = useState(false);
 	const once = useOnce();
-	const serials = draft.serials ?? [];
+	const draft = drafts.draftOf(order);
+	const completion = completionOf(view, order, draft);
+	const { product, body, shown, hasRest, isStale } = completion;
+	const serials = body.serials ?? [];
 	const bySerial = product.tracking === "serial";
-	const producedQty = draft.producedQty ?? (order.producedQty || serials.length);
-	const shown = { ...order, ...draft, producedQty };
+	const shortQty = shown.producedQty > 0 ? shortOfPlan(shown) : 0;
+	const { items } = unusedMaterial(view, [shown]);
 
 	function change(fields) {
 		clearError();
-		draftCompletion(order, fields);
+		return drafts.change([order], () => fields);
+	}
+	const changeSerials = (next) => change({ serials: next });
+
+	function complete(useAsPlanned) {
+		if (isStale) return setCounting(true);
+		return once(async () => {
+			const fields = { ...body, ...(useAsPlanned && { useAsPlanned }) };
+			const action = await performStoring(completeOrder, order, fields, open);
+			drafts.change([order], () => ({ sentAs: action.body.id }));
+			const [, remainder] = action.decision.records.orders;
+			return `Completed ${order.number}${remainder ? `, and released ${remainder.number}` : ""}`;
+		});
 	}
 
-	function addSerial(serial, view) {
-		checkTracking(product, { serial }, 1);
-		checkSerialsAreNew(view, product.id, [serial]);
-		if (serials.some((other) => sameText(other, serial)))
-			throw generalRefusals.listedTwice(`Serial ${serial}`);
-		change({ serials: [...serials, serial] });
-	}
-
-	function addLabel(match, view) {
-		if (match.product.id !== product.id) throw stockRefusals.serialNeeded(product);
-		addSerial(match.serial, view);
-	}
-
-	const place = ({ id }) => change({ outputLocationId: id });
 	const scan = {
 		prompt: bySerial ? "Scan each serial, or the location" : "Scan the output location",
-		on: {
-			location: ({ location }) => place(location),
-			...(bySerial && { product: addLabel, text: addSerial }),
-		},
+		on: { ...placeScans(change), ...(bySerial && serialScans(product, serials, changeSerials)) },
 	};
-	const complete = () => once(() => stepOrder(order, "complete", { ...draft, producedQty }));
 	return (
 		<Dialog
 			title={`Complete ${order.number}`}
 			subtitle={product.name}
 			scan={scan}
-			footer={<Button main title="Complete" icon="checkmark-done" onPress={complete} />}
+			footer={
+				<CompleteButtons title="Complete" hasUnused={items.length > 0} onComplete={complete} />
+			}
 			onClose={onClose}
 		>
 			<Card flush>
 				<Row
 					icon="layers-outline"
 					title="Produced"
+					detail={producedDetail(completion)}
 					value={progressText(shown, product)}
-					valueTone={producedQty > 0 ? "amber" : "rose"}
+					valueTone={shown.producedQty > 0 && !isStale ? "amber" : "rose"}
 					onPress={() => setCounting(true)}
 				/>
-				<OutputLocationRow order={shown} onChoose={place} />
+				{shortQty > 0 && (
+					<Row
+						title={`New order for the other ${amountText(product, shortQty)}`}
+						checked={Boolean(draft.remainder)}
+						onPress={() => change({ remainder: !draft.remainder })}
+					/>
+				)}
 			</Card>
-			{producedQty === 0 && !bySerial && (
+			{shown.producedQty === 0 && !bySerial && (
 				<Button
 					title={`As planned: ${amountText(product, order.plannedQty)}`}
-					onPress={() => change({ producedQty: order.plannedQty })}
+					onPress={() => change({ producedQty: order.plannedQty, seenQty: order.producedQty })}
 				/>
 			)}
-			{product.tracking === "batch" && (
-				<Labelled icon="pricetags-outline" label="Output lot">
-					<Input
-						scans="own"
-						label="Output lot"
-						value={draft.lot ?? order.number}
-						placeholder={order.number}
-						onChangeText={(lot) => change({ lot })}
-					/>
-				</Labelled>
+			<UnusedBanner items={items} />
+			{hasRest && (
+				<StorageFields
+					order={withAutomaticUses(view, shown)}
+					product={product}
+					entered={draft}
+					onChange={change}
+				/>
 			)}
-			{bySerial && (
+			{bySerial && (hasRest || order.storedQty < order.plannedQty) && (
 				<SerialList
 					serials={serials}
-					needed={producedQty || order.plannedQty}
-					onChange={(rest) => change({ serials: rest })}
+					needed={minus(shown.producedQty || order.plannedQty, order.storedQty)}
+					onChange={changeSerials}
 				/>
 			)}
-			<Shortages order={order} />
 			<MassFigures order={shown} />
-			{counting && (
-				<QuantityDialog
-					title="Produced quantity"
-					product={product}
-					offered={producedQty || null}
-					onConfirm={({ qty, unitCode }) =>
-						change({ producedQty: toBaseQty(product, qty, unitCode) })
-					}
-					onClose={() => setCounting(false)}
-				/>
-			)}
+			{isCounting && <TotalEditor completion={completion} onClose={() => setCounting(false)} />}
 		</Dialog>
 	);
 }

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { ORDER_STATES } from "../../constants/orderStates";
 import { SPACE } from "../../constants/theme";
 import { Card, Icon, Stack, Txt } from "../ui";
+import MaterialFact from "./MaterialFact";
 import { DueFact, Fact, OrderNumber, ProducedMeter, progressText, StatePill } from "./OrderFacts";
 
 const GROW = { flex: 1 };
@@ -17,6 +18,7 @@ export function orderCardHeight(columns, lineHeightOf) {
 		lineHeightOf("small") + PILL_PADDING,
 		hasAny(columns, "product", "quantity") && lineHeightOf("body"),
 		hasAny(columns, "dueDate", "operator") && lineHeightOf("small"),
+		hasAny(columns, "material") && lineHeightOf("small"),
 		hasAny(columns, "progress") && METER_HEIGHT,
 	].filter(Boolean);
 	return lines.reduce((sum, height) => sum + height + SPACE.xs, 2 * SPACE.md);
@@ -78,6 +80,7 @@ function OrderCard({ order, product, operator, columns, height, checked, isOpen,
 						{shows("operator") && <Fact icon="person-outline" text={operator} />}
 					</Stack>
 				)}
+				{shows("material") && <MaterialFact order={order} />}
 				{shows("progress") && <ProducedMeter order={order} />}
 			</Stack>
 		</Card>

@@ -1,20 +1,21 @@
 // All the sections of one order.
-import { memo, useDeferredValue, useState } from "react";
+import { memo, useDeferredValue } from "react";
 import { StyleSheet } from "react-native";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
+import { usualLocationId } from "../../../rules/production/storing";
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
 import { useHasRole, useView } from "../../hooks/queue/useWork";
 import { printPage } from "../../services/device/paper";
 import { batchRecordPage } from "../../services/printing/batchRecord";
-import { placeOutput, stepOrder } from "../../hooks/production/orderSteps";
+import { placeOutput } from "../../hooks/production/orderSteps";
 import { reject } from "../../src/stores/noticeStore";
 import { useWorkStore } from "../../src/stores/workStore";
 import { AfterPaint, Button, Card, Scroll, Section, Txt } from "../ui";
 import { ComponentsSection, WeightSection } from "../weighing";
+import { Instructions, LatestNotes } from "./OrderNotes";
 import OrderSummary from "./OrderSummary";
 import OutputLocationRow from "./OutputLocationRow";
 import QuantitySection from "./QuantitySection";
-import ReasonDialog from "./ReasonDialog";
 import Timeline from "./Timeline";
 
 /** The characters that a phone's header shows in the largest text. */
@@ -25,33 +26,24 @@ const printRecord = (order) =>
 		reject("Not printed", error.message),
 	);
 
-function CancelButton({ order }) {
-	const [asking, setAsking] = useState(false);
-	const why = !useHasRole("supervisor") && "Only a supervisor can";
+function OutputLocation({ order }) {
+	const outputLocationId = useView((view) => usualLocationId(view, order));
 	return (
-		<>
-			<Button
-				title="Cancel order"
-				icon="close-circle-outline"
-				tone="rose"
-				why={why}
-				onPress={() => setAsking(true)}
-			/>
-			{asking && (
-				<ReasonDialog
-					step="cancel"
-					title={`Cancel ${order.number}?`}
-					subtitle="This is final. What it consumed stays consumed."
-					onTake={(reason) => stepOrder(order, "cancel", { reason })}
-					onClose={() => setAsking(false)}
+		<Section title="Output location">
+			<Card flush>
+				<OutputLocationRow
+					place={{ outputLocationId }}
+					onChoose={isUnderWay(order) ? (location) => placeOutput(order, location) : undefined}
 				/>
-			)}
-		</>
+			</Card>
+		</Section>
 	);
 }
 
-const Sections = memo(function Sections({ order, titled, controls }) {
+const Sections = memo(function Sections({ order, titled, controls, open }) {
 	const product = useView((view) => view.products.get(order.productId));
+	const isSupervisor = useHasRole("supervisor");
+	const hasBegun = isUnderWay(order) || isFinished(order);
 	const mayBeCut =
 		order.number.length > FITS_HEADER.number || product.name.length > FITS_HEADER.name;
 	return (
@@ -63,26 +55,31 @@ const Sections = memo(function Sections({ order, titled, controls }) {
 					size={titled ? "title" : "body"}
 				>{`${order.number} · ${product.name}`}</Txt>
 			)}
-			<OrderSummary order={order} product={product} />
+			<LatestNotes order={order} />
+			<OrderSummary {...{ order, product, open }} batch={controls.batch} />
+			{!hasBegun && <Instructions product={product} />}
 			<ComponentsSection order={order} controls={controls} />
 			<AfterPaint>
-				<WeightSection order={order} product={product} onWeigh={controls.weighOutput} />
-				<QuantitySection order={order} product={product} />
-				<Section title="Output location">
-					<Card flush>
-						<OutputLocationRow
-							order={order}
-							onChoose={isUnderWay(order) ? (location) => placeOutput(order, location) : undefined}
-						/>
-					</Card>
-				</Section>
+				<QuantitySection {...{ order, product, open }} />
+				<WeightSection order={order} onWeigh={controls.weighOutput} />
+				<OutputLocation order={order} />
+				{hasBegun && <Instructions product={product} />}
+				<Button title="Leave a note" icon="chatbox-outline" onPress={() => open("note")} />
 				<Timeline order={order} />
 				<Button
 					title="Print batch record"
 					icon="print-outline"
 					onPress={() => printRecord(order)}
 				/>
-				{!isFinished(order) && <CancelButton order={order} />}
+				{!isFinished(order) && (
+					<Button
+						title="Cancel order"
+						icon="close-circle-outline"
+						tone="rose"
+						why={!isSupervisor && "Only a supervisor can"}
+						onPress={() => open("cancel")}
+					/>
+				)}
 			</AfterPaint>
 		</Scroll>
 	);

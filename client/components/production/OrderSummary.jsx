@@ -1,73 +1,67 @@
-// The top of an order: its state, progress and times, and why the other steps are not open.
-import { stepRefusal, timesAt } from "../../../rules/production/lifecycle";
-import { isFinished, isUnderWay } from "../../../rules/production/order";
+// The top of an order: its state, progress and times.
+import { timesAt } from "../../../rules/production/lifecycle";
+import { inEffect, isFinished, isUnderWay } from "../../../rules/production/order";
 import { isoTime } from "../../../rules/time";
-import { ORDER_STATES, STEP_ICONS, STEP_LABELS } from "../../constants/orderStates";
+import { amountText } from "../../../rules/wording";
+import { ORDER_STATES } from "../../constants/orderStates";
 import { SPACE } from "../../constants/theme";
 import { useNow } from "../../hooks/ui/useNow";
 import { spanText } from "../../services/ui/times";
 import { Button, Card, Stack, Txt } from "../ui";
 import { DueFact, Fact, ProducedMeter, progressText, StatePill } from "./OrderFacts";
+import OtherSteps from "./OtherSteps";
 
 const GROW = { flexGrow: 1, flexShrink: 1 };
-const NARROW = { paddingHorizontal: SPACE.xs };
-const IN_BRIEF = { accept_first: "Accept first", start_first: "Start first" };
+const TIGHT = { padding: SPACE.md, gap: SPACE.xs };
 
 function Clocks({ order }) {
 	const { runMs, pausedMs } = timesAt(order, isoTime(useNow(isUnderWay(order))));
+	const hasPaused = pausedMs > 0 || order.status === "paused";
 	return (
 		<>
 			<Fact icon="play-outline" text={`Run time ${spanText(runMs)}`} />
-			<Fact icon="pause-outline" text={`Paused time ${spanText(pausedMs)}`} />
+			<Fact icon="pause-outline" text={hasPaused && `Paused time ${spanText(pausedMs)}`} />
 		</>
 	);
 }
 
-function ClosedSteps({ order }) {
-	const buttons = Object.keys(STEP_ICONS).map((step) => {
-		const code = stepRefusal(order, step)?.code;
-		return (
-			code && (
-				<Button
-					key={step}
-					grow
-					title={STEP_LABELS[step]}
-					why={IN_BRIEF[code] ?? `Already ${order.status}`}
-					style={NARROW}
-				/>
-			)
-		);
-	});
+export default function OrderSummary({ order, product, batch, open }) {
+	const { tone } = ORDER_STATES[order.status];
+	const reason = order.events.findLast(({ step, late }) => step !== "note" && !late)?.reason;
+	const lastStored = inEffect(order.outputs).findLast(({ storedQty }) => storedQty > 0);
+	const isPartStored =
+		order.storedQty > 0 && (!isFinished(order) || order.storedQty < order.producedQty);
 	return (
-		<Stack row align="stretch">
-			{buttons}
-		</Stack>
-	);
-}
-
-export default function OrderSummary({ order, product }) {
-	const reason = order.events.findLast(({ step }) => step !== "set")?.reason;
-	return (
-		<Card tone={ORDER_STATES[order.status].tone}>
+		<Card tone={tone} style={TIGHT}>
 			<Stack row wrap>
-				<Txt bold size="heading" style={GROW}>
+				<Txt bold size="title" style={GROW}>
 					{progressText(order, product)}
 				</Txt>
 				<StatePill order={order} />
 			</Stack>
 			<ProducedMeter order={order} />
-			{Boolean(reason) && (
-				<Txt bold tone={ORDER_STATES[order.status].tone}>{`Reason: ${reason}`}</Txt>
-			)}
+			{Boolean(reason) && <Txt bold tone={tone}>{`Reason: ${reason}`}</Txt>}
 			<Stack row wrap>
 				{order.events.some(({ step }) => step === "start") && <Clocks order={order} />}
 				<DueFact order={order} />
 				<Fact
-					icon="pricetags-outline"
-					text={product.tracking === "batch" && order.lot && `Lot ${order.lot}`}
+					icon="cube-outline"
+					text={isPartStored && `${amountText(product, order.storedQty)} in stock`}
 				/>
+				<Fact
+					icon="pricetags-outline"
+					text={order.lot && product.tracking === "batch" && `Lot ${order.lot}`}
+				/>
+				<Fact icon="hourglass-outline" text={order.expiry && `Expires ${order.expiry}`} />
 			</Stack>
-			{!isFinished(order) && <ClosedSteps order={order} />}
+			{!isFinished(order) && <OtherSteps {...{ order, product, batch, open }} />}
+			{lastStored && (
+				<Button
+					title="Label for what was stored last"
+					icon="print-outline"
+					onPress={() => open("label", { entry: lastStored })}
+				/>
+			)}
 		</Card>
 	);
 }

@@ -1,24 +1,21 @@
 // Where an order's output goes. A tap chooses another location.
 import { useState } from "react";
+import { placeText } from "../../../rules/facts/stock";
 import { useView } from "../../hooks/queue/useWork";
 import { LocationChooser } from "../layout";
 import { Row } from "../ui";
 
-/** Without `onChoose(location)` it only shows. */
-export default function OutputLocationRow({ order, onChoose }) {
+/** `place` has an `outputLocationId` or a `containerId`. Without `onChoose(location)` it only shows. */
+export default function OutputLocationRow({ place: { outputLocationId, containerId }, onChoose }) {
 	const [choosing, setChoosing] = useState(false);
-	const location = useView((view) =>
-		view.locations.get(
-			order.outputLocationId ?? view.workCenters.get(order.workCenterId)?.outputLocationId,
-		),
-	);
+	const text = useView((view) => placeText(view, { locationId: outputLocationId, containerId }));
 	return (
 		<>
 			<Row
 				icon="location-outline"
 				title="Output location"
-				value={location?.code ?? "Not chosen"}
-				valueTone={location ? "text" : "rose"}
+				value={text || "Not chosen"}
+				valueTone={text ? "text" : "rose"}
 				onPress={onChoose && (() => setChoosing(true))}
 			/>
 			{choosing && (

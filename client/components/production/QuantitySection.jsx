@@ -1,35 +1,77 @@
-// An order's produced quantity, which is set, added to or taken as planned, and its scrap.
-import { useState } from "react";
-import { output, undoOutputEntry, undoScrapEntry } from "../../../rules/actions/output";
-import { isFinished, isUnderWay } from "../../../rules/production/order";
-import { scrapQty } from "../../../rules/production/scrap";
+// An order's output: its produced quantity, what of it is stored, its by-products and its scrap.
+import { undoOutputEntry, undoScrapEntry } from "../../../rules/actions/output";
+import {
+	inEffect,
+	isFinished,
+	isUnderWay,
+	scrapQty,
+	unstoredQty,
+} from "../../../rules/production/order";
+import { roundQty, total } from "../../../rules/quantities";
 import { amountText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
+import { recordProduced } from "../../hooks/production/orderSteps";
+import { useHasRole, useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
-import { currentView, perform } from "../../src/stores/workStore";
-import { QuantityDialog } from "../layout";
+import { outputTaskFor } from "../../services/production/nextWork";
 import { Button, Card, Row, Section, Stack } from "../ui";
-import { EntryList } from "../weighing";
-import ScrapDialog from "./ScrapDialog";
+import EntryList from "./EntryList";
 
 const BUTTONS = { padding: SPACE.md, paddingTop: 0 };
 
-export default function QuantitySection({ order, product }) {
-	const [asking, setAsking] = useState(null);
+function ByProduct({ order, productId, recipe, open }) {
+	const product = useView((view) => view.products.get(productId));
+	const entries = order.outputs.filter((entry) => entry.productId === productId);
+	const line = recipe?.byProducts?.find((one) => one.productId === productId);
+	const expected = line && roundQty((line.qtyBase * order.plannedQty) / recipe.perQty);
+	return (
+		<>
+			<Row
+				icon="git-branch-outline"
+				title={product.name}
+				detail={line ? `By-product, about ${amountText(product, expected)}` : "By-product"}
+				value={amountText(product, total(inEffect(entries)))}
+				onPress={line && isUnderWay(order) ? () => open("store", { productId }) : undefined}
+			/>
+			<EntryList {...{ order, product, entries, open }} undo={undoOutputEntry} />
+		</>
+	);
+}
+
+function OutputButtons({ order, product, open }) {
 	const once = useOnce();
-	const close = () => setAsking(null);
-	const ask = (what) => (isUnderWay(order) ? () => setAsking(what) : undefined);
-	const why = !isUnderWay(order) && "Start first";
-	const soFar = `${amountText(product, order.producedQty)} so far, ${amountText(product, order.plannedQty)} planned`;
-
-	async function record(body) {
-		await perform(output, { id: order.id }, body);
-		return `Produced ${amountText(product, currentView().orders.get(order.id).producedQty)}`;
+	const { producedQty, plannedQty } = order;
+	function asPlanned() {
+		if (producedQty > 0) open("asPlanned");
+		else once(() => recordProduced(order, { producedQty: plannedQty, seenQty: 0 }));
 	}
-	const set = ({ qty, unitCode }) =>
-		record({ producedQty: qty, unitCode, seenQty: order.producedQty });
-	const add = ({ qty, unitCode }) => record({ addQty: qty, unitCode });
+	return (
+		<Stack style={BUTTONS}>
+			<Stack row align="stretch">
+				<Button grow title="Add" icon="add" onPress={() => open(outputTaskFor(order, product))} />
+				{producedQty !== plannedQty && <Button grow title="As planned" onPress={asPlanned} />}
+			</Stack>
+			{unstoredQty(order) > 0 && (
+				<Button
+					title={`Store ${amountText(product, unstoredQty(order))}`}
+					icon="cube-outline"
+					onPress={() => open("store")}
+				/>
+			)}
+		</Stack>
+	);
+}
 
+/** `open` comes from `useOrderTask`. */
+export default function QuantitySection({ order, product, open }) {
+	const mayCorrect = useHasRole("supervisor") && isFinished(order);
+	const ask = (kind) => (isUnderWay(order) ? () => open(kind) : undefined);
+	const { recipe } = product;
+	const byProductIds = new Set(
+		[...(recipe?.byProducts ?? []), ...order.outputs]
+			.map(({ productId }) => productId)
+			.filter(Boolean),
+	);
 	return (
 		<Section title="Quantity">
 			<Card flush>
@@ -40,23 +82,24 @@ export default function QuantitySection({ order, product }) {
 					valueTone="amber"
 					onPress={ask("set")}
 				/>
-				{!isFinished(order) && (
-					<Stack row align="stretch" style={BUTTONS}>
-						<Button grow title="Add" icon="add" why={why} onPress={ask("add")} />
+				{isUnderWay(order) && <OutputButtons {...{ order, product, open }} />}
+				{mayCorrect && (
+					<Stack style={BUTTONS}>
 						<Button
-							grow
-							title="As planned"
-							why={why}
-							onPress={() => once(() => set({ qty: order.plannedQty }))}
+							title="Correct the quantity"
+							icon="create-outline"
+							onPress={() => open("correct")}
 						/>
 					</Stack>
 				)}
 				<EntryList
-					order={order}
-					product={product}
-					entries={order.outputs.filter(({ weightKg }) => weightKg === null)}
+					{...{ order, product, open }}
+					entries={order.outputs.filter(({ productId }) => !productId)}
 					undo={undoOutputEntry}
 				/>
+				{[...byProductIds].map((productId) => (
+					<ByProduct key={productId} {...{ order, productId, recipe, open }} />
+				))}
 				<Row
 					icon="trash-outline"
 					title="Scrap"
@@ -65,27 +108,6 @@ export default function QuantitySection({ order, product }) {
 				/>
 				<EntryList order={order} product={product} entries={order.scraps} undo={undoScrapEntry} />
 			</Card>
-			{asking === "set" && (
-				<QuantityDialog
-					title="Produced quantity"
-					subtitle={soFar}
-					action="Set"
-					product={product}
-					onConfirm={set}
-					onClose={close}
-				/>
-			)}
-			{asking === "add" && (
-				<QuantityDialog
-					title="Add to produced"
-					subtitle={soFar}
-					action="Add"
-					product={product}
-					onConfirm={add}
-					onClose={close}
-				/>
-			)}
-			{asking === "scrap" && <ScrapDialog order={order} product={product} onClose={close} />}
 		</Section>
 	);
 }

@@ -8,7 +8,7 @@ import { Button, Stack } from "../ui";
 const HALF = { flexBasis: "45%", flexGrow: 1, minHeight: TOUCH.main };
 
 /** `onTake(reason, view)` runs inside `attempt`, and the dialog closes once it is accepted. */
-export default function ReasonDialog({ step, onTake, ...dialog }) {
+export default function ReasonDialog({ step, onTake, children, ...dialog }) {
 	const once = useOnce();
 	async function take(reason) {
 		if (await once((view) => onTake(reason, view))) dialog.onClose();
@@ -23,6 +23,7 @@ export default function ReasonDialog({ step, onTake, ...dialog }) {
 	);
 	return (
 		<Dialog {...dialog} footer={footer}>
+			{children}
 			<Stack row wrap align="stretch">
 				{REASONS[step].map((reason) => (
 					<Button key={reason} title={reason} onPress={() => take(reason)} style={HALF} />

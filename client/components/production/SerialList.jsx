@@ -3,7 +3,7 @@ import { Card, IconButton, Row, Section, Txt } from "../ui";
 
 export default function SerialList({ serials, needed, onChange }) {
 	return (
-		<Section title={`Serials: ${serials.length} of ${needed}`}>
+		<Section title={`Serials: ${serials.length}${needed ? ` of ${needed}` : ""}`}>
 			{serials.length === 0 ? (
 				<Txt tone="rose">Scan or type the serial of each unit.</Txt>
 			) : (

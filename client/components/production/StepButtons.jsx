@@ -1,57 +1,67 @@
-// The steps that an order's state allows, the next one large.
-import { useState } from "react";
-import { isUnderWay } from "../../../rules/production/order";
-import { STEP_ICONS, STEP_LABELS } from "../../constants/orderStates";
-import { useOnce } from "../../hooks/ui/useOnce";
+// The foot of an order: the next thing to do, and the step that goes with it.
+import { isFinished } from "../../../rules/production/order";
 import { acceptAndStart, stepOrder } from "../../hooks/production/orderSteps";
+import { attempt } from "../../hooks/queue/attempt";
+import { useView } from "../../hooks/queue/useWork";
+import { useOnce } from "../../hooks/ui/useOnce";
+import { nextWork, outputTaskFor } from "../../services/production/nextWork";
 import { Button, Stack } from "../ui";
-import CompleteDialog from "./CompleteDialog";
-import ReasonDialog from "./ReasonDialog";
 
-/** The last of each is the next step. */
-const OFFERED = {
-	released: [{ step: "accept" }, { step: "start", title: "Accept and start" }],
-	accepted: [{ step: "start" }],
-	running: [{ step: "pause" }, { step: "complete" }],
-	paused: [{ step: "complete" }, { step: "start", title: "Start again" }],
-};
+const LONGEST_NAME = 24;
 
-/** A finished order offers only `onLeave`. */
-export default function StepButtons({ order, onLeave }) {
-	const [asking, setAsking] = useState(null);
-	const once = useOnce();
-	const close = () => setAsking(null);
-	const presses = {
-		accept: () => once(() => stepOrder(order, "accept")),
-		start: () => once((view) => acceptAndStart(view.orders.get(order.id))),
-		pause: () => setAsking("pause"),
-		complete: () => setAsking("complete"),
+const shortened = (name) =>
+	name.length > LONGEST_NAME ? `${name.slice(0, LONGEST_NAME - 1)}…` : name;
+
+function NextButton({ order, controls, open }) {
+	const products = useView((view) => view.products);
+	const { kind, line, batch } = nextWork(products, order, controls.batch);
+	const buttons = {
+		component: () => ({
+			title: `Next: ${shortened(products.get(line.productId).name)}`,
+			onPress: () => attempt((view) => controls.chooseLine(view, line, batch)),
+		}),
+		output: () => ({
+			title: "Record output",
+			onPress: () => open(outputTaskFor(order, products.get(order.productId))),
+		}),
+		complete: () => ({
+			title: "Complete",
+			icon: "checkmark-done",
+			onPress: () => open("complete"),
+		}),
 	};
-	const offered = OFFERED[order.status];
-	if (!offered) return <Button main title="Back to orders" onPress={onLeave} />;
+	return <Button main grow {...buttons[kind]()} />;
+}
+
+/** `controls` come from `useWeighing`, and `open` from `useOrderTask`. A finished order offers `leave`. */
+export default function StepButtons({ order, controls, open, leave }) {
+	const once = useOnce();
+	if (isFinished(order)) return <Button main {...leave} />;
+	if (order.status === "running") {
+		return (
+			<Stack row align="stretch">
+				<Button title="Pause" icon="pause" onPress={() => open("pause")} />
+				<NextButton {...{ order, controls, open }} />
+			</Stack>
+		);
+	}
+	const title = { released: "Accept and start", accepted: "Start", paused: "Resume" }[order.status];
 	return (
 		<Stack row align="stretch">
-			{offered.map(({ step, title = STEP_LABELS[step] }, index) => (
+			{order.status === "released" && (
 				<Button
-					key={step}
-					main={index === offered.length - 1}
-					grow={index === offered.length - 1}
-					icon={STEP_ICONS[step]}
-					title={title}
-					onPress={presses[step]}
-				/>
-			))}
-			{asking === "pause" && (
-				<ReasonDialog
-					step="pause"
-					title={`Pause ${order.number}`}
-					onTake={(reason) => stepOrder(order, "pause", { reason })}
-					onClose={close}
+					title="Accept"
+					icon="hand-left"
+					onPress={() => once(() => stepOrder(order, "accept"))}
 				/>
 			)}
-			{asking === "complete" && isUnderWay(order) && (
-				<CompleteDialog order={order} onClose={close} />
-			)}
+			<Button
+				main
+				grow
+				icon="play"
+				title={title}
+				onPress={() => once((view) => acceptAndStart(view.orders.get(order.id)))}
+			/>
 		</Stack>
 	);
 }

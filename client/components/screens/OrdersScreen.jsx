@@ -5,10 +5,18 @@ import { useOrder } from "../../hooks/production/useOrder";
 import { useOrderList } from "../../hooks/production/useOrderList";
 import { useOrderScans } from "../../hooks/production/useOrderScans";
 import { useOrderSelection } from "../../hooks/production/useOrderSelection";
+import { useOrderTask } from "../../hooks/production/useOrderTask";
 import { useWeighing } from "../../hooks/weighing/useWeighing";
 import { useLiveTopics, useMe, useView } from "../../hooks/queue/useWork";
 import { Screen, SkippedDialog } from "../layout";
-import { BulkBar, OrderCards, OrderFilterBar, OrderPane, StepButtons } from "../production";
+import {
+	BulkBar,
+	OrderCards,
+	OrderFilterBar,
+	OrderPane,
+	OrderTask,
+	StepButtons,
+} from "../production";
 import { Button, Empty, IconButton, Skeletons, Stack } from "../ui";
 import { WeighingTask } from "../weighing";
 
@@ -56,13 +64,22 @@ export default function OrdersScreen({ navigation, route }) {
 	const list = useOrderList(showsList ? workCenterId : null);
 	const selection = useOrderSelection(list.settle);
 	const weighing = useWeighing(order);
-	const scan = useOrderScans({ order, selection, weighing });
+	const tasks = useOrderTask(order);
+	const scan = useOrderScans({ order, selection, weighing, tasks });
 	useLiveTopics(`workCenter:${order?.workCenterId ?? workCenterId}`);
 
 	function toList() {
 		list.settle();
 		navigation.popTo("Orders", { id: undefined });
 	}
+
+	// An order that was opened from the board or from Admin leads back there.
+	const cameFrom = navigation.getState().routes.at(-2)?.name;
+	const isFromList = !cameFrom || cameFrom === "Orders" || (cameFrom === "Hub" && workCenter);
+	const isVisit = route.name === "Order" && !isFromList;
+	const leave = isVisit
+		? { title: cameFrom === "Board" ? "Back to the board" : "Done", onPress: navigation.goBack }
+		: { title: "Back to orders", onPress: toList };
 
 	const listHeader = {
 		title: workCenter?.name ?? "Orders",
@@ -90,9 +107,11 @@ export default function OrdersScreen({ navigation, route }) {
 			? listHeader
 			: orderHeader;
 	const footer = selection.isOn ? (
-		<BulkBar selection={selection} />
+		<BulkBar selection={selection} shown={list.rows} />
 	) : (
-		product && <StepButtons key={id} order={order} onLeave={toList} />
+		product && (
+			<StepButtons key={id} {...{ order, leave }} controls={weighing.controls} open={tasks.open} />
+		)
 	);
 
 	return (
@@ -112,7 +131,8 @@ export default function OrdersScreen({ navigation, route }) {
 						key={id}
 						order={order}
 						titled={isSplit}
-						covered={Boolean(weighing.task)}
+						covered={Boolean(weighing.task ?? tasks.task)}
+						open={tasks.open}
 						controls={weighing.controls}
 					/>
 				)}
@@ -123,6 +143,7 @@ export default function OrdersScreen({ navigation, route }) {
 				)}
 			</Stack>
 			<WeighingTask order={order} weighing={weighing} />
+			<OrderTask {...{ order, product, tasks }} />
 			{selection.report && <SkippedDialog {...selection.report} onClose={selection.closeReport} />}
 		</Screen>
 	);

@@ -5,9 +5,13 @@ import QRCode from "react-native-qrcode-svg";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { useLook } from "../../hooks/ui/useLook";
 
-function QrCode({ code, size = 160 }) {
+function QrCode({ code, size = 160, margin = SPACE.md }) {
 	const { colors } = useLook();
-	const frame = { padding: SPACE.md, borderRadius: RADIUS.md, backgroundColor: colors.paper };
+	const frame = {
+		padding: margin,
+		borderRadius: Math.min(margin, RADIUS.md),
+		backgroundColor: colors.paper,
+	};
 	return (
 		<View role="img" aria-label={`QR code ${code}`} style={frame}>
 			<QRCode value={code} size={size} color={colors.print} backgroundColor={colors.paper} />

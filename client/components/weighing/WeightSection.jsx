@@ -1,12 +1,9 @@
 // An order's masses, and the weighing of what it produces.
-import { undoOutputEntry } from "../../../rules/actions/output";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { Button, Card, Section } from "../ui";
-import EntryList from "./EntryList";
 import MassFigures from "./MassFigures";
 
-export default function WeightSection({ order, product, onWeigh }) {
-	const weighed = order.outputs.filter(({ weightKg, reversed }) => weightKg !== null && !reversed);
+export default function WeightSection({ order, onWeigh }) {
 	return (
 		<Section title="Weight">
 			<Card>
@@ -20,11 +17,6 @@ export default function WeightSection({ order, product, onWeigh }) {
 					/>
 				)}
 			</Card>
-			{weighed.length > 0 && (
-				<Card flush>
-					<EntryList order={order} product={product} entries={weighed} undo={undoOutputEntry} />
-				</Card>
-			)}
 		</Section>
 	);
 }

@@ -2,8 +2,9 @@
 import { ORDER_STEPS } from "../../../rules/actions/orders";
 import { output } from "../../../rules/actions/output";
 import { STEPS_TAKEN } from "../../../rules/production/wording";
-import { draftWith } from "../../services/production/completionDraft";
-import { perform, useWorkStore } from "../../src/stores/workStore";
+import { amountText } from "../../../rules/wording";
+import { notTakenIn } from "../../services/production/material";
+import { currentView, perform } from "../../src/stores/workStore";
 
 export async function stepOrder(order, step, body) {
 	await perform(ORDER_STEPS[step], { id: order.id }, body);
@@ -21,7 +22,16 @@ export async function placeOutput(order, location) {
 	return `The output goes to ${location.code}`;
 }
 
-export const draftCompletion = (order, fields) =>
-	useWorkStore.setState(({ completionDrafts: drafts }) => ({
-		completionDrafts: { ...drafts, [order.id]: draftWith(order, drafts[order.id], fields) },
-	}));
+export async function recordProduced(order, body) {
+	const { decision } = await perform(output, { id: order.id }, body);
+	const product = currentView().products.get(order.productId);
+	return `Produced ${amountText(product, decision.records.orders[0].producedQty)}`;
+}
+
+/** Performs an action that stores output, and `open`s a report of the material that it could not take. */
+export async function performStoring(definition, order, body, open) {
+	const action = await perform(definition, { id: order.id }, body);
+	const skipped = notTakenIn(currentView(), action.decision);
+	if (skipped.length > 0) open("notTaken", { skipped });
+	return action;
+}

@@ -1,10 +1,12 @@
 // What the scans on the order list and on an open order do.
 import { isUnderWay } from "../../../rules/production/order";
+import { linesAt } from "../../../rules/facts/stock";
+import { nextWork } from "../../services/production/nextWork";
 import { sourcesFor } from "../../services/weighing/componentSources";
 import { checkIsHere, useProductionScans } from "./useProductionScans";
 
 /** Gives the screen's `{prompt, on}`. */
-export function useOrderScans({ order, selection, weighing }) {
+export function useOrderScans({ order, selection, weighing, tasks }) {
 	const always = useProductionScans(order?.id);
 
 	function select(match, view) {
@@ -13,19 +15,38 @@ export function useOrderScans({ order, selection, weighing }) {
 		return `Selected ${match.order.number}`;
 	}
 
-	/** A shelf with none of the components is the wrong one, or is meant for the output. */
+	const holdsComponents = (view, holder) =>
+		sourcesFor(view, order, holder).some(({ productId }) => productId !== order.productId);
+	const isOutput = ({ productId }) => productId === order.productId;
+	const store = (place) => tasks.open("store", { place });
+
+	/** A shelf with none of the components is meant for the output, or for its next pallet. */
 	function location(match, view) {
-		const holdsComponents = sourcesFor(view, order, { locationId: match.location.id }).length > 0;
-		return holdsComponents
+		const locationId = match.location.id;
+		const hasComponents = holdsComponents(view, { locationId });
+		const needsNone = () =>
+			order.components.length > 0 && nextWork(view.products, order).kind !== "component";
+		if (isUnderWay(order) && order.storedQty > 0 && (!hasComponents || needsNone())) {
+			return store({ outputLocationId: locationId });
+		}
+		return hasComponents
 			? weighing.on.location(match, view)
 			: weighing.offerForOutput(match.location);
+	}
+
+	/** Until there is output, an empty bin is a mistake and not a pallet. */
+	function container(match, view) {
+		const containerId = match.container.id;
+		const hasOutput = isUnderWay(order) && order.producedQty > 0;
+		const isForOutput = hasOutput && linesAt(view, { containerId }).every(isOutput);
+		return isForOutput ? store({ containerId }) : weighing.on.container(match, view);
 	}
 
 	if (selection.isOn) return { prompt: "Scan cards, or tap them", on: { order: select } };
 	if (!order) return { prompt: "Scan a Kanban card", on: always };
 	return {
 		prompt: isUnderWay(order) ? "Scan a component or the scale" : "Scan a Kanban card",
-		on: { ...weighing.on, location, ...always },
+		on: { ...weighing.on, container, location, ...always },
 		onRefused: weighing.onRefused,
 	};
 }

@@ -4,6 +4,7 @@ import { stepOrders } from "../../../rules/actions/orders";
 import { plural } from "../../../rules/text";
 import { STEPS_TAKEN } from "../../../rules/production/wording";
 
+import { notTakenIn } from "../../services/production/material";
 import { actorNow, perform } from "../../src/stores/workStore";
 import { useView } from "../queue/useWork";
 
@@ -29,26 +30,34 @@ export function useOrderSelection(onDone) {
 		[],
 	);
 
-	/** Queues the step for the orders that allow it. The others stay selected, and are reported. */
-	async function act(view, action, details) {
+	/**
+	 * Queues the step for the orders that allow it, and reports the others. All stay selected for the
+	 * next step, until they are completed. `onQueued` gets the body that was queued.
+	 */
+	async function act(view, action, details, onQueued) {
 		const chosen = { action, orderIds: orders.map(({ id }) => id), ...details };
-		const refused = stepOrders.decide(view, { body: chosen }, actorNow()).skipped;
+		const actor = { ...actorNow(), entryId: "preview" };
+		const refused = stepOrders.decide(view, { body: chosen }, actor).skipped;
 		const skipped = new Set(refused.map(({ id }) => id));
 		const orderIds = chosen.orderIds.filter((id) => !skipped.has(id));
 		if (orderIds.length === 0) throw refused[0].refusal;
-		await perform(stepOrders, {}, { ...chosen, orderIds });
+		const { body, decision } = await perform(stepOrders, {}, { ...chosen, orderIds });
+		onQueued?.(body);
 
 		const done = `${STEPS_TAKEN[action]} ${plural(orderIds.length, "order")}`;
-		setIds(skipped.size > 0 ? skipped : null);
+		if (action === "complete") setIds(skipped.size > 0 ? skipped : null);
 		onDone();
-		if (skipped.size === 0) return done;
+		const notTaken = notTakenIn(view, decision);
+		if (skipped.size + notTaken.length === 0) return done;
+		const reasons = refused.map(({ id, refusal }) => ({
+			id,
+			name: table.get(id).number,
+			message: refusal.message,
+		}));
 		setReport({
-			title: `${done}, skipped ${skipped.size}`,
-			skipped: refused.map(({ id, refusal }) => ({
-				id,
-				name: table.get(id).number,
-				message: refusal.message,
-			})),
+			title:
+				skipped.size > 0 ? `${done}, skipped ${skipped.size}` : `${done}, without some material`,
+			skipped: [...reasons, ...notTaken],
 		});
 	}
 

@@ -4,6 +4,7 @@ import { useCallback } from "react";
 import { register } from "../../../rules/actions/orders";
 import { isFinished } from "../../../rules/production/order";
 import { orderRefusals } from "../../../rules/refusals/orders";
+import { hasRole } from "../../../rules/roles";
 import { meIn } from "../../../rules/facts/view";
 import { acceptAndStart } from "./orderSteps";
 import { perform } from "../../src/stores/workStore";
@@ -30,7 +31,9 @@ export function useOpenOrder() {
 }
 
 export function checkIsHere(view, order) {
-	const { workCenterId } = meIn(view);
+	const { workCenterId, roles } = meIn(view);
+	// A supervisor walks the whole floor, and registers nowhere.
+	if (!workCenterId && order && hasRole(roles, "supervisor")) return;
 	if (!workCenterId) throw orderRefusals.notRegistered();
 	if (order?.workCenterId !== workCenterId) throw orderRefusals.notAtWorkCenter();
 }

@@ -1,6 +1,7 @@
 // An order's batch record: what a reviewer must look at, each weighing, what came out, and a line to sign.
+import { placeText } from "../../../rules/facts/stock.js";
 import { massBalance } from "../../../rules/production/massBalance.js";
-import { eventText, massFigures } from "../../../rules/production/wording.js";
+import { entryText, eventText, massFigures } from "../../../rules/production/wording.js";
 import { plural } from "../../../rules/text.js";
 import { amountText, partText } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
@@ -55,16 +56,28 @@ export function batchRecordPage({ view, actions }, order) {
 		{ name: "Serials", text: order.serials.join(", ") },
 		{ name: "Output location", text: view.locations.get(order.outputLocationId)?.code },
 	];
-	const outputCells = (entry) => [amountText(product, entry.qtyBase), ...weightCells(entry)];
+	const outputCells = (entry) => {
+		const made = productOf(entry.productId ?? order.productId);
+		const name = entry.productId ? `${made.name}: ` : "";
+		return [name + entryText(made, entry), ...weightCells(entry)];
+	};
+	const storage = (entry) =>
+		[placeText(view, entry), entry.expiry && `Expires ${entry.expiry}`].filter(Boolean);
+	const outputCorrections = order.outputs
+		.filter(({ reason }) => reason)
+		.map(
+			(entry) =>
+				`${entryText(product, entry)}: ${tools.who(entry.userId)}, ${tools.when(entry.at)}`,
+		);
 
 	const title = `Batch record ${order.number}`;
 	const body = markup`${qrMarkup(order.kanbanCode)}<h1>${title}</h1>${unbookedNote(actions, order)}${factList(facts)}
-${findingList("Deviations and approvals", exceptions)}${findingList("Corrections", corrections)}
+${findingList("Deviations and approvals", exceptions)}${findingList("Corrections", [...outputCorrections, ...corrections])}
 ${componentSections(view, order, tools)}
-<h2>Output</h2>${table(["Quantity", ...WEIGHT_COLUMNS], order.outputs, outputCells)}
+<h2>Output</h2>${table(["Quantity", ...WEIGHT_COLUMNS], order.outputs, outputCells, storage)}
 ${factList(mass.figures)}<p>${mass.note}</p>
 <h2>Scrap</h2>${table(["Quantity", "Reason"], order.scraps, (scrap) => [amountText(product, scrap.qtyBase), scrap.reason])}
-<h2>Steps</h2>${table(["Step"], order.events, (event) => [eventText(product, event)])}
+<h2>Steps</h2>${table(["Step"], order.events, (event) => [eventText(event)])}
 <p>Times are in ${tools.zone}.</p>
 <div class="signing"><p>Reviewed by</p><p>Date</p><p>Signature</p></div>`;
 	return pageOf({ title, css: CSS, body });

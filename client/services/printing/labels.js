@@ -1,5 +1,6 @@
 // QR labels, and the sheets and rolls that they are printed on.
 import { codeFor } from "../../../rules/codes.js";
+import { amountText, dotted } from "../../../rules/wording.js";
 import { markup, pageOf, qrMarkup } from "./html.js";
 
 const POINTS_PER_MM = 72 / 25.4;
@@ -36,6 +37,15 @@ export function productLabel({ sku, name }, { lot, serial } = {}) {
 		title: [sku, ...tracked].join("\n"),
 		detail: name,
 	};
+}
+
+/** A stored entry's label, or one for each of its serials. */
+export function outputLabels(product, { storedQty, lot, expiry, serials }) {
+	return (serials ?? [null]).map((serial) => {
+		const label = productLabel(product, { lot, serial });
+		const facts = dotted(!serial && amountText(product, storedQty), expiry && `Exp. ${expiry}`);
+		return { ...label, title: [label.title, facts].filter(Boolean).join("\n") };
+	});
 }
 
 function cssOf({ page, label: [width, height], grid: [columns, rows], gap }) {

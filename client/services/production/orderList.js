@@ -8,6 +8,7 @@ export const ORDER_COLUMNS = [
 	{ value: "quantity", label: "Quantity" },
 	{ value: "dueDate", label: "Due date" },
 	{ value: "operator", label: "Operator" },
+	{ value: "material", label: "Material" },
 	{ value: "progress", label: "Progress" },
 ];
 

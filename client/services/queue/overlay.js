@@ -6,10 +6,10 @@ import { refusalOf } from "../../../rules/refusal.js";
 import { takesEffect } from "./decisions.js";
 
 /** The actor that the server will see in a queued action. */
-export function actorOf(view, { at, originalUserId, body, reading }) {
+export function actorOf(view, { at, seenRev, originalUserId, body, reading }) {
 	const me = meIn(view);
 	const people = originalUserId && { userId: originalUserId, sentBy: me.userId };
-	return { ...me, ...people, at, moment: { at }, entryId: body.id, reading };
+	return { ...me, ...people, at, moment: { at, seenRev }, entryId: body.id, reading };
 }
 
 /** Decides one action and puts its effect into the draft. Gives the decision. */

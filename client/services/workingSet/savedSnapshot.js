@@ -2,7 +2,7 @@
 import { chunkOf, TABLES } from "../../../rules/facts/tables.js";
 import { viewOf } from "../../../rules/facts/view.js";
 
-const FORMAT = 2;
+const FORMAT = 3;
 const PREFIX = "workingSet/";
 
 /** `store` has AsyncStorage's `getAllKeys`, `multiGet`, `multiRemove` and an atomic `multiSet`. */

@@ -6,7 +6,6 @@ import { meIn, viewOf } from "../../../rules/facts/view";
 export const NO_WORK = {
 	view: viewOf(),
 	actions: [],
-	completionDrafts: {},
 	snapshot: null,
 	online: true,
 	live: false,

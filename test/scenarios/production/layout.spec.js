@@ -26,10 +26,10 @@ layoutTest("an order and its output", async ({ worker, plant, fits }) => {
 		units: [{ code: "box", factor: 12 }],
 	});
 	await openRunningOrder({ worker, plant }, { productId });
-	await fits("Complete", "Pause");
+	await fits("Record output", "Pause");
 	await worker.scan("NO-SUCH-CODE");
 	await worker.seesError("Code not recognised");
-	await fits("Complete");
+	await fits("Record output");
 	await worker.tap(/^Scrap/);
 	await fits("Record scrap");
 	await worker.choose("Unit", /^box/);

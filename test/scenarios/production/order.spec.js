@@ -65,7 +65,7 @@ test("pause, set 8, pause, set 10 and complete put 10 in stock, and the timeline
 		await worker.tap(reason);
 		await worker.sees(`Reason: ${reason}`);
 		await worker.sees(/^Paused time 0:00:(?!00)/);
-		await worker.tap("Start again");
+		await worker.tap("Resume");
 		await worker.tap(/^Produced/);
 		await worker.keyIn(quantity);
 		await worker.tap("Set");

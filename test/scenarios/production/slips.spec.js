@@ -41,7 +41,7 @@ test(
 	},
 );
 
-test("what is recorded after a look at Complete replaces what was entered there", async ({
+test("Complete asks about a quantity that was keyed before more was recorded", async ({
 	worker,
 	plant,
 }) => {
@@ -53,7 +53,7 @@ test("what is recorded after a look at Complete replaces what was entered there"
 	await worker.fill("Output lot", "NIGHT");
 	await worker.tapEach("Close", /^Output location/, /^DOCK/, "Add", "7", "Add");
 	await worker.sees("Produced 7 pcs");
-	await worker.tapEach("Complete", "Complete");
+	await worker.tapEach("Complete", "Complete", "Keep 7 pcs", "Complete");
 	await expect
 		.poll(() => plant.list(`/stock-lines?productId=${product.id}`))
 		.toMatchObject([{ qtyBase: 7, locationId: dock.id, lot: "NIGHT" }]);
@@ -67,8 +67,9 @@ test("bulk Complete does not write over output that someone adds meanwhile", asy
 	await selectAll(worker);
 	await worker.tapEach("Complete 1", "As planned");
 	await plant.post(`${order.path}/output`, { addQty: 12 });
-	await worker.sees("12 pcs");
-	await worker.tap("Complete 1");
+	await worker.sees("10 or 12 pcs?");
+	await worker.seesControl("Complete 0, skip 1", { disabled: true });
+	await worker.tapEach(/^Quantity of/, "Keep 12 pcs", "Complete 1");
 	await expect.poll(() => plant.balance(product)).toBe(12);
 });
 

@@ -1,7 +1,8 @@
 // Tries at an order's steps, its output and its scrap.
 import { isFinished, isUnderWay } from "../../../rules/production/order.js";
+import { lineIdOf } from "../../../rules/production/recipe.js";
 
-export function orderTries({ any, given, pick, between, chance }) {
+export function orderTries({ view, any, given, pick, between, chance, isAlone }) {
 	const openOrder = () => any("orders", (order) => !isFinished(order));
 	const onRunning = (bodyOf) => () =>
 		given(any("orders", isUnderWay), (order) => [{ id: order.id }, bodyOf(order)]);
@@ -10,8 +11,27 @@ export function orderTries({ any, given, pick, between, chance }) {
 		given(any("orders", isUnderWay), (order) =>
 			given(pick(order[list]), (entry) => [{ id: order.id, entryId: entry.id }, {}]),
 		);
-	const completion = ({ producedQty: seenQty }) =>
-		chance(0.5) ? { seenQty } : { seenQty, producedQty: seenQty + between(1, 9) };
+	const place = () =>
+		chance(0.5) ? { containerId: any("containers").id } : { outputLocationId: any("locations").id };
+	const completion = ({ producedQty: seenQty }) => ({
+		seenQty,
+		...(chance(0.5) && { producedQty: seenQty + between(1, 9) }),
+		remainder: chance(0.2),
+		useAsPlanned: isAlone && chance(0.5),
+	});
+	const stored = () => ({ store: true, ...(chance(0.5) && place()) });
+	const outputs = [
+		() => ({ addQty: between(1, 6) }),
+		({ producedQty: seenQty }) => ({ producedQty: seenQty + between(1, 6), seenQty }),
+		() => ({ addQty: between(1, 6), ...stored() }),
+		() => ({ storeQty: chance(0.5) ? 1 : null, ...stored() }),
+		({ productId }) =>
+			given(pick(view.products.get(productId).recipe?.byProducts ?? []), (line) => ({
+				productId: line.productId,
+				addQty: between(1, 6),
+				...stored(),
+			})) ?? { addQty: 1 },
+	];
 
 	return {
 		register: () => [{}, { workCenterId: any("workCenters").id }],
@@ -27,9 +47,21 @@ export function orderTries({ any, given, pick, between, chance }) {
 				const outputs = action === "complete" ? { [order.id]: completion(order) } : null;
 				return [{}, { action, orderIds, outputs }];
 			}),
-		output: onRunning(({ producedQty: seenQty }) =>
-			chance(0.5) ? { addQty: between(1, 6) } : { producedQty: seenQty + between(1, 6), seenQty },
-		),
+		noteOrder: () => given(any("orders"), ({ id }) => [{ id }, { text: "Valve 2 drips" }]),
+		output: onRunning((order) => pick(outputs)(order)),
+		plannedUse: () =>
+			isAlone &&
+			given(
+				any("orders", (order) => isUnderWay(order) && order.producedQty > 0),
+				(order) =>
+					given(pick(order.components), (line) => [{ id: order.id }, { lineId: lineIdOf(line) }]),
+			),
+		correctProduced: () =>
+			isAlone &&
+			given(any("orders", isFinished), ({ id, producedQty: seenQty }) => [
+				{ id },
+				{ producedQty: Math.max(0, seenQty + between(-4, 4)), seenQty, reason: "Counted again" },
+			]),
 		undoOutput: undoing("outputs"),
 		scrap: onRunning(() => ({ qty: between(1, 6), reason: "Spilled" })),
 		undoScrap: undoing("scraps"),

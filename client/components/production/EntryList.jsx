@@ -1,10 +1,12 @@
-// The deductions, weighings or scrap of an order, newest first, each of which can be undone.
+// The output or the scrap of an order, newest first, each of which can be undone.
 import { memo, useState } from "react";
+import { placeText } from "../../../rules/facts/stock";
+import { weightsOf } from "../../../rules/production/componentWording";
 import { inEffect, isUnderWay } from "../../../rules/production/order";
-import { entryText, weightsText } from "../../../rules/production/wording";
+import { entryText } from "../../../rules/production/wording";
 import { authorText, dotted } from "../../../rules/wording";
-import { useOnce } from "../../hooks/ui/useOnce";
 import { useView } from "../../hooks/queue/useWork";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { momentText } from "../../services/ui/times";
 import { perform } from "../../src/stores/workStore";
 import { Confirm } from "../layout";
@@ -12,21 +14,29 @@ import { IconButton, Row } from "../ui";
 
 const SHOWN_AT_FIRST = 3;
 
-const Entry = memo(function Entry({ entry, product, onUndo }) {
+const Entry = memo(function Entry({ entry, product, onUndo, open }) {
 	const who = useView((view) => authorText(view.people, entry));
+	const place = useView((view) => placeText(view, entry));
 	const text = entryText(product, entry);
-	const detail = dotted(weightsText(entry), who, momentText(entry.at));
+	const detail = dotted(place, weightsOf(entry), who, momentText(entry.at));
 	return (
-		<Row icon="return-down-forward" tone="soft" title={text} detail={detail}>
-			{onUndo && (
+		<Row title={text} detail={detail}>
+			{entry.storedQty > 0 && (
+				<IconButton
+					icon="print-outline"
+					label={`Label for ${text}`}
+					onPress={() => open("label", { entry })}
+				/>
+			)}
+			{onUndo && !entry.takesBack && (
 				<IconButton icon="arrow-undo" label={`Undo ${text}`} onPress={() => onUndo(entry)} />
 			)}
 		</Row>
 	);
 });
 
-/** `undo` is the action that undoes one of them. */
-export default function EntryList({ order, entries, product, undo }) {
+/** `undo` is the action that undoes one of them, and `open` comes from `useOrderTask`. */
+export default function EntryList({ order, entries, product, undo, open }) {
 	const [showsAll, setShowsAll] = useState(false);
 	const [undoing, setUndoing] = useState(null);
 	const once = useOnce();
@@ -34,7 +44,7 @@ export default function EntryList({ order, entries, product, undo }) {
 	const shown = showsAll ? all : all.slice(0, SHOWN_AT_FIRST);
 
 	async function reverse() {
-		await perform(undo, { id: order.id, [undo.paramNames[1]]: undoing.id });
+		await perform(undo, { id: order.id, entryId: undoing.id });
 		setUndoing(null);
 		return `Undone: ${entryText(product, undoing)}`;
 	}
@@ -44,8 +54,7 @@ export default function EntryList({ order, entries, product, undo }) {
 			{shown.map((entry) => (
 				<Entry
 					key={entry.id}
-					entry={entry}
-					product={product}
+					{...{ entry, product, open }}
 					onUndo={isUnderWay(order) && setUndoing}
 				/>
 			))}
