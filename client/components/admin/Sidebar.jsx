@@ -19,9 +19,12 @@ const isSection = ({ name, params }) => Boolean(sectionOf(name === "Records" ? p
 
 /** Back leads to the section before, as it was left. An open form is closed, after its question. */
 function openSection(navigation, { name, params }, isOpen) {
-	const [first, ...others] = navigation.getState().routes;
+	const state = navigation.getState();
+	const [first, ...others] = state.routes;
 	const sections = others.filter(isSection).slice(-MOST_SCREENS, isOpen ? -1 : undefined);
-	navigation.reset({ routes: [first, ...sections, { name, params }] });
+	const routes = [first, ...sections, { name, params }];
+	// Only a change of the same state adds to the browser's history.
+	navigation.reset({ ...state, routes, index: routes.length - 1 });
 }
 
 function SectionLink({ section, active }) {

@@ -51,7 +51,14 @@ export default function DialogCard({
 	return (
 		<KeyboardAvoidingView behavior="padding" style={styles.scrim}>
 			<View style={[styles.centred, margins]}>
-				<View style={[styles.card, isWide && styles.wide, (list || dockIsBeside) && styles.tall]}>
+				<View
+					style={[
+						styles.card,
+						isLow && styles.lowCard,
+						isWide && styles.wide,
+						(list || dockIsBeside) && styles.tall,
+					]}
+				>
 					<View style={styles.main}>
 						<Stack row style={[styles.head, isLow && styles.lowHead]}>
 							<Stack grow gap="none">
@@ -104,6 +111,7 @@ const useStyles = themedStyles(({ colors }) => ({
 		backgroundColor: colors.card,
 		overflow: "hidden",
 	},
+	lowCard: { borderRadius: RADIUS.xl },
 	wide: { maxWidth: 760 },
 	tall: { height: 720 },
 	main: { flex: 1 },
