@@ -29,6 +29,12 @@ const ZONES = [
 	zone("client/services", client("app", "components", "hooks", "src")),
 ];
 
+const WEDGE_BREAKERS = {
+	name: "react-native",
+	importNames: ["FlatList", "Modal", "Pressable", "ScrollView", "SectionList"],
+	message: "It would take the scanner's focus or a tap. Use List, Dialog, Touchable or Scroll.",
+};
+
 export default [
 	{
 		ignores: [
@@ -61,6 +67,11 @@ export default [
 		files: ["{client,rules}/**/*.{js,jsx}"],
 		ignores: ["**/*.test.js", "client/test/**", "**/*.web.{js,jsx}"],
 		rules: hermesRules,
+	},
+	{
+		files: ["client/**/*.{js,jsx}"],
+		ignores: ["client/components/ui/**"],
+		rules: { "no-restricted-imports": ["error", { paths: [WEDGE_BREAKERS] }] },
 	},
 	{
 		files: ["e2e/**", "bench/**", "test/drivers/**", "test/scenarios/**"],
