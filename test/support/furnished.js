@@ -81,7 +81,7 @@ export async function furnish(plant, mark) {
 	const anywhere = {
 		...{ productId, locationId, containerId, parentId, workCenterId, countId, userId },
 		...{ productIds: productId, locationIds: spareId, orderId: order.id, originalUserId: userId },
-		...{ outputLocationId: spareId, targetLocationId: locationId },
+		...{ outputLocationId: spareId, toLocationId: spareId, targetLocationId: locationId },
 	};
 	const texts = {
 		email: `${code("new")}@plant.example`,

@@ -1,5 +1,6 @@
 // The screens of picking, containers and put-away.
 import ContainerScreen from "../../components/screens/ContainerScreen";
+import MoveStockScreen from "../../components/screens/MoveStockScreen";
 import PickOrdersScreen from "../../components/screens/PickOrdersScreen";
 import PickScreen from "../../components/screens/PickScreen";
 import ReceiptScreen from "../../components/screens/ReceiptScreen";
@@ -34,4 +35,16 @@ export const WAREHOUSE_ROUTES = [
 		tile: { title: "Put-away", icon: "download-outline", tone: "emerald", hint: "Store receipts" },
 	},
 	{ name: "Receipt", path: "put-away/:id", component: ReceiptScreen, role: "handler" },
+	{
+		name: "MoveStock",
+		path: "move-stock",
+		component: MoveStockScreen,
+		role: "handler",
+		tile: {
+			title: "Move stock",
+			icon: "swap-horizontal-outline",
+			tone: "sky",
+			hint: "From shelf to shelf",
+		},
+	},
 ];

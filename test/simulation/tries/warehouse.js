@@ -69,6 +69,11 @@ export function warehouseTries({ view, any, given, stock, qtyOf, pick, chance })
 				stock((line) => view.containers.get(line.containerId)),
 				(line) => [{ id: line.containerId }, goods(line)],
 			),
+		moveStock: () =>
+			given(
+				stock((line) => line.locationId),
+				(line) => [{}, { ...goods(line), toLocationId: any("locations").id }],
+			),
 		moveContainer: () => [
 			{ id: any("containers").id },
 			chance(0.3) ? { parentId: any("containers").id } : { locationId: any("locations").id },
