@@ -74,8 +74,8 @@ test("opening stock says what lies in containers at its place, and leaves that a
 test("a label that is scanned into the lot field finds its lot", async ({ worker, plant }) => {
 	const flour = await plant.product({ sku: "FL", name: "Flour", tracking: "batch" });
 	await plant.stock(flour, 4, { lot: "L1" });
-	const admin = await openAdmin(worker, plant, "Lot trace");
-	await admin.field("Lot").click();
+	const admin = await openAdmin(worker, plant, "Recall");
+	await admin.field("Lot or serial").click();
 	await admin.scan("PR:FL;L:L1");
 	await admin.sees("Flour, lot L1");
 });

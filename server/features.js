@@ -9,6 +9,7 @@ import { pickingRoutes } from "./picking/routes.js";
 import { productionRoutes } from "./production/routes.js";
 import { putawayRoutes } from "./putaway/routes.js";
 import { holdRoutes } from "./recall/holdRoutes.js";
+import { recallRoutes } from "./recall/routes.js";
 import { catalogueRoutes } from "./records/routes.js";
 import { refusedRoutes } from "./refused/routes.js";
 import { movementRoutes } from "./reports/movements.js";
@@ -29,6 +30,7 @@ export const FEATURES = [
 	pickingRoutes,
 	putawayRoutes,
 	holdRoutes,
+	recallRoutes,
 	actionRoutes,
 	refusedRoutes,
 	movementRoutes,

@@ -38,13 +38,14 @@ export const SECTION_GROUPS = [
 		sections: [
 			screen("Balances", "Balances", "layers-outline"),
 			screen("Movements", "Movements", "swap-horizontal-outline"),
+			screen("Holds", "Quality holds", "lock-closed-outline"),
+			screen("Recall", "Recall", "git-network-outline"),
 			screen("Refused", "Refused actions", "alert-circle-outline"),
 		],
 	},
 	{
 		title: "Tools",
 		sections: [
-			screen("LotTrace", "Lot trace", "git-network-outline"),
 			screen("Files", "Import and export", "document-text-outline"),
 			screen("Scale", "Scale screen", "scale-outline"),
 		],

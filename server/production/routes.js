@@ -6,7 +6,6 @@ import { whereEqual } from "../http/pages.js";
 import { statusFilter } from "../records/documents.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 
-import { lotTraceRoutes } from "./lotTrace.js";
 import { orders } from "./orders.js";
 import { ORDER_SORTS } from "./orderSorts.js";
 
@@ -22,6 +21,4 @@ export function productionRoutes(app) {
 		sorts: ORDER_SORTS,
 		filter: (query, { workCenterId }) => whereEqual(query, { workCenterId }),
 	});
-
-	lotTraceRoutes(app);
 }

@@ -9,6 +9,8 @@ const ALSO_SENT = {
 	"POST /production-orders/{id}/output": [["addQty", 1]],
 	"POST /production-orders/bulk": [["action", "complete"]],
 	"POST /lot-holds": ["lot"],
+	"GET /recall": ["lot"],
+	"POST /recall/hold": ["lot"],
 	"POST /counts": ["locationIds"],
 	"POST /counts/{id}/entries": ["locationId", ["qty", 1]],
 	"POST /counts/{id}/missing": ["lines.locationId"],
@@ -19,7 +21,8 @@ export const idAt = (plant, route, trail) =>
 	plant.valueOf(route, trail === "body.lines.id" ? "lineId" : trail.split(".").at(-1));
 
 function alsoSent(plant, route) {
-	const entry = ([name, value]) => [`body.${name}`, value ?? idAt(plant, route, name)];
+	const place = route.method === "GET" ? "query" : "body";
+	const entry = ([name, value]) => [`${place}.${name}`, value ?? idAt(plant, route, name)];
 	return Object.fromEntries((ALSO_SENT[route.name] ?? []).map((field) => entry([field].flat())));
 }
 

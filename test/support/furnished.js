@@ -69,6 +69,7 @@ export async function furnish(plant, mark) {
 				plant.post("/scales", { code: code("scale"), capacityKg: 30, readabilityKg: 0.01 }),
 			),
 		},
+		recall: { productId: batched.id },
 		"lot-holds": { id: hold.id, productId: batched.id },
 	};
 	const byRoute = {

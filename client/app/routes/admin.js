@@ -2,8 +2,10 @@
 import AdminScreen from "../../components/screens/admin/AdminScreen";
 import BalancesScreen from "../../components/screens/admin/BalancesScreen";
 import CorrectionScreen from "../../components/screens/admin/CorrectionScreen";
+import HoldsScreen from "../../components/screens/admin/HoldsScreen";
 import MovementsScreen from "../../components/screens/admin/MovementsScreen";
 import PasswordScreen from "../../components/screens/admin/PasswordScreen";
+import RecallScreen from "../../components/screens/admin/RecallScreen";
 import RecordScreen from "../../components/screens/admin/RecordScreen";
 import RecordsScreen from "../../components/screens/admin/RecordsScreen";
 import RefusedScreen from "../../components/screens/admin/RefusedScreen";
@@ -51,6 +53,8 @@ export const ADMIN_ROUTES = [
 	},
 	{ name: "Movements", path: "admin/movements", parent: "Admin", component: MovementsScreen, role },
 	{ name: "Refused", path: "admin/refused", parent: "Admin", component: RefusedScreen, role },
+	{ name: "Holds", path: "admin/holds", parent: "Admin", component: HoldsScreen, role },
+	{ name: "Recall", path: "admin/recall", parent: "Admin", component: RecallScreen, role },
 	{ name: "Files", path: "admin/files", parent: "Admin", component: FilesScreen, role },
 	{ name: "Password", path: "password", parent: "Settings", component: PasswordScreen },
 ];

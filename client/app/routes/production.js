@@ -1,5 +1,4 @@
 // The screens of production.
-import LotTraceScreen from "../../components/screens/admin/LotTraceScreen";
 import BoardScreen from "../../components/screens/BoardScreen";
 import OrdersScreen from "../../components/screens/OrdersScreen";
 import ScaleScreen from "../../components/screens/ScaleScreen";
@@ -25,6 +24,5 @@ export const PRODUCTION_ROUTES = [
 	{ name: "Orders", path: "orders", component: OrdersScreen, role },
 	{ name: "Order", path: "orders/:id", component: OrdersScreen, role },
 	{ name: "Board", path: "board", component: BoardScreen, role },
-	{ name: "LotTrace", path: "lots", component: LotTraceScreen, role: "supervisor" },
 	{ name: "Scale", path: "scale", component: ScaleScreen, role },
 ];
