@@ -2,10 +2,11 @@
 import { hasRole } from "../../../rules/roles";
 import { RADIUS, SPACE } from "../../constants/theme";
 import { themedStyles, useIsTablet, useLook } from "../../hooks/ui/useLook";
-import { useProductionScans } from "../../hooks/production/useProductionScans";
+import { useHubScans } from "../../hooks/hub/useHubScans";
 import { useLiveTopics, useMe, useView } from "../../hooks/queue/useWork";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
+import { ScannedDialog } from "../hub";
 import { Screen } from "../layout";
 import { LeftBehindBanner } from "../queue";
 import { RefusedBanner } from "../refused";
@@ -42,21 +43,14 @@ export default function HubScreen({ navigation, routes }) {
 	const scannerMode = usePrefsStore((prefs) => prefs.scannerMode);
 	const { roles = [], workCenterId } = useMe() ?? {};
 	const workCenter = useView((view) => view.workCenters.get(workCenterId));
-	const productionScans = useProductionScans();
 	const supervises = hasRole(roles, "supervisor");
-	useLiveTopics(supervises ? "refused" : "");
+	const reachable = routes.filter(({ role }) => !role || hasRole(roles, role));
+	const mayOpen = (route) => reachable.some(({ name }) => name === route);
+	const { on, scanned, open, close } = useHubScans(mayOpen);
+	useLiveTopics(supervises ? "refused" : "", scanned ? "stock" : "");
 
-	const opens = (role, route, name) =>
-		hasRole(roles, role) && ((match) => navigation.navigate(route, { id: match[name].id }));
-	const on = {
-		count: opens("counter", "Count", "count"),
-		pickOrder: opens("picker", "Pick", "pickOrder"),
-		receipt: opens("handler", "Receipt", "receipt"),
-		container: opens("handler", "Container", "container"),
-		...(hasRole(roles, "operator") && productionScans),
-	};
-	const tiles = routes
-		.filter(({ tile, role }) => tile && hasRole(roles, role))
+	const tiles = reachable
+		.filter(({ tile }) => tile)
 		.map(({ name, tile }) => ({ route: name, ...tile, ...(workCenter && tile.at?.(workCenter)) }));
 
 	return (
@@ -89,6 +83,15 @@ export default function HubScreen({ navigation, routes }) {
 					onChange={(mode) => usePrefsStore.setState({ scannerMode: mode })}
 				/>
 			</Section>
+			{scanned && (
+				<ScannedDialog
+					match={scanned}
+					mayOpen={mayOpen}
+					scan={{ prompt: "Scan another code", on }}
+					onOpen={open}
+					onClose={close}
+				/>
+			)}
 		</Screen>
 	);
 }

@@ -1,0 +1,2 @@
+// The parts of the hub.
+export { default as ScannedDialog } from "./ScannedDialog";
