@@ -9,16 +9,16 @@ import {
 	returnPart,
 	undoUse,
 } from "../production/corrections.js";
-import { productIdsIn } from "../production/recipe.js";
+
 import { outcomeOf } from "../refusal.js";
 import * as field from "../schemas/fields.js";
 import { weighingOf } from "../weights.js";
 import { defineAction } from "./define.js";
-import { orderIn } from "./orders.js";
+import { componentIdsOf, ON_AN_ORDER, orderIn } from "./orderFacts.js";
 import { goodsText, holderName, measuredText, nameIn, productIn } from "./words.js";
 
 const PATH = "/production-orders/:id/component-uses";
-const ON_AN_ORDER = { role: "operator", document: "orders" };
+
 const AMOUNT = { qty: field.quantity.nullish(), unitCode: field.name.nullish(), ...field.weight };
 const reason = field.note
 	.nullish()
@@ -27,11 +27,8 @@ const reason = field.note
 /** The order with its uses, and every product that its lines are judged by. */
 function orderNeeds({ params }, facts, productIds = []) {
 	const order = facts.orders.get(params.id);
-	const used = order?.uses?.map(({ productId }) => productId) ?? [];
-	return {
-		wholeOrders: [params.id],
-		products: [...productIds, ...productIdsIn(order?.components), ...used],
-	};
+	const judgedBy = order?.uses ? componentIdsOf(order) : [];
+	return { wholeOrders: [params.id], products: [...productIds, ...judgedBy] };
 }
 
 const decisionOf = ({ order, movements = [] }) => ({ records: { orders: [order] }, movements });
@@ -50,8 +47,8 @@ const withdrawal = {
 
 function deductionText(product, body) {
 	const goods = goodsText(product, body);
-	const isOnlyEmptied = body.emptied && !measuredText(product, body);
-	if (isOnlyEmptied) return `Write off the rest of ${goods}`;
+	if (body.closesShort) return `Stop short after ${goods}`;
+	if (body.emptied && !measuredText(product, body)) return `Write off the rest of ${goods}`;
 	return `${body.replaces ? "Correct to" : "Deduct"} ${goods}${body.emptied ? ", the last of it," : ""}`;
 }
 
@@ -69,6 +66,7 @@ export const deduct = defineAction({
 		batch: field.whole.min(1, "counts from 1").nullish(),
 		expiry: field.day.nullish().describe("As on the supplier's label"),
 		emptied: z.boolean().nullish().describe("Writes off what the books still have there"),
+		closesShort: z.boolean().nullish().describe("Ends a strict line under its target"),
 		replaces: field.opId.nullish().describe("The use that this one corrects, at its moment"),
 		reason,
 		refer: z.boolean().nullish().describe("Rather than be refused, it waits for a supervisor"),
@@ -90,7 +88,7 @@ export const deduct = defineAction({
 		if (!referral) return decisionOf(outcome);
 		const { refer, ...listed } = { ...body, id: actor.entryId };
 		const action = { definition: deduct, params, body: listed };
-		return { ...decisionOf(outcome), referred: { action, refusal: referral } };
+		return { ...decisionOf(outcome), referred: [{ action, refusal: referral }] };
 	},
 	withdrawal,
 });

@@ -17,11 +17,9 @@ export function takenText(product, use) {
 
 /** "25 kg, lot L1", or "Returned 2 kg, lot L1". */
 export function usedText(product, use) {
-	const { qtyBase, weightKg, lot, serial, returnOf, writeOffs } = asEntered(use);
-	const isOnlyEmptied = writeOffs && !qtyBase && !weightKg;
-	const what = isOnlyEmptied
-		? "Bin was empty"
-		: `${returnOf ? "Returned " : ""}${takenText(product, use)}`;
+	const { qtyBase, weightKg, lot, serial, returnOf, closesShort } = asEntered(use);
+	const amount = `${returnOf ? "Returned " : ""}${takenText(product, use)}`;
+	const what = qtyBase || weightKg ? amount : closesShort ? "Stopped short" : "Bin was empty";
 	const which = serial ? `serial ${serial}` : lot && `lot ${lot}`;
 	return which ? `${what}, ${which}` : what;
 }
@@ -37,6 +35,7 @@ export function weightsOf(entry) {
 
 const APPROVED = {
 	over: "outside the tolerance",
+	under: "under the tolerance",
 	typed: "typed",
 	unlisted: "not in the recipe",
 	shortfall: "more than the books had",

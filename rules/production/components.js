@@ -11,11 +11,11 @@ import {
 	checkReasonGiven,
 	checkTakesComponents,
 	findUse,
-	isAfterFinish,
 	undoUse,
 	withUseChanged,
 } from "./corrections.js";
 import { approvalsFor, scaleDoubts, scaleNamed } from "./guards.js";
+import { isAfterFinish } from "./lifecycle.js";
 import { withEntry } from "./order.js";
 import { lineIdOf, takesProduct } from "./recipe.js";
 import { lineProgress, nextComponent } from "./targets.js";
@@ -70,7 +70,7 @@ export function judgeDeduction(givenFacts, givenOrder, body, actor) {
 	const lineId = line ? lineIdOf(line) : product.id;
 
 	// A correction stands at the moment of the mistake, and an addition to a finished order at its end.
-	const isLate = isAfterFinish(order, actor.at);
+	const isLate = isAfterFinish(order, actor);
 	const takenAt = replaced
 		? (replaced.takenAt ?? replaced.at)
 		: isLate && !actor.approved && order.statusAt;
@@ -114,9 +114,10 @@ function refusalFor({ approvals, progress, use }, facts, actor) {
 	if (isUnlisted && !use.reason) throw orderRefusals.notAComponent(product);
 	if (approverOf(actor)) return null;
 	if (isUnlisted) return componentRefusals.substituteNeedsApproval({ product, reason: use.reason });
-	if (!approvals.includes("over")) return componentRefusals.typedNeedsApproval(product);
+	if (approvals.every((name) => name === "typed"))
+		return componentRefusals.typedNeedsApproval(product);
 	const { productId, used, target } = progress;
-	return componentRefusals.excessNeedsApproval({
+	return componentRefusals.deviationNeedsApproval({
 		product: facts.products.get(productId),
 		used,
 		target,

@@ -7,25 +7,22 @@ import { orderRefusals } from "../refusals/orders.js";
 import { hasRole } from "../roles.js";
 import { placeOf } from "../stock/lines.js";
 import { sameText } from "../text.js";
+import { isAfterFinish } from "./lifecycle.js";
 import { inEffect, isFinished, isUnderWay, reverseEntry, withEntry } from "./order.js";
 import { amountUsed } from "./targets.js";
 import { measureUse, movementsOf } from "./uses.js";
 
-/** Material that was used before the order was finished is ordinary work, however late it syncs. */
-export const isAfterFinish = (order, at) =>
-	isFinished(order) && (at >= order.statusAt || !order.events.some(({ step }) => step === "start"));
-
 /** Once an order is finished, only a supervisor changes its components. */
-export function checkTakesComponents(order, { at, roles, approved }) {
-	if (approved || isUnderWay(order)) return;
+export function checkTakesComponents(order, actor) {
+	if (actor.approved || isUnderWay(order)) return;
 	if (!isFinished(order)) throw orderRefusals.startFirst();
-	if (isAfterFinish(order, at) && !hasRole(roles, "supervisor")) {
+	if (isAfterFinish(order, actor) && !hasRole(actor.roles, "supervisor")) {
 		throw orderRefusals.alreadyThere(order.status);
 	}
 }
 
-export function checkReasonGiven(order, { reason }, { at, approved }) {
-	if (reason || approved || !isAfterFinish(order, at)) return;
+export function checkReasonGiven(order, { reason }, actor) {
+	if (reason || actor.approved || !isAfterFinish(order, actor)) return;
 	throw componentRefusals.correctionNeedsReason(order.status);
 }
 
@@ -53,7 +50,6 @@ export function undoUse(facts, before, useId, { reason }, actor) {
 	const undone = {
 		...findUse(order, useId),
 		...(reason && { reversedReason: reason }),
-		...(isAfterFinish(order, actor.at) && { reversedLate: true }),
 	};
 	return { order: withUseChanged(order, undone), use, movements };
 }
@@ -89,7 +85,7 @@ export function returnPart(facts, before, useId, body, actor) {
 		weightKg: weighing ? -weighing.weightKg : null,
 		returnOf: use.id,
 		...(body.reason && { reason: body.reason }),
-		...(isAfterFinish(before, actor.at) && { late: true }),
+		...(isAfterFinish(before, actor) && { late: true }),
 		reversed: false,
 	};
 	const order = withEntry(before, "uses", entry, actor);

@@ -7,8 +7,8 @@ import { takesProduct } from "./recipe.js";
 import { isOver, judgedKgPerUnit } from "./targets.js";
 
 /**
- * What a supervisor has to approve of a use: any of "unlisted", "over" and "typed". `progress` is
- * its line's with the use in it. A weighing under target needs none, since the next bag may follow.
+ * What a supervisor has to approve of a use: any of "unlisted", "over", "under" and "typed".
+ * `progress` is its line's with the use in it. Under target, the next bag may still follow.
  */
 export function approvalsFor(order, use, progress, { product, isKeyed }) {
 	const { line, standing } = progress;
@@ -18,6 +18,7 @@ export function approvalsFor(order, use, progress, { product, isKeyed }) {
 	return [
 		!isListed && "unlisted",
 		line?.strict && takes && isOver(standing) && "over",
+		line?.strict && use.closesShort && standing === "under" && "under",
 		line?.strict && isTyped && "typed",
 	].filter(Boolean);
 }

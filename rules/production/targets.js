@@ -97,7 +97,7 @@ function usesByLine(order) {
 }
 
 function progressOf(order, [id, allUses], line, productOf, givenBatch) {
-	const batch = line?.automatic ? null : givenBatch;
+	const batch = line?.automatic || batchCount(order) === 1 ? null : givenBatch;
 	const uses = batch ? allUses.filter((use) => use.batch === batch) : allUses;
 	const product = productOf(line?.productId ?? id);
 	const target = line ? targetOf(order, line, product, batch) : null;
@@ -124,11 +124,14 @@ export function lineProgress(order, id, productOf, batch) {
 export const shortComponents = (order, productOf, batch) =>
 	componentProgress(order, productOf, batch).filter((item) => item.standing === "under");
 
+/** Whether an item of `componentProgress` is still to be weighed. */
+export const isToWeigh = ({ line, standing: stands, uses }) =>
+	stands === "under" && !line.automatic && !inEffect(uses).some(({ closesShort }) => closesShort);
+
 /** The `{line, batch}` to weigh next, in this batch or else a later one. Null when none is left. */
 export function nextComponent(order, productOf, from) {
 	for (let batch = from ?? 1; batch <= batchCount(order); batch++) {
-		const short = shortComponents(order, productOf, from && batch);
-		const line = short.find((item) => !item.line.automatic)?.line;
+		const line = componentProgress(order, productOf, from && batch).find(isToWeigh)?.line;
 		if (line) return { line, batch: from && batch };
 	}
 	return null;

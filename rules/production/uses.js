@@ -6,6 +6,7 @@
 // - the lot's `expiry`, and `expired`;
 // - `draws`, where nested packages shared it, and the `writeOffs` of a bin that turned out empty;
 // - `replaces`, the use that it corrects, or `returnOf`, the use that its negative amount goes back to;
+// - `closesShort`, where it ends a strict line under its target;
 // - `takenAt`, where the material left before the entry was made;
 // - `approvedBy` with `approvedFor`, a `reason`, and `late` when the order was already finished;
 // - `referred`, the amounts that wait for a supervisor. Until then its own are 0.
@@ -72,7 +73,7 @@ export function planUse(facts, order, body, actor) {
 	const { product } = needPlace(facts, body);
 	const lines = linesAt(facts, body);
 	const stock = chooseLine(product, lines, body);
-	const takes = hasAmount(body) || !body.emptied;
+	const takes = hasAmount(body) || !(body.emptied || body.closesShort);
 	const { qtyBase, weighing } = takes ? measureUse(order, product, stock, body) : { qtyBase: 0 };
 	const { draws, shortfall } = planDraws(product, lines, body, qtyBase);
 	const isUnknown = stock.qtyBase === 0 && usesOfStockLine(order, stock).length === 0;
@@ -97,6 +98,7 @@ export function planUse(facts, order, body, actor) {
 		...(takes && isExpired({ expiry }, actor.at, actor.timeZone) && { expired: true }),
 		...(draws.length > 1 && { draws: draws.map(portionOf) }),
 		...(body.emptied && { writeOffs }),
+		...(body.closesShort && { closesShort: true }),
 		reversed: false,
 	};
 	return { use, shortfall };

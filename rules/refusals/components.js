@@ -3,7 +3,7 @@ import { catalogue } from "../refusal.js";
 import { amountText, partText } from "../wording.js";
 
 export const componentRefusals = catalogue({
-	excessNeedsApproval: {
+	deviationNeedsApproval: {
 		stale: true,
 		text: ({ product, used, target }) =>
 			`${product.name}: ${partText(product, used, target.qtyBase)} is outside ` +

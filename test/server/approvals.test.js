@@ -1,7 +1,7 @@
 // What needs a supervisor: strict lines, other products, shortfalls, and whatever they book afterwards.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { componentProgress } from "../../rules/production/targets.js";
+import { componentProgress, nextComponent } from "../../rules/production/targets.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
 import { scale, weighingRoom } from "../support/weighing.js";
@@ -54,6 +54,22 @@ for (const [name, kg, fields, cause] of [
 		assert.equal(await plant.balance(salt), Number((100 - kg).toFixed(3)));
 	});
 }
+
+test("a strict line ends under its tolerance only with an approval", async () => {
+	const salt = await ingredient(100);
+	const order = await running([[salt, 25, { strict: true }]]);
+	assert.ok(nextComponent(await order.weigh(salt, 20), productOf));
+	await assert.rejects(
+		order.weigh(salt, 0, { scaleCode: null, closesShort: true }),
+		/20 of 25 kg is outside/,
+	);
+	const approved = await settle(order);
+	assert.deepEqual(
+		[approved.uses[1].approvedFor, nextComponent(approved, productOf)],
+		[["under"], null],
+	);
+	assert.equal(await plant.balance(salt), 80);
+});
 
 test("a supervisor's own excess is approved by them, but not one that they only hand in", async () => {
 	const salt = await ingredient(100);

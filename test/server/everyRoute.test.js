@@ -44,7 +44,14 @@ const ROLE_RULES = [
 ];
 
 /** These are only compared with the entries or lines of the document in the path. */
-const NEVER_LOOKED_UP = ["body.tallyId", "body.alsoIds", "body.lines.id"];
+const NEVER_LOOKED_UP = [
+	"body.tallyId",
+	"body.alsoIds",
+	"body.lines.id",
+	"body.components.id",
+	"body.recipe.components.id",
+	"body.lineId",
+];
 /** This one only narrows what the caller's own working set holds. */
 const ONLY_NARROWS = "GET /working-set query.workCenterId";
 const FILE_KINDS = ["products", "locations", "stock", "production-orders", "movements"];

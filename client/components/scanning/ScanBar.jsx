@@ -11,7 +11,7 @@ function TypedCode({ onDone }) {
 	const [text, setText] = useState("");
 	function submit() {
 		onDone();
-		if (text.trim()) deliverScan(text);
+		if (text.trim()) deliverScan(text, { wasTyped: true });
 	}
 	return (
 		<Stack row>

@@ -3,9 +3,8 @@ import { useState } from "react";
 import { placeText } from "../../../rules/facts/stock";
 import { batchCount } from "../../../rules/production/batches";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
-import { componentProgress } from "../../../rules/production/targets";
-import { refusalOf } from "../../../rules/refusal";
-import { checkUsable } from "../../../rules/stock/lines";
+import { componentProgress, isToWeigh } from "../../../rules/production/targets";
+import { isSuggestable } from "../../../rules/stock/lines";
 import { amountText, dotted, partText } from "../../../rules/wording";
 import { STANDINGS } from "../../constants/standings";
 import { attempt } from "../../hooks/queue/attempt";
@@ -18,9 +17,8 @@ import BatchStepper from "./BatchStepper";
 import UseList from "./UseList";
 
 function whereToFind(view, order, productId) {
-	const operator = { ...actorNow(), roles: [] };
-	const isGood = (line) => !refusalOf(() => checkUsable(line, operator));
-	const first = sourcesFor(view, order, { productId }).find(isGood);
+	const actor = actorNow();
+	const first = sourcesFor(view, order, { productId }).find((line) => isSuggestable(line, actor));
 	return first ? placeText(view, first) : "None in stock";
 }
 
@@ -75,7 +73,7 @@ export default function ComponentsSection({ order, controls }) {
 				<BatchStepper
 					batch={controls.batch}
 					count={count}
-					isDone={items.every(({ line, standing }) => line?.automatic || standing !== "under")}
+					isDone={!items.some(isToWeigh)}
 					onChoose={controls.chooseBatch}
 				/>
 			)}

@@ -3,6 +3,7 @@ import { placeText } from "../../../rules/facts/stock";
 import { batchCount } from "../../../rules/production/batches";
 import { takenText } from "../../../rules/production/componentWording";
 import { findUse } from "../../../rules/production/corrections";
+import { isToWeigh } from "../../../rules/production/targets";
 import { outcomeOf } from "../../../rules/refusal";
 import { placeKey } from "../../../rules/stock/lines";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
@@ -80,6 +81,7 @@ export default function DeductDialog({ order, weighing }) {
 	const usual = wasEmptied ? { emptied: true } : {};
 	const isHalfEntered = !amount.body && Boolean(scale.reading);
 	const mayEmpty = source && !source.serial && deduction.available > 0 && !judged?.shortfall;
+	const mayStopShort = source && progress.line?.strict && isToWeigh(judged?.progress ?? progress);
 	const gauge = progress.target && {
 		product: view.products.get(progress.productId),
 		target: progress.target,
@@ -113,6 +115,9 @@ export default function DeductDialog({ order, weighing }) {
 						title={amount.body ? "Confirm, bin is empty" : "Bin is empty"}
 						onPress={() => confirm({ emptied: true })}
 					/>
+				)}
+				{mayStopShort && !isHalfEntered && (
+					<Button grow title="Stop short" onPress={() => confirm({ closesShort: true })} />
 				)}
 				{progress.line && !task.replaces && (
 					<Button grow title="Another product" onPress={() => attempt(weighing.offerAnother)} />

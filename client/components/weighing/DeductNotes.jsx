@@ -4,7 +4,7 @@ import { scaleNamed } from "../../../rules/production/guards";
 import { nextComponent } from "../../../rules/production/targets";
 import { earlierExpiry } from "../../../rules/production/uses";
 import { isExpiredOn } from "../../../rules/stock/lines";
-import { amountText } from "../../../rules/wording";
+import { amountText, holdText } from "../../../rules/wording";
 import { attempt } from "../../hooks/queue/attempt";
 import { useToday, useView } from "../../hooks/queue/useWork";
 import { doubtsAbout } from "../../services/weighing/doubts";
@@ -43,6 +43,7 @@ export default function DeductNotes({ order, weighing, deduction, onRefer }) {
 			{isExpiredOn({ expiry }, today) && (
 				<Banner tone="warn" text={`This lot expired on ${expiry}`} />
 			)}
+			{source?.hold && <Banner tone="warn" text={holdText(source)} />}
 			{doubtsAbout(scaleNamed(view, judged?.use.scaleId), judged?.use.scaleDoubts).map((doubt) => (
 				<Banner key={doubt.title} tone="warn" text={doubt.title} />
 			))}

@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { takenText } from "../../../rules/production/componentWording";
 import { isFinished } from "../../../rules/production/order";
+import { dotted } from "../../../rules/wording";
 import { useHasRole } from "../../hooks/queue/useWork";
 import { currentView } from "../../src/stores/workStore";
 import ApprovalDialog from "./ApprovalDialog";
@@ -14,7 +15,7 @@ export default function DeductQuestion({ order, deduction, asked, scan, onBook, 
 	const { more, judged, doubts } = asked;
 	const { product, amount } = deduction;
 	const isUnlisted = judged.approvals.includes("unlisted");
-	const taken = takenText(product, judged.use);
+	const taken = amount.body ? takenText(product, judged.use) : "";
 
 	const booking = (title, extra) => ({
 		title,
@@ -22,9 +23,8 @@ export default function DeductQuestion({ order, deduction, asked, scan, onBook, 
 	});
 	function choicesOf() {
 		if (more.refer && !isUnlisted) return [booking("Send to supervisor")];
-		if (judged.approvals.length === 0)
-			return [booking(amount.body ? `Book ${taken}` : "Write off")];
-		if (isSupervisor) return [booking(`Approve ${taken}`)];
+		if (judged.approvals.length === 0) return [booking(taken ? `Book ${taken}` : "Write off")];
+		if (isSupervisor) return [booking(`Approve ${taken}`.trim())];
 		const here = { title: "Supervisor approves", onPress: (reason) => setApproving({ reason }) };
 		// An excess is already on the scale. Another material goes in only once it is allowed.
 		return isUnlisted ? [here] : [here, booking("Send to supervisor", { refer: true })];
@@ -46,7 +46,7 @@ export default function DeductQuestion({ order, deduction, asked, scan, onBook, 
 		>
 			{approving && (
 				<ApprovalDialog
-					subtitle={`${taken} ${product.name}: ${doubts[0].title}`}
+					subtitle={dotted(product.name, taken, ...doubts.map(({ text }) => text))}
 					onRefer={refer}
 					onClose={() => setApproving(null)}
 				/>

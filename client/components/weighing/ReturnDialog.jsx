@@ -25,7 +25,6 @@ export default function ReturnDialog({ order, weighing: { task, scale, onRefused
 		scale,
 		by: isKeptByWeight(product) ? "scale" : "keypad",
 		offered: use.serial ? 1 : null,
-		subject: use.id,
 	});
 	const question = useQuestion(amount.body);
 	const where = placeText(view, use);

@@ -1,6 +1,6 @@
 // Chooses among the stock lines that fit a scan. A further scan narrows them.
 import { isExpiredOn } from "../../../rules/stock/lines";
-import { amountText, trackingText } from "../../../rules/wording";
+import { amountText, holdText, trackingText } from "../../../rules/wording";
 import { useToday, useView } from "../../hooks/queue/useWork";
 import { sourcesFor, withAllowed } from "../../services/weighing/componentSources";
 import { placeText } from "../../../rules/facts/stock";
@@ -18,10 +18,10 @@ export default function SourceChooser({ order, weighing }) {
 		const expired = isExpiredOn(line, today);
 		const expiry = line.expiry && `${expired ? "Expired" : "Expires"} ${line.expiry}`;
 		return {
-			icon: expired ? "alert-circle" : "cube-outline",
-			tone: expired ? "rose" : "accent",
+			icon: expired || line.hold ? "alert-circle" : "cube-outline",
+			tone: expired || line.hold ? "rose" : "accent",
 			title: trackingText(line) ?? product.name,
-			detail: [trackingText(line) && product.name, placeText(view, line), expiry]
+			detail: [trackingText(line) && product.name, placeText(view, line), expiry, holdText(line)]
 				.filter(Boolean)
 				.join("\n"),
 			value: amountText(product, line.qtyBase),

@@ -23,7 +23,7 @@ export default function WeighOutputDialog({ order, weighing: { scale, on, onRefu
 	const today = useToday();
 	const once = useOnce();
 	const product = view.products.get(order.productId);
-	const amount = useAmount({ product, scale, by: "scaleOnly", subject: product.id });
+	const amount = useAmount({ product, scale, by: "scaleOnly" });
 	const question = useQuestion(amount.body);
 	const { weighing } = scale;
 	const adds = kgPerUnit(product) !== null;

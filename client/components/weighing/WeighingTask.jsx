@@ -27,5 +27,6 @@ export default function WeighingTask({ order, weighing }) {
 	// An entry that the server refuses leaves the order, also while its dialog is open.
 	if (!task || (task.useId && !findUse(order, task.useId))) return null;
 	const TaskDialog = DIALOGS[task.kind];
-	return <TaskDialog order={order} weighing={weighing} />;
+	const subject = [task.productId, task.lineId, task.useId ?? task.replaces].join();
+	return <TaskDialog key={subject} order={order} weighing={weighing} />;
 }

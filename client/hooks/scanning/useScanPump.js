@@ -10,12 +10,13 @@ import { attempt } from "../queue/attempt";
 import { topLayer, useScanStore } from "../../src/stores/scanStore";
 
 /** The first of the layer's handlers that the scan has a meaning for gets it. */
-function dispatch(scan, { text, at }, view) {
+function dispatch(scan, { text, at, wasTyped }, view) {
 	if (!scan) throw deviceRefusals.noScanHere();
 	const matches = text.length > LIMITS.code ? [] : resolveScan(view, text);
 	for (const [kind, handle] of Object.entries(scan.on)) {
 		const ofKind = matches.filter((match) => match.kind === kind);
-		if (handle && ofKind.length > 0) return handle({ ...ofKind[0], scannedAt: at }, view, ofKind);
+		if (handle && ofKind.length > 0)
+			return handle({ ...ofKind[0], scannedAt: at, wasTyped }, view, ofKind);
 	}
 	if (scan.on.text) return scan.on.text(cleanScan(text), view);
 	if (matches.length > 0)

@@ -6,22 +6,13 @@ import { useTypedQty } from "../ui/useTypedQty";
 /**
  * `by` is how it starts: on the "keypad", waiting for the "scale", or "scaleOnly". `offered` is the
  * keypad's first figure, and `counted` a label's, which stands beside the label's weight.
- * All starts afresh with a new `subject`. Gives the action's `body`, or null and what is `missing`.
+ * Gives the action's `body`, or null and what is `missing`.
  */
-export function useAmount({ product, scale, by, offered, counted, subject }) {
+export function useAmount({ product, scale, by, offered, counted }) {
 	const isWeighable = kgPerUnit(product) !== null;
 	// A weight that says nothing of the quantity must not pass under the planned one.
 	const entry = useTypedQty(product.baseUnit, counted ?? (scale.reading ? null : offered));
 	const [isKeyed, setKeyed] = useState(false);
-
-	// The dialog stays from one product to the next, since a new one takes twice as long to show.
-	const [lastSubject, setSubject] = useState(subject);
-	if (lastSubject !== subject) {
-		setSubject(subject);
-		entry.setTyped(null);
-		entry.setUnitCode(product.baseUnit);
-		setKeyed(false);
-	}
 
 	const isLabelCounted = counted != null && scale.reading?.from === "label";
 	const weighs =

@@ -47,10 +47,11 @@ export function useDeduction(order, weighing) {
 	const product = productOf(task.productId);
 	const before = asBefore(view, order, task);
 	const batch = replaces ? findUse(order, replaces)?.batch : weighing.batch;
-	const line = task.lineId ? null : lineFor(order, product.id, productOf, batch);
-	const lineId = task.lineId ?? (line ? lineIdOf(line) : product.id);
-	const isKnown = lineId === product.id || order.components.some((one) => lineIdOf(one) === lineId);
-	const progress = lineProgress(before.order, isKnown ? lineId : product.id, productOf, batch);
+	// A supervisor may take the line off the order while its dialog is open.
+	const named = order.components.find((one) => lineIdOf(one) === task.lineId);
+	const line = named ?? lineFor(order, product.id, productOf, batch);
+	const lineId = line ? lineIdOf(line) : product.id;
+	const progress = lineProgress(before.order, lineId, productOf, batch);
 	const available = source ? availableAt(before.facts, source) : 0;
 
 	const isByScale = isKeptByWeight(product) || (progress.line?.strict && judgedKgPerUnit(product));
@@ -58,17 +59,17 @@ export function useDeduction(order, weighing) {
 	const amount = useAmount({
 		product,
 		scale,
-		by: isByScale ? "scale" : "keypad",
+		by: isByScale && (line?.strict || !label?.count) ? "scale" : "keypad",
 		offered: isOwn && !replaces ? offeredOf(product, source, progress, available) : null,
-		counted: takesWholeNumbers(product) && !source?.serial ? label?.count : undefined,
-		subject: `${product.id};${lineId};${replaces}`,
+		counted: source?.serial ? null : label?.count,
 	});
 
+	const isLaterStage = ({ id, productId }) => id && productId === product.id;
 	const bodyWith = (more, facts = before.facts) => ({
 		...placeOf(source),
 		...amount.body,
 		seenQty: availableAt(facts, source),
-		...(progress.line && lineId !== product.id && { lineId }),
+		...(line && (lineId !== product.id || order.components.some(isLaterStage)) && { lineId }),
 		...(batch && { batch }),
 		...(label?.expiry && { expiry: label.expiry }),
 		...(replaces && { replaces }),
@@ -92,7 +93,11 @@ export function useDeduction(order, weighing) {
 	/** Gives the queued `action`, and the `message` for the worker. */
 	async function book(more, fresh) {
 		const { use, progress: after } = judge(more, fresh);
-		const goesOn = !replaces && after.standing === "under" && (amount.weighs || more.emptied);
+		const goesOn =
+			!replaces &&
+			!more.closesShort &&
+			after.standing === "under" &&
+			(amount.weighs || more.emptied);
 		const body = bodyWith(more, asBefore(fresh, order, task).facts);
 		const action = await take(deduct, { id: order.id }, body, () => {
 			scale.booked();
@@ -102,7 +107,8 @@ export function useDeduction(order, weighing) {
 		const taken = `${takenText(product, use)} ${product.name}`;
 		const lost = total(use.writeOffs ?? []);
 		const parts = [
-			amount.body && (more.refer ? `Sent ${taken} to a supervisor` : `Deducted ${taken}`),
+			more.refer && `Sent ${amount.body ? taken : product.name} to a supervisor`,
+			!more.refer && amount.body && `Deducted ${taken}`,
 			more.emptied && !more.refer && `Wrote off ${amountText(product, lost)}`,
 		];
 		return { action, message: parts.filter(Boolean).join(". ") };

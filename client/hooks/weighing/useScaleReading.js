@@ -8,9 +8,10 @@ import { TYPED_SCALE, weighingOf } from "../../../rules/weights";
 import { kgText } from "../../../rules/wording";
 
 /** A reading is `{weightKg, scaleCode?, from}`, and is from the "scale", a "label", or "typed". */
-export function readingOf({ kind, scaleId, scaleCode, weightKg }) {
-	const from = kind === "product" ? "label" : sameText(scaleId, TYPED_SCALE) ? "typed" : "scale";
-	return { weightKg, scaleCode, from };
+export function readingOf({ kind, scaleId, scaleCode, weightKg, wasTyped }) {
+	if (kind === "product") return { weightKg, scaleCode, from: "label" };
+	const isTyped = wasTyped || sameText(scaleId, TYPED_SCALE);
+	return isTyped ? typedReading(weightKg) : { weightKg, scaleCode, from: "scale" };
 }
 
 export const typedReading = (kg) => ({ weightKg: kg, from: "typed" });

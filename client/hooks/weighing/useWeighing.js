@@ -8,6 +8,7 @@ import { lineIdOf, productIdsIn, takesProduct } from "../../../rules/production/
 import { earlierExpiry } from "../../../rules/production/uses";
 import { componentRefusals } from "../../../rules/refusals/components";
 import { checkUsable, matchingLines, placeKey, placeOf } from "../../../rules/stock/lines";
+import { takesWholeNumbers } from "../../../rules/units/table";
 import { isScaleCode } from "../../../rules/weights";
 import {
 	noSourceRefusal,
@@ -23,6 +24,12 @@ import { useOrderScale } from "./useOrderScale";
 const holderOf = ({ containerId, locationId } = {}) => ({ containerId, locationId });
 const itemOf = ({ productId, lot, serial } = {}) => ({ productId, lot, serial });
 const isSameSource = (a, b) => Boolean(a && b) && placeKey(a) === placeKey(b);
+
+/** What a label says beyond its `item`. A case's barcode counts in any unit, and a GS1 count in pieces. */
+function labelOf({ product, unit, expiry, count, weightKg }, item) {
+	const counts = takesWholeNumbers(product) || (unit && !weightKg);
+	return expiry || count || weightKg ? { ...item, expiry, count: counts ? count : null } : null;
+}
 
 /** An output's vessel is not the one that the same product is weighed in as a component. */
 const tareKeyOf = (task) =>
@@ -139,11 +146,10 @@ export function useWeighing(order) {
 			const clues = task?.clues
 				? { ...holderOf(task.clues), ...item }
 				: together(view, holderOf(task?.source ?? undefined), item);
-			const { expiry, count, weightKg } = match;
-			const label = expiry || count || weightKg ? { ...item, expiry, count } : null;
+			const label = labelOf(match, item);
 			const from = { ...task, source: null, label };
 			if (!isOutput) narrow(view, clues, { ask: match.unclear, from });
-			if (weightKg) scale.take(match);
+			if (match.weightKg) scale.take(match);
 			else if (scale.reading?.from === "label") scale.clear();
 		},
 		location: ({ location }, view) => scanPlace(view, { locationId: location.id }),

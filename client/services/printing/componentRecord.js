@@ -7,6 +7,7 @@ import {
 	asEntered,
 	componentProgress,
 	deviationOf,
+	isToWeigh,
 	percentOf,
 } from "../../../rules/production/targets.js";
 import { minus } from "../../../rules/quantities.js";
@@ -131,9 +132,9 @@ export function componentFindings(view, order, { when, who }) {
 			const product = productOf(item.productId);
 			const name = dotted(batch && `Batch ${batch}`, lineName(product, item));
 			if (item.target && item.standing !== "within") {
-				exceptions.push(
-					`${dotted(isTotal && "In all", name, item.line.strict && "strict")}: ${deviationText(product, item)}`,
-				);
+				const isUnapproved = item.line.strict && !isTotal && isToWeigh(item);
+				const title = dotted(isTotal && "In all", name, isUnapproved && "strict, and not approved");
+				exceptions.push(`${title}: ${deviationText(product, item)}`);
 			}
 			for (const use of inEffect(item.uses).filter(isRemarkable)) {
 				const used = productOf(use.productId);

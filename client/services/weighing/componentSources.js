@@ -2,11 +2,11 @@
 import { LOT_ORDERS } from "../../../rules/stock/lotChoice.js";
 import { needsProduct } from "../../../rules/production/components.js";
 import { lineIdOf } from "../../../rules/production/recipe.js";
-import { refusalOf } from "../../../rules/refusal.js";
+
 import { sameText } from "../../../rules/text.js";
 import { plus, total } from "../../../rules/quantities.js";
 import { orderRefusals } from "../../../rules/refusals/orders.js";
-import { checkUsable, matchingLines, placeKey } from "../../../rules/stock/lines.js";
+import { isSuggestable, matchingLines, placeKey } from "../../../rules/stock/lines.js";
 import { itemText } from "../../../rules/wording.js";
 import { linesAt, linesAtLocation, locationIdOf, placeText } from "../../../rules/facts/stock.js";
 
@@ -75,7 +75,7 @@ export function olderLotAtHand(view, order, source, actor) {
 		.by("product", productId)
 		.filter((line) => !isSameLot(line) && isOlder(line, source))
 		.filter((line) => atHand.includes(locationIdOf(view, line)))
-		.filter((line) => !refusalOf(() => checkUsable(line, { ...actor, roles: [] })))
+		.filter((line) => isSuggestable(line, actor))
 		.sort(LOT_ORDERS.fefo);
 	return oldest;
 }

@@ -37,6 +37,10 @@ export const doubtsAbout = (scale, names = []) => names.map((name) => SCALE_DOUB
 
 const APPROVAL_DOUBTS = {
 	over: () => ({ title: "This line is strict", text: "An excess needs a supervisor's approval." }),
+	under: () => ({
+		title: "This line is strict",
+		text: "Leaving it under its tolerance needs a supervisor's approval.",
+	}),
 	typed: () => ({
 		title: "This line is strict",
 		text: "An amount that was typed needs a supervisor's approval.",

@@ -18,7 +18,9 @@ export function addLayer(layer) {
 }
 
 /** Where the camera, the wedge and typed text all deliver. */
-export const deliverScan = (text) =>
-	useScanStore.setState(({ waiting }) => ({ waiting: [...waiting, { text, at: Date.now() }] }));
+export const deliverScan = (text, { wasTyped } = {}) =>
+	useScanStore.setState(({ waiting }) => ({
+		waiting: [...waiting, { text, at: Date.now(), wasTyped }],
+	}));
 
 export const setCameraOpen = (cameraOpen) => useScanStore.setState({ cameraOpen });
