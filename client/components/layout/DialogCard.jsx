@@ -1,7 +1,7 @@
 // How a dialog shares out the screen: its content gives way, so that keypad and buttons stay whole.
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { RADIUS, SPACE } from "../../constants/theme";
+import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { useKeyboardIsUp } from "../../hooks/ui/useKeyboardIsUp";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { useRoom } from "../../hooks/ui/useRoom";
@@ -73,7 +73,7 @@ export default function DialogCard({
 							<View style={styles.list}>{children}</View>
 						) : (
 							<Scroll
-								style={styles.scroll}
+								style={[styles.scroll, isSideways && styles.oneRow]}
 								contentContainerStyle={[styles.body, isLow && styles.lowBody]}
 							>
 								{remarkScrolls && remark}
@@ -119,6 +119,7 @@ const useStyles = themedStyles(({ colors }) => ({
 	lowHead: { paddingLeft: SPACE.md, paddingRight: SPACE.xs, paddingVertical: 2 },
 	list: { flex: 1 },
 	scroll: { flexShrink: GIVES_WAY_FIRST },
+	oneRow: { minHeight: TOUCH.least },
 	body: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md },
 	lowBody: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
 	side: { width: "44%", flexGrow: 0, flexShrink: 0, borderLeftWidth: 1, borderColor: colors.line },
