@@ -6,6 +6,7 @@ import { after, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { findImbalances } from "../../server/stock/verify.js";
 import { apiClient } from "../support/api.js";
+import { feedReader } from "../support/feed.js";
 import { PASSWORD } from "../support/plant.js";
 import { runSql } from "../support/postgres.js";
 import { assertRefused, readyToDeduct, serveDuring, servedPlant } from "../support/processes.js";
@@ -54,6 +55,29 @@ test("bulk actions in opposite orders do not deadlock, and take each order once"
 		orderIds: i % 2 ? ids : ids.toReversed(),
 	}));
 	assert.deepEqual(answers.flatMap(({ body }) => body.done).sort(), ids.toSorted());
+});
+
+test("a reader of the feed gets each movement once and in order, while both processes book", async () => {
+	const part = await plant.product();
+	const feed = feedReader(sides[1]);
+	await feed.catchUp();
+	let booking = true;
+	// Each sets a new balance, so the differences only add up in the order of their booking.
+	const line = { productId: part.id, locationId: plant.shelf.id };
+	const booked = race(120, "/stock-adjustments", (i) => ({
+		...line,
+		qtyBase: i + 1,
+		note: `${i + 1}`,
+	}));
+	booked.finally(() => (booking = false));
+	const read = [];
+	while (booking) read.push(...(await feed.catchUp()));
+	read.push(...(await feed.catchUp()));
+
+	assert.equal(read.length, (await plant.list(`/movements?productId=${part.id}`)).length);
+	assert.ok(read.length > 100);
+	let balance = 0;
+	for (const { qtyBase, note } of read) assert.equal((balance += qtyBase), Number(note));
 });
 
 test("a code that is created at once is created once", async () => {

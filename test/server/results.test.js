@@ -1,11 +1,13 @@
 // The results that an ERP takes out: exports by date, and the movement feed.
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 import { isoTime, startOfDay } from "../../rules/time.js";
 import { csvApi } from "../support/csvApi.js";
+import { feedReader } from "../support/feed.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
-import { inDays } from "../support/warehouse.js";
+import { inDays, minutesAgo } from "../support/warehouse.js";
 
 const ZONE = "Asia/Tokyo";
 const DAY = inDays(-3);
@@ -95,4 +97,74 @@ test("a long export has each movement once, though all share one moment", async 
 		const lots = (await csv.exportedRows(kind)).map(({ lot }) => lot);
 		assert.deepEqual([lots.length, new Set(lots).size], [1100, 1100]);
 	}
+});
+
+test("the feed gives late work after what was booked before it, with its sender and reason", async () => {
+	const plant = await createPlant(server);
+	const feed = feedReader(plant, 1);
+	assert.deepEqual(await feed.catchUp(), []);
+	const bolt = await plant.product({ sku: "BOLT" });
+	await plant.stock(bolt, 100, { at: minutesAgo(60) });
+	const operator = await plant.operator();
+	const order = await plant.runningOrder(operator, { number: "MO-1" });
+	const takenAt = isoTime();
+	await sleep(5);
+	await plant.stock(bolt, 70);
+	assert.deepEqual(
+		(await feed.catchUp()).map(({ qtyBase }) => qtyBase),
+		[100, -30],
+	);
+
+	// From before that correction, and handed in by the supervisor.
+	const use = { productId: bolt.id, locationId: plant.shelf.id, qty: 30, at: takenAt };
+	await plant.post(`${order.path}/component-uses`, { ...use, originalUserId: operator.userId });
+	const [used, offset, ...more] = await feed.catchUp();
+	assert.deepEqual(used, {
+		...used,
+		type: "consume",
+		sku: "BOLT",
+		qtyBase: 30,
+		unit: "pcs",
+		fromName: "A-01",
+		orderNumber: "MO-1",
+		at: takenAt,
+		userEmail: operator.email,
+		sentBy: plant.userId,
+		sentByEmail: plant.email,
+	});
+	assert.deepEqual([offset.qtyBase, offset.reason, more], [30, "alreadyCounted", []]);
+
+	const rows = await csvApi(server, plant).exportedRows("movements");
+	const exported = (id) => rows.find((row) => row.id === id);
+	assert.deepEqual(
+		[exported(used.id).user, exported(used.id).sentBy],
+		[operator.email, plant.email],
+	);
+	assert.equal(exported(offset.id).reason, "alreadyCounted");
+});
+
+test("the feed misses nothing from a process whose clock, and so whose ids, are behind", async () => {
+	const plant = await createPlant(server);
+	const bolt = await plant.product();
+	const feed = feedReader(plant);
+	await plant.stock(bolt, 1);
+	await feed.catchUp();
+	await plant.stock(bolt, 3);
+	const [, { id }] = await plant.list("/movements");
+	const early = `00000000${id.slice(8)}`;
+	await server.db.updateTable("movements").set({ id: early }).where("id", "=", id).execute();
+	assert.deepEqual(
+		(await feed.catchUp()).map((movement) => movement.id),
+		[early],
+	);
+});
+
+test("a place that the feed does not have, as after a restore, is refused", async () => {
+	const plant = await createPlant(server);
+	await plant.stock(await plant.product(), 1);
+	const { after } = await plant.get("/movement-feed");
+	const { status, body } = await (
+		await createPlant(server)
+	).send("GET", `/movement-feed?after=${after}`);
+	assert.deepEqual([status, body.code], [409, "feed_place_unknown"]);
 });

@@ -10,9 +10,19 @@ const NO_MATCH = { icon: "search-outline", title: "No match", hint: "Try fewer o
 
 /**
  * `pages` are as from `useServerPages`, or just `{items}`. `tabs`, `search` and `empty` are the
- * props of Chips, a SearchBox and Empty. `tools` go under the search box.
+ * props of Chips, a SearchBox and Empty. `tools` go under the search box. With a table's `head`, the rows take the whole width.
  */
-export default function ListFrame({ pages, row, tabs, search, tools, empty, children, ...frame }) {
+export default function ListFrame({
+	pages,
+	row,
+	head,
+	tabs,
+	search,
+	tools,
+	empty,
+	children,
+	...frame
+}) {
 	const styles = useStyles();
 	const { items, isStale, error, more, retry } = pages;
 	const nothing = items ? (
@@ -23,15 +33,17 @@ export default function ListFrame({ pages, row, tabs, search, tools, empty, chil
 	return (
 		<AdminFrame list {...frame}>
 			{Boolean(tabs || search || tools || error) && (
-				<Stack style={styles.tools}>
+				<Stack style={[styles.tools, head && styles.whole]}>
 					{tabs && <Chips tabs {...tabs} />}
 					{search && <SearchBox {...search} />}
 					{tools}
 					{error && <LoadFailure error={error} onRetry={retry} />}
 				</Stack>
 			)}
+			{head}
 			<List
 				rows
+				contentContainerStyle={head && styles.whole}
 				data={items}
 				style={isStale && styles.stale}
 				renderItem={({ item }) => row(item)}
@@ -46,6 +58,7 @@ export default function ListFrame({ pages, row, tabs, search, tools, empty, chil
 
 const useStyles = themedStyles(() => ({
 	tools: { padding: SPACE.md, alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH },
+	whole: { maxWidth: "100%" },
 	stale: { opacity: 0.5 },
 	loading: { padding: SPACE.md },
 }));

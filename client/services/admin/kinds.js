@@ -1,10 +1,14 @@
 // Every kind of record that a supervisor keeps. One list screen and one form screen draw them all.
 //
 // A kind's id is its REST path. It has a `noun`, its `keyField`, its working-set `table`, a
-// `purpose` for its empty list, the `schema` and `fields` of its form, `describe(record, view)` for
+// `purpose` for its empty list, the `schema` and `fields` of its form, `describe(record, view, now)` for
 // its row, and `label(record, view, session)`. It may name the kind of code that it is `scanned` as
 // and its `stockFilter`, be `importable`, offer a `copy(record, view)`, give `readParams` for
 // reading one, and replace any default.
+//
+// With `columns`, its list is a table at a desk. A column is `{sort, title, share, isFigure?, cell}`:
+// the API's name for its order, its share of the width, and `cell(record, view, now)`, which gives
+// `{text, tone?, bold?}` or a `{state}`.
 import { fold } from "../../../rules/text.js";
 import { COMPANY_KINDS } from "./companyKinds.js";
 import { nextCode } from "./names.js";
@@ -33,6 +37,9 @@ const withDefaults = (id, kind) => ({
 	carried: () => ({}),
 	/** Other screens about a record, as `{title, icon, to: [route, params]}`. */
 	links: () => [],
+	/** What the floor has done on it, as Rows' props with an `id`. */
+	progress: () => [],
+	isWork: id in WORK_KINDS,
 	retirement: ({ archived }) => (archived ? RESTORING : ARCHIVING),
 	/** Why a record cannot be archived yet, if so. */
 	whyKept: () => false,
@@ -47,6 +54,8 @@ const KINDS = new Map(
 );
 
 export const kindOf = (id) => KINDS.get(id);
+
+export const SCANNED_KINDS = [...KINDS.values()].filter(({ scanned }) => scanned);
 
 /** The code or number for the record that follows this one, as `{number: "MO-13"}`. */
 export function keyAfter({ keyField, table }, record, view) {

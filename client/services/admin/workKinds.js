@@ -1,13 +1,14 @@
 // The records that give people work. kinds.js says what a kind is.
 import { codeFor } from "../../../rules/codes.js";
 import { LIMITS } from "../../../rules/limits.js";
+import { shortQty } from "../../../rules/picking/order.js";
 import { componentsFor, isFinished } from "../../../rules/production/order.js";
 import { refusalOf } from "../../../rules/refusal.js";
 import { orderRefusals } from "../../../rules/refusals/orders.js";
 import { countSchema } from "../../../rules/schemas/counts.js";
 import { productionOrderSchema } from "../../../rules/schemas/records.js";
 import { pickOrderSchema, receiptSchema } from "../../../rules/schemas/warehouse.js";
-import { plural } from "../../../rules/text.js";
+import { plural, sortedBy } from "../../../rules/text.js";
 import { amountText, dotted } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { PICK_STATES, RECEIPT_STATES } from "../../constants/warehouseStates.js";
@@ -19,6 +20,8 @@ import {
 	quantityField,
 	TRACKING_FIELDS,
 } from "../forms/fields.js";
+import { lateText, ORDER_COLUMNS } from "./orderColumns.js";
+import { pickProgress } from "./pickProgress.js";
 
 export const ARCHIVED_TAB = { label: "Archived", params: { archived: true } };
 
@@ -111,15 +114,21 @@ const productionOrders = {
 	copy: ({ dueDate, ...order }, view) => withOwnComponents(order, view),
 	carried: ({ workCenterId, dueDate }) => ({ workCenterId, dueDate }),
 	links: ({ id }) => [{ title: "Open order", icon: "open-outline", to: ["Order", { id }] }],
-	describe: (order, view) => ({
-		title: order.number,
-		detail: dotted(
-			planText(order, view),
-			view.workCenters.get(order.workCenterId)?.name,
-			order.dueDate && `due ${order.dueDate}`,
-		),
-		state: ORDER_STATES[order.status],
-	}),
+	columns: ORDER_COLUMNS,
+	describe(order, view, now) {
+		const product = productOf(order, view);
+		const late = lateText(order, view, now);
+		return {
+			title: order.number,
+			detail: dotted(
+				planText(order, view),
+				product && order.producedQty > 0 && `${amountText(product, order.producedQty)} made`,
+				view.workCenters.get(order.workCenterId)?.name,
+				late ? `${late} late` : order.dueDate && `due ${order.dueDate}`,
+			),
+			state: ORDER_STATES[order.status],
+		};
+	},
 	label: (order, view) => ({
 		code: order.kanbanCode,
 		title: order.number,
@@ -127,13 +136,13 @@ const productionOrders = {
 	}),
 };
 
-const documentKind = ({ name, states, ...kind }) => ({
+const documentKind = ({ name, states, remark, ...kind }) => ({
 	noun: name.toLowerCase(),
 	importable: true,
 	keyField: "number",
 	describe: ({ number, lines, status }) => ({
 		title: number,
-		detail: plural(lines.length, "line"),
+		detail: dotted(plural(lines.length, "line"), remark?.(lines)),
 		state: states[status],
 	}),
 	label: ({ id, number }) => ({ code: codeFor(kind.scanned, id), title: number, detail: name }),
@@ -158,6 +167,11 @@ const pickOrders = documentKind({
 	schema: pickOrderSchema,
 	fields: [NUMBER_FIELD, linesField(locationField("locationId", "Only from", { optional: true }))],
 	toForm: asPlanned,
+	progress: pickProgress,
+	remark(lines) {
+		const short = lines.filter((line) => shortQty(line) > 0).length;
+		return short > 0 && `${short} closed short`;
+	},
 	links: floorLink("Pick", "pickOrders", "Open picking"),
 });
 
@@ -180,7 +194,7 @@ const receipts = documentKind({
 function locationSets(view) {
 	const inUse = view.locations.all().filter(({ archived }) => !archived);
 	const setOf = (title, locations) => ({ title, ids: locations.map(({ id }) => id) });
-	const zones = [...new Set(inUse.map(({ zone }) => zone))].filter(Boolean).sort();
+	const zones = sortedBy([...new Set(inUse.map(({ zone }) => zone))].filter(Boolean));
 	const ofZone = (name) =>
 		setOf(
 			`Zone ${name}`,

@@ -1,5 +1,6 @@
 // The supervisor's home: first steps, open work, the latest refusals, and on a phone the menu.
 import { SECTION_GROUPS } from "../../../constants/adminSections";
+import { useRecordScan } from "../../../hooks/admin/useRecordScan";
 import { useServerData } from "../../../hooks/admin/useServer";
 import { useIsTablet } from "../../../hooks/ui/useLook";
 import { useHasData, useLiveTopics, useView } from "../../../hooks/queue/useWork";
@@ -35,6 +36,7 @@ export default function AdminScreen({ navigation }) {
 	const session = useAccountStore((account) => account.session);
 	const online = useWorkStore((work) => work.online);
 	const starting = useHasNoOrderYet();
+	const scan = useRecordScan();
 	const hasSidebar = useIsTablet();
 	useLiveTopics("refused");
 	// Beside the sidebar, work is repeated for its counts, and tools since they lie below its fold.
@@ -45,6 +47,7 @@ export default function AdminScreen({ navigation }) {
 		<AdminFrame
 			title="Admin"
 			subtitle={session?.company.name}
+			scan={scan}
 			onBack={() => navigation.popTo("Hub")}
 		>
 			{!online && (

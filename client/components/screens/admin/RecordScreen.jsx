@@ -5,11 +5,12 @@ import { useServerData, useServerWrite } from "../../../hooks/admin/useServer";
 import { useHasData, useView } from "../../../hooks/queue/useWork";
 import { stockLinks } from "../../../services/admin/balances";
 import { keyAfter, nextNumber } from "../../../services/admin/kinds";
-import { currentView } from "../../../src/stores/workStore";
+import { currentView, serverNow } from "../../../src/stores/workStore";
 import {
 	AdminFrame,
 	FormFrame,
 	LoadFailure,
+	Progress,
 	RecordSummary,
 	Retirement,
 	screenOfKind,
@@ -47,12 +48,15 @@ function SavedRecord({ kind, loaded, session }) {
 		...(kind.stockFilter ? stockLinks({ [kind.stockFilter]: record.id }) : []),
 	];
 	const summary = (
-		<RecordSummary
-			label={kind.label(record, view, session)}
-			noun={kind.labelNoun}
-			state={record.archived ? ARCHIVED : kind.describe(record, view).state}
-			links={links}
-		/>
+		<>
+			<RecordSummary
+				label={kind.label(record, view, session)}
+				noun={kind.labelNoun}
+				state={record.archived ? ARCHIVED : kind.describe(record, view, serverNow()).state}
+				links={links}
+			/>
+			<Progress rows={kind.progress(view[kind.table].get(record.id) ?? record, view)} />
+		</>
 	);
 	return (
 		<FormFrame editor={editor} title={record[kind.keyField]} above={summary}>

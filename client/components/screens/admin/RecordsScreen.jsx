@@ -1,16 +1,28 @@
 // The list of any kind of record: search, open, create, and select for printing.
 import { useState } from "react";
-import { generalRefusals } from "../../../../rules/refusals/general";
 import { plural } from "../../../../rules/text";
 import { sectionOf } from "../../../constants/adminSections";
 import { useAddressState } from "../../../hooks/admin/useAddressState";
+import { useIsDesk } from "../../../hooks/admin/useIsDesk";
 import { useLabelSelection } from "../../../hooks/admin/useLabelSelection";
+import { useRecordScan } from "../../../hooks/admin/useRecordScan";
 import { useServerPages } from "../../../hooks/admin/useServer";
 import { useDebounced } from "../../../hooks/ui/useDebounced";
 import { useLiveTopics, useView } from "../../../hooks/queue/useWork";
-import { ListFrame, screenOfKind } from "../../admin";
+import { serverNow } from "../../../src/stores/workStore";
+import { ListFrame, screenOfKind, TableHead, TableRow } from "../../admin";
 import { LabelDialog } from "../../layout";
 import { Button, IconButton, Pill, Row, Stack } from "../../ui";
+
+/** The list's `{sort, descending}`, kept in the address as "dueDate" or "-dueDate". */
+function useListOrder({ keyField, columns = [] }) {
+	const [text, setText] = useAddressState("sort", keyField);
+	const sort = columns.find((column) => column.sort === text.replace("-", ""))?.sort ?? keyField;
+	return [
+		{ sort, descending: text.startsWith("-") },
+		(order) => setText((order.descending ? "-" : "") + order.sort),
+	];
+}
 
 function RecordsScreen({ kind, session, navigation }) {
 	const view = useView();
@@ -18,15 +30,26 @@ function RecordsScreen({ kind, session, navigation }) {
 	const [query, setQuery] = useAddressState("q", "");
 	const tab = kind.tabs.find(({ label }) => label === tabLabel) ?? kind.tabs[0];
 	const [labels, setLabels] = useState(null);
-	const params = { ...tab.params, q: useDebounced(query.trim()) || undefined };
+	const [order, setOrder] = useListOrder(kind);
+	const params = { ...tab.params, ...order, q: useDebounced(query.trim()) || undefined };
 	useLiveTopics(kind.table);
-	const pages = useServerPages(kind.path, params, view[kind.table]);
+	// Sorting years of finished work is too dear to repeat whenever the floor books something.
+	const isLive = tab === kind.tabs[0] || order.sort === kind.keyField;
+	const pages = useServerPages(kind.path, params, isLive && view[kind.table]);
 	const { chosen, ...selection } = useLabelSelection(kind.path, params);
 	const open = ({ id }) => navigation.navigate("Record", { kind: kind.id, id });
 	const section = sectionOf(kind.id);
 
+	const scan = useRecordScan(kind);
+	const columns = useIsDesk() && !chosen && kind.columns;
+	const now = serverNow();
+
 	function row(record) {
-		const { state, ...words } = kind.describe(record, view);
+		if (columns) {
+			const cells = columns.map(({ cell }) => cell(record, view, now));
+			return <TableRow columns={columns} cells={cells} onPress={() => open(record)} />;
+		}
+		const { state, ...words } = kind.describe(record, view, now);
 		const press = chosen ? selection.toggle : open;
 		return (
 			<Row {...words} checked={chosen?.has(record.id)} onPress={() => press(record)}>
@@ -54,19 +77,12 @@ function RecordsScreen({ kind, session, navigation }) {
 			</Stack>
 		),
 	};
-	function openScanned(match) {
-		if (!match[kind.scanned]) throw generalRefusals.notFound("Open order");
-		open(match[kind.scanned]);
-	}
-	const scan = kind.scanned && {
-		prompt: `Scan a ${kind.noun} to open it`,
-		on: { [kind.scanned]: openScanned },
-	};
 
 	return (
 		<ListFrame
 			pages={pages}
 			row={row}
+			head={columns && <TableHead columns={columns} order={order} onChange={setOrder} />}
 			scan={chosen ? undefined : scan}
 			search={{
 				label: kind.keyField === "number" ? "Search by number" : "Search",
