@@ -38,6 +38,10 @@ export const FILE_KINDS = {
 			perQty: "How much of it the components make",
 			component: "The SKU of what goes in",
 			tolerancePct: "In percent. A new line without one gets 2",
+			stage: "Tells two lines of one component apart",
+			strict: "yes, if a weight off target needs a supervisor",
+			automatic: "yes, if it is deducted without a scan",
+			batchQty: "How much is made at a time",
 		},
 	},
 	locations: {

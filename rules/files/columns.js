@@ -1,8 +1,9 @@
 // The columns of each kind of file. Every cell is checked by the rule of its field in the forms.
 import * as field from "../schemas/fields.js";
-import { locationSchema, productSchema } from "../schemas/records.js";
+import { componentsSchema, locationSchema, productSchema } from "../schemas/records.js";
 
 const product = productSchema.shape;
+const component = componentsSchema.element.shape;
 const location = locationSchema.shape;
 
 /**
@@ -50,6 +51,10 @@ export const IMPORT_COLUMNS = {
 		lineQty,
 		lineUnit,
 		optional("tolerancePct", "percent", field.percentage, ["tolerance"]),
+		optional("stage", "text", component.stage),
+		optional("strict", "flag", component.strict),
+		optional("automatic", "flag", component.automatic),
+		optional("batchQty", "number", field.positive.min(0.001, "must be above 0"), ["batch size"]),
 	],
 	locations: [
 		required("code", "code", location.code, ["location", "location code"]),

@@ -7,24 +7,30 @@ import { checkAboveZero, toBaseQty } from "../../rules/quantities.js";
 import { plannedLine } from "../../rules/putaway/receipt.js";
 import { fileRefusals } from "../../rules/refusals/files.js";
 import { positive } from "../../rules/schemas/fields.js";
+import { sameText } from "../../rules/text.js";
 import { groupBy } from "../db/batches.js";
 import { pickOrders } from "../picking/pickOrders.js";
 import { receipts } from "../putaway/receipts.js";
 import { locations } from "../records/locations.js";
 import { checkNotOwnComponent, products } from "../records/products.js";
 
-/** What a file has no column for stays with the line of the same product. */
+/** What a file leaves blank stays with the line of the same product, and of the same stage if given. */
 function withEarlierSettings(lines, earlier = []) {
 	const byProduct = groupBy(earlier, ({ productId }) => productId);
-	return lines.map((line) => ({ ...byProduct.get(line.productId)?.shift(), ...line }));
+	return lines.map((line) => {
+		const unclaimed = byProduct.get(line.productId) ?? [];
+		const ofStage = unclaimed.findIndex(({ stage }) => sameText(stage, line.stage));
+		const [old] = unclaimed.splice(Math.max(0, ofStage), 1);
+		return { ...old, ...line };
+	});
 }
 
 export const recipeLayout = {
 	kind: products,
 	needsRecord: true,
-	shared: ["perQty"],
+	shared: ["perQty", "batchQty"],
 	named: { component: ["productId", products] },
-	toValues: ({ sku, recipe }) => ({ sku, perQty: recipe?.perQty }),
+	toValues: ({ sku, recipe }) => ({ sku, perQty: recipe?.perQty, batchQty: recipe?.batchQty }),
 	linesOf: ({ recipe }) => recipe?.components ?? [],
 	toLine(line, _product, before) {
 		checkNotOwnComponent(before, [line]);
@@ -32,12 +38,12 @@ export const recipeLayout = {
 		if (error) throw fileRefusals.cellInvalid({ name: "qty", cause: error.issues[0].message });
 		return line;
 	},
-	toFields({ perQty }, lines, { recipe }) {
+	toFields({ perQty, batchQty }, lines, { recipe }) {
 		if (!perQty) {
 			throw fileRefusals.cellInvalid({ name: "perQty", cause: "is required" }, { field: "perQty" });
 		}
 		const components = withEarlierSettings(lines, recipe?.components);
-		return { recipe: { ...recipe, perQty, components } };
+		return { recipe: { ...recipe, perQty, ...(batchQty && { batchQty }), components } };
 	},
 };
 

@@ -26,15 +26,12 @@ function sharedValues(columns, rows, faults) {
 	});
 }
 
-const lineText = ({ qty, unit, tolerancePct, location, lot, serial, expiry }) =>
-	dotted(
-		`${qty} ${unit}`,
-		tolerancePct != null && `±${tolerancePct}%`,
-		location,
-		lot,
-		serial,
-		expiry,
-	);
+function lineText(line) {
+	const { qty, unit, tolerancePct, stage, location, lot, serial, expiry } = line;
+	const tolerance = tolerancePct != null && `±${tolerancePct}%`;
+	const flags = ["strict", "automatic"].filter((flag) => line[flag]);
+	return dotted(`${qty} ${unit}`, tolerance, stage, ...flags, location, lot, serial, expiry);
+}
 
 /** An importer (see plan.js) for a layout from lineLayouts.js. */
 export function linesImport(layout) {

@@ -20,7 +20,7 @@ export const checkComponents = (write, components, kept) =>
 
 /** A loop through other recipes is real work, such as regrind or repacking, and stays allowed. */
 export function checkNotOwnComponent(product, components, field) {
-	if (!components.some(({ productId }) => productId === product.id)) return;
+	if (!productIdsIn(components).includes(product.id)) return;
 	throw generalRefusals.ownComponent(product.sku, { field });
 }
 

@@ -10,8 +10,6 @@ import { requireInUse, requireRecord, rowsOf, toRecord } from "./store.js";
 const idsIn = (record, names, wanted) =>
 	names.flatMap(([kind, idsOf]) => (kind === wanted && idsOf(record)) || []).filter(Boolean);
 
-export const productIdsOf = (lines) => lines?.map(({ productId }) => productId);
-
 /**
  * The use that the records of `owner` make of others. `names` has a line `[kind, (record) => id or
  * ids]` for each field that refers to one. A kind of work lists the statuses in which it is `open`.

@@ -64,6 +64,23 @@ test("a file replaces a recipe's lines, and keeps what it has no column for", as
 	]);
 });
 
+test("one component at two stages keeps each stage's settings, in whatever order the rows come", async () => {
+	const { plant, csv, flour, bread } = await bakery();
+	const header = "sku,perQty,component,qty,stage,strict,batchQty";
+	await csv.imports("recipes", [header, "BREAD,1,FLOUR,24,Dough,yes,50", "BREAD,1,FLOUR,4,Dusting,,"]);
+	await csv.imports("recipes", [header, "BREAD,1,FLOUR,3,Dusting,,", "BREAD,1,FLOUR,25,Dough,,"]);
+	assert.deepEqual((await plant.get(`/products/${bread.id}`)).recipe, {
+		perQty: 1,
+		batchQty: 50,
+		components: [
+			{ productId: flour.id, qtyBase: 3, stage: "Dusting" },
+			{ productId: flour.id, qtyBase: 25, stage: "Dough", strict: true },
+		],
+	});
+	const file = await (await csv.download("/exports/recipes")).text();
+	assert.equal((await csv.imports("recipes", file, { dryRun: true })).unchanged, 1);
+});
+
 test("a recipe's errors come with the row of their line", async () => {
 	const { plant, csv } = await bakery();
 	await plant.product({ sku: "OLD", archived: true });

@@ -76,7 +76,7 @@ test("a tolerance that may be a percent cell is refused, and as text it is read"
 		});
 	assert.match((await csv.errors("recipes", file(0.015)))[0][2], /can mean 0.015% or 1.5%/);
 	await csv.imports("recipes", file("0,5 %"));
-	assert.deepEqual(await csv.exported("recipes"), ["PIE,1,00123,1,kg,0.5"]);
+	assert.deepEqual(await csv.exported("recipes"), ["PIE,1,00123,1,kg,0.5,,,,"]);
 });
 
 test("the table is found on any sheet, and two that fit alike are refused", async () => {
