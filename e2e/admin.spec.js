@@ -64,7 +64,7 @@ test("a record is found beyond the first page, edited, archived and restored", a
 	const [{ id }] = await plant.list("/locations?q=b-158");
 	await plant.patch(`/locations/${id}`, { sequence: 77 });
 	await admin.tap("Save");
-	await admin.seesError("someone else has changed B-158");
+	await admin.seesError("Someone else has changed B-158");
 	await admin.save("Saved B-158");
 	await admin.tap(admin.text("Zone Cold · Sequence 77"));
 

@@ -12,6 +12,7 @@ import { holdRoutes } from "./recall/holdRoutes.js";
 import { recallRoutes } from "./recall/routes.js";
 import { catalogueRoutes } from "./records/routes.js";
 import { refusedRoutes } from "./refused/routes.js";
+import { movementFeedRoute } from "./reports/movementFeed.js";
 import { movementRoutes } from "./reports/movements.js";
 import { stockRoutes } from "./stock/routes.js";
 import { batchRoute } from "./sync/batch.js";
@@ -34,6 +35,7 @@ export const FEATURES = [
 	actionRoutes,
 	refusedRoutes,
 	movementRoutes,
+	movementFeedRoute,
 	fileRoutes,
 	syncRoutes,
 	// Last, since it offers the writes of all the others.

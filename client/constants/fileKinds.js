@@ -75,14 +75,19 @@ export const FILE_KINDS = {
 		noun: "receipt",
 		about: "A row for each line. The rows of a known number replace its lines, so list them all.",
 		dated: LAST_TOUCHED,
-		hints: { ...LINE_HINTS, ...TRACKING_HINTS, location: "Where it should be stored" },
+		hints: {
+			...LINE_HINTS,
+			...TRACKING_HINTS,
+			location: "Where it should be stored",
+			partner: "The supplier",
+		},
 	},
 	"pick-orders": {
 		label: "Pick orders",
 		noun: "pick order",
 		about: "A row for each line. The rows of a known number replace its lines, so list them all.",
 		dated: LAST_TOUCHED,
-		hints: { ...LINE_HINTS, location: "Only to pick from one location" },
+		hints: { ...LINE_HINTS, location: "Only to pick from one location", partner: "The customer" },
 	},
 	movements: {
 		label: "Movements",

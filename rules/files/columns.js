@@ -83,6 +83,7 @@ export const IMPORT_COLUMNS = {
 		lineUnit,
 		required("location", "code", location.code, ["location code", "target", "target location"]),
 		...trackingColumns,
+		optional("partner", "text", field.name, ["supplier", "vendor"]),
 	],
 	"pick-orders": [
 		numberOf("order", "order number", "pick order"),
@@ -90,6 +91,7 @@ export const IMPORT_COLUMNS = {
 		lineQty,
 		lineUnit,
 		optional("location", "code", location.code, ["location code", "only from"]),
+		optional("partner", "text", field.name, ["customer"]),
 	],
 };
 

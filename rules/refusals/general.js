@@ -29,10 +29,7 @@ export const generalRefusals = catalogue({
 	editedMeanwhile: { status: 409, text: (name) => `Someone else has changed ${name} meanwhile` },
 	editsJoined: {
 		status: 409,
-		text: ({ name, clashes }) =>
-			`Not saved yet: someone else has changed ${name}. The form now has their changes and yours. ` +
-			(clashes.length > 0 ? `You both changed ${listText(clashes)}. ` : "") +
-			"Check it, then save again",
+		text: (name) => `Someone else has changed ${name}. Check the form, then save again`,
 	},
 	archiveInUse: {
 		text: ({ name, uses }) => `${name} cannot be archived while it is in use: ${listText(uses)}`,

@@ -48,8 +48,8 @@ export const recipeLayout = {
 };
 
 const documentLayout = (layout) => ({
-	shared: [],
-	toValues: ({ number }) => ({ number }),
+	shared: ["partner"],
+	toValues: ({ number, partner }) => ({ number, partner }),
 	linesOf: ({ lines }) => lines,
 	toFields: (values, lines) => ({ ...values, lines }),
 	...layout,

@@ -2,6 +2,7 @@
 import { columnNames } from "../../rules/files/columns.js";
 import { shortQty } from "../../rules/picking/order.js";
 import { isFinished, scrapQty } from "../../rules/production/order.js";
+import { goodsOf, isPending } from "../../rules/putaway/receipt.js";
 import { ascending } from "../../rules/text.js";
 import { chunks } from "../db/batches.js";
 import { whereWithin } from "../db/ranges.js";
@@ -66,9 +67,19 @@ const orderResults = {
 	},
 };
 
+/** What really came may differ from what the line expected. */
+const stored = (field) => (line) => (isPending(line) ? null : goodsOf(line)[field]);
+
 const receiptResults = {
 	datedBy: "updatedAt",
-	results: { status: (line) => line.status, storedAt: (line) => line.storedAt },
+	results: {
+		status: (line) => line.status,
+		storedQty: stored("qtyBase"),
+		storedLot: stored("lot"),
+		storedSerial: stored("serial"),
+		storedExpiry: stored("expiry"),
+		storedAt: (line) => line.storedAt,
+	},
 };
 
 const pickResults = {

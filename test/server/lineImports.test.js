@@ -67,7 +67,11 @@ test("a file replaces a recipe's lines, and keeps what it has no column for", as
 test("one component at two stages keeps each stage's settings, in whatever order the rows come", async () => {
 	const { plant, csv, flour, bread } = await bakery();
 	const header = "sku,perQty,component,qty,stage,strict,batchQty";
-	await csv.imports("recipes", [header, "BREAD,1,FLOUR,24,Dough,yes,50", "BREAD,1,FLOUR,4,Dusting,,"]);
+	await csv.imports("recipes", [
+		header,
+		"BREAD,1,FLOUR,24,Dough,yes,50",
+		"BREAD,1,FLOUR,4,Dusting,,",
+	]);
 	await csv.imports("recipes", [header, "BREAD,1,FLOUR,3,Dusting,,", "BREAD,1,FLOUR,25,Dough,,"]);
 	assert.deepEqual((await plant.get(`/products/${bread.id}`)).recipe, {
 		perQty: 1,
@@ -113,8 +117,13 @@ test("an imported receipt is stored, and the same file then changes nothing", as
 	const file = [RECEIPTS, "GR-1,FLOUR,4,sack,A-01,L1,,2030-04-03", "GR-1,BAG,500,,a-01,,,"];
 	assert.deepEqual(await csv.imports("receipts", file), { created: 1, updated: 0 });
 	const [{ id, lines }] = await plant.list("/receipts");
-	await plant.post(`/receipts/${id}/lines/${lines[0].id}/store`, { locationId: plant.shelf.id });
-	assert.equal(await plant.balance(flour, "L1"), 100);
+	await plant.post(`/receipts/${id}/lines/${lines[0].id}/store`, {
+		locationId: plant.shelf.id,
+		qtyBase: 98,
+	});
+	assert.equal(await plant.balance(flour, "L1"), 98);
+	const [{ qty, storedQty, storedLot }, pending] = await csv.exportedRows("receipts");
+	assert.deepEqual([qty, storedQty, storedLot, pending.storedQty], ["100", "98", "L1", ""]);
 
 	const stored = await plant.get(`/receipts/${id}`);
 	await csv.imports("receipts", file);
@@ -155,7 +164,7 @@ test("a receipt's rows obey the rules of lots and pieces", async () => {
 test("an imported pick order keeps what was picked, and its export shows that", async () => {
 	const { plant, csv, flour } = await bakery();
 	await plant.stock(flour, 10, { lot: "L1" });
-	await csv.imports("pick-orders", [PICKS, "SO-1,FLOUR,6,", "SO-1,BAG,2,A-01"]);
+	await csv.imports("pick-orders", [`${PICKS},Customer`, "SO-1,FLOUR,6,,Deli", "SO-1,BAG,2,A-01,"]);
 	const [{ id, lines }] = await plant.list("/pick-orders");
 	const path = `/pick-orders/${id}/lines`;
 	await plant.post(`${path}/${lines[0].id}/pick`, {
@@ -167,8 +176,8 @@ test("an imported pick order keeps what was picked, and its export shows that", 
 
 	await csv.imports("pick-orders", [PICKS, "SO-1,FLOUR,8,", "SO-1,BAG,2,A-01"]);
 	assert.deepEqual(await csv.exported("pick-orders"), [
-		"SO-1,FLOUR,8,kg,,4,0,L1",
-		"SO-1,BAG,2,pcs,A-01,0,2,",
+		"SO-1,FLOUR,8,kg,,Deli,4,0,L1",
+		"SO-1,BAG,2,pcs,A-01,Deli,0,2,",
 	]);
 	assert.equal((await csv.upload("pick-orders", [PICKS, "SO-1,FLOUR,3,"])).status, 422);
 });

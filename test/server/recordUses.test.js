@@ -240,7 +240,10 @@ test("a product is not its own component, but may come back through another reci
 		422,
 		"CAP cannot be its own component",
 	]);
-	await assert.rejects(plant.order({ productId: cap.id, ...recipeOf(cap) }), /CAP cannot be its own/);
+	await assert.rejects(
+		plant.order({ productId: cap.id, ...recipeOf(cap) }),
+		/CAP cannot be its own/,
+	);
 	const regrind = await plant.product({ recipe: recipeOf(cap) });
 	const { recipe } = await plant.patch(path, { recipe: recipeOf(regrind) });
 	assert.equal(recipe.components[0].productId, regrind.id);

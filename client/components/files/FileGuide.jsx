@@ -26,7 +26,11 @@ export default function FileGuide({ kind }) {
 	return (
 		<>
 			<Txt tone="soft">{about}</Txt>
-			{dated && <DatedExport title={title} hint={dated} save={(days) => saveExport(kind, days)} />}
+			{dated && (
+				<Section title="Export">
+					<DatedExport title={title} hint={dated} save={(days) => saveExport(kind, days)} />
+				</Section>
+			)}
 			{columns && (
 				<>
 					<Stack row wrap>

@@ -8,9 +8,13 @@ import { useView } from "../queue/useWork";
 import { useAdminForm } from "./useAdminForm";
 import { useServerWrite } from "./useServer";
 
-/** Gives the `editor`, as from `useAdminForm`, and the `record` that it edits. */
+/**
+ * Gives the `editor`, as from `useAdminForm`, and the `record` that it edits. Once a colleague's edit
+ * has been joined, `clashes` names what both changed.
+ */
 export function useRecordEditor(kind, loaded, session) {
 	const [seen, setSeen] = useState(loaded);
+	const [clashes, setClashes] = useState(null);
 	// Work goes on while the form is open, also on the screens that it links to.
 	const status = useView((view) => (view[kind.table].get(seen.id) ?? seen).status);
 	const record = { ...seen, status };
@@ -21,11 +25,12 @@ export function useRecordEditor(kind, loaded, session) {
 	async function joinTheirEdit(base, mine) {
 		const latest = await useWorkStore.getState().http.get(path, { params: kind.readParams });
 		const theirs = formValues(fields, kind.toForm(latest, currentView()));
-		const { values, clashes } = mergeEdits(fields, { base, mine, theirs });
+		const merged = mergeEdits(fields, { base, mine, theirs });
 		setSeen(latest);
+		setClashes(merged.clashes);
 		editor.form.resetForm({ values: theirs });
-		await editor.form.setValues(values);
-		return generalRefusals.editsJoined({ name: latest[kind.keyField], clashes });
+		await editor.form.setValues(merged.values);
+		return generalRefusals.editsJoined(latest[kind.keyField]);
 	}
 
 	const editor = useAdminForm({
@@ -43,5 +48,5 @@ export function useRecordEditor(kind, loaded, session) {
 			return `Saved ${input[kind.keyField]}`;
 		},
 	});
-	return { editor, record };
+	return { editor, record, clashes };
 }

@@ -2,8 +2,9 @@
 import { codeFor } from "../../../rules/codes.js";
 import { LIMITS } from "../../../rules/limits.js";
 import { shortQty } from "../../../rules/picking/order.js";
-import { componentsFor, isFinished } from "../../../rules/production/order.js";
-import { refusalOf } from "../../../rules/refusal.js";
+import { isFinished } from "../../../rules/production/order.js";
+import { recipeLines } from "../../../rules/production/recipe.js";
+import { outcomeOf } from "../../../rules/refusal.js";
 import { orderRefusals } from "../../../rules/refusals/orders.js";
 import { countSchema } from "../../../rules/schemas/counts.js";
 import { productionOrderSchema } from "../../../rules/schemas/records.js";
@@ -74,8 +75,9 @@ function componentsHint(order, view) {
 
 /** Components that came from the recipe are left out, so that they follow a new quantity. */
 function withOwnComponents({ components, ...order }, view) {
-	let fromRecipe;
-	refusalOf(() => (fromRecipe = componentsFor(productOf(order, view) ?? {}, order.plannedQty)));
+	const { value: fromRecipe } = outcomeOf(() =>
+		recipeLines(productOf(order, view) ?? {}, order.plannedQty, (id) => view.products.get(id)),
+	);
 	return JSON.stringify(fromRecipe) === JSON.stringify(components)
 		? order
 		: { ...order, components };

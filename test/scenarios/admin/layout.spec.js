@@ -8,7 +8,7 @@ layoutTest("a form after a colleague's edit, and an export", async ({ worker, pl
 	await worker.fill("Zone", "Cold room");
 	await plant.patch(`/locations/${plant.shelf.id}`, { zone: "Dry store" });
 	await worker.tap("Save");
-	await worker.seesError("someone else has changed A-01");
+	await worker.seesError("Someone else has changed A-01");
 	await fits("Save");
 	await worker.tapEach("Save", "Import and export", "Production orders");
 	await fits("Choose CSV or Excel file");

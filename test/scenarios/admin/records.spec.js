@@ -20,9 +20,8 @@ test("the second editor of a recipe is told, and both edits are saved", async ({
 	const theirs = [...components, { productId: salt.id, qtyBase: 20 }];
 	await plant.patch(path, { name: "Loaf", recipe: { perQty: 1, components: theirs } });
 	await worker.tap("Save");
-	await worker.seesError(
-		/someone else has changed BREAD.*You both changed Name \(they have Loaf\)/,
-	);
+	await worker.seesError("Someone else has changed BREAD");
+	await worker.sees(/it has yours: Name \(they have Loaf\)$/);
 	await worker.seesField("Quantity (kg)", "6");
 	await worker.seesField("Quantity (g)", "20");
 	expect((await plant.get(path)).name).toBe("Loaf");

@@ -15,7 +15,7 @@ import {
 	Retirement,
 	screenOfKind,
 } from "../../admin";
-import { Skeletons } from "../../ui";
+import { Banner, Skeletons } from "../../ui";
 
 const ARCHIVED = { label: "Archived", tone: "slate" };
 /** A form starts from what the server has now, never from an earlier visit. */
@@ -40,7 +40,7 @@ function NewRecord({ kind, original, navigation }) {
 
 function SavedRecord({ kind, loaded, session }) {
 	const view = useView();
-	const { editor, record } = useRecordEditor(kind, loaded, session);
+	const { editor, record, clashes } = useRecordEditor(kind, loaded, session);
 	const copy = ["Record", { kind: kind.id, id: "new", copyOf: record.id }];
 	const links = [
 		...kind.links(record, session, view),
@@ -49,6 +49,16 @@ function SavedRecord({ kind, loaded, session }) {
 	];
 	const summary = (
 		<>
+			{clashes && (
+				<Banner
+					tone="warn"
+					text="The form has their changes and yours"
+					detail={
+						clashes.length > 0 &&
+						`Where you both changed something, it has yours: ${clashes.join(", ")}`
+					}
+				/>
+			)}
 			<RecordSummary
 				label={kind.label(record, view, session)}
 				noun={kind.labelNoun}
