@@ -1,7 +1,7 @@
 // What a scanned label means on a receipt.
 import { warehouseRefusals } from "../refusals/warehouse.js";
 import { sameText } from "../text.js";
-import { isKeptByWeight, qtyFromWeight } from "../weights.js";
+import { labelledQty } from "../units/labelled.js";
 import { itemText } from "../wording.js";
 import { confirmedGoods, isPending } from "./receipt.js";
 
@@ -30,8 +30,8 @@ export function linesForLabel({ number, lines }, label, goodsOn) {
 
 /** The goods as the label states them, and for the rest as they were. */
 export function labelledGoods(goods, label) {
-	const { product, count, weightKg, lot, serial, expiry } = label;
-	const stated = isKeptByWeight(product) ? weightKg && qtyFromWeight(product, weightKg) : count;
-	const qtyBase = product.tracking === "serial" ? 1 : stated || null;
+	const { lot, serial, expiry, packs, weightKg } = label;
+	// The barcode on one case says what came, and not how many cases.
+	const qtyBase = packs === 1 && !weightKg ? null : labelledQty(label);
 	return confirmedGoods(goods, { qtyBase, lot, serial, expiry });
 }

@@ -8,7 +8,7 @@ export const codeRefusals = catalogue({
 		text: "Code not recognised: the scanner's keyboard layout is not this device's",
 	},
 	badgeOfOtherCompany: { text: (serverName) => `That badge is for the company ${serverName}` },
-	codeUnexpected: { text: ({ noun, prompt }) => `That is ${noun}. ${prompt}` },
+	codeUnexpected: { text: ({ noun, prompt = "" }) => `That is ${noun}. ${prompt}`.trim() },
 	gs1CheckDigit: { text: (gtin) => `The check digit of ${gtin} is wrong. Scan it again` },
 	gs1Date: { text: (date) => `The label's date ${date} does not exist` },
 	scalePartMissing: { text: (part) => `The scale code has no ${part}` },

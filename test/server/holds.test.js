@@ -97,6 +97,22 @@ test("use from before the hold is booked late, and the hold names it and what Bo
 	);
 });
 
+test("an automatic line takes nothing from a held lot", async () => {
+	const plant = await createPlant(server);
+	const operator = await plant.operator();
+	const glue = await plant.product({ baseUnit: "kg", tracking: "batch" });
+	await plant.stock(glue, 10, { lot: "L1" });
+	await plant.post("/lot-holds", { productId: glue.id, lot: "L1", reason: "Lumpy" });
+	const components = [{ productId: glue.id, qtyBase: 2, automatic: true }];
+	const { path } = await plant.runningOrder(operator, {
+		components,
+		outputLocationId: plant.shelf.id,
+	});
+	assert.equal((await operator.post(`${path}/complete`, { producedQty: 10 })).status, "completed");
+	assert.equal(await plant.balance(glue), 10);
+	assert.equal((await plant.list("/refused-actions?status=open")).length, 1);
+});
+
 test("a serial is held by itself, and what has no lot cannot be held", async () => {
 	const plant = await createPlant(server);
 	const motor = await plant.product({ tracking: "serial" });

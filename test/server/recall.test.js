@@ -204,12 +204,54 @@ test("an undone use is no link, a lot reworked into itself ends, and an open ord
 	);
 });
 
+test("by-products, returns, corrections and weighings too small to book all count", async () => {
+	const { plant, here, recall, batched } = await workshop();
+	const [milk, rennet, whey] = await Promise.all(["Milk", "Rennet", "Whey"].map(batched));
+	await plant.stock(milk, 100, { lot: "M" });
+	for (const lot of ["R1", "R2"]) await plant.stock(rennet, 1, { lot });
+	const components = [milk, rennet].map(({ id }) => ({ productId: id, qtyBase: 1 }));
+	const recipe = { perQty: 10, components, byProducts: [{ productId: whey.id, qtyBase: 40 }] };
+	const cheese = await plant.product({ baseUnit: "kg", tracking: "batch", recipe });
+	const { path } = await plant.runningOrder(plant, {
+		productId: cheese.id,
+		outputLocationId: plant.shelf.id,
+	});
+	const uses = `${path}/component-uses`;
+	await plant.post(uses, { ...here, productId: milk.id, qty: 60, id: "all-the-milk" });
+	await plant.post(`${uses}/all-the-milk/return`, { qty: 10 });
+	for (const lot of ["R1", "R2"])
+		await plant.post(uses, {
+			...here,
+			productId: rennet.id,
+			lot,
+			weightKg: 0.0001,
+			id: `a-pinch-${lot}`,
+		});
+	await plant.post(`${uses}/a-pinch-R2/reverse`);
+	await plant.post(`${path}/output`, { productId: whey.id, addQty: 40, store: true, lot: "W" });
+	await plant.post(`${path}/complete`, { producedQty: 10, lot: "C" });
+	await plant.post(`${path}/corrections`, { producedQty: 9, reason: "Miscounted" });
+
+	assert.deepEqual(sorted((await recall(milk, { lot: "M" })).lots), [
+		["C", 1, 9, 0, 0, 0, 9],
+		["M", 0, 0, 50, 0, 100, 50],
+		["W", 1, 40, 0, 0, 0, 40],
+	]);
+	assert.deepEqual((await recall(whey, { lot: "W" })).sources.map(({ lot }) => lot).sort(), [
+		"M",
+		"R1",
+	]);
+});
+
 test("the output lot of an untracked product leads to its order, in the lot trace too", async () => {
 	const { plant, recall, batched, make } = await workshop();
 	const steel = await batched("Steel");
 	const bracket = await plant.product();
 	await plant.stock(steel, 10, { lot: "S1" });
-	await make("MO-1", bracket, { producedQty: 7, lot: "Week-2" }, [[steel, 3, { lot: "S1" }]]);
+	const order = await make("MO-1", bracket, { producedQty: 7 }, [[steel, 3, { lot: "S1" }]]);
+	assert.equal((await recall(bracket, { lot: "mo-1" })).lots[0].made, 7);
+	// 0.1.0 kept a typed lot for such an order, and printed it on the batch record.
+	await server.db.updateTable("orders").set({ lot: "Week-2" }).where("id", "=", order.id).execute();
 
 	const { lots, sources } = await recall(null, { lot: "week-2" });
 	assert.deepEqual(

@@ -14,10 +14,11 @@ const CHOICES = { batch: "Lot", serial: "Serial", none: "Package" };
 
 /** `source` is the place to take from, once that is chosen. `onLabel` gets the line that a scan names. */
 function Amount({ actions, source, onLabel, ...dialog }) {
-	const { product } = actions.question;
+	const { product, packQty } = actions.question;
 	const choice = CHOICES[product.tracking].toLowerCase();
 	const scan = product.tracking !== "none" && {
-		prompt: `Scan the ${choice}, or choose it`,
+		// Once one is chosen, the quantity needs the room.
+		prompt: source ? undefined : `Scan the ${choice}, or choose it`,
 		on: { product: (label, view) => onLabel(actions.lineOfLabel(view, label)) },
 	};
 	function confirm(entry, view) {
@@ -29,7 +30,7 @@ function Amount({ actions, source, onLabel, ...dialog }) {
 			{...dialog}
 			title={`${dialog.action} ${product.name}`}
 			product={product}
-			offered={product.tracking === "serial" ? 1 : null}
+			offered={product.tracking === "serial" ? 1 : packQty}
 			scan={scan || undefined}
 			onConfirm={confirm}
 			onClose={actions.dismiss}

@@ -97,7 +97,7 @@ function HowMuch({ view, question, actions }) {
 				`${amountText(product, total(offer))} ${(offer.length === 1 && insideText(view, first)) || "here"}`,
 			)}
 			product={product}
-			offered={offeredQty(line, offer)}
+			offered={Math.min(offeredQty(line, offer), question.packQty ?? Infinity)}
 			decimals={first.serial ? 0 : undefined}
 			onConfirm={({ qty, unitCode }, fresh) =>
 				actions.take(fresh, question, toBaseQty(product, qty, unitCode))

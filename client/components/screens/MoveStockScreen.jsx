@@ -23,9 +23,9 @@ const NOTHING_LOOSE = {
 	hint: "What is in a container moves with it, in Containers.",
 };
 
-/** All of the line is offered, so a whole pile needs no tap. */
+/** What the label states is offered, or else all of the line, so a whole pile needs no tap. */
 function HowMuchAndWhere({ product, line, move }) {
-	const entry = useTypedQty(product.baseUnit, line.qtyBase);
+	const entry = useTypedQty(product.baseUnit, line.packQty ?? line.qtyBase);
 	const [choosing, setChoosing] = useState(false);
 	const moveTo = (location, view) => move.moveTo(location, view, entry);
 	const why = entry.qty === null && "Type a quantity";

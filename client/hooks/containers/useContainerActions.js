@@ -6,6 +6,7 @@ import {
 	removeFromContainer,
 } from "../../../rules/actions/containers";
 import { transferEnds } from "../../../rules/stock/containers";
+import { labelledQty } from "../../../rules/units/labelled";
 import { toBaseQty } from "../../../rules/quantities";
 import { stockRefusals } from "../../../rules/refusals/stock";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
@@ -29,7 +30,8 @@ function sourceOf(view, containerId, type) {
 }
 
 /** `line` is the stock line that was tapped. One that alone matches needs no choosing either. */
-function quantityQuestion(source, view, { product, lot, serial, unclear, line }) {
+function quantityQuestion(source, view, label) {
+	const { product, lot, serial, unclear, line } = label;
 	const lines = matchingLines(source.lines, { productId: product.id });
 	const wanted = { productId: product.id, lot, serial };
 	const [first, second] = matchingLines(lines, wanted);
@@ -38,7 +40,7 @@ function quantityQuestion(source, view, { product, lot, serial, unclear, line })
 		throw TRANSFERS[source.type].absent({ what: itemText(product, wanted), where });
 	}
 	const meant = line ?? (second || unclear ? null : first);
-	return { ...source, ask: "quantity", product, lines, line: meant };
+	return { ...source, ask: "quantity", product, lines, line: meant, packQty: labelledQty(label) };
 }
 
 /**

@@ -6,6 +6,7 @@ import { toBaseQty } from "../../../rules/quantities";
 import { stockRefusals } from "../../../rules/refusals/stock";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
 import { chooseLine } from "../../../rules/stock/lines";
+import { labelledQty } from "../../../rules/units/labelled";
 import { amountText, itemText } from "../../../rules/wording";
 import { perform } from "../../src/stores/workStore";
 
@@ -16,11 +17,12 @@ export function useStockMove(locationId) {
 		inHand,
 		setInHand,
 
-		scanItem({ product, lot, serial }, view) {
+		scanItem(label, view) {
+			const { product, lot, serial } = label;
 			if (!locationId) throw warehouseRefusals.locationFirst();
 			const wanted = { productId: product.id, locationId, lot, serial };
 			const line = chooseLine(product, linesAt(view, wanted), wanted);
-			if (line.qtyBase > 0) return setInHand(line);
+			if (line.qtyBase > 0) return setInHand({ ...line, packQty: labelledQty(label) });
 			const where = view.locations.get(locationId).code;
 			throw warehouseRefusals.notLoose({ what: itemText(product, wanted), where });
 		},

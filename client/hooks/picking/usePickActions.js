@@ -10,6 +10,7 @@ import {
 } from "../../../rules/picking/picks";
 import { warehouseRefusals } from "../../../rules/refusals/warehouse";
 import { checkUsable, matchingLines } from "../../../rules/stock/lines";
+import { labelledQty } from "../../../rules/units/labelled";
 import { amountText, itemText } from "../../../rules/wording";
 import { lineAt, linesAt, linesAtLocation } from "../../../rules/facts/stock";
 import { currentView, perform } from "../../src/stores/workStore";
@@ -93,10 +94,10 @@ export function usePickActions(order, walk, product) {
 		const stock = stockFor(view, label);
 		const [best] = stock;
 		const oneLot = matchingLines(stock, best).length === stock.length;
+		const about = { ...task, offer: [best], packQty: labelledQty(label) };
 		if (label.unclear || (stock.length > 1 && !(oneLot && isSuggested(line, best)))) {
-			return setQuestion({ ...task, offer: stock, ask: "item" });
+			return setQuestion({ ...about, offer: stock, ask: "item" });
 		}
-		const about = { ...task, offer: [best] };
 		// The suggested serial leaves nothing to ask.
 		return label.serial && !replacedBy(best, line)
 			? take(view, about, 1)
