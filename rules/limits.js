@@ -5,6 +5,7 @@ export const LIMITS = {
 	bulkRecords: 1000,
 	batchWrites: 25,
 	lateDays: 7,
+	reportDays: 92,
 	csvBytes: 20 * 1024 * 1024,
 	csvRows: 100_000,
 	workbookBytes: 64 * 1024 * 1024,

@@ -14,6 +14,7 @@ import { catalogueRoutes } from "./records/routes.js";
 import { refusedRoutes } from "./refused/routes.js";
 import { movementFeedRoute } from "./reports/movementFeed.js";
 import { movementRoutes } from "./reports/movements.js";
+import { productionReportRoutes } from "./reports/production.js";
 import { stockRoutes } from "./stock/routes.js";
 import { batchRoute } from "./sync/batch.js";
 import { syncRoutes } from "./sync/routes.js";
@@ -36,6 +37,7 @@ export const FEATURES = [
 	refusedRoutes,
 	movementRoutes,
 	movementFeedRoute,
+	productionReportRoutes,
 	fileRoutes,
 	syncRoutes,
 	// Last, since it offers the writes of all the others.

@@ -12,6 +12,8 @@ const SUFFIX_ROOM = 8;
 
 export const shortOfPlan = (order) => Math.max(0, minus(order.plannedQty, order.producedQty));
 
+export const isRemainder = ({ id }) => SUFFIX.test(id);
+
 export const remainderIdOf = ({ id }) =>
 	`${id.replace(SUFFIX, "")}-r${Number(SUFFIX.exec(id)?.[1] ?? 0) + 1}`;
 

@@ -34,7 +34,7 @@ const ROLE_RULES = [
 	[/^GET \/working-set\/orders$/, "operator"],
 	[/^(PATCH |POST \/[\w-]+$)/, "supervisor"],
 	[
-		/ \/(memberships|upkeep|movements|lot-trace|lot-holds|recall|refused-actions|imports|exports)\b/,
+		/ \/(memberships|upkeep|movements|lot-trace|lot-holds|recall|refused-actions|reports|movement-feed|due-locations|imports|exports)\b/,
 		"supervisor",
 	],
 	[/ \/production-orders\b/, "operator"],

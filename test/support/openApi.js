@@ -61,6 +61,7 @@ function sampleOf(schema, trail, { given, valueOf }) {
 	if (trail in given) return given[trail];
 	const known = schema.enum?.[0] ?? valueOf(lastOf(trail));
 	if (known === undefined && isIdField(trail)) throw new Error(`No record is known for ${trail}`);
+	if (schema.format === "date") return "2026-01-05";
 	return known ?? { number: 1, integer: 1, boolean: true }[schema.type] ?? randomUUID();
 }
 
