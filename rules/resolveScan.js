@@ -1,4 +1,5 @@
 // Finds the records that a scan can mean, among those that a device holds.
+import { packOf } from "./barcodes.js";
 import { parseCode } from "./codes.js";
 import { linesAt, linesAtLocation } from "./facts/stock.js";
 import { readGs1 } from "./gs1.js";
@@ -67,7 +68,8 @@ function labelledProducts(view, labels, text) {
 	const fitting = known.length > 0 ? known : readings;
 	const names = new Set(fitting.map(({ lot, serial }) => fold(lot ?? serial)));
 	if (names.size > 1) return [{ kind: "product", product, unclear: true }];
-	const facts = agreedFacts(fitting);
+	const agreed = agreedFacts(fitting);
+	const facts = { ...agreed, ...packOf(product, labels[0].gtin, agreed.count) };
 	return [{ kind: "product", product, ...facts, ...(facts.weightKg && { scaleCode: text }) }];
 }
 
@@ -102,7 +104,11 @@ function bareMatches(view, text) {
 	const byCode = Object.keys(RECORD_KINDS).flatMap((kind) =>
 		recordsByCode(view, kind, text).map((record) => ({ kind, [kind]: record })),
 	);
-	const byBarcode = productsByBarcode(view, text).map((product) => ({ kind: "product", product }));
+	const byBarcode = productsByBarcode(view, text).map((product) => ({
+		kind: "product",
+		product,
+		...packOf(product, text),
+	}));
 	const matches = [...byCode, ...byBarcode, ...serialMatches(view, text)];
 	return matches.length > 0 ? matches : gs1Matches(view, text);
 }
@@ -122,6 +128,7 @@ function allMatches(view, text) {
 /**
  * Every meaning of a scan, as `{kind, [kind]: record, lot?, serial?}`, a scale reading or a badge.
  * A GS1 label may add `expiry`, `count`, and a net `weightKg` with its text as `scaleCode`.
+ * A unit's barcode adds that `unit`, the number of `packs`, and their `count` in base units.
  * A `KB:` code of an order that the device does not hold gives `{kind: "order", order: null}`.
  */
 export const resolveScan = (view, text) =>

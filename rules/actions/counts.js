@@ -88,7 +88,11 @@ export const countRemark = countAction({
 
 const ON_LINES = {
 	body: { id: field.opId.optional(), lines: field.listOf(z.strictObject(countPlaceSchema.shape)) },
-	needs: ({ params, body }, facts) => entryNeeds(facts, params.id, body.lines),
+	needs({ params, body }, facts) {
+		const needs = entryNeeds(facts, params.id, body.lines);
+		const countedAt = facts.countLines.by("count", params.id).map(({ locationId }) => locationId);
+		return { ...needs, locations: [...needs.locations, ...countedAt] };
+	},
 };
 
 /** Makes the same entry on each of an action's lines. */
@@ -99,8 +103,13 @@ function decideOnLines(facts, { params, body: { lines } }, actor, entry) {
 }
 
 /** Marks that change nothing, for a reason that the counter could see, get that reason. */
-function checkSomeAreMissing(facts, lines, { moment }) {
-	const isKnownFind = (line) => line.countedQty > 0 && !(lastEntry(line).rev > moment.seenRev);
+function checkSomeAreMissing(facts, lines, { entryId, moment }) {
+	const isKnownFind = (line) =>
+		line.countedQty > 0 &&
+		!(lastEntry(line).rev > moment.seenRev) &&
+		line.replaced.some(
+			(mark) => mark.id?.startsWith(entryId) && mark.locationId !== line.locationId,
+		);
 	if (lines.length === 0 || !lines.every(isKnownFind)) return;
 	const { name } = productIn(facts, lines[0]);
 	const location = nameIn(facts.locations, lines[0].locationId);
@@ -119,6 +128,18 @@ export const countMissing = countAction({
 		checkSomeAreMissing(facts, decision.records.countLines, actor);
 		return decision;
 	},
+});
+
+export const sendBack = countAction({
+	...ON_LINES,
+	kind: "countSendBack",
+	route: "recounts",
+	role: "supervisor",
+	summary: "Make lines blank, and hold up the posting until they are counted again",
+	changesBooks: false,
+	describe: (facts, { params, body: { lines } }) =>
+		`Send back ${plural(lines.length, "line")} ${whereText(facts, params)}`,
+	decide: (facts, action, actor) => decideOnLines(facts, action, actor, { mode: "recount" }),
 });
 
 const removedIds = ({ params, body }) => [params.entryId, ...body.alsoIds];
@@ -166,9 +187,11 @@ export const countNote = countAction({
 	body: { id: field.opId.optional(), locationId: field.id, ...countNoteSchema.shape },
 	describe: (facts, { params, body }) => `Note "${body.note}" ${whereText(facts, params, body)}`,
 	decide(facts, { params, body: { locationId, note } }, actor) {
-		const { entryId: id, userId, at } = actor;
+		const { entryId, userId, at } = actor;
 		const countId = countAt(facts, params, locationId, actor).id;
-		return { records: { countNotes: [{ id, countId, locationId, note, userId, at }] } };
+		return {
+			records: { countNotes: [{ id: fold(entryId), countId, locationId, note, userId, at }] },
+		};
 	},
 });
 

@@ -2,6 +2,8 @@
 import { outcomeOf } from "../refusal.js";
 import * as components from "./components.js";
 import * as containers from "./containers.js";
+import * as countLessons from "./countLessons.js";
+import * as countNow from "./countNow.js";
 import * as counts from "./counts.js";
 import * as orders from "./orders.js";
 import * as output from "./output.js";
@@ -15,6 +17,8 @@ export const ACTIONS = [
 	components,
 	plannedUse,
 	counts,
+	countNow,
+	countLessons,
 	picking,
 	containers,
 	putaway,

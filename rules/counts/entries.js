@@ -6,7 +6,10 @@ import { outcomeOf } from "../refusal.js";
 import { countRefusals } from "../refusals/counts.js";
 import { holderKey, placeKey } from "../stock/lines.js";
 import { fold } from "../text.js";
+import { weighingOf } from "../weights.js";
 import { countedPlace, entryOf } from "./entry.js";
+import { learnt, recordTareOf, tareId, tareOf } from "./lessons.js";
+import { plusMinusOf } from "./sample.js";
 import { checkInScope, coversLocation } from "./scope.js";
 import { blankLine, isCounted, withCountEntry } from "./tally.js";
 
@@ -38,6 +41,10 @@ function locationOfContainer(count, container, { missing }) {
 	throw countRefusals.containerNotInCount(container);
 }
 
+const isWeighed = ({ scaleCode, weightKg }) => scaleCode != null || weightKg != null;
+
+const scalesOf = (body) => [outcomeOf(() => weighingOf(body)).value?.scaleId, body.sampleScale];
+
 export function entryNeeds(facts, countId, bodies) {
 	const isTracked = ({ productId }) =>
 		(facts.products.get(productId)?.tracking ?? "none") !== "none";
@@ -58,15 +65,29 @@ export function entryNeeds(facts, countId, bodies) {
 			lot || serial ? [] : { countId, productId },
 		),
 		countLines: places.map((place) => ({ countId, id: placeKey(place) })),
+		countNotes: bodies.flatMap(({ noteId }) => (noteId ? { countId, id: noteId } : [])),
+		countLessons: bodies.some(isWeighed) ? places.map(tareId) : [],
+		scalesByCode: bodies.filter(isWeighed).flatMap(scalesOf),
 	};
+}
+
+/** An entry with another tare than the known one teaches it. A label's weight is net already. */
+function tareTaught(facts, count, place, entry, actor) {
+	const { tareKg, scaleId, typed } = entry;
+	if (!(scaleId || typed) || tareKg === (tareOf(facts, place)?.tareKg ?? 0)) return [];
+	const { productId, locationId, containerId } = place;
+	const lesson = { id: tareId(place), kind: "tare", productId, locationId, containerId, tareKg };
+	return learnt(facts, count.id, { ...lesson, recordKg: recordTareOf(facts, place) }, actor);
 }
 
 /** The decision for bodies that each have their entry's `id`. */
 export function decideEntries(facts, count, bodies, actor) {
 	const lines = new Map();
+	const countLessons = [];
 	const countEntries = bodies.map((body) => {
 		const { product, location, container } = needPlace(facts, body);
 		if (body.carrierId) need(facts.containers, body.carrierId, "Container");
+		if (body.noteId) need(facts.countNotes, keyInCount(count.id, body.noteId), "Note");
 		if (!actor.approved) checkInScope(count, { product, location });
 		const locationId = body.locationId ?? locationOfContainer(count, container, body);
 		const place = placeMeant(facts, count.id, body);
@@ -76,9 +97,12 @@ export function decideEntries(facts, count, bodies, actor) {
 			lines.get(id) ??
 			facts.countLines.get(keyInCount(count.id, id)) ??
 			blankLine(count, product, { ...stock, ...place }, locationId);
-		const line = withCountEntry(before, entryOf(count, product, { ...body, locationId }, actor));
+		const entry = entryOf(count, product, { ...body, locationId }, actor);
+		const plusMinus = plusMinusOf(facts, product, entry, body);
+		const line = withCountEntry(before, plusMinus ? { ...entry, plusMinus } : entry);
+		countLessons.push(...tareTaught(facts, count, place, entry, actor));
 		lines.set(id, { ...line, expectedQty: stock.qtyBase });
 		return { countId: count.id, id: fold(body.id), lineId: id };
 	});
-	return { records: { countEntries, countLines: [...lines.values()] } };
+	return { records: { countEntries, countLines: [...lines.values()], countLessons } };
 }

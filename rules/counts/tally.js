@@ -47,11 +47,7 @@ export const blankLine = (count, { baseUnit }, stock, locationId) => ({
 });
 
 /** A container that was counted at one location is bound to be missing at another. */
-const isFindElsewhere = (last, locationId) =>
-	Boolean(last) && !last.missing && last.locationId !== locationId;
-
-export const isCountedElsewhere = (line, locationId) =>
-	isFindElsewhere(lastEntry(line), locationId);
+const isFindElsewhere = (last, locationId) => last?.qtyBase > 0 && last.locationId !== locationId;
 
 /** Goes through the entries as they were made. Gives those that stand, and an open recount request. */
 function standing(line, inOrder) {

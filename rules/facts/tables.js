@@ -1,4 +1,6 @@
 // The tables of facts that actions are decided on. Their rows are those of `GET /working-set`.
+import { barcodesOf } from "../barcodes.js";
+import { allEntries } from "../counts/tally.js";
 import { barcodeKey } from "../gtin.js";
 import { holdKey } from "../stock/holds.js";
 import { holderKey, placeKey } from "../stock/lines.js";
@@ -39,7 +41,7 @@ export const TABLES = {
 	workCenters: table({ code: code("code") }),
 	locations: table({ code: code("code") }),
 	scales: table({ code: code("code") }),
-	products: table({ code: code("sku"), barcode: (row) => row.barcodes.map(barcodeKey) }),
+	products: table({ code: code("sku"), barcode: (row) => barcodesOf(row).map(barcodeKey) }),
 	containers: table({
 		code: code("code"),
 		parent: column("parentId"),
@@ -55,11 +57,12 @@ export const TABLES = {
 			count: column("countId"),
 			shelf: shelfOf,
 			product: (line) => keyInCount(line.countId, line.productId),
-			entry: (line) => line.entries.map(({ id }) => keyInCount(line.countId, fold(id))),
+			entry: (line) => allEntries(line).map(({ id }) => keyInCount(line.countId, fold(id))),
 			packedAt: (line) => (line.containerId ? shelfOf(line) : []),
 		},
 		OF_A_COUNT,
 	),
+	countLessons: table({ count: column("countId") }, { keep: (row) => !row.isDropped }),
 	countEntries: table({}, OF_A_COUNT),
 	countNotes: table({ count: column("countId") }, OF_A_COUNT),
 	pickOrders: table({

@@ -18,6 +18,7 @@ function recountText(lines) {
 export const countRefusals = catalogue({
 	countCoversNothing: { text: "Choose locations, products or both" },
 	countsOverlap: {
+		stale: true,
 		text: ({ code, location }) =>
 			`The open count ${code} already covers ${location ?? "some of these products"}`,
 	},
@@ -39,6 +40,9 @@ export const countRefusals = catalogue({
 		text: `A line holds at most ${LIMITS.bulkRecords} entries. Replace them with their total`,
 	},
 	lineFull: { text: "This line was counted too many times. Clear it, and count it again" },
+	nothingToWeigh: { text: "Add the item first, and then scan the scale" },
+	sampleEmpty: { text: "A sample needs a weight, and how many it is" },
+	lessonGone: { stale: true, text: "This is already forgotten" },
 	remarkEmpty: { text: "Give a note, or say whether it is unmarked" },
 	recountNeeded: {
 		status: 409,

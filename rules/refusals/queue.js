@@ -8,7 +8,7 @@ export const queueRefusals = catalogue({
 	recountFirst: {
 		status: 409,
 		text: ({ product, line }) =>
-			`A clock was wrong, so nobody can tell whether ${itemText(product, line)} was counted ` +
+			`Nobody can tell whether ${itemText(product, line)} was counted ` +
 			"before or after this. Count it again or set its balance, and then book this",
 	},
 	alreadySettled: { status: 409, text: (status) => `This action is already ${status}` },

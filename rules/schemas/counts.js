@@ -31,6 +31,9 @@ export const countEntrySchema = countPlaceSchema.extend({
 	note: field.note.nullish(),
 	tallyId: field.id.nullish().describe("The line's tally.id, as the counter who adds saw it"),
 	tookMs: field.whole.min(0).max(1e9).nullish().describe("How long before `at` counting began"),
+	sampleKg: field.positive.nullish().describe("What the sample behind `unitWeightKg` weighed"),
+	sampleScale: field.name.nullish().describe("The code of the scale that weighed it"),
+	noteId: field.id.nullish().describe("The note about something unidentified that this resolves"),
 });
 
 export const countRemarkSchema = countPlaceSchema.extend({

@@ -59,7 +59,12 @@ export const productSchema = z.object({
 	name: field.name,
 	baseUnit: field.name,
 	tracking: z.enum(["none", "batch", "serial"], "must be none, batch or serial").optional(),
-	units: field.listOf(z.object({ code: field.name, factor: field.positive }), 50).optional(),
+	units: field
+		.listOf(
+			z.object({ code: field.name, factor: field.positive, barcode: field.optionalLabel }),
+			50,
+		)
+		.optional(),
 	barcodes: field.listOf(field.label, 50).optional(),
 	unitWeightKg: field.positive.nullish(),
 	divisible: flag,

@@ -17,6 +17,7 @@ export const MOVEMENT_REASONS = {
 	found: "Found, so that refused work could be booked",
 	containerHadLeft: "Its container had already left when it was marked missing",
 	emptied: "Written off, since the bin was empty",
+	entryRemoved: "Its count entry was removed after posting",
 	alreadyCounted: "Offsets late work that was already in the balance",
 };
 

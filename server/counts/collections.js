@@ -4,6 +4,7 @@ import { hasRole } from "../../rules/roles.js";
 import { rowsBy } from "../db/batches.js";
 import { recently, recordCollection } from "../records/collection.js";
 import { counts } from "./counts.js";
+import { readLessons } from "./lessons.js";
 import { NOTE_COLUMNS, toCountLine } from "./lines.js";
 
 const role = "counter";
@@ -40,5 +41,6 @@ async function readLines(scope, since) {
 export const countCollections = {
 	counts: recordCollection(counts, { role, current }),
 	countLines: { role, read: readLines },
+	countLessons: { role, read: readLessons },
 	countNotes: partOfCounts("countNotes", NOTE_COLUMNS),
 };

@@ -8,21 +8,37 @@ import {
 } from "../../rules/counts/scope.js";
 import { isCounted } from "../../rules/counts/tally.js";
 import { countRefusals } from "../../rules/refusals/counts.js";
+import { generalRefusals } from "../../rules/refusals/general.js";
+import { rowsBy } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
-import { requireInUse, requireRecord, rowsOf, toRecord } from "../records/store.js";
+import {
+	draftRow,
+	findByKeys,
+	requireInUse,
+	requireRecord,
+	rowsOf,
+	saveRows,
+	toRecord,
+} from "../records/store.js";
 import { withLines } from "./details.js";
 import { savedLines } from "./lines.js";
 
 const coverOf = (count) => JSON.stringify([count?.locationIds, count?.productIds, count?.archived]);
 
+/** With `seenRev`, only those that have not changed since that revision. */
+export async function openCounts(scope, seenRev) {
+	const open = rowsOf(scope, counts).where("status", "=", "open").where("archived", "=", 0);
+	const rows = await (seenRev == null ? open : open.where("rev", "<=", seenRev)).execute();
+	return rows.map((row) => toRecord(counts, row));
+}
+
 async function checkNoOverlap(write, count) {
-	const open = rowsOf(write, counts).where("status", "=", "open").where("archived", "=", 0);
-	for (const row of await open.where("id", "!=", count.id).execute()) {
-		const overlap = overlapOf(count, toRecord(counts, row));
+	for (const other of await openCounts(write)) {
+		const overlap = other.id !== count.id && overlapOf(count, other);
 		if (!overlap) continue;
 		const location = await requireRecord(write, locations, overlap[0]);
-		throw countRefusals.countsOverlap({ code: row.code, location: location?.code });
+		throw countRefusals.countsOverlap({ code: other.code, location: location?.code });
 	}
 }
 
@@ -92,6 +108,14 @@ export const counts = {
 	},
 	withDetails: async (scope, [count], query) => [await withLines(scope, count, query)],
 };
+
+/** Saves a count that a device has made up, with its id. */
+export async function startCount(write, count) {
+	const sameId = await rowsBy(write.db, "counts", "id", [count.id]);
+	const sameCode = await findByKeys(write, counts, [count.code]);
+	if (sameId.length + sameCode.size > 0) throw generalRefusals.idTaken();
+	await saveRows(write, counts, [await draftRow(write, counts, { ...count, version: 0 }, null)]);
+}
 
 /** The count that a floor action names, whose watchers will hear of the action. */
 export async function openCount(write, id) {

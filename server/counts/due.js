@@ -1,11 +1,10 @@
 // Which locations are most due for a count.
-import { coversLocation } from "../../rules/counts/scope.js";
-import { isCounted } from "../../rules/counts/tally.js";
+
+import { lastEntry } from "../../rules/counts/tally.js";
 import { ascending } from "../../rules/text.js";
 import { isoTime } from "../../rules/time.js";
 import { byId, groupBy, rowsBy, upsertAll } from "../db/batches.js";
-import { rowsOf, toRecord } from "../records/store.js";
-import { counts } from "./counts.js";
+import { openCounts } from "./counts.js";
 
 const DAY_MS = 86_400_000;
 const NEVER_COUNTED_DAYS = 365;
@@ -13,15 +12,15 @@ const NEVER_COUNTED_DAYS = 365;
 const DAYS_A_SIGN = 30;
 const MOST_REFUSALS = 2000;
 
+/** `lines` are all of a posted count's. An empty location counts once someone has finished it. */
 export function noteLocationsCounted({ db, companyId, at }, count, lines) {
-	const counted = groupBy(lines.filter(isCounted), ({ locationId }) => locationId);
-	const ids = new Set([...counted.keys(), ...count.finishedLocationIds]);
-	const rows = [...ids]
-		.filter((id) => coversLocation(count, id))
-		.map((id) => {
-			const differences = (counted.get(id) ?? []).filter((line) => line.differenceQty).length;
-			return { id, companyId, countedAt: at, differences };
-		});
+	const byLocation = groupBy(lines, ({ locationId }) => locationId);
+	const emptyIds = count.finishedLocationIds.filter((id) => !byLocation.has(id));
+	const countedIds = lines.filter((line) => lastEntry(line)).map(({ locationId }) => locationId);
+	const rows = [...new Set([...countedIds, ...emptyIds])].map((id) => {
+		const differences = (byLocation.get(id) ?? []).filter((line) => line.differenceQty).length;
+		return { id, companyId, countedAt: at, differences };
+	});
 	return upsertAll(db, "locationCounts", rows, ["countedAt", "differences"]);
 }
 
@@ -50,8 +49,7 @@ async function refusedAtLocations({ db, companyId }) {
 
 /** The locations that no open count names, the most due first. */
 export async function dueLocations(scope, { limit }) {
-	const open = rowsOf(scope, counts).where("status", "=", "open").where("archived", "=", 0);
-	const taken = new Set((await open.execute()).flatMap((row) => toRecord(counts, row).locationIds));
+	const taken = new Set((await openCounts(scope)).flatMap(({ locationIds }) => locationIds));
 	const refused = groupBy(await refusedAtLocations(scope), ({ locationId }) => locationId);
 	const rows = await scope.db
 		.selectFrom("locations")

@@ -7,8 +7,9 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { insertAll, selectIn } from "../db/batches.js";
 import { answerOf, loaderOf } from "../records/facts.js";
 import { requireRecord } from "../records/store.js";
-import { counts, updateCount } from "./counts.js";
+import { counts, openCounts, startCount, updateCount } from "./counts.js";
 import { noteWorkOn } from "./devices.js";
+import { loadLessons, saveLessons } from "./lessons.js";
 import { savedLines, saveTallies } from "./lines.js";
 import { bookLateEntries, repostContainers } from "./reposting.js";
 import { loadWhereabouts } from "./whereabouts.js";
@@ -38,6 +39,14 @@ const rowsWithIds = ({ db }, table, countId, items) =>
 
 export const countLoaders = {
 	counts: loaderOf(counts),
+
+	/** A count that was opened while the device was offline must not undo its work. */
+	openCountsSeen: async (scope) => ({ counts: await openCounts(scope, scope.moment?.seenRev) }),
+
+	countNotes: inCount(async (scope, count, keys) => ({
+		countNotes: await rowsWithIds(scope, "countNotes", count.id, keys),
+	})),
+	countLessons: loadLessons,
 	countLines: linesBy("id"),
 	countLinesOfProducts: linesBy("productId"),
 
@@ -83,13 +92,14 @@ function containersSeen(lines) {
 export const countTables = {
 	counts: {
 		...answerOf(counts),
-		async save(write, [[, count]]) {
-			await updateCount(write, count, {
-				finishedLocationIds: JSON.stringify(count.finishedLocationIds),
-			});
+		async save(write, [[before, count]]) {
+			const finishedLocationIds = JSON.stringify(count.finishedLocationIds);
+			if (before) await updateCount(write, count, { finishedLocationIds });
+			else await startCount(write, count);
 			write.topics.add("counts");
 		},
 	},
+	countLessons: { save: (write, pairs) => saveLessons(write, rowsOf(pairs)) },
 	countEntries: { save: (write, pairs) => insertNew(write, "countEntries", rowsOf(pairs)) },
 	countNotes: {
 		save: (write, pairs) =>

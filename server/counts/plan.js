@@ -61,6 +61,7 @@ function observationOf(line, { entries, note }) {
 		place: line,
 		qtyBase: line.countedQty,
 		moment: entries.at(-1),
+		startedAt: entries.length > 1 ? entries[0].at : null,
 		countId: line.countId,
 		note,
 		expiry: entries.findLast((entry) => entry.expiry)?.expiry,

@@ -66,10 +66,8 @@ export async function postCount(write, { params }) {
 	}
 
 	await bookPlan(write, plan);
-	await storeResult(write, count, {
-		lines: await withUncounted(write, count, lines),
-		containerMoves,
-	});
+	const allLines = await withUncounted(write, count, lines);
+	await storeResult(write, count, { lines: allLines, containerMoves });
 	const reworked = lines.flatMap(({ id, expectedQty }) =>
 		saved.has(id) && saved.get(id).expectedQty !== expectedQty
 			? { ...saved.get(id), expectedQty }
@@ -78,7 +76,7 @@ export async function postCount(write, { params }) {
 	await writeLines(write, reworked);
 	const posted = { status: "posted", postedAt: write.at, postedBy: write.userId };
 	await updateCount(write, count, posted);
-	await noteLocationsCounted(write, count, lines);
+	await noteLocationsCounted(write, count, allLines);
 	await forgetDevices(write, count);
 	const notes = await notesOf(write, count);
 	return { ...count, ...posted, notes, hidesExpected: hidesExpected(count, write.roles) };

@@ -1,5 +1,7 @@
 // What the books know that makes a counted quantity unsure.
 import { lastEntry } from "../../rules/counts/tally.js";
+import { inEffect } from "../../rules/production/order.js";
+import { total } from "../../rules/quantities.js";
 import { isAfter } from "../../rules/stock/moments.js";
 import { isoTime } from "../../rules/time.js";
 import { groupBy } from "../db/batches.js";
@@ -8,8 +10,13 @@ import { findRecords } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
 import { MOMENT_COLUMNS } from "../stock/history.js";
 
-/** When the counter began on an entry. */
-export const startOf = ({ at, tookMs }) => ({ at: isoTime(Date.parse(at) - (tookMs ?? 0)) });
+/** A device knows the server's time only about this well. */
+const CLOCK_SLACK_MS = 2000;
+
+/** When the counter had surely begun on an entry. */
+export const startOf = ({ at, tookMs }) => ({
+	at: isoTime(Date.parse(at) - Math.max(0, tookMs - CLOCK_SLACK_MS)),
+});
 
 /** An adjustment moves nothing on the shelf. Nor do a deduction and its undo, which share one `at`. */
 export function movedBetween(history, row, from, until) {
@@ -45,9 +52,9 @@ export async function loadUndone({ db, companyId }, entries) {
 }
 
 function hadUnstoredOutput(order, { at }) {
-	const recorded = [...order.outputs, ...order.events.filter(({ producedQty }) => producedQty > 0)];
-	const wasOpen = order.status !== "completed" || order.statusAt > at;
-	return wasOpen && recorded.some((entry) => !entry.reversed && entry.at <= at);
+	const earlier = inEffect(order.outputs).filter((entry) => entry.at <= at);
+	const own = earlier.filter(({ productId = order.productId }) => productId === order.productId);
+	return total(own) > total(own, ({ storedQty }) => storedQty);
 }
 
 /** Gives `orderOf(line)`: the number of an order whose output may lie there, not yet in the books. */
@@ -59,7 +66,11 @@ export async function loadUnstoredOutput(scope, count, lines) {
 		.where("producedQty", ">", 0);
 	const rows = await producing
 		.where("status", "in", ["running", "paused"])
-		.unionAll(producing.where("status", "=", "completed").where("statusAt", ">", count.openedAt))
+		.unionAll(
+			producing
+				.where("status", "in", ["completed", "cancelled"])
+				.where("statusAt", ">", count.openedAt),
+		)
 		.execute();
 	const counted = new Set(lines.map(({ productId }) => productId));
 	const ids = rows.filter(({ productId }) => counted.has(productId)).map(({ id }) => id);

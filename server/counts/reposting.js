@@ -1,13 +1,15 @@
 // Work that reaches the books after its count was posted. The lines that it bears on are posted
 // again, so that stock stands as if the work had come in time.
 import { allEntries, isCounted, lastEntry } from "../../rules/counts/tally.js";
+import { LIMITS } from "../../rules/limits.js";
 import { countRefusals } from "../../rules/refusals/counts.js";
+import { familyOf } from "../../rules/stock/containers.js";
 import { isAfter } from "../../rules/stock/moments.js";
+import { isoTime } from "../../rules/time.js";
 import { groupBy, rowsBy, selectIn } from "../db/batches.js";
 import { findRecords } from "../records/store.js";
 import { loadNesting } from "../stock/nesting.js";
 import { withdrawObservations } from "../stock/withdrawal.js";
-import { familyOf } from "../../rules/stock/containers.js";
 import { counts } from "./counts.js";
 import { toCountLine } from "./lines.js";
 import { planPosting } from "./plan.js";
@@ -15,6 +17,20 @@ import { bookPlan, checkNoRecount, productsOf } from "./posting.js";
 import { storeRevisions } from "./results.js";
 import { hasMovedOn, rowsOfSerials } from "./serials.js";
 import { traceContainers } from "./whereabouts.js";
+
+const DAY_MS = 86_400_000;
+
+/** The lines of the counts that work from this write's moment can still bear on. */
+async function postedLines({ db, companyId, at }, column, values) {
+	const lines = db
+		.selectFrom("countLines")
+		.innerJoin("counts", "counts.id", "countLines.countId")
+		.select(["line", "postedAt"])
+		.where("counts.companyId", "=", companyId)
+		.where("postedAt", ">=", isoTime(Date.parse(at) - LIMITS.lateDays * DAY_MS));
+	const rows = await selectIn(lines, `countLines.${column}`, values);
+	return rows.map((row) => ({ line: toCountLine(row), postedAt: row.postedAt }));
+}
 
 /** The count's observations for `entries` that come after all that still stands of their line. */
 async function outdatedObservations(write, line, entries, standsUntil) {
@@ -40,16 +56,36 @@ async function repost(write, count, pairs, reason) {
 	const { lines: standing, elsewhere } = await traceContainers(write, count, saved);
 	const products = await productsOf(write, saved);
 	const movements = [];
+	const withdrawnIds = [];
 	for (const [index, line] of standing.entries()) {
 		const [posted = line] = pairs[index];
 		const standsUntil = elsewhere.has(line) ? null : lastEntry(line);
 		const outdated = await outdatedObservations(write, line, allEntries(posted), standsUntil);
 		const product = products.get(line.productId);
 		movements.push(...(await withdrawObservations(write, outdated, { product, reason })));
+		if (outdated.length > 0) withdrawnIds.push(line.id);
 	}
 	const plan = await planPosting(write, count, saved);
 	if (count.status === "posted") await storeRevisions(write, plan.lines);
-	return { lines: plan.lines, movements: [...movements, ...(await bookPlan(write, plan))] };
+	movements.push(...(await bookPlan(write, plan)));
+
+	// Other counts' lines may have posted nothing, since what is now withdrawn covered them.
+	const others = (await postedLines(write, "id", withdrawnIds)).map(({ line }) => line);
+	const isOfAnother = (line) => line.countId !== count.id && isCounted(line);
+	movements.push(...(await repostAll(write, others.filter(isOfAnother), reason)));
+	return { lines: plan.lines, movements };
+}
+
+async function repostAll(write, lines, reason) {
+	const byCount = groupBy(lines, ({ countId }) => countId);
+	const movements = [];
+	for (const count of (await findRecords(write, counts, byCount.keys())).values()) {
+		const pairs = byCount.get(count.id).map((line) => [line, line]);
+		// Nobody has looked at these lines, so a supervisor's authority does not extend to them.
+		const reposted = await repost({ ...write, approved: false }, count, pairs, reason);
+		movements.push(...reposted.movements);
+	}
+	return movements;
 }
 
 /** Books what a supervisor has changed on the lines of a posted or archived count. */
@@ -69,23 +105,9 @@ export async function repostContainers(write, ids) {
 	if (ids.length === 0) return [];
 	const childrenOf = await loadNesting(write.db, ids);
 	const familyIds = ids.flatMap((id) => familyOf({ id }, childrenOf)).map(({ id }) => id);
-	const postedSince = write.db
-		.selectFrom("countLines")
-		.innerJoin("counts", "counts.id", "countLines.countId")
-		.select("line")
-		.where("postedAt", ">=", write.at);
-	const all = (await selectIn(postedSince, "containerId", familyIds)).map(toCountLine);
-	const zeroed = new Set(all.filter(({ countedQty }) => countedQty === 0).map(({ id }) => id));
-	// The zeros go first, since other counts' lines may have posted nothing because of them.
-	const rounds = [(line) => line.countedQty === 0, (line) => line.countedQty > 0];
-	const movements = [];
-	for (const isInRound of rounds) {
-		const lines = all.filter((line) => zeroed.has(line.id) && isInRound(line));
-		const byCount = groupBy(lines, ({ countId }) => countId);
-		for (const count of (await findRecords(write, counts, byCount.keys())).values()) {
-			const pairs = byCount.get(count.id).map((line) => [line, line]);
-			movements.push(...(await repost(write, count, pairs, "containerHadLeft")).movements);
-		}
-	}
-	return movements;
+	const zeros = (await postedLines(write, "containerId", familyIds))
+		.filter(({ line }) => line.countedQty === 0)
+		.filter(({ line, postedAt }) => postedAt >= write.at || lastEntry(line).at >= write.at)
+		.map(({ line }) => line);
+	return repostAll(write, zeros, "containerHadLeft");
 }

@@ -1,10 +1,11 @@
 // Inventory counts.
 import * as z from "zod";
 import { countSchema } from "../../rules/schemas/counts.js";
-import { writeRoute } from "../http/routes.js";
+import { readRoute, writeRoute } from "../http/routes.js";
 import { statusFilter } from "../records/documents.js";
 import { recordRoutes } from "../records/recordRoutes.js";
 import { counts } from "./counts.js";
+import { dueLocations } from "./due.js";
 import { postCount, withPostedLines } from "./posting.js";
 
 export function countRoutes(app) {
@@ -14,6 +15,14 @@ export function countRoutes(app) {
 		readRole: "counter",
 		...statusFilter(["open", "posted"], "posted"),
 		detailQuery: { lines: z.enum(["all", "review"]).optional() },
+	});
+
+	readRoute(app, {
+		path: "/due-locations",
+		role: "supervisor",
+		summary: "The locations that are most due for a count",
+		query: z.object({ limit: z.coerce.number().int().min(1).max(200).default(10) }),
+		run: (scope, { query }) => dueLocations(scope, query),
 	});
 
 	writeRoute(app, {

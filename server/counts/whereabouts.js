@@ -45,7 +45,7 @@ function sightingsIn(lines) {
 	});
 }
 
-/** What this count, and those that ran beside it, saw of these containers until it was posted. */
+/** What this count, and those that ran beside it, saw of these containers. */
 async function loadSightings({ db }, count, ids) {
 	const lines = db
 		.selectFrom("countLines")
@@ -53,8 +53,7 @@ async function loadSightings({ db }, count, ids) {
 		.select("line")
 		.where((eb) => eb("archived", "=", 0).or("countId", "=", count.id))
 		.where((eb) => eb("status", "=", "open").or("postedAt", ">=", count.openedAt));
-	const all = sightingsIn((await selectIn(lines, "containerId", ids)).map(toCountLine));
-	return byContainer(all.filter(({ at }) => !count.postedAt || at <= count.postedAt));
+	return byContainer(sightingsIn((await selectIn(lines, "containerId", ids)).map(toCountLine)));
 }
 
 /** A package follows its parent unless it was seen apart from it, and then it moves first. */
@@ -90,7 +89,8 @@ export async function traceContainers(scope, count, given) {
 		const events = eventsOf(id);
 		const before = events.findLast((event) => !isAfter(event, zero));
 		const next = events.find((event) => isAfter(event, zero));
-		const turnedUp = next?.countId && next.locationId !== zero.locationId;
+		const isSighting = next?.countId && !(count.postedAt && next.at > count.postedAt);
+		const turnedUp = isSighting && next.locationId !== zero.locationId;
 		return turnedUp || (before ? before.locationId : trailOf(id, zero)[0]) !== zero.locationId;
 	}
 	const elsewhere = new Set();

@@ -15,6 +15,7 @@ const ownerOf = ({ row, id, draft }) => ({
 	id,
 	sku: draft.sku,
 	barcodes: JSON.parse(draft.barcodes),
+	units: JSON.parse(draft.units),
 });
 
 export const productImport = {

@@ -1,9 +1,10 @@
 // The index that gives each barcode to one product.
+import { barcodesOf } from "../../rules/barcodes.js";
 import { barcodeKey } from "../../rules/gtin.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { insertAll, selectIn, updateIn } from "../db/batches.js";
 
-const keysOf = ({ barcodes }) => [...new Set(barcodes.map(barcodeKey))];
+const keysOf = (product) => [...new Set(barcodesOf(product).map(barcodeKey))];
 
 /**
  * Gives `{product, refusal}` for each barcode of these products that another one has.
@@ -24,14 +25,17 @@ export async function barcodeClashes(
 		if (!replaced.has(owner.id)) claimed.set(owner.key, owner);
 	}
 	return products.flatMap((product) =>
-		product.barcodes.flatMap((barcode) => {
+		barcodesOf(product).flatMap((barcode) => {
 			const key = barcodeKey(barcode);
 			if (!claimed.has(key)) claimed.set(key, product);
 			const { id, sku, archived } = claimed.get(key);
 			if (id === product.id) return [];
 			return {
 				product,
-				refusal: generalRefusals.barcodeTaken({ barcode, sku, archived }, { field: "barcodes" }),
+				refusal: generalRefusals.barcodeTaken(
+					{ barcode, sku, archived },
+					{ field: product.barcodes.includes(barcode) ? "barcodes" : "units" },
+				),
 			};
 		}),
 	);

@@ -1,5 +1,7 @@
 // Products, with their units, barcodes and recipe.
 import { productIdsIn } from "../../rules/production/recipe.js";
+import { barcodesOf } from "../../rules/barcodes.js";
+import { barcodeKey } from "../../rules/gtin.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { fold } from "../../rules/text.js";
 import { sameUnit } from "../../rules/units/table.js";
@@ -51,7 +53,7 @@ export const products = {
 	table: "products",
 	noun: "product",
 	keyField: "sku",
-	searchText: ({ sku, name, barcodes = [] }) => [sku, name, ...barcodes].join(" "),
+	searchText: (product) => [product.sku, product.name, ...barcodesOf(product)].join(" "),
 	fixedFieldChanged(product, before) {
 		if (changesUnit(product, before)) return "baseUnit";
 		return product.tracking === before.tracking ? null : "tracking";
@@ -72,9 +74,10 @@ export const products = {
 	async toRow(write, product, before) {
 		const { sku, name, baseUnit, tracking = "none", barcodes = [], recipe = null } = product;
 		// The base unit needs no entry of its own, but one with factor 1 does no harm.
-		const units = (product.units ?? []).filter(
-			({ code, factor }) => fold(code) !== fold(baseUnit) || factor !== 1,
-		);
+		const units = (product.units ?? [])
+			.filter(({ code, factor }) => fold(code) !== fold(baseUnit) || factor !== 1)
+			.map(({ barcode, ...unit }) => (barcode ? { ...unit, barcode } : unit));
+		checkListedOnce(barcodesOf({ units }).map(barcodeKey), () => "A unit's barcode");
 		checkListedOnce([baseUnit, ...units.map(({ code }) => code)], (code) => `Unit ${code}`);
 		if (recipe) await checkRecipe(write, product, before);
 		return {

@@ -68,14 +68,17 @@ async function momentOfMovement(write, { moment, datedLike, orderId, at }) {
 }
 
 /** The first observation of a line after a movement's moment, if there is one. */
-async function observationAfter({ db, now }, row, { product, moment }) {
+async function observationAfter({ db, now }, row, { type, product, moment }) {
 	const since = moment.clockJumped ? earliestFor(moment, now) : moment.at;
 	if (row.observedAt === null || row.observedAt < since) return null;
 	const ofLine = db.selectFrom("observations").selectAll().where("lineId", "=", row.id);
 	const observations = (await ofLine.where("at", ">=", since).execute())
 		// A client that does not say what it had seen cannot have acted before a time to come.
 		.filter(({ at }) => moment.seenRev != null || at <= now);
-	const isUnknown = (observation) => isOrderUnknown(observation, moment, now);
+	// Nobody can tell whether what moved in the middle of a tally had been counted yet.
+	const isMidTally = (one) =>
+		type !== "adjust" && one.startedAt && one.startedAt < moment.at && isAfter(one, moment);
+	const isUnknown = (one) => isMidTally(one) || isOrderUnknown(one, moment, now);
 	const [first] = observations
 		.filter((one) => isAfter(one, moment) && !isUnknown(one))
 		.sort(oldestFirst);
@@ -131,13 +134,14 @@ export async function bookObservations(write, given) {
 	const adjusted = new Map();
 
 	/** Gives the difference to the books, in thousandths. */
-	function observe(row, id, { qtyBase, moment, countId = null }) {
+	function observe(row, id, { qtyBase, moment, countId = null, startedAt = null }) {
 		if (history.isObservedAfter(row, moment)) return 0;
 		rows.push({
 			id,
 			companyId: write.companyId,
 			lineId: row.id,
 			countId,
+			startedAt,
 			...momentColumns(moment),
 		});
 		if (row.observedAt === null || row.observedAt < moment.at) row.observedAt = moment.at;

@@ -161,3 +161,13 @@ test("a count names the devices that have not synced since they worked on it", a
 	await handheld.settle();
 	assert.deepEqual(await unsynced(), []);
 });
+
+test("a deduction from the middle of a posted tally waits for a recount", async () => {
+	const { plant, bolt, count, consume, balance } = await busyShelf(server);
+	await count.enter(bolt, 6, minute(2));
+	await count.add(bolt, 4, minute(4));
+	await count.post();
+	await assert.rejects(consume(1, minute(3)), /Nobody can tell whether Bolt was counted/);
+	await plant.stock(bolt, 9);
+	assert.deepEqual([(await bookAll(plant)).skipped, await balance()], [[], 9]);
+});

@@ -62,3 +62,18 @@ test("a serial that has turned up elsewhere does not come back with its bin", as
 		S2: place.containerId,
 	});
 });
+
+test("a count that the wrong mark had covered is booked once the mark is withdrawn", async () => {
+	const { plant, bolt, place, count, farCount, moveBin, balance } = await busyShelf(server, {
+		inBin: true,
+	});
+	await moveBin(minute(2));
+	await farCount.enter(bolt, 8, { ...place, ...minute(3) });
+	await moveBin({ locationId: plant.shelf.id, ...minute(4) });
+	await count.missing(bolt, { ...place, ...minute(6) });
+	await count.post();
+	await farCount.post();
+	assert.equal(await balance(), 0);
+	await moveBin(minute(5));
+	assert.equal(await balance(), 8);
+});

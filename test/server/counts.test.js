@@ -240,3 +240,46 @@ test("after an entry, a device fetches that one line and nothing else", async ()
 		countLines: [line],
 	});
 });
+
+test("removing a Missing brings back the count before it, whichever came first", async () => {
+	for (const arrivesLate of [false, true]) {
+		const { plant, product, count } = await shelfWith(100);
+		const enter = () => count.enter(product, 80, { at: count.openedAt });
+		if (!arrivesLate) await enter();
+		const [{ entries }] = (await count.missing(product)).lines;
+		await plant.post(`${count.path}/entries/${entries[0].id}/remove`);
+		if (arrivesLate) await enter();
+		await count.post();
+		assert.equal(await plant.balance(product), 80);
+	}
+});
+
+test("a note outlasts a Replace, and is in the review of a line that agrees", async () => {
+	const { plant, product, count } = await shelfWith(10);
+	await count.enter(product, 9, { note: "Damp" });
+	await count.enter(product, 10);
+	const place = { productId: product.id, locationId: plant.shelf.id };
+	await plant.post(`${count.path}/remarks`, { ...place, note: "Torn", unmarked: true });
+	const [line] = (await plant.get(`${count.path}?lines=review`)).lines;
+	assert.deepEqual([line.countedQty, line.note, line.unmarked], [10, "Damp; Torn", true]);
+});
+
+test("a line that was counted at another location cannot be marked missing", async () => {
+	const plant = await createPlant(server);
+	const bolt = await plant.product({ name: "Bolt" });
+	const far = await plant.location({ code: "FAR" });
+	const place = { productId: bolt.id, containerId: (await plant.container()).id };
+	const count = await openCount(plant, { locationIds: [far.id, plant.shelf.id] });
+	await count.enter(bolt, 3, place);
+	const lines = [{ ...place, locationId: plant.shelf.id }];
+	assert.deepEqual(await plant.refusal(`${count.path}/missing`, { lines }), [
+		422,
+		"Bolt was counted at FAR, so it is not missing",
+	]);
+});
+
+test("half a piece is no count", async () => {
+	const { product, count } = await shelfWith(10, { units: PACKS });
+	assert.equal((await count.refusal(product, 2.5))[0], 422);
+	assert.equal((await count.enter(product, 2.5, { unitCode: "box" })).countedQty, 250);
+});

@@ -11,9 +11,12 @@ const ALSO_SENT = {
 	"POST /lot-holds": ["lot"],
 	"GET /recall": ["lot"],
 	"POST /recall/hold": ["lot"],
+	"POST /production-orders/{id}/component-uses/{useId}/return": [["qty", 1]],
 	"POST /counts": ["locationIds"],
 	"POST /counts/{id}/entries": ["locationId", ["qty", 1]],
 	"POST /counts/{id}/missing": ["lines.locationId"],
+	"POST /counts/{id}/remarks": ["locationId", ["note", "Damp"]],
+	"POST /counts/{id}/recounts": ["lines.locationId"],
 };
 
 /** A line of a document is `id` in the document's body, and `lineId` elsewhere. */

@@ -38,6 +38,8 @@ export async function furnish(plant, mark) {
 		plant.post("/counts", { code: code("count"), locationIds: [locationId] }),
 	);
 	await plant.post(`/counts/${countId}/entries`, { ...place, mode: "set", id: entryId });
+	const noteId = code("a-note");
+	await plant.post(`/counts/${countId}/notes`, { id: noteId, locationId, note: code("drum") });
 	const lines = [{ productId, qtyBase: 5, targetLocationId: locationId }];
 	const pickOrder = await plant.post("/pick-orders", { number: code("pick"), lines });
 	const receipt = await plant.post("/receipts", { number: code("receipt"), lines });
@@ -60,8 +62,21 @@ export async function furnish(plant, mark) {
 		products: { id: productId },
 		memberships: { id: userId },
 		containers: { id: containerId },
-		"production-orders": { id: order.id, useId, orderIds: order.id, outputs: order.id },
-		counts: { id: countId, entryId, tallyId: entryId, alsoIds: entryId, carrierId: containerId },
+		"production-orders": {
+			id: order.id,
+			lineId: productId,
+			useId,
+			orderIds: order.id,
+			outputs: order.id,
+		},
+		counts: {
+			id: countId,
+			entryId,
+			noteId,
+			tallyId: entryId,
+			alsoIds: entryId,
+			carrierId: containerId,
+		},
 		"pick-orders": withLine(pickOrder),
 		receipts: withLine(receipt),
 		scales: {

@@ -6,6 +6,7 @@ import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { useView } from "../../hooks/queue/useWork";
 import { nameIn } from "../../services/admin/names";
+import DueLocations from "../counting/DueLocations";
 import { Chooser, LocationChooser, ProductChooser } from "../layout";
 import { Button, errorOf, Icon, IconButton, Labelled, Stack, Touchable, Txt } from "../ui";
 
@@ -103,7 +104,7 @@ function ManyRefs({ ids, table, sets, onOpen, onChange }) {
 }
 
 /** With a list as its value it takes several. `sets(view)` then offers `{title, ids}` to add at once. */
-export default function RefField({ form, name, label, hint, table, optional, sets }) {
+export default function RefField({ form, name, label, hint, table, optional, sets, offersDue }) {
 	const [choosing, setChoosing] = useState(false);
 	const value = getIn(form.values, name);
 	const many = Array.isArray(value);
@@ -117,6 +118,7 @@ export default function RefField({ form, name, label, hint, table, optional, set
 			) : (
 				<OneRef id={value} label={label} optional={optional} invalid={error} {...control} />
 			)}
+			{offersDue && <DueLocations ids={value} onChange={onChange} />}
 			{choosing && (
 				<RefChooser
 					table={table}

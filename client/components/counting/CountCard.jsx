@@ -27,6 +27,7 @@ export function CountFacts({ count }) {
 		[view, count],
 	);
 	const notes = view.countNotes.by("count", count.id).length;
+	const sentBack = view.countLines.by("count", count.id).filter((line) => line.sentBack).length;
 	const posting = { userId: count.postedBy, at: count.postedAt };
 	return (
 		<>
@@ -39,7 +40,9 @@ export function CountFacts({ count }) {
 			<Txt bold size="small">
 				{dotted(
 					progress ? progressText(progress) : `Posted by ${stampText(view, posting)}`,
+					sentBack > 0 && `${sentBack} to recount`,
 					notes > 0 && plural(notes, "note"),
+					count.blind && "Blind",
 				)}
 			</Txt>
 		</>

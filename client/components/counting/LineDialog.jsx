@@ -1,15 +1,24 @@
 // Counts one line: by the keypad in any unit, part by part, or by weight.
 import { useState } from "react";
-import { isCounted } from "../../../rules/counts/tally";
+import { isCounted, isTouched } from "../../../rules/counts/tally";
 import { deviceRefusals } from "../../../rules/refusals/device";
 import { amountText, dotted, itemText } from "../../../rules/wording";
 import { useLineEntry } from "../../hooks/counting/useLineEntry";
-import { useView } from "../../hooks/queue/useWork";
-import { countersText, strayText, tallyText, whereText } from "../../services/counting/words";
-import { Dialog } from "../layout";
-import { Banner, Card, Chips, NoteField, QuantityPad, Row } from "../ui";
+import { useMe, useView } from "../../hooks/queue/useWork";
+import { isBlind } from "../../services/counting/lines";
+import {
+	countersText,
+	firstCounterOf,
+	strayText,
+	tallyText,
+	whereText,
+} from "../../services/counting/words";
+import { productLabel } from "../../services/printing/labels";
+import { Dialog, LabelDialog } from "../layout";
+import { Banner, Button, Card, Chips, NoteField, QuantityPad, Row } from "../ui";
 import DiscardQuestion from "./DiscardQuestion";
 import LineButtons from "./LineButtons";
+import MovedQuestion from "./MovedQuestion";
 import PlaceFields from "./PlaceFields";
 import TallyDialog from "./TallyDialog";
 import WeightCount from "./WeightCount";
@@ -20,6 +29,7 @@ const MARKS = [
 	{ value: "note", label: "Note" },
 ];
 const MOVED = "Stock has moved since. Count it all again";
+const OWN_RECOUNT = "You counted this before. Leave the recount to someone else if you can";
 
 /** While nothing is entered, the next product or shelf can be scanned straight away. */
 function scanFor(entry, { isNew }, nextScans) {
@@ -47,14 +57,16 @@ function scanFor(entry, { isNew }, nextScans) {
  */
 export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 	const view = useView();
+	const me = useMe();
 	const entry = useLineEntry(count, task, onClose);
 	const [asking, setAsking] = useState(null);
 	const { product, line, options } = entry;
 	const bySerial = product.tracking === "serial";
-	const counted = Boolean(line) && isCounted(line);
+	const close = () => setAsking(null);
 	const taken = !entry.isFoundHere && strayText(view, entry.named);
 	const warning = taken || (entry.mustChoose && (task.warning || (entry.hasMoved && MOVED)));
-	const expected = line && `Expected ${amountText(product, line.expectedQty)}`;
+	const showsBooks = line && line.expectedQty !== null && !isBlind(view, count);
+	const expected = showsBooks && `Expected ${amountText(product, line.expectedQty)}`;
 
 	return (
 		<Dialog
@@ -62,27 +74,22 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 			subtitle={dotted(product.sku, whereText(view, entry.named), expected)}
 			scan={scanFor(entry, task, nextScans)}
 			keypad={!entry.byWeight && !bySerial && <QuantityPad product={product} entry={entry.typed} />}
-			footer={
-				<LineButtons
-					entry={entry}
-					prefersReplace={Boolean(warning || task.isRecount)}
-					onDone={onClose}
-				/>
-			}
+			footer={<LineButtons entry={entry} prefersReplace={Boolean(warning || task.isRecount)} />}
 			onClose={() => (entry.isUnsaved ? setAsking("discard") : onClose())}
 		>
 			{Boolean(warning) && <Banner tone="warn" text={warning} />}
+			{line && firstCounterOf(line) === me.userId && <Banner tone="warn" text={OWN_RECOUNT} />}
 			{task.isNew && <PlaceFields entry={entry} containers={task.containers} />}
-			{counted && (
+			{line && isTouched(line) && (
 				<Card flush>
 					<Row
 						title={tallyText(product, line)}
-						detail={`By ${countersText(view, line.entries)}`}
+						detail={dotted(isCounted(line) && `By ${countersText(view, line.entries)}`, line.note)}
 						onPress={() => setAsking("tally")}
 					/>
 				</Card>
 			)}
-			{entry.byWeight && <WeightCount entry={entry} />}
+			{entry.byWeight && <WeightCount count={count} entry={entry} />}
 
 			<Chips
 				label="Options"
@@ -90,12 +97,17 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 				value={options}
 				onChange={entry.setOptions}
 			/>
-			{options.includes("note") && <NoteField autoFocus form={entry.form} />}
-			{asking === "tally" && (
-				<TallyDialog count={count} line={line} onClose={() => setAsking(null)} />
+			{options.includes("note") && <NoteField autoFocus={!task.note} form={entry.form} />}
+			{line && options.includes("unmarked") && (
+				<Button title="Print label" icon="print-outline" onPress={() => setAsking("label")} />
 			)}
-			{asking === "discard" && (
-				<DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(null)} />
+			{asking === "label" && <LabelDialog labels={[productLabel(product, line)]} onClose={close} />}
+			{asking === "tally" && (
+				<TallyDialog count={count} line={line} locationId={task.place.locationId} onClose={close} />
+			)}
+			{asking === "discard" && <DiscardQuestion onDiscard={onClose} onKeep={close} />}
+			{entry.doubt && (
+				<MovedQuestion quantity={amountText(product, entry.qtyBase ?? 0)} {...entry.doubt} />
 			)}
 		</Dialog>
 	);

@@ -15,8 +15,10 @@ export const SEARCH_FROM = 8;
 
 function LocationCard({ count, location, current, onPress }) {
 	const view = useView();
-	const progress = progressOf(shelfLines(view, count, location.id));
-	const finished = count.finishedLocationIds.includes(location.id);
+	const lines = shelfLines(view, count, location.id);
+	const progress = progressOf(lines);
+	const sentBack = lines.some((line) => line.sentBack);
+	const finished = !sentBack && count.finishedLocationIds.includes(location.id);
 	const complete = finished || (progress.of > 0 && progress.done === progress.of);
 	return (
 		<Card flush current={current}>
@@ -31,6 +33,7 @@ function LocationCard({ count, location, current, onPress }) {
 				onPress={onPress}
 			>
 				{finished && <Pill tone="emerald" text="Finished" />}
+				{sentBack && <Pill tone="rose" text="Recount" />}
 			</Row>
 		</Card>
 	);

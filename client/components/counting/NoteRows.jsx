@@ -1,18 +1,31 @@
-// Notes about things that nobody could identify.
+// Notes about things that nobody could identify, and what they have turned out to be.
 import { dotted } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
-import { stampText, whereText } from "../../services/counting/words";
-import { Row } from "../ui";
+import { identifiedText, stampText, whereText } from "../../services/counting/words";
+import { Button, Row } from "../ui";
 
-export default function NoteRows({ notes }) {
+/** `lines` are the count's, where this device does not hold them. */
+export default function NoteRows({ notes, lines: given, onIdentify }) {
 	const view = useView();
-	return notes.map((note) => (
-		<Row
-			key={note.id}
-			icon="help-circle"
-			tone="sky"
-			title={note.note}
-			detail={dotted(`Note at ${whereText(view, note)}`, stampText(view, note))}
-		/>
-	));
+	const lines = given ?? view.countLines.by("count", notes[0].countId);
+	return notes.map((note) => {
+		const identified = identifiedText(view, note, lines);
+		return (
+			<Row
+				key={note.id}
+				icon={identified ? "checkmark-circle" : "help-circle"}
+				tone={identified ? "emerald" : "sky"}
+				title={note.note}
+				detail={dotted(identified, `Note at ${whereText(view, note)}`, stampText(view, note))}
+			>
+				{onIdentify && !identified && (
+					<Button
+						title="Identify"
+						label={`Identify ${note.note}`}
+						onPress={() => onIdentify(note)}
+					/>
+				)}
+			</Row>
+		);
+	});
 }

@@ -32,14 +32,14 @@ export default function Review({ state }) {
 	const view = useView();
 	const [chosen, setChosen] = useState(null);
 	const [labels, setLabels] = useState(null);
-	const { count, lines, counted } = state.review;
+	const { count, lines, counted, isBlind } = state.review;
 	const open = isCountOpen(count);
 	const unmarked = counted.filter((line) => line.unmarked && line.countedQty > 0);
 	const close = () => setChosen(null);
 	const task = chosen && {
 		place: seenAt(chosen, chosen.locationId),
 		unmarked: chosen.unmarked,
-		warning: remarkText(chosen),
+		warning: remarkText(view, chosen),
 		isRecount: true,
 	};
 
@@ -54,6 +54,9 @@ export default function Review({ state }) {
 			)}
 			{count.status === "open" && count.archived && (
 				<Banner tone="info" text="Archived without being posted" />
+			)}
+			{isBlind && (
+				<Banner tone="info" text="Blind count" detail="A supervisor sees the differences." />
 			)}
 			{state.isLocal && (
 				<Banner
@@ -95,8 +98,14 @@ export default function Review({ state }) {
 				data={lines}
 				initialNumToRender={6}
 				ListHeaderComponent={head}
-				ListEmptyComponent={nothing}
-				renderItem={({ item }) => <DifferenceCard line={item} onPress={() => setChosen(item)} />}
+				ListEmptyComponent={!isBlind && nothing}
+				renderItem={({ item }) => (
+					<DifferenceCard
+						count={count}
+						line={item}
+						onPress={item.foundAt ? undefined : () => setChosen(item)}
+					/>
+				)}
 			/>
 			{chosen && open && <LineDialog count={count} task={task} onClose={close} />}
 			{chosen && !open && <TallyDialog count={count} line={chosen} onClose={close} />}

@@ -1,16 +1,26 @@
 // The head of a review: its figures, the file and labels, and what the supervisor should read.
+import { useState } from "react";
 import { isLarge, LARGE_PCT } from "../../../rules/counts/review";
-import { useView } from "../../hooks/queue/useWork";
+import { isCountOpen } from "../../../rules/counts/scope";
+import { useHasRole, useView } from "../../hooks/queue/useWork";
 import { reviewCsv } from "../../services/counting/reviewFile";
 import { whereText } from "../../services/counting/words";
 import { saveCsv } from "../../services/device/paper";
 import { attempt } from "../../hooks/queue/attempt";
 import { Button, Card, Figures, Row, Section, Stack } from "../ui";
+import IdentifyNote from "./IdentifyNote";
+import Lessons from "./Lessons";
 import NoteRows from "./NoteRows";
+import SendBackDialog from "./SendBackDialog";
 
 export default function ReviewSummary({ review, labelCount, onPrint }) {
 	const view = useView();
-	const { count, lines, notes, containerMoves, progress } = review;
+	const isSupervisor = useHasRole("supervisor");
+	const [note, setNote] = useState(null);
+	const [sendingBack, setSendingBack] = useState(false);
+	const { count, lines, counted, notes, containerMoves, progress, isBlind } = review;
+	const open = isCountOpen(count);
+	const doubtful = lines.filter((line) => line.entries.length > 0 && !line.foundAt);
 	const large = lines.filter(isLarge).length;
 	const figures = [
 		{
@@ -23,7 +33,7 @@ export default function ReviewSummary({ review, labelCount, onPrint }) {
 	return (
 		<>
 			<Card>
-				<Figures figures={figures} />
+				<Figures figures={isBlind ? figures.slice(0, 1) : figures} />
 				<Stack row align="stretch">
 					<Button
 						grow
@@ -34,11 +44,18 @@ export default function ReviewSummary({ review, labelCount, onPrint }) {
 						<Button grow title={`Label ${labelCount} unmarked`} onPress={onPrint} />
 					)}
 				</Stack>
+				{open && isSupervisor && doubtful.length > 0 && (
+					<Button
+						title="Send back for a recount"
+						icon="refresh"
+						onPress={() => setSendingBack(true)}
+					/>
+				)}
 			</Card>
 			{notes.length > 0 && (
 				<Section title="Not identified">
 					<Card flush>
-						<NoteRows notes={notes} />
+						<NoteRows notes={notes} lines={counted} onIdentify={open ? setNote : null} />
 					</Card>
 				</Section>
 			)}
@@ -56,7 +73,14 @@ export default function ReviewSummary({ review, labelCount, onPrint }) {
 					</Card>
 				</Section>
 			)}
-			{lines.length > 0 && <Section title="Differences, largest first" />}
+			<Lessons count={count} />
+			{lines.length > 0 && (
+				<Section title={isBlind ? "Recounts and notes" : "Differences, largest first"} />
+			)}
+			{note && <IdentifyNote count={count} note={note} onClose={() => setNote(null)} />}
+			{sendingBack && (
+				<SendBackDialog count={count} lines={doubtful} onClose={() => setSendingBack(false)} />
+			)}
 		</>
 	);
 }

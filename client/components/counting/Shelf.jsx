@@ -1,23 +1,21 @@
 // Counting one location: its lines, and the ways to add what the books do not expect.
 import { memo, useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
-import { isCounted } from "../../../rules/counts/tally";
 import { dotted } from "../../../rules/wording";
 import { useCountScans } from "../../hooks/counting/useCountScans";
 import { themedStyles, useIsTablet } from "../../hooks/ui/useLook";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useShelf } from "../../hooks/counting/useShelf";
-import { markMissing, useShelfActions } from "../../hooks/counting/useShelfActions";
+import { SHELF_PROMPT, useShelfActions } from "../../hooks/counting/useShelfActions";
 import { useShelfTicks } from "../../hooks/counting/useShelfTicks";
 import { progressOf } from "../../services/counting/lines";
 import { progressText } from "../../services/counting/words";
 import { Screen } from "../layout";
 import { Button, IconButton, Stack } from "../ui";
 import LocationList from "./LocationList";
+import SelectionButtons from "./SelectionButtons";
 import ShelfLines from "./ShelfLines";
 import ShelfQuestion from "./ShelfQuestion";
-
-const isBlank = (line) => !isCounted(line);
 
 const WorkButtons = memo(function WorkButtons({ complete, ask, finish }) {
 	const once = useOnce();
@@ -37,28 +35,6 @@ const WorkButtons = memo(function WorkButtons({ complete, ask, finish }) {
 		</Stack>
 	);
 });
-
-function SelectionButtons({ shelf, ticks, onDone }) {
-	const once = useOnce();
-	const mark = () => markMissing(shelf.count, shelf.locationId, ticks.ticked, shelf.containers);
-	return (
-		<Stack row align="stretch">
-			<Button
-				grow
-				title="All uncounted"
-				onPress={() => ticks.tickOnly(shelf.shown.filter(isBlank))}
-			/>
-			<Button
-				grow
-				main
-				fill="rose"
-				title="Mark missing"
-				why={ticks.ticked.length === 0 && "Select lines"}
-				onPress={async () => (await once(mark)) && onDone()}
-			/>
-		</Stack>
-	);
-}
 
 export default function Shelf({ count, location, containerId }) {
 	const styles = useStyles();
@@ -83,10 +59,15 @@ export default function Shelf({ count, location, containerId }) {
 		},
 	};
 	const scan = open
-		? { prompt: "Tap or scan an item", on: { product: null, ...on, ...actions.on } }
+		? { prompt: SHELF_PROMPT, on: { product: null, ...on, ...actions.on } }
 		: { prompt: "Scan another location", on };
 	const buttons = selecting ? (
-		<SelectionButtons shelf={shelf} ticks={ticks} onDone={toggleSelecting} />
+		<SelectionButtons
+			shelf={shelf}
+			ticks={ticks}
+			onMark={actions.markAll}
+			onDone={toggleSelecting}
+		/>
 	) : (
 		<WorkButtons
 			complete={progress.done === progress.of}

@@ -3,6 +3,7 @@ import { memo } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
 import { SPACE } from "../../constants/theme";
 import { useView } from "../../hooks/queue/useWork";
+import { useOnce } from "../../hooks/ui/useOnce";
 import { Banner, Button, Empty, SearchBox, Stack } from "../ui";
 import NoteRows from "./NoteRows";
 import LineList from "./LineList";
@@ -28,7 +29,7 @@ const Extras = memo(function Extras({ count, locationId, ask }) {
 		.filter((note) => note.locationId === locationId);
 	return (
 		<>
-			<NoteRows notes={notes} />
+			{notes.length > 0 && <NoteRows notes={notes} />}
 			{isCountOpen(count) && (
 				<Stack style={TOOLS}>
 					<Button
@@ -51,12 +52,19 @@ const Extras = memo(function Extras({ count, locationId, ask }) {
 
 export default function ShelfLines({ shelf, actions, ticks }) {
 	const { container, query } = shelf;
+	const { offer } = actions;
+	const once = useOnce();
 	const searches = shelf.inReach.length >= SEARCH_FROM || query !== "";
 	const nothing = isCountOpen(shelf.count) ? NOT_EXPECTED : NOT_COUNTED;
 	return (
 		<Stack grow gap="none">
-			{Boolean(container || searches) && (
+			{Boolean(offer || container || searches) && (
 				<Stack style={TOOLS}>
+					{offer && (
+						<Banner tone="info" text={offer.text}>
+							<Button title={offer.title} onPress={() => once(offer.take)} />
+						</Banner>
+					)}
 					{container && (
 						<Banner tone="info" text={`In ${container.code}`}>
 							<Button title="Whole shelf" onPress={() => shelf.openContainer(null)} />
@@ -76,7 +84,7 @@ export default function ShelfLines({ shelf, actions, ticks }) {
 				lines={shelf.shown}
 				locationId={shelf.locationId}
 				ticks={ticks}
-				onOpen={actions.openLine}
+				onOpen={(id) => actions.openLine(shelf.lines.find((line) => line.id === id))}
 				ListEmptyComponent={<Empty {...(query ? NO_MATCH : nothing)} />}
 				ListFooterComponent={
 					!ticks && <Extras count={shelf.count} locationId={shelf.locationId} ask={actions.ask} />

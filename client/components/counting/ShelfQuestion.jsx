@@ -7,21 +7,21 @@ import { useView } from "../../hooks/queue/useWork";
 import { countLineAt } from "../../services/counting/lines";
 import { lineRow } from "../../services/counting/rows";
 import { strayText } from "../../services/counting/words";
-import { Chooser, Confirm, ProductChooser } from "../layout";
+import { Chooser, Confirm } from "../layout";
 import { Button } from "../ui";
 import FinishDialog from "./FinishDialog";
 import LineDialog from "./LineDialog";
 import NoteDialog from "./NoteDialog";
+import ShelfProductChooser from "./ShelfProductChooser";
 import TallyDialog from "./TallyDialog";
+import TieBarcode from "./TieBarcode";
 
-function WhichProduct({ shelf: { count, lines }, actions, question: { unmarked } }) {
-	const firstIds = useMemo(() => lines.map(({ productId }) => productId), [lines]);
+function WhichProduct({ shelf, actions, question: { unmarked } }) {
 	return (
-		<ProductChooser
+		<ShelfProductChooser
+			shelf={shelf}
 			title={unmarked ? "Unmarked item" : "Add item"}
 			subtitle="Any words of its name or SKU"
-			firstIds={firstIds}
-			onlyIds={count.productIds.length > 0 ? count.productIds : undefined}
 			scan={
 				unmarked
 					? undefined
@@ -58,6 +58,19 @@ function WhichLine({ shelf, actions, question: { match, lines } }) {
 				/>
 			}
 			onChoose={(line) => once((latest) => actions.countScan(match, line, latest))}
+			onClose={actions.close}
+		/>
+	);
+}
+
+function WhichIsWeighed({ shelf, actions, question: { reading, lines } }) {
+	const view = useView();
+	return (
+		<Chooser
+			title="What is on the scale?"
+			items={lines}
+			describe={(line) => lineRow(view, line, shelf.locationId)}
+			onChoose={(line) => actions.openLine(line, reading)}
 			onClose={actions.close}
 		/>
 	);
@@ -128,6 +141,8 @@ const QUESTIONS = {
 	line: Line,
 	product: WhichProduct,
 	which: WhichLine,
+	weighed: WhichIsWeighed,
+	tie: TieBarcode,
 	container: WhichContainer,
 	stray: StrayContainer,
 	note: NoteDialog,

@@ -1,11 +1,11 @@
-// The entries of a line with who made each, and the earlier counts that they replaced.
+// Every entry of a line with who made it: those that count, those that were replaced, and remarks.
 import { useState } from "react";
-import { removeCountEntries } from "../../../rules/actions/counts";
 import { isCountOpen } from "../../../rules/counts/scope";
+import { hasRole } from "../../../rules/roles";
 import { dotted, itemText } from "../../../rules/wording";
+import { useMe, useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
-import { markMissing } from "../../hooks/counting/useShelfActions";
-import { useView } from "../../hooks/queue/useWork";
+import { markMissing, removeEntries } from "../../hooks/counting/entering";
 import {
 	countedText,
 	entryText,
@@ -14,56 +14,64 @@ import {
 	tallyText,
 	workingText,
 } from "../../services/counting/words";
-import { perform } from "../../src/stores/workStore";
 import { Confirm, Dialog } from "../layout";
 import { Button, Card, IconButton, List, Row, Stack } from "../ui";
 
 const MOST_WITHOUT_LIST = 20;
 
-export default function TallyDialog({ count, line, onClose }) {
+function EntryRow({ product, entry, isReplaced, onRemove }) {
+	const view = useView();
+	const working = !isReplaced && workingText(product, entry);
+	return (
+		<Row
+			{...(isReplaced && { icon: "time-outline", tone: "soft" })}
+			title={isReplaced ? replacedText(product, entry) : entryText(entry)}
+			detail={dotted(working, stampText(view, entry), entry.note)}
+		>
+			{onRemove && (
+				<IconButton
+					raised
+					icon="trash-outline"
+					tone="rose"
+					label={`Remove ${entryText(entry)}`}
+					onPress={onRemove}
+				/>
+			)}
+		</Row>
+	);
+}
+
+/** `locationId` is where the counter stands. */
+export default function TallyDialog({ count, line, locationId, onClose }) {
 	const view = useView();
 	const once = useOnce();
+	const isSupervisor = hasRole(useMe().roles, "supervisor");
 	const [clearing, setClearing] = useState(false);
 	const product = view.products.get(line.productId);
 	const open = isCountOpen(count);
+	const { entries, replaced, remarks = [] } = line;
+	const rows = [...replaced, ...entries, ...remarks];
+	const counts = [...replaced, ...entries].filter(({ id }) => id);
 
-	async function remove(entries) {
-		const [entryId, ...alsoIds] = entries.map(({ id }) => id);
-		const removed = await once(() =>
-			perform(removeCountEntries, { id: count.id, entryId }, { alsoIds }),
-		);
-		if (removed && entries.length >= line.entries.length) onClose();
+	async function remove(some) {
+		const ids = some.map(({ id }) => id);
+		const removed = await once(() => removeEntries(count, ids).then(() => null));
+		if (removed && (some === counts || rows.length === 1)) onClose();
 	}
 	const miss = async () =>
-		(await once(() => markMissing(count, line.locationId, [line]))) && onClose();
+		(await once(async () => (await markMissing(count, locationId, [line])).text)) && onClose();
 
-	const rowOf = (entry, index) =>
-		line.entries.includes(entry) ? (
-			<Row
-				key={entry.id}
-				title={entryText(entry)}
-				detail={dotted(workingText(product, entry), stampText(view, entry), entry.note)}
-			>
-				{open && (
-					<IconButton
-						raised
-						icon="trash-outline"
-						tone="rose"
-						label={`Remove ${entryText(entry)}`}
-						onPress={() => remove([entry])}
-					/>
-				)}
-			</Row>
-		) : (
-			<Row
-				key={index}
-				icon="time-outline"
-				tone="soft"
-				title={replacedText(product, entry)}
-				detail={stampText(view, entry)}
+	function rowOf(entry, index) {
+		const isReplaced = index < replaced.length;
+		const canRemove = open && !isReplaced && (entry.mode !== "recount" || isSupervisor);
+		return (
+			<EntryRow
+				key={entry.id ?? index}
+				{...{ product, entry, isReplaced }}
+				onRemove={canRemove ? () => remove([entry]) : null}
 			/>
 		);
-	const rows = [...line.replaced, ...line.entries];
+	}
 	const long = rows.length > MOST_WITHOUT_LIST;
 	const footer = (
 		<Stack row align="stretch">
@@ -71,7 +79,7 @@ export default function TallyDialog({ count, line, onClose }) {
 			<Button
 				grow
 				title="Clear line"
-				why={line.entries.length === 0 && "It is blank"}
+				why={entries.length === 0 && "It is blank"}
 				onPress={() => setClearing(true)}
 			/>
 		</Stack>
@@ -89,14 +97,14 @@ export default function TallyDialog({ count, line, onClose }) {
 			) : (
 				<Card flush>{rows.map(rowOf)}</Card>
 			)}
-			{clearing && line.entries.length > 0 && (
+			{clearing && entries.length > 0 && (
 				<Confirm
 					danger
 					title="Clear this line?"
 					text={`This removes ${tallyText(product, line)}. The line keeps its stock unless it is counted again.`}
 					action="Clear"
 					decline="Keep it"
-					onConfirm={() => remove([...line.replaced.filter(({ id }) => id), ...line.entries])}
+					onConfirm={() => remove(counts)}
 					onClose={() => setClearing(false)}
 				/>
 			)}

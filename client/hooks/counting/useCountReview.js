@@ -1,20 +1,26 @@
 // A count's differences: the server's word on them, or without a connection this device's own.
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
-import { inReviewOrder, judgeLine, needsReview } from "../../../rules/counts/review";
+import {
+	inReviewOrder,
+	judgeLine,
+	needsReview,
+	withoutExpected,
+} from "../../../rules/counts/review";
 import { isCounted } from "../../../rules/counts/tally";
-import { countedLines, countProgress, progressOf } from "../../services/counting/lines";
+import { countProgress, isBlind, progressOf, touchedLines } from "../../services/counting/lines";
 import { isOpen } from "../../services/queue/decisions";
 import { lineAt } from "../../../rules/facts/stock";
 import { useWorkStore } from "../../src/stores/workStore";
 import { useServerData } from "../admin/useServer";
 import { useView } from "../queue/useWork";
 
-function reviewOnDevice(view, count, counted) {
+function reviewOnDevice(view, count) {
 	const judge = (line) =>
 		judgeLine(line, { expectedQty: line.expectedQty, balanceNow: lineAt(view, line).qtyBase });
+	const lines = touchedLines(view, count).map(judge);
 	return {
-		lines: counted.map(judge),
+		lines: isBlind(view, count) ? lines.map(withoutExpected) : lines,
 		notes: view.countNotes.by("count", count.id),
 		containerMoves: [],
 	};
@@ -47,18 +53,21 @@ export function useCountReview(id) {
 	const isLocal = held?.status === "open" && (!online || Boolean(error));
 	const review = useMemo(() => {
 		if (!data && !isLocal) return null;
-		const counted = held ? countedLines(view, held) : data.lines.filter(isCounted);
-		const { lines, notes, containerMoves } = isLocal ? reviewOnDevice(view, held, counted) : data;
+		const counted = (held ? touchedLines(view, held) : data.lines).filter(isCounted);
+		const { lines, notes, containerMoves } = isLocal ? reviewOnDevice(view, held) : data;
 		// The server's answer can be ahead of the catalogue on this device, which is about to follow.
 		if (!lines.every(({ productId }) => view.products.get(productId))) return null;
 		const count = isLocal ? held : data;
+		const leftIds = lines.filter(({ foundAt }) => foundAt).map(({ id }) => id);
 		return {
 			count,
 			notes,
 			containerMoves,
 			counted,
+			isBlind: isBlind(view, count),
 			lines: lines.filter(needsReview).sort(inReviewOrder),
-			progress: held && count.status === "open" ? countProgress(view, held) : progressOf(counted),
+			progress:
+				held && count.status === "open" ? countProgress(view, held, leftIds) : progressOf(counted),
 		};
 	}, [view, held, data, isLocal]);
 

@@ -1,13 +1,19 @@
 // What scans and taps do at a shelf, and the question that one of them has raised.
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { countEntry, countMissing, finishLocation } from "../../../rules/actions/counts";
+import { finishLocation } from "../../../rules/actions/counts";
+import { barcodeIn, taughtMatch } from "../../../rules/counts/lessons";
 import { checkInScope } from "../../../rules/counts/scope";
 import { LIMITS } from "../../../rules/limits";
-import { plural } from "../../../rules/text";
-import { itemText } from "../../../rules/wording";
+import { codeRefusals } from "../../../rules/refusals/codes";
+import { countRefusals } from "../../../rules/refusals/counts";
+import { nounOfKind, resolveScan } from "../../../rules/resolveScan";
+import { label } from "../../../rules/schemas/fields";
+import { unknownCodeRefusal } from "../../../rules/unknownCode";
+import { enterCount, markMissing, removeEntries } from "./entering";
 import { countLineAt } from "../../services/counting/lines";
 import {
+	addedItemTask,
 	carrierOf,
 	labelledQty,
 	linesMeant,
@@ -16,60 +22,47 @@ import {
 	scannedAmount,
 	seenAt,
 } from "../../services/counting/scans";
-import { countedText } from "../../services/counting/words";
 import { showNotice } from "../../src/stores/noticeStore";
 import { perform } from "../../src/stores/workStore";
 import { useLatest } from "../ui/useLatest";
 
-/** Queues an entry, and gives the line's new total in words. */
-export async function enterCount(count, product, body) {
-	const { decision } = await perform(countEntry, { id: count.id }, body);
-	const [line] = decision.records.countLines;
-	return `${itemText(product, line)}: ${countedText(product, line)}`;
-}
+export const SHELF_PROMPT = "Tap or scan an item";
 
-export async function markMissing(count, locationId, lines, containers) {
-	const placeOf = (line) => ({
-		...seenAt(line, locationId),
-		carrierId: carrierOf(line, containers),
-	});
-	for (let i = 0; i < lines.length; i += LIMITS.bulkRecords) {
-		const places = lines.slice(i, i + LIMITS.bulkRecords).map(placeOf);
-		await perform(countMissing, { id: count.id }, { lines: places });
-	}
-	return `${plural(lines.length, "line")} marked missing`;
-}
+/** Our own codes have a prefix, and are never a supplier's barcode. */
+const canBeTied = (text) => label.safeParse(barcodeIn(text)).success && !/^[a-z]{2}:/i.test(text);
 
-/** `shelf` comes from `useShelf`. A `question` is `{kind, …}`; see ShelfQuestion. */
+/** `shelf` comes from `useShelf`. A `question` is `{kind, …}`; see ShelfQuestion. An `offer` is
+ * `{text, title, take()}`: what the last step leaves open, until the next one.
+ */
 export function useShelfActions(shelf) {
 	const { count, locationId, inReach } = shelf;
 	const containerId = shelf.container?.id ?? null;
 	const navigation = useNavigation();
 	const [question, setQuestion] = useState(null);
+	const [offer, setOffer] = useState(null);
 	const close = () => setQuestion(null);
 	const here = (place) => seenAt(place, locationId);
 
 	/** The last line's result must not stand under the next line's keypad. */
 	function ask(kind, facts) {
 		showNotice(null);
+		setOffer(null);
 		setQuestion((last) => ({ kind, turn: (last?.turn ?? 0) + 1, ...facts }));
 	}
 
-	/** For an added product, whose lot, serial and container the counter can still change. */
-	function openProduct({ unmarked, ...match }) {
-		const { product, serial, unclear } = match;
-		checkInScope(count, { product });
-		const lines = inReach.filter(({ productId }) => productId === product.id);
-		const [onlyLot, other] = new Set(lines.map((line) => line.lot));
-		const lot = match.lot || (product.tracking === "batch" && !other && !unclear && onlyLot);
-		ask("line", {
-			place: here({ productId: product.id, containerId, lot, serial }),
-			lines,
-			unmarked,
-			expiry: match.lot && match.expiry,
-			offered: labelledQty(match),
-			isNew: true,
-		});
+	function openProduct(match) {
+		checkInScope(count, match);
+		ask("line", addedItemTask(shelf, match));
+	}
+
+	/** A line that is tapped or weighed is counted whole, so the entry is meant to replace its tally. */
+	const openLine = (line, reading) =>
+		ask("line", { place: here(line), unmarked: line.unmarked, reading, isRecount: true });
+
+	function scanScale(reading, view) {
+		const lines = inReach.filter((line) => view.products.get(line.productId).tracking !== "serial");
+		if (lines.length === 0) throw countRefusals.nothingToWeigh();
+		return lines.length === 1 ? openLine(lines[0], reading) : ask("weighed", { reading, lines });
 	}
 
 	/** Counts what one scan stands for on a place, or asks when that is not plain. */
@@ -81,9 +74,11 @@ export function useShelfActions(shelf) {
 			return ask("line", {
 				...facts,
 				place: here(line),
-				offered: amount?.qty ?? labelledQty(match),
+				unmarked: line.unmarked,
+				offered: labelledQty(match) ?? amount?.qty,
 			});
 		close();
+		setOffer(null);
 		return enterCount(count, match.product, {
 			...here(line),
 			...onTopOf(line),
@@ -101,6 +96,33 @@ export function useShelfActions(shelf) {
 		if (unclear || unnamed) return openProduct(match);
 		if (lines.length > 1) return ask("which", { match, lines });
 		return countScan(match, lines[0] ?? { productId: product.id, containerId, lot, serial }, view);
+	}
+
+	function scanOther(text, view) {
+		const isCode = text.length <= LIMITS.code;
+		const [other] = isCode ? resolveScan(view, text) : [];
+		if (other)
+			throw codeRefusals.codeUnexpected({ noun: nounOfKind(other.kind), prompt: SHELF_PROMPT });
+		const match = isCode && taughtMatch(view, text);
+		if (match) return scanProduct(match, view);
+		const refusal = unknownCodeRefusal(view, text);
+		const tie = {
+			text: "Is it a product's barcode?",
+			title: "Tie it",
+			take: () => ask("tie", { text }),
+		};
+		setOffer(refusal.code === "code_unknown" && canBeTied(text) ? tie : null);
+		throw refusal;
+	}
+
+	async function markAll(lines) {
+		const { text, entryIds } = await markMissing(count, locationId, lines, shelf.containers);
+		async function take() {
+			await removeEntries(count, entryIds);
+			setOffer(null);
+			return "Undone";
+		}
+		setOffer({ text, title: "Undo", take });
 	}
 
 	function openContainer(container) {
@@ -122,16 +144,15 @@ export function useShelfActions(shelf) {
 
 	return {
 		question,
+		offer,
+		markAll,
 		ask: useLatest(ask),
 		close,
 		finish: useLatest(finish),
 		countScan,
 		openProduct,
 		openContainer,
-		openLine(id) {
-			const line = shelf.lines.find((one) => one.id === id);
-			ask("line", { place: here(line), unmarked: line.unmarked });
-		},
-		on: { product: scanProduct, container: scanContainer },
+		openLine,
+		on: { product: scanProduct, container: scanContainer, scale: scanScale, text: scanOther },
 	};
 }

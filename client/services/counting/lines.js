@@ -1,11 +1,13 @@
 // A count's lines on a device: those that someone has counted, and a blank one for all other stock.
 import { countedPlace } from "../../../rules/counts/entry.js";
-import { blankLine, isCounted } from "../../../rules/counts/tally.js";
+import { hidesExpected } from "../../../rules/counts/review.js";
+import { blankLine, isCounted, isTouched } from "../../../rules/counts/tally.js";
 import { inWalkingOrder } from "../../../rules/picking/route.js";
 import { placeKey } from "../../../rules/stock/lines.js";
 import { fold } from "../../../rules/text.js";
 import { lineAt, linesAt, linesAtLocation, locationIdOf } from "../../../rules/facts/stock.js";
 import { keyInCount } from "../../../rules/facts/tables.js";
+import { meIn } from "../../../rules/facts/view.js";
 import { carrierOf } from "./scans.js";
 
 const blanks = new WeakMap();
@@ -19,10 +21,19 @@ function blankFor(view, count, stock, locationId) {
 	return blanks.get(stock);
 }
 
-function orCounted(view, blank) {
-	const saved = view.countLines.get(keyInCount(blank.countId, blank.id));
-	return saved && isCounted(saved) ? saved : blank;
+export const isBlind = (view, count) => hidesExpected(count, meIn(view).roles);
+
+/** That a container was missed at another location says nothing of what it holds here. */
+function merged(blank, saved) {
+	if (!saved || !isTouched(saved)) return blank;
+	const wasMissedElsewhere = saved.countedQty === 0 && saved.locationId !== blank.locationId;
+	if (isCounted(saved) && !wasMissedElsewhere) return saved;
+	const { unmarked, note, remarks, replaced, sentBack } = saved;
+	return { ...blank, unmarked, note, remarks, replaced, sentBack };
 }
+
+const orCounted = (view, blank) =>
+	merged(blank, view.countLines.get(keyInCount(blank.countId, blank.id)));
 
 /** The line that a place means. `locationId` is where the counter stands, also for a container. */
 export function countLineAt(view, count, product, named) {
@@ -36,11 +47,11 @@ export function countLineAt(view, count, product, named) {
 	);
 }
 
-export const countedLines = (view, count) =>
-	view.countLines.by("count", count.id).filter(isCounted);
+export const touchedLines = (view, count) =>
+	view.countLines.by("count", count.id).filter(isTouched);
 
 const countedAt = (view, count, locationId, index = "shelf") =>
-	view.countLines.by(index, keyInCount(count.id, locationId)).filter(isCounted);
+	view.countLines.by(index, keyInCount(count.id, locationId)).filter(isTouched);
 
 /** The containers that were found at a location, and that the books still have elsewhere. */
 export function strayIdsAt(view, count, locationId) {
@@ -80,7 +91,7 @@ export function withCounts(view, count, locationId, blankLines) {
 	const expected = blankLines.map((blank) => {
 		const line = counted.get(blank.id);
 		if (line) counted.delete(blank.id);
-		return line ?? (blank.containerId ? orCounted(view, blank) : blank);
+		return blank.containerId ? orCounted(view, blank) : merged(blank, line);
 	});
 	return { expected, surprises: [...counted.values()] };
 }
@@ -93,7 +104,7 @@ export function shelfLines(view, count, locationId) {
 
 function whereItsProductsLie(view, count) {
 	const stock = count.productIds.flatMap((id) => view.stockLines.by("product", id));
-	const counted = countedLines(view, count).map(({ locationId }) => locationId);
+	const counted = touchedLines(view, count).map(({ locationId }) => locationId);
 	return [...new Set([...stock.map((line) => locationIdOf(view, line)), ...counted])];
 }
 
@@ -105,7 +116,12 @@ export function locationsOfCount(view, count) {
 
 export const progressOf = (lines) => ({ done: lines.filter(isCounted).length, of: lines.length });
 
-export function countProgress(view, count) {
+/** A container's line can stand at two locations. `settledIds` are lines that posting changes anyway. */
+export function countProgress(view, count, settledIds = []) {
 	const lines = locationsOfCount(view, count).flatMap(({ id }) => shelfLines(view, count, id));
-	return progressOf([...new Map(lines.map((line) => [line.id, line])).values()]);
+	const idsOf = (some) => new Set(some.map(({ id }) => id));
+	const blankIds = idsOf(lines.filter((line) => !isCounted(line)));
+	for (const id of settledIds) blankIds.delete(id);
+	const of = idsOf(lines).size;
+	return { done: of - blankIds.size, of };
 }

@@ -1,7 +1,7 @@
 // A count's differences and notes as a CSV file.
 import { differencePct, isLarge, LARGE_PCT } from "../../../rules/counts/review.js";
 import { toCsv } from "../../../rules/csv.js";
-import { countersText, remarkText } from "./words.js";
+import { countersText, identifiedText, remarkText } from "./words.js";
 
 const FLAG = `over${LARGE_PCT}Pct`;
 const COLUMNS = [
@@ -23,6 +23,7 @@ const COLUMNS = [
 	"countedAt",
 	"note",
 	"remark",
+	"plusMinus",
 ];
 
 const yes = (flag) => (flag ? "yes" : null);
@@ -42,20 +43,21 @@ function lineRecord(view, line) {
 		[FLAG]: yes(isLarge(line)),
 		estimated: yes(line.estimated),
 		unmarked: yes(line.unmarked),
-		remark: remarkText(line),
+		remark: remarkText(view, line),
 	};
 }
 
-export function reviewCsv(view, { lines, notes }) {
+export function reviewCsv(view, { lines, notes, counted }) {
+	const remarkOn = (note) => identifiedText(view, note, counted) ?? "Not identified";
 	const records = [
 		...lines.map((line) => lineRecord(view, line)),
-		...notes.map((note) => ({ ...note, entries: [note], remark: "Not identified" })),
+		...notes.map((note) => ({ ...note, entries: [note], remark: remarkOn(note) })),
 	];
 	const signedOff = ({ entries, ...record }) => ({
 		...record,
-		location: view.locations.get(record.locationId).code,
+		location: view.locations.get(record.locationId)?.code,
 		countedBy: countersText(view, entries),
-		countedAt: entries.at(-1).at,
+		countedAt: entries.at(-1)?.at,
 	});
 	return toCsv(COLUMNS, records.map(signedOff));
 }

@@ -1,17 +1,21 @@
 // The rows of a shelf: loose stock first and then each container, by name within each.
+import { holdOn } from "../../../rules/facts/stock.js";
 import { minus } from "../../../rules/quantities.js";
+import { isWithinDoubt } from "../../../rules/counts/review.js";
 import { isCounted } from "../../../rules/counts/tally.js";
 import { ascending, sortable } from "../../../rules/text.js";
-import { amountText, dotted, itemText } from "../../../rules/wording.js";
+import { amountText, dotted, holdText, itemText } from "../../../rules/wording.js";
 import { productText } from "../search/productIndex.js";
 import { hasWords, searchText, typedWords } from "../search/words.js";
-import { countedText, signed } from "./words.js";
+import { isBlind } from "./lines.js";
+import { countedText, sentBackText, signed } from "./words.js";
 
 const STATES = {
 	blank: { icon: "ellipsis-horizontal-circle-outline", tone: "soft" },
 	missing: { icon: "close-circle", tone: "rose" },
 	agrees: { icon: "checkmark-circle", tone: "emerald" },
 	differs: { icon: "alert-circle", tone: "amber" },
+	sentBack: { icon: "refresh-circle", tone: "rose" },
 };
 
 const ranks = new WeakMap();
@@ -45,25 +49,38 @@ export function linesMatching(view, lines, query) {
 	});
 }
 
+function stateOf(line, differenceQty) {
+	if (!isCounted(line)) return line.sentBack ? "sentBack" : "blank";
+	if (line.missing) return "missing";
+	return differenceQty && !isWithinDoubt({ ...line, differenceQty }) ? "differs" : "agrees";
+}
+
+const expectedText = (product, { expectedQty }) =>
+	expectedQty > 0 ? `Expected ${amountText(product, expectedQty)}` : "Not expected";
+
 /** A line as a Row's plain props, for a counter who stands at `locationId`. */
 export function lineRow(view, line, locationId) {
 	const product = view.products.get(line.productId);
-	const difference = isCounted(line) && minus(line.countedQty, line.expectedQty);
-	const outcome = line.missing ? "missing" : difference ? "differs" : "agrees";
-	const state = STATES[isCounted(line) ? outcome : "blank"];
-	const expected =
-		line.expectedQty > 0 ? `Expected ${amountText(product, line.expectedQty)}` : "Not expected";
+	const showsBooks = line.expectedQty !== null && !isBlind(view, view.counts.get(line.countId));
+	const difference = showsBooks && isCounted(line) && minus(line.countedQty, line.expectedQty);
+	const state = STATES[stateOf(line, difference)];
+	const books = dotted(
+		showsBooks && expectedText(product, line),
+		difference && signed(difference),
+		sentBackText(view, line),
+	);
 	const facts = dotted(
 		product.sku,
 		line.containerId && `in ${containerCode(view, line)}`,
 		line.unmarked && "unmarked",
+		holdText({ hold: holdOn(view, line) }),
 		line.locationId !== locationId && `counted at ${view.locations.get(line.locationId).code}`,
 	);
 	return {
 		id: line.id,
 		...state,
 		title: itemText(product, line),
-		detail: `${facts}\n${dotted(expected, difference && signed(difference))}`,
+		detail: books ? `${facts}\n${books}` : facts,
 		value: countedText(product, line),
 		valueTone: state.tone,
 	};

@@ -26,7 +26,7 @@ export const onTopOf = (line) =>
 	hasTally(line) ? { mode: "add", tallyId: line.tally?.id } : { mode: "set" };
 
 export const hasMovedSince = (view, line) =>
-	hasTally(line) && lineAt(view, line).qtyBase !== line.expectedQty;
+	hasTally(line) && line.expectedQty !== null && lineAt(view, line).qtyBase !== line.expectedQty;
 
 /** Adding to someone else's tally, or to one that stock has since left, is the counter's decision. */
 export const needsDecision = (view, line) =>
@@ -35,17 +35,35 @@ export const needsDecision = (view, line) =>
 	(lastEntry(line).userId !== meIn(view).userId || hasMovedSince(view, line));
 
 /** What one scan stands for, as fields of an entry, or null when the counter has to say. */
-export function scannedAmount({ product, serial, count, scaleCode, unclear }) {
+export function scannedAmount({ product, serial, count, unit, packs, scaleCode, unclear }) {
 	if (unclear) return null;
 	if (product.tracking === "serial") return serial ? { qty: 1 } : null;
+	if (unit && !scaleCode) return { qty: packs, unitCode: unit.code };
 	if (isKeptByWeight(product)) return scaleCode ? { scaleCode } : null;
 	return isKeptInPieces(product) ? { qty: count ?? 1 } : null;
 }
 
-/** The base quantity that a GS1 label states, if it states one. */
-export function labelledQty({ product, count, weightKg }) {
+/** The base quantity that a GS1 label or a case's barcode states, if it states one. */
+export function labelledQty({ product, count, unit, weightKg }) {
 	if (product.tracking === "serial") return null;
-	return isKeptByWeight(product) ? weightKg && qtyFromWeight(product, weightKg) : count;
+	if (!isKeptByWeight(product)) return count;
+	return weightKg ? qtyFromWeight(product, weightKg) : unit && count;
+}
+
+/** The task for an added product, whose lot, serial and container the counter can still change. */
+export function addedItemTask({ inReach, container, locationId }, { unmarked, ...match }) {
+	const { product, serial, unclear } = match;
+	const lines = inReach.filter(({ productId }) => productId === product.id);
+	const [onlyLot, other] = new Set(lines.map((line) => line.lot));
+	const lot = match.lot || (product.tracking === "batch" && !other && !unclear && onlyLot);
+	return {
+		place: seenAt({ productId: product.id, containerId: container?.id, lot, serial }, locationId),
+		lines,
+		unmarked,
+		expiry: match.lot && match.expiry,
+		offered: labelledQty(match),
+		isNew: true,
+	};
 }
 
 /** The lines that a product may mean. Those in the open container, or else the loose ones, win. */

@@ -1,13 +1,7 @@
 // Counting while containers move, the catalogue changes and others count the same shelf.
 import { csvApi } from "../../support/csvApi.js";
-import { atShelf, finishAndPost, post, stocked } from "./steps.js";
+import { atShelf, enter, finishAndPost, post, stocked } from "./steps.js";
 import { expect, test } from "../../drivers/fixtures.js";
-
-async function enter(worker, name, qty, button = "Save") {
-	await worker.tap(name);
-	await worker.keyIn(qty);
-	await worker.tap(button);
-}
 
 /** Ten bolts in a package, on a pallet that the books have at Z-09 and the counter finds at A-01. */
 async function atStrayPallet(worker, plant) {

@@ -18,6 +18,20 @@ export async function atShelf(worker, plant, fields) {
 	return count;
 }
 
+export async function enter(worker, name, qty, button = "Save") {
+	await worker.tap(name);
+	await worker.keyIn(qty);
+	await worker.tap(button);
+}
+
+/** Signs the supervisor in on this device, and gives it at the count's review. */
+export async function openReview(worker, plant, count, button = "Review and post") {
+	await worker.signIn(plant);
+	await worker.scan(count.code);
+	await worker.tap(button);
+	return worker;
+}
+
 export async function post(worker) {
 	await worker.tap("Post adjustments");
 	await worker.tap("Post");

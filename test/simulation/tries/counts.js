@@ -1,7 +1,7 @@
 // Tries at a count. A counter reports what lies on the shelf.
 import { isCountOpen } from "../../../rules/counts/scope.js";
 
-export function countTries({ view, any, given, stock, onShelf, pick }) {
+export function countTries({ view, any, given, stock, onShelf, pick, isAlone }) {
 	const onCount = (bodyOf) => () =>
 		given(any("counts", isCountOpen), ({ id }) => given(bodyOf(), (body) => [{ id }, body]));
 	const placeWhere = (test) => given(stock(test), ({ seenQty, ...place }) => place);
@@ -17,6 +17,7 @@ export function countTries({ view, any, given, stock, onShelf, pick }) {
 			),
 		),
 		countRemark: onCount(() => given(placeWhere(), (place) => ({ ...place, unmarked: true }))),
+		countSendBack: onCount(() => isAlone && given(placeWhere(), (place) => ({ lines: [place] }))),
 		countRemove: () =>
 			given(any("counts", isCountOpen), ({ id }) =>
 				given(pick(pick(view.countLines.by("count", id))?.entries ?? []), (entry) => [
@@ -24,6 +25,10 @@ export function countTries({ view, any, given, stock, onShelf, pick }) {
 					{},
 				]),
 			),
+		countNow: () => isAlone && given(any("locations"), ({ id }) => [{}, { locationId: id }]),
+		countSample: onCount(() => ({ productId: any("products").id, qty: 10, weightKg: 10 })),
+		countBarcode: onCount(() => ({ productId: any("products").id, barcode: pick(["X1", "X2"]) })),
+		countForget: onCount(() => given(any("countLessons"), ({ id }) => ({ lesson: id }))),
 		countNote: onCount(() => ({ locationId: any("locations").id, note: "A drum with no label" })),
 		countFinish: onCount(() => ({ locationId: any("locations").id })),
 	};
