@@ -14,9 +14,9 @@ export async function openRunningOrder({ worker, plant }, fields) {
 const STEPS_TO = { released: [], accepted: ["accept"], running: ["accept", "start"] };
 
 /** Opens the list of orders MO-1, MO-2 and so on, which are in these states. */
-export async function openList({ worker, plant }, states) {
+export async function openList({ worker, plant }, states, productFields) {
 	const operator = await plant.operator();
-	const { id: productId } = await plant.product({ name: "Bracket" });
+	const { id: productId } = await plant.product({ name: "Bracket", ...productFields });
 	const orders = [];
 	for (const state of states) {
 		orders.push(
