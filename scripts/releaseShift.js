@@ -13,12 +13,20 @@ import {
 	acceptOrder,
 	cancelOrder,
 	completeOrder,
+	noteOrder,
 	pauseOrder,
 	register,
 	startOrder,
 	stepOrders,
 } from "../rules/actions/orders.js";
-import { output, scrap, undoOutputEntry, undoScrapEntry } from "../rules/actions/output.js";
+import {
+	correctProduced,
+	output,
+	scrap,
+	undoOutputEntry,
+	undoScrapEntry,
+} from "../rules/actions/output.js";
+import { plannedUse } from "../rules/actions/plannedUse.js";
 import { closeLineShort, pick, pickParts } from "../rules/actions/picking.js";
 import { storeLine, storeManyLines } from "../rules/actions/putaway.js";
 import { fold } from "../rules/text.js";
@@ -77,7 +85,12 @@ async function produce(act, id) {
 	}
 	const { key: useId } = await act(deduct, { id: orderId }, { ...oats, weightKg: 2 });
 	await act(returnComponent, { id: orderId, useId }, { weightKg: 0.5 });
-	await act(completeOrder, { id: orderId }, { seenQty: 98.5, outputLocationId: id("FG-02") });
+	await act(noteOrder, { id: orderId }, { text: "The sieve needs a look" });
+	await act(output, { id: orderId }, { store: true, storeQty: 50 });
+	await act(plannedUse, { id: orderId }, { lineId: id("COCOA") });
+	const ending = { seenQty: 98.5, outputLocationId: id("FG-02"), remainder: true };
+	await act(completeOrder, { id: orderId }, ending);
+	await act(correctProduced, { id: orderId }, { producedQty: 98, reason: "Weighed again" });
 }
 
 async function pickAndStore(act, id, view) {

@@ -1,6 +1,5 @@
 // The shape of a production order, and the entries that work adds to it.
-import Big from "big.js";
-import { minus, roundQty, total } from "../quantities.js";
+import { minus, total } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { sameText } from "../text.js";
@@ -10,9 +9,6 @@ export const ORDER_STATUSES = [...OPEN_STATUSES, "completed", "cancelled"];
 
 /** The lists of an order that only grow: steps and notes, deductions, output and scrap. */
 export const ENTRY_LISTS = ["events", "uses", "outputs", "scraps"];
-
-const DEFAULT_TOLERANCE_PCT = 2;
-const LEAST_QTY = 0.001;
 
 /** What work changes on an order, as it stands at release. */
 export const NO_PROGRESS = {
@@ -57,15 +53,3 @@ export const scrapQty = (order) => total(inEffect(order.scraps));
 
 /** The output that is recorded, and not in stock yet. */
 export const unstoredQty = (order) => minus(order.producedQty, order.storedQty);
-
-/** The components that an order lists, or else its product's recipe scaled to the plan. */
-export function componentsFor(product, plannedQty, listed) {
-	const scaled = ({ qtyBase }) => new Big(qtyBase).times(plannedQty).div(product.recipe.perQty);
-	return (listed ?? product.recipe?.components ?? []).map((component) => ({
-		productId: component.productId,
-		qtyBase: listed
-			? roundQty(component.qtyBase)
-			: Math.max(roundQty(scaled(component)), LEAST_QTY),
-		tolerancePct: component.tolerancePct ?? DEFAULT_TOLERANCE_PCT,
-	}));
-}

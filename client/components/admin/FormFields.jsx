@@ -4,6 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useView } from "../../hooks/queue/useWork";
 import { applies, formValues } from "../../services/forms/values";
+import { currentView } from "../../src/stores/workStore";
 import {
 	Button,
 	Card,
@@ -62,11 +63,18 @@ function Flag({ form, name, label, hint }) {
 	);
 }
 
-function Lines({ form, name, label, hint, noun, fields }) {
+function Lines({ form, name, label, hint, noun, fields, implied }) {
 	const lines = getIn(form.values, name);
 	// A long document opens at its end, where lines are added.
 	const [hidden, setHidden] = useState(Math.max(0, lines.length - LINES_AT_ONCE));
 	const setLines = (next) => form.setFieldValue(name, next);
+	const addLine = () => {
+		const earlier =
+			lines.length > 0
+				? lines
+				: (implied?.(form.values, currentView()) ?? []).map((line) => formValues(fields, line));
+		setLines([...earlier, formValues(fields)]);
+	};
 	const card = (line, index) => (
 		<Card key={index} role="group" aria-label={`${label} ${index + 1}`}>
 			<Stack row align="flex-start">
@@ -94,12 +102,7 @@ function Lines({ form, name, label, hint, noun, fields }) {
 					/>
 				)}
 				{lines.slice(hidden).map((line, index) => card(line, hidden + index))}
-				<Button
-					icon="add"
-					tone="accent"
-					title={`Add ${noun}`}
-					onPress={() => setLines([...lines, formValues(fields)])}
-				/>
+				<Button icon="add" tone="accent" title={`Add ${noun}`} onPress={addLine} />
 			</Stack>
 		</Labelled>
 	);

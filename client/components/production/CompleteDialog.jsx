@@ -12,11 +12,11 @@ import { useDrafts } from "../../hooks/production/useDrafts";
 import { useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { completionOf } from "../../services/production/completionDraft";
-import { unusedMaterial } from "../../services/production/material";
+import { batchesShort, unusedMaterial } from "../../services/production/material";
 import { clearError } from "../../src/stores/noticeStore";
 import { actorNow } from "../../src/stores/workStore";
 import { Dialog } from "../layout";
-import { Button, Card, Row } from "../ui";
+import { Banner, Button, Card, Row } from "../ui";
 import { MassFigures } from "../weighing";
 import CompleteButtons, { UnusedBanner } from "./CompleteButtons";
 import { progressText } from "./OrderFacts";
@@ -49,6 +49,7 @@ export default function CompleteDialog({ order, open, onClose }) {
 	const bySerial = product.tracking === "serial";
 	const shortQty = shown.producedQty > 0 ? shortOfPlan(shown) : 0;
 	const { items } = unusedMaterial(view, [shown]);
+	const shortBatches = batchesShort(view, order);
 
 	function change(fields) {
 		clearError();
@@ -105,6 +106,9 @@ export default function CompleteDialog({ order, open, onClose }) {
 				/>
 			)}
 			<UnusedBanner items={items} />
+			{shortBatches.length > 0 && (
+				<Banner tone="warn" text={`Short in batch ${shortBatches.join(", ")}`} />
+			)}
 			{hasRest && (
 				<StorageFields
 					order={withAutomaticUses(view, shown)}

@@ -39,7 +39,9 @@ export default function ServerEntryScreen({ navigation, route }) {
 		if (!form.values.address.trim()) return form.setStatus("Enter the server's address first");
 		setDemoBusy(true);
 		try {
-			await beginSession(await access.signIn(address, await access.requestDemo(address)));
+			const demo = await access.requestDemo(address);
+			useAccountStore.setState({ demo: { ...demo, address } });
+			await beginSession(await access.signIn(address, demo));
 		} catch (error) {
 			form.setStatus(error.message);
 			setDemoBusy(false);

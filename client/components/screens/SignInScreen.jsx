@@ -10,11 +10,14 @@ import { EntryCard } from "../layout";
 import { Button, Field } from "../ui";
 
 export default function SignInScreen({ navigation, route }) {
-	const { serverName, companyName } = useAccountStore();
+	const { serverName, companyName, demo } = useAccountStore();
+	const ownDemo = demo?.serverName === serverName && demo.address === serverAddress() ? demo : null;
 	const password = useRef(null);
 	const form = useSchemaForm({
 		schema: signInSchema,
-		initialValues: { email: route.params?.email ?? "", password: "" },
+		initialValues: route.params?.email
+			? { email: route.params.email, password: "" }
+			: { email: ownDemo?.email ?? "", password: ownDemo?.password ?? "" },
 		toInput: (values) => ({ ...values, serverName }),
 		submit: async (credentials) => beginSession(await access.signIn(serverAddress(), credentials)),
 	});
@@ -34,7 +37,9 @@ export default function SignInScreen({ navigation, route }) {
 	return (
 		<EntryCard
 			title="Sign in"
-			subtitle={companyName}
+			subtitle={
+				ownDemo ? `${companyName}. Its supervisor's password is ${ownDemo.password}` : companyName
+			}
 			error={form.status}
 			buttons={buttons}
 			scan={{ prompt: "Or scan your badge", on: { badge } }}

@@ -11,7 +11,13 @@ import {
 } from "../../../rules/schemas/records.js";
 import { isKeptInPieces } from "../../../rules/units/table.js";
 import { dotted, kgText } from "../../../rules/wording.js";
-import { componentsField, locationField, optionsOf } from "../forms/fields.js";
+import {
+	componentsField,
+	locationField,
+	optionsOf,
+	PRODUCT_FIELD,
+	quantityField,
+} from "../forms/fields.js";
 import { productLabel } from "../printing/labels.js";
 import { nameIn } from "./names.js";
 
@@ -67,6 +73,13 @@ const products = {
 			optional: true,
 			hint: "Gives each produced lot its expiry.",
 		},
+		{
+			name: "expiryFromComponents",
+			label: "Expiry from components",
+			type: "flag",
+			when: ({ tracking }) => tracking !== "none",
+			hint: "A produced lot expires with its first component, if that is sooner.",
+		},
 		{ name: "barcodes", label: "Barcodes", type: "texts", hint: "Scan or type them, one a line." },
 		{
 			name: "units",
@@ -93,7 +106,7 @@ const products = {
 					label: "Quantity that they make",
 					type: "number",
 					initial: 1,
-					when: ({ components }) => components.length > 0,
+					when: ({ components, byProducts }) => components.length + byProducts.length > 0,
 				},
 				{
 					name: "batchQty",
@@ -103,10 +116,35 @@ const products = {
 					hint: "A larger order is weighed batch by batch.",
 					when: ({ components }) => components.length > 0,
 				},
+				{
+					name: "byProducts",
+					label: "By-products",
+					type: "lines",
+					noun: "by-product",
+					hint: "What else comes out of that quantity. Operators store it from the order.",
+					fields: [PRODUCT_FIELD, quantityField()],
+				},
+				{
+					name: "instructions",
+					label: "Instructions",
+					optional: true,
+					wide: true,
+					hint: "Shown on the order before it is started.",
+					input: {
+						multiline: true,
+						autoCapitalize: "sentences",
+						onSubmitEditing: undefined,
+						style: { minHeight: 96 },
+					},
+				},
 			],
 		},
 	],
-	finish: (input) => (input.recipe.components.length > 0 ? input : { ...input, recipe: null }),
+	finish({ recipe, ...input }) {
+		const isEmpty =
+			recipe.components.length + recipe.byProducts.length === 0 && !recipe.instructions.trim();
+		return { ...input, recipe: isEmpty ? null : { perQty: 1, ...recipe } };
+	},
 	carried: ({ baseUnit, tracking }) => ({ baseUnit, tracking }),
 	describe: ({ sku, name, baseUnit, tracking, recipe }) => ({
 		title: name,
@@ -205,6 +243,10 @@ const workCenters = {
 		locationField("outputLocationId", "Output location", {
 			optional: true,
 			hint: "Finished goods go here, unless their order says otherwise.",
+		}),
+		locationField("supplyLocationId", "Supply location", {
+			optional: true,
+			hint: "Material that is used as planned comes from here.",
 		}),
 	],
 	describe: ({ code, name, outputLocationId: output }, view) => ({

@@ -3,13 +3,15 @@ import { codeFor } from "../../../rules/codes.js";
 import { LIMITS } from "../../../rules/limits.js";
 import { shortQty } from "../../../rules/picking/order.js";
 import { isFinished } from "../../../rules/production/order.js";
-import { recipeLines } from "../../../rules/production/recipe.js";
+import { exactQtyOf, recipeLines } from "../../../rules/production/recipe.js";
 import { outcomeOf } from "../../../rules/refusal.js";
 import { orderRefusals } from "../../../rules/refusals/orders.js";
 import { countSchema } from "../../../rules/schemas/counts.js";
 import { productionOrderSchema } from "../../../rules/schemas/records.js";
 import { pickOrderSchema, receiptSchema } from "../../../rules/schemas/warehouse.js";
 import { plural, sortedBy } from "../../../rules/text.js";
+import { readTypedNumber } from "../../../rules/typed.js";
+import { takesWholeNumbers } from "../../../rules/units/table.js";
 import { amountText, dotted } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { PICK_STATES, RECEIPT_STATES } from "../../constants/warehouseStates.js";
@@ -21,6 +23,7 @@ import {
 	quantityField,
 	TRACKING_FIELDS,
 } from "../forms/fields.js";
+import { DECIMAL_MARK } from "../forms/values.js";
 import { lateText, ORDER_COLUMNS } from "./orderColumns.js";
 import { pickProgress } from "./pickProgress.js";
 
@@ -70,17 +73,28 @@ function componentsHint(order, view) {
 		return `${product.name} has no recipe. With none listed, the order takes any.`;
 	const { perQty, components } = product.recipe;
 	const parts = components.map((component) => goodsText(component, component.qtyBase, view));
-	return `From the recipe, unless you list others. For ${amountText(product, perQty)}: ${parts.join("; ")}.`;
+	return `From the recipe. For ${amountText(product, perQty)}: ${parts.join("; ")}.`;
+}
+
+function linesFromRecipe(order, view) {
+	const product = productOf(order, view) ?? {};
+	const scaled = () => recipeLines(product, order.plannedQty, (id) => view.products.get(id));
+	return outcomeOf(scaled).value ?? [];
 }
 
 /** Components that came from the recipe are left out, so that they follow a new quantity. */
 function withOwnComponents({ components, ...order }, view) {
-	const { value: fromRecipe } = outcomeOf(() =>
-		recipeLines(productOf(order, view) ?? {}, order.plannedQty, (id) => view.products.get(id)),
+	const isFromRecipe = JSON.stringify(linesFromRecipe(order, view)) === JSON.stringify(components);
+	return isFromRecipe ? order : { ...order, components };
+}
+
+/** A line that is added joins those of the recipe, which the form then has to list. */
+function impliedComponents(values, view) {
+	const typed = outcomeOf(() => readTypedNumber(values.plannedQty, DECIMAL_MARK)).value;
+	const plannedQty = typed || productOf(values, view)?.recipe?.perQty;
+	return linesFromRecipe({ ...values, plannedQty }, view).map((line) =>
+		takesWholeNumbers(productOf(line, view)) ? line : { ...line, qtyBase: exactQtyOf(line) },
 	);
-	return JSON.stringify(fromRecipe) === JSON.stringify(components)
-		? order
-		: { ...order, components };
 }
 
 const productionOrders = {
@@ -102,7 +116,7 @@ const productionOrders = {
 			optional: true,
 			hint: "The work center's, unless you choose one.",
 		}),
-		componentsField(componentsHint),
+		{ ...componentsField(componentsHint), implied: impliedComponents },
 	],
 	finish: (input) => (input.components.length > 0 ? input : { ...input, components: null }),
 	toForm: withOwnComponents,

@@ -4,12 +4,13 @@
 // "choice" or "choices" (of `options`), "ref" or "refs" (to rows of a `table`), "texts", "lines"
 // (of `fields`) or "group" (of `fields`). It may add `initial`, `required`, and `when(values, view)`
 // if it applies only at times. Its `hint` may be a function of the same two, as its `unit` is.
+// Lines that stand for others while they are empty give those by `implied(values, view)`.
 // `optional`, `wide` and `input` (a text box's props) only change how it is drawn.
 import { refusalOf } from "../../../rules/refusal.js";
 import { typedRefusals } from "../../../rules/refusals/typed.js";
 import { readTypedDay, readTypedNumber, typedNumberText } from "../../../rules/typed.js";
 
-const DECIMAL_MARK = (0.5).toLocaleString().includes(",") ? "," : ".";
+export const DECIMAL_MARK = (0.5).toLocaleString().includes(",") ? "," : ".";
 const LIST_TYPES = ["choices", "refs", "texts", "lines"];
 
 export const applies = (field, values, view) => !field.when || Boolean(field.when(values, view));

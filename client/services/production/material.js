@@ -1,5 +1,6 @@
 // Whether an order's material is there, and how much of it has not been booked.
-import { isFinished } from "../../../rules/production/order.js";
+import { batchCount } from "../../../rules/production/batches.js";
+import { inEffect, isFinished } from "../../../rules/production/order.js";
 import { isShortForOutput, unusedForOutput } from "../../../rules/production/plannedUse.js";
 import { productIdsIn } from "../../../rules/production/recipe.js";
 import { amountUsed, remainingOf, shortComponents } from "../../../rules/production/targets.js";
@@ -49,6 +50,15 @@ export function unusedMaterial(view, orders) {
 	}
 	const items = [...quantities].map(([product, qty]) => ({ product, qty }));
 	return { items: items.filter(({ qty }) => qty > 0), orderIds };
+}
+
+/** The batches that were begun and lack something, which an excess in another would hide in the total. */
+export function batchesShort({ products }, order) {
+	if (batchCount(order) === 1) return [];
+	const begun = new Set(inEffect(order.uses).map(({ batch }) => batch));
+	const isShort = (batch) =>
+		shortComponents(order, (id) => products.get(id), batch).some(({ line }) => !line.automatic);
+	return [...begun].filter((batch) => batch && isShort(batch));
 }
 
 /** What a decision could not take as planned, as rows for a SkippedDialog. */

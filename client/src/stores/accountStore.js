@@ -11,6 +11,8 @@ export const useAccountStore = persistedStore("account", {
 	companyName: null,
 	session: null,
 	departed: [],
+	/** The credentials of the last demo, which nobody chose and so nobody knows. */
+	demo: null,
 });
 
 export const serverAddress = () => FIXED_ADDRESS ?? useAccountStore.getState().address;

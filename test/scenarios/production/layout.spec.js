@@ -19,6 +19,38 @@ layoutTest("the order list and its bulk actions", async ({ worker, plant, fits }
 	await fits("OK");
 });
 
+layoutTest("storing, noting and correcting output", async ({ worker, plant, fits }) => {
+	const jam = await plant.product({ name: "Strawberry jam, extra fruit", tracking: "batch" });
+	await plant.stock(jam, 5, { lot: "J1", expiry: "2099-01-01" });
+	const { id: productId } = await plant.product({ tracking: "batch" });
+	const components = [{ productId: jam.id, qtyBase: 10 }];
+	const plan = { productId, components, outputLocationId: plant.shelf.id };
+	const order = await plant.runningOrder(await plant.operator(), plan);
+	await worker.signIn(plant);
+	await worker.sees("Admin");
+	await worker.scan(order.kanbanCode);
+	await fits(/^Next/, "Pause");
+	await worker.tapEach("Output", "9", "9");
+	await fits("Add", "Store");
+	await worker.tap("Store");
+	await fits("Yes, it is right");
+	await worker.tapEach("Yes, it is right", "Leave a note");
+	await fits("Save note");
+	await worker.tapEach("Close", /^Produced/, "8");
+	await plant.post(`${order.path}/output`, { addQty: 1 });
+	await worker.sees(/^100 pcs so far/);
+	await worker.tap("Set");
+	await fits(/^Replace/, /^Keep/);
+	await worker.tapEach("Close", "Close", "Cancel order");
+	await fits("Cancel without a reason");
+	await worker.tapEach("Close", "Complete");
+	await fits("Complete", "Use as planned and complete");
+	await worker.tap("Use as planned and complete");
+	await fits("OK");
+	await worker.tapEach("OK", "Correct the quantity");
+	await fits("Correct");
+});
+
 layoutTest("an order and its output", async ({ worker, plant, fits }) => {
 	const { id: productId } = await plant.product({
 		name: "Wholegrain oat and hazelnut blend",

@@ -4,12 +4,20 @@ import { inDays } from "../../support/warehouse.js";
 import { openList, openRunningOrder, statuses } from "./steps.js";
 
 async function openJars({ worker, plant }, productFields, fields) {
-	const jar = await plant.product({ sku: "JAR", tracking: "batch", shelfLifeDays: 365, ...productFields });
+	const jar = await plant.product({
+		sku: "JAR",
+		tracking: "batch",
+		shelfLifeDays: 365,
+		...productFields,
+	});
 	const plan = { productId: jar.id, plannedQty: 3600, outputLocationId: plant.shelf.id };
 	return { jar, order: await openRunningOrder({ worker, plant }, { ...plan, ...fields }) };
 }
 
-test("the next pallet takes 1 scan and 1 tap, offline, and has its label", async ({ worker, plant }) => {
+test("the next pallet takes 1 scan and 1 tap, offline, and has its label", async ({
+	worker,
+	plant,
+}) => {
 	for (const code of ["PAL-1", "PAL-2"]) await plant.container({ code });
 	const { jar, order } = await openJars({ worker, plant });
 	await worker.goOffline();
@@ -35,7 +43,10 @@ test("the next pallet takes 1 scan and 1 tap, offline, and has its label", async
 	await expect.poll(() => plant.balance(jar)).toBe(1200);
 });
 
-test("the main button leads from the note and the instructions to Complete", async ({ worker, plant }) => {
+test("the main button leads from the note and the instructions to Complete", async ({
+	worker,
+	plant,
+}) => {
 	const bolt = await plant.product({ name: "Bolt" });
 	const offcut = await plant.product({ name: "Offcut" });
 	await plant.stock(bolt, 50);
@@ -65,11 +76,15 @@ test("the main button leads from the note and the instructions to Complete", asy
 	await worker.tap("Add");
 	await worker.seesNoControl("Record output");
 	await worker.tapEach("Complete", "Complete");
-	const balances = () => Promise.all([{ id: productId }, bolt, offcut].map((one) => plant.balance(one)));
+	const balances = () =>
+		Promise.all([{ id: productId }, bolt, offcut].map((one) => plant.balance(one)));
 	await expect.poll(balances).toEqual([10, 30, 9]);
 });
 
-test("25 orders go from released to completed, with their material, in 7 taps", async ({ worker, plant }) => {
+test("25 orders go from released to completed, with their material, in 7 taps", async ({
+	worker,
+	plant,
+}) => {
 	const screw = await plant.product({ name: "Screw" });
 	await plant.stock(screw, 1200);
 	await plant.patch(`/work-centers/${plant.workCenter.id}`, { outputLocationId: plant.shelf.id });
@@ -77,7 +92,14 @@ test("25 orders go from released to completed, with their material, in 7 taps", 
 	await openList({ worker, plant }, Array(25).fill("released"), { recipe });
 	await worker.sees("Material in stock");
 	await worker.goOffline();
-	await worker.tapEach("Select orders", "All shown", "Accept 25", "Start 25", "Complete 25", "As planned");
+	await worker.tapEach(
+		"Select orders",
+		"All shown",
+		"Accept 25",
+		"Start 25",
+		"Complete 25",
+		"As planned",
+	);
 	await worker.sees("1000 pcs Screw");
 	await worker.tap("Use as planned and complete");
 	await worker.sees("Completed 25 orders");
@@ -87,7 +109,10 @@ test("25 orders go from released to completed, with their material, in 7 taps", 
 	expect(await plant.balance(screw)).toBe(200);
 });
 
-test("Complete under plan releases the rest, shows the expiry, and says what it could not take", async ({ worker, plant }) => {
+test("Complete under plan releases the rest, shows the expiry, and says what it could not take", async ({
+	worker,
+	plant,
+}) => {
 	const jam = await plant.product({ name: "Jam", tracking: "batch" });
 	await plant.stock(jam, 50, { lot: "J1", expiry: inDays(10) });
 	const components = [{ productId: jam.id, qtyBase: 100, automatic: true }];
@@ -110,7 +135,10 @@ test("Complete under plan releases the rest, shows the expiry, and says what it 
 	]);
 });
 
-test("3960 for 396 is questioned, and a supervisor corrects it afterwards", async ({ worker, plant }) => {
+test("3960 for 396 is questioned, and a supervisor corrects it afterwards", async ({
+	worker,
+	plant,
+}) => {
 	const blend = await plant.product({ baseUnit: "kg" });
 	const plan = { productId: blend.id, plannedQty: 400, outputLocationId: plant.shelf.id };
 	const order = await plant.runningOrder(await plant.operator(), plan);
@@ -142,8 +170,16 @@ test("As planned asks before it changes 137 kg, and can be undone", async ({ wor
 	await expect.poll(() => plant.balance(jar)).toBe(137);
 });
 
-test("serials outlast a restart, labels are no serials, and a supervisor takes one out", async ({ worker, newWorker, plant }) => {
-	const { jar, order } = await openJars({ worker, plant }, { tracking: "serial" }, { plannedQty: 3 });
+test("serials outlast a restart, labels are no serials, and a supervisor takes one out", async ({
+	worker,
+	newWorker,
+	plant,
+}) => {
+	const { jar, order } = await openJars(
+		{ worker, plant },
+		{ tracking: "serial" },
+		{ plannedQty: 3 },
+	);
 	await worker.tap("Complete");
 	for (const code of [order.kanbanCode, "WC:WC-A", "LC:NOWHERE"]) {
 		await worker.scan(code);
@@ -180,7 +216,10 @@ test("Cancel says that it stores the recorded output, and does", async ({ worker
 	await expect.poll(() => plant.balance({ id: order.productId })).toBe(4);
 });
 
-test("a selection says what the search hides, and the bulk table keeps what was typed", async ({ worker, plant }) => {
+test("a selection says what the search hides, and the bulk table keeps what was typed", async ({
+	worker,
+	plant,
+}) => {
 	await openList({ worker, plant }, ["running", "running", "running"]);
 	await worker.tapEach("Select orders", "All shown", "Complete 3", /^Quantity of MO-2/);
 	await worker.keyIn(7);

@@ -51,3 +51,40 @@ test("several orders are paused with one reason", async ({ worker, plant }) => {
 	await worker.tapEach("Select orders", "All shown", "Pause 2", "Break");
 	await expect.poll(statuses(plant)).toEqual(["paused", "paused"]);
 });
+
+test("Add component joins the lines that an order took from its recipe", async ({
+	worker,
+	plant,
+}) => {
+	const [bolt, nut] = [await plant.product(), await plant.product()];
+	const glue = await plant.product({ name: "Glue" });
+	const components = [bolt, nut].map(({ id }) => ({ productId: id, qtyBase: 4 }));
+	const { id: productId } = await plant.product({ recipe: { perQty: 1, components } });
+	const order = await plant.order({ productId });
+	await worker.signIn(plant);
+	await worker.tapEach("Admin", /^Production orders/, RegExp(order.number), "Add component");
+	await worker.tapEach(/^Product/, /^Glue/);
+	await worker.fill("Quantity (pcs)", "2");
+	await worker.tap("Save");
+	await expect
+		.poll(async () => (await plant.get(order.path)).components)
+		.toMatchObject([
+			{ productId: bolt.id, qtyBase: 40 },
+			{ qtyBase: 40 },
+			{ productId: glue.id, qtyBase: 2 },
+		]);
+});
+
+test("the demo has a pallet under way, and a way back in after signing out", async ({ worker }) => {
+	await worker.open();
+	await worker.enterAddress();
+	await worker.tapEach("Try the demo", "Settings", "Sign out");
+	await worker.sees(/Its supervisor's password is .{16}/);
+	await worker.tap("Sign in");
+	await worker.sees("Blending line");
+	await worker.scanEach("WC:PACK", "MO-4002");
+	await worker.sees(/^The capper sticks/);
+	await worker.scan("PAL-202");
+	await worker.tap("Store");
+	await worker.sees("2400 pcs in stock");
+});

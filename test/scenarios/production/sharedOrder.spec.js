@@ -33,7 +33,10 @@ test("30 kg from before a colleague's Complete reach the stock", async ({ worker
 	await expect.poll(totals).toEqual(["completed", 80, 80]);
 });
 
-test("a Set asks about output that came while its keypad was open, or while offline", async ({ worker, plant }) => {
+test("a Set asks about output that came while its keypad was open, or while offline", async ({
+	worker,
+	plant,
+}) => {
 	const { colleague, totals } = await openShared({ worker, plant });
 	await keyTotal(worker, 30);
 	await colleague("output", { addQty: 50 });
