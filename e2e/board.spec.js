@@ -38,10 +38,14 @@ test("the board polls where sockets do not get through", async ({ newWorker, pla
 	await desk.sees((await plant.order()).number);
 });
 
-test("a laptop shows five cards a column, and a finished order has no code", async ({ newWorker, plant }) => {
+test("a laptop shows five cards a column, and a finished order has no code", async ({
+	newWorker,
+	plant,
+}) => {
 	const part = await plant.product({ name: "Plate" });
 	const components = [{ productId: part.id, qtyBase: 1 }];
-	for (let i = 1; i <= 6; i++) await plant.order({ number: `MO-${i}`, dueDate: "2099-01-01", components });
+	for (let i = 1; i <= 6; i++)
+		await plant.order({ number: `MO-${i}`, dueDate: "2099-01-01", components });
 	const done = await plant.runningOrder(await plant.operator(), { number: "DONE-1" });
 	await plant.post(`${done.path}/complete`, { producedQty: 1, outputLocationId: plant.shelf.id });
 	const desk = await newWorker({ viewport: { width: 1366, height: 768 } });

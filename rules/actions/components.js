@@ -25,10 +25,15 @@ const reason = field.note
 	.describe("Needed on a finished order, or for an unlisted product");
 
 /** The order with its uses, and every product that its lines are judged by. */
-function orderNeeds({ params }, facts, productIds = []) {
+function orderNeeds({ params, body }, facts, productIds = []) {
 	const order = facts.orders.get(params.id);
 	const judgedBy = order?.uses ? componentIdsOf(order) : [];
-	return { wholeOrders: [params.id], products: [...productIds, ...judgedBy] };
+	// A new use is judged against totals, so it costs the same on a long order.
+	const isNewUse = body.productId && !body.replaces;
+	const own = isNewUse
+		? { orderTotals: [{ id: params.id, entryId: body.id }] }
+		: { wholeOrders: [params.id] };
+	return { ...own, products: [...productIds, ...judgedBy] };
 }
 
 const decisionOf = ({ order, movements = [] }) => ({ records: { orders: [order] }, movements });

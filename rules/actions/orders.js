@@ -13,8 +13,6 @@ import { ON_AN_ORDER, orderFor, orderIn, outputNeeds } from "./orderFacts.js";
 import { outputDecision } from "./plannedUse.js";
 import { nameIn, productIn } from "./words.js";
 
-export { orderIn };
-
 export const register = defineAction({
 	kind: "register",
 	path: "/registrations",

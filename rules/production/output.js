@@ -13,7 +13,14 @@ import { qtyFromWeight, weighingOf } from "../weights.js";
 import { isAfterFinish } from "./lifecycle.js";
 import { isFinished, isUnderWay, unstoredQty } from "./order.js";
 import { returnAssumed, takeAsPlanned } from "./plannedUse.js";
-import { outputMovements, planStorage, takeBackExcess, undoEntry, withOutput } from "./storing.js";
+import {
+	outputMovements,
+	planStorage,
+	storedEntries,
+	takeBackExcess,
+	undoEntry,
+	withOutput,
+} from "./storing.js";
 
 export const productMadeBy = (facts, order) => need(facts.products, order.productId, "Product");
 
@@ -109,9 +116,16 @@ function storeByProduct(facts, before, body, weighing, actor) {
 }
 
 /** How much of what is recorded goes into stock: all of it, unless the worker said how much. */
-function recordedToStore(order, product, { storeQty, unitCode }, { approved }) {
+function recordedToStore(order, product, body, { approved }) {
+	const { storeQty, unitCode } = body;
 	const left = unstoredQty(order);
-	if (left <= 0) throw orderRefusals.nothingToStore(null, { moot: order.storedQty > 0 });
+	if (left <= 0) {
+		// A colleague stored it first. If that was somewhere else, a supervisor has to hear of it.
+		const holderId = body.containerId ?? body.outputLocationId;
+		const isThere = (one) => !holderId || (one.containerId ?? one.locationId) === holderId;
+		const moot = Boolean(approved) || storedEntries(order).some(isThere);
+		throw orderRefusals.nothingToStore(null, { moot });
+	}
 	if (storeQty == null) return left;
 	const qty = checkAboveZero(toBaseQty(product, storeQty, unitCode));
 	if (qty > left && !approved) throw orderRefusals.moreThanRecorded({ product, qty: left });
@@ -170,9 +184,7 @@ export function correctOutput(facts, order, body, actor) {
 	if (entry.qtyBase === 0 && unstoredQty(order) === 0) {
 		throw orderRefusals.nothingToCorrect(null, { moot: true });
 	}
-	const last = order.outputs.findLast(
-		(one) => one.storedQty > 0 && !one.productId && !one.reversed,
-	);
+	const last = storedEntries(order).at(-1);
 	const place = body.outputLocationId
 		? {}
 		: { outputLocationId: last?.locationId, containerId: last?.containerId };

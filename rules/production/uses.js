@@ -6,6 +6,7 @@
 // - the lot's `expiry`, and `expired`;
 // - `draws`, where nested packages shared it, and the `writeOffs` of a bin that turned out empty;
 // - `replaces`, the use that it corrects, or `returnOf`, the use that its negative amount goes back to;
+// - `keyed`, where its quantity was entered beside its weight, and `assumed` (plannedUse.js);
 // - `closesShort`, where it ends a strict line under its target;
 // - `takenAt`, where the material left before the entry was made;
 // - `approvedBy` with `approvedFor`, a `reason`, and `late` when the order was already finished;
@@ -27,8 +28,13 @@ import { measure, weighingOf } from "../weights.js";
 import { inEffect, withEntry } from "./order.js";
 import { judgedKgPerUnit } from "./targets.js";
 
-/** A use that is further from its weight than rounding explains was keyed, with the weight beside it. */
 const MOST_ROUNDING = 0.002;
+
+/** 0.1.0 did not mark a `keyed` use, but one is further from its weight than rounding explains. */
+function wentByWeight({ id, keyed, weightKg, qtyBase }, perUnit) {
+	const isTotal = !id;
+	return weightKg && !keyed && (isTotal || Math.abs(weightKg / perUnit - qtyBase) < MOST_ROUNDING);
+}
 
 const usesOfStockLine = (order, place) =>
 	inEffect(order.uses).filter((use) => placeKey(use) === placeKey(place));
@@ -42,9 +48,7 @@ export function measureUse(order, product, place, body, sign = 1) {
 	const perUnit = judgedKgPerUnit(product);
 	const weighing = perUnit && body.qty == null && weighingOf(body);
 	if (!weighing) return measure(product, body);
-	const weighed = usesOfStockLine(order, place).filter(
-		({ weightKg, qtyBase }) => weightKg && Math.abs(weightKg / perUnit - qtyBase) < MOST_ROUNDING,
-	);
+	const weighed = usesOfStockLine(order, place).filter((use) => wentByWeight(use, perUnit));
 	const totalKg = weighed.reduce(
 		(kg, use) => kg.plus(use.weightKg),
 		new Big(sign * weighing.weightKg),
@@ -98,6 +102,7 @@ export function planUse(facts, order, body, actor) {
 		...(takes && isExpired({ expiry }, actor.at, actor.timeZone) && { expired: true }),
 		...(draws.length > 1 && { draws: draws.map(portionOf) }),
 		...(body.emptied && { writeOffs }),
+		...(weighing && body.qty != null && { keyed: true }),
 		...(body.closesShort && { closesShort: true }),
 		reversed: false,
 	};

@@ -24,6 +24,8 @@ const TOTALLED_BY = {
 		"serial",
 		"expiry",
 		"assumed",
+		"keyed",
+		"closesShort",
 	],
 	outputs: ["productId", "locationId", "containerId", "lot"],
 	scraps: [],

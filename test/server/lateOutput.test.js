@@ -66,6 +66,21 @@ test("output from after the Complete waits for a supervisor, who books it into s
 	assert.deepEqual(await totals(), ["completed", 80, 80]);
 });
 
+test("a pallet that a colleague's Complete stored elsewhere is listed for a supervisor", async (t) => {
+	const { plant, device, a, byB, book, totals } = await sharedOrder(t);
+	const pallet = await plant.container();
+	await byB("output", { addQty: 50 });
+	await device.settle();
+	device.fateOf = () => "lost";
+	await a(output, { store: true, storeQty: 50, containerId: pallet.id });
+	await byB("complete");
+	await device.settle();
+	const [{ action }] = await plant.list("/refused-actions?status=open");
+	assert.match(action, RegExp(`^Store 50 kg at ${pallet.code}`));
+	await book();
+	assert.deepEqual(await totals(), ["completed", 50, 50]);
+});
+
 test("a late undo takes its output back out of stock", async (t) => {
 	const { id, device, a, byB, totals } = await sharedOrder(t);
 	const { body } = await a(output, { addQty: 30 });

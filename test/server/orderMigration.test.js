@@ -27,7 +27,10 @@ async function insertRow(db, table, values) {
 	const blanks = columns
 		.filter(({ isNullable }) => !isNullable)
 		.map(({ name, dataType }) => [name, /text/i.test(dataType) ? "[]" : 0]);
-	await db.insertInto(table).values({ ...Object.fromEntries(blanks), companyId: "c", ...values }).execute();
+	await db
+		.insertInto(table)
+		.values({ ...Object.fromEntries(blanks), companyId: "c", ...values })
+		.execute();
 }
 
 test("Sets and Complete become entries that add up to the order's totals", async () => {
@@ -40,14 +43,25 @@ test("Sets and Complete become entries that add up to the order's totals", async
 		await insertRow(db, "orders", { id: "o", productId: "p", ...finished });
 		for (const [rev, [list, fields]] of ENTRIES.entries()) {
 			const entry = JSON.stringify({ userId: "u", at: at(rev), ...fields });
-			await insertRow(db, "orderEntries", { orderId: "o", entryId: fields.id ?? "", rev, list, entry });
+			await insertRow(db, "orderEntries", {
+				orderId: "o",
+				entryId: fields.id ?? "",
+				rev,
+				list,
+				entry,
+			});
 		}
 		await migrate(db, all);
 
 		const order = (await findOrders({ db, companyId: "c" }, ["o"])).get("o");
 		assert.deepEqual([order.producedQty, order.storedQty], [12, 12]);
 		assert.deepEqual(
-			order.outputs.map(({ qtyBase, storedQty, reversed, lot }) => [qtyBase, storedQty, reversed, lot]),
+			order.outputs.map(({ qtyBase, storedQty, reversed, lot }) => [
+				qtyBase,
+				storedQty,
+				reversed,
+				lot,
+			]),
 			[
 				[30, 0, true, undefined],
 				[5, 0, false, undefined],

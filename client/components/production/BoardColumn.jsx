@@ -24,10 +24,14 @@ const KanbanCard = memo(function KanbanCard({ order, onOpen, onPrint }) {
 				onPress={() => onOpen(order.id)}
 				style={styles.facts}
 			>
-				<Txt bold size="small" lines={1}>
-					{order.number}
-					<Txt size="small" tone="soft">{` ${dotted(workCenter, operator)}`}</Txt>
-				</Txt>
+				<Stack row gap="xs">
+					<Txt bold size="small" lines={1} style={styles.number}>
+						{order.number}
+					</Txt>
+					<Txt size="small" tone="soft" lines={1} style={styles.who}>
+						{dotted(workCenter, operator)}
+					</Txt>
+				</Stack>
 				<Txt size="small" lines={1}>
 					{product.name}
 				</Txt>
@@ -80,6 +84,8 @@ const styles = StyleSheet.create({
 	narrow: { flexGrow: 1, width: 180 },
 	cards: { padding: 0, gap: SPACE.xs },
 	card: { flexDirection: "row", alignItems: "center" },
+	number: { flexShrink: 1 },
+	who: { flex: 1 },
 	facts: {
 		flex: 1,
 		minWidth: 0,

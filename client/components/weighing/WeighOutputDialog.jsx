@@ -10,6 +10,7 @@ import { useToday, useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useAmount } from "../../hooks/weighing/useAmount";
 import { useQuestion } from "../../hooks/weighing/useQuestion";
+import { isFarFromPlan } from "../../services/production/nextWork";
 import { doubtsAbout, targetDoubts } from "../../services/weighing/doubts";
 import { perform } from "../../src/stores/workStore";
 import { Txt } from "../ui";
@@ -31,11 +32,11 @@ export default function WeighOutputDialog({ order, weighing: { scale, on, onRefu
 	const target = { qtyBase: order.plannedQty, tolerancePct: TOLERANCE_PCT };
 	const sum = plus(order.producedQty, added ?? 0);
 
-	// Producing more than planned is legal, so only a weight that looks like the wrong unit asks.
-	const isImplausible = adds && standing(target, sum) === "implausible";
+	// Producing more than planned is legal, so only a total that is far from the plan asks.
+	const farStanding = adds && isFarFromPlan(order, sum) && standing(target, sum);
 	const used = scaleNamed(view, weighing?.scaleId);
 	const doubts = [
-		...targetDoubts(product, { target, used: sum, standing: isImplausible && "implausible" }, true),
+		...targetDoubts(product, { target, used: sum, standing: farStanding }, true),
 		...doubtsAbout(used, scaleDoubts(used, weighing ?? {}, { today })),
 	];
 

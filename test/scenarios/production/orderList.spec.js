@@ -22,11 +22,12 @@ test("a skip that only the server discovers reaches the operator", async ({ work
 	const [, second] = await openList({ worker, plant }, ["released", "released"]);
 	await worker.goOffline();
 	await worker.tapEach("Select orders", "All shown", "Accept 2");
-	await plant.post(`${second.path}/cancel`);
+	const other = await plant.post("/work-centers", { code: "WC-B", name: "Line B" });
+	await plant.patch(second.path, { workCenterId: other.id });
 	await worker.goOnline();
 	await worker.seesError("Accept 2 orders: 1 item skipped");
 	await worker.tap(/^Unsynced actions: 1/);
-	await worker.sees("Skipped MO-2: The order is already cancelled");
+	await worker.sees("Skipped Accept MO-2: Order not at this work center");
 	await worker.tap("Seen");
 	await worker.seesUnsynced(0);
 });
