@@ -116,7 +116,9 @@ export function storeGoods(receipt, lineId, body, context) {
 		const [given, wanted] = [locationId, line.targetLocationId].map((id) => locationOf(id).code);
 		throw warehouseRefusals.offTarget({ given, wanted });
 	}
-	if (goods.serial && serialInStock(goods)) throw stockRefusals.serialInStock(goods.serial);
+	// Booked late, it may be in stock because a count has found it since. The ledger can tell.
+	if (goods.serial && !approved && serialInStock(goods))
+		throw stockRefusals.serialInStock(goods.serial);
 
 	const lines = linesWith(receipt, {
 		...line,

@@ -44,6 +44,8 @@ export function openShelves({ firstStock, palletIds }) {
 
 		/** A worker cannot take what is not there, whatever their device believes. */
 		canHappen: (action, decision) =>
+			// A screen leaves out of a bulk action what the device would skip.
+			!decision.skipped?.length &&
 			holdsEnough(ofGoods(decision.movements)) &&
 			keepsPalletsForBins(decision) &&
 			!spentBy(action, decision).some((id) => spent.has(id)) &&

@@ -1,7 +1,7 @@
 // One unsynced action, with what can be done about it.
 import { definitionOf, describeAction } from "../../../rules/actions";
 import { useView } from "../../hooks/queue/useWork";
-import { isStuck } from "../../services/queue/decisions";
+import { isListed, isStuck } from "../../services/queue/decisions";
 import { momentText } from "../../services/ui/times";
 import { Button, Card, Pill, Stack, Txt } from "../ui";
 
@@ -26,10 +26,10 @@ function SkippedPart({ action, id, message }) {
 }
 
 export default function QueuedAction({ action, sync, onDiscard }) {
-	const { key, label, at, status, lastError, skipped, refusedId } = action;
+	const { key, label, at, status, lastError, skipped } = action;
 	const state = STATES[status];
 	const readings = Object.entries((status === "failed" && action.readings) || {});
-	const isListed = status === "failed" ? refusedId : skipped?.some((part) => part.refusedId);
+	const isOnTheList = isListed(action) || skipped?.some((part) => part.refusedId);
 	return (
 		<Card tone={state.tone}>
 			<Txt bold>{label}</Txt>
@@ -48,7 +48,7 @@ export default function QueuedAction({ action, sync, onDiscard }) {
 			{skipped?.map(({ id, message }) => (
 				<SkippedPart key={id} action={action} id={id} message={message} />
 			))}
-			{Boolean(isListed) && <Txt tone="soft">{ON_THE_LIST}</Txt>}
+			{Boolean(isOnTheList) && <Txt tone="soft">{ON_THE_LIST}</Txt>}
 			{skipped && <Button title="Seen" onPress={() => sync.acknowledge(key)} />}
 			{keepsFailing(action) && <Button title="Set aside" onPress={() => sync.setAside(key)} />}
 			{readings.map(([reading, title]) => (

@@ -2,7 +2,7 @@
 import { plural } from "../../../rules/text";
 import { TEXT_SCALES } from "../../constants/theme";
 import { useHasRole } from "../../hooks/queue/useWork";
-import { isOpen, isStuck } from "../../services/queue/decisions";
+import { isListed, isOpen, isStuck } from "../../services/queue/decisions";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { usePrefsStore } from "../../src/stores/prefsStore";
 import { signOut } from "../../src/session";
@@ -29,7 +29,9 @@ export default function SettingsScreen({ navigation }) {
 	const session = useAccountStore((account) => account.session);
 	const unsynced = useWorkStore(({ actions }) => actions.filter(isOpen).length);
 	const isOperator = useHasRole("operator");
-	const hasStuck = useWorkStore(({ actions }) => actions.some(isStuck));
+	const hasStuck = useWorkStore(({ actions }) =>
+		actions.some((action) => isStuck(action) && !isListed(action)),
+	);
 	return (
 		<Screen
 			icon="settings-outline"

@@ -19,6 +19,9 @@ export const isRefusedForGood = ({ status }) => status < 500 && !WORTH_RESENDING
 
 export const isStuck = ({ status }) => status === "failed" || status === "aside";
 
+/** It was refused, and a supervisor can book it without this device. */
+export const isListed = ({ status, refusedId }) => status === "failed" && Boolean(refusedId);
+
 /** Sent at least once, with no answer that says whether it was booked. */
 export const isUnsure = ({ status, attempts }) =>
 	status === "aside" || (status === "pending" && attempts > 0);

@@ -1,6 +1,6 @@
 // Queues whose users can no longer send them, as a supervisor on that device deals with them.
 import { ownerOf } from "../server/queryKeys.js";
-import { discarded } from "./decisions.js";
+import { discarded, isListed } from "./decisions.js";
 import { queueOwners, savedQueue } from "./savedQueue.js";
 
 /**
@@ -15,7 +15,7 @@ export async function findLeftBehind(storage, session, departed) {
 		if (!owner.startsWith(company) || attended.includes(owner)) continue;
 		const stored = savedQueue(storage, owner);
 		const all = await stored.load();
-		const actions = all.filter(({ status }) => status !== "booked");
+		const actions = all.filter((action) => action.status !== "booked" && !isListed(action));
 		if (actions.length === 0) continue;
 		const [userId, { userName }] = [owner.slice(company.length), actions[0]];
 		found.push({ userId, userName, actions, remove: () => stored.remove(all) });

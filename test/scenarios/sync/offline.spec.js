@@ -137,17 +137,22 @@ test("after a change of user, the first one's work is still sent in their name",
 		.toMatchObject([{ userId: order.operatorId }]);
 });
 
-test("refused work that stays behind at a change of user is pointed out to both", async ({
+test("a refused step that stays behind at a change of user is pointed out to both", async ({
 	worker,
 	plant,
 }) => {
-	const { order } = await openBoltOrder({ worker, plant });
+	const order = await plant.order();
+	const elsewhere = await plant.post("/work-centers", { code: "WC-B", name: "Line B" });
+	await worker.signIn(await plant.operator());
+	await worker.scan(order.kanbanCode);
 	await worker.goOffline();
-	await worker.tap("As planned");
-	await worker.seesUnsynced(1);
-	await plant.post(`${order.path}/cancel`);
+	await worker.tap("Accept and start");
+	await worker.seesUnsynced(2);
+	await plant.patch(order.path, { workCenterId: elsewhere.id });
 	await worker.goOnline();
-	await worker.tapEach("Back", "Settings");
+	await worker.seesError("Accept the order first");
+	await worker.restart();
+	await worker.tap("Settings");
 	await worker.sees(/^Some will not be sent/);
 	await worker.tap("Sign out");
 	await worker.signIn(await plant.operator());
