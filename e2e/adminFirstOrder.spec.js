@@ -76,7 +76,7 @@ async function followFirstSteps(admin) {
 		"Planned quantity (pcs)": "20",
 	});
 	await admin.save("Created MO-1");
-	await admin.sees("1 open");
+	await admin.sees("Right now");
 	await admin.seesNo("First steps");
 }
 

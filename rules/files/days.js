@@ -10,6 +10,13 @@ export const daysSchema = z
 	})
 	.refine(({ from, to }) => !(from > to), { path: ["to"], error: "is before the first day" });
 
+/** The days that people most often ask for, by name. */
+export const recentDays = (today) => ({
+	Today: { from: today, to: today },
+	Yesterday: { from: addDays(today, -1), to: addDays(today, -1) },
+	"Last 7 days": { from: addDays(today, -6), to: today },
+});
+
 /** The moments `{from?, until?}` of these days, or null for all days. */
 export function spanOf({ from, to }, timeZone) {
 	if (!from && !to) return null;

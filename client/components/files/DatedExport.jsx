@@ -1,7 +1,7 @@
 // The export of work, for all days or for some.
 import { meIn } from "../../../rules/facts/view";
-import { daysSchema } from "../../../rules/files/days";
-import { addDays, dayAt } from "../../../rules/time";
+import { daysSchema, recentDays } from "../../../rules/files/days";
+import { dayAt } from "../../../rules/time";
 import { useView } from "../../hooks/queue/useWork";
 import { useSchemaForm } from "../../hooks/ui/useSchemaForm";
 import { formInput, formValues } from "../../services/forms/values";
@@ -14,13 +14,6 @@ const FIELDS = [
 ];
 const ALL_DAYS = formValues(FIELDS);
 
-const rangesOn = (today) => ({
-	All: ALL_DAYS,
-	Today: { from: today, to: today },
-	Yesterday: { from: addDays(today, -1), to: addDays(today, -1) },
-	"Last 7 days": { from: addDays(today, -6), to: today },
-});
-
 /** `save({from, to})` hands over the file. */
 export default function DatedExport({ title, hint, save }) {
 	const today = useView((view) => dayAt(Date.now(), meIn(view)?.timeZone));
@@ -30,7 +23,7 @@ export default function DatedExport({ title, hint, save }) {
 		toInput: (values) => formInput(FIELDS, values),
 		submit: save,
 	});
-	const ranges = rangesOn(today);
+	const ranges = { All: ALL_DAYS, ...recentDays(today) };
 	const isChosen = (name) =>
 		FIELDS.every((end) => ranges[name][end.name] === form.values[end.name]);
 	return (

@@ -1,4 +1,4 @@
-// The supervisor's home: first steps, open work, the latest refusals, and on a phone the menu.
+// The supervisor's home: first steps or else the morning meeting, and on a phone the menu.
 import { SECTION_GROUPS } from "../../../constants/adminSections";
 import { useRecordScan } from "../../../hooks/admin/useRecordScan";
 import { useServerData } from "../../../hooks/admin/useServer";
@@ -7,15 +7,20 @@ import { useHasData, useLiveTopics, useView } from "../../../hooks/queue/useWork
 import { openCount } from "../../../services/admin/kinds";
 import { useAccountStore } from "../../../src/stores/accountStore";
 import { useWorkStore } from "../../../src/stores/workStore";
-import { AdminFrame, ConnectCard, FirstSteps } from "../../admin";
+import { AdminFrame, BlockedMembers, ConnectCard, FirstSteps, LastBackup } from "../../admin";
 import { RefusedBanner } from "../../refused";
+import { Today } from "../../today";
 import { Banner, Card, Row, Section } from "../../ui";
 
-function useHasNoOrderYet() {
-	const isEmpty = ({ data }) => data?.items.length === 0;
-	const inUse = useServerData("/production-orders", { limit: 1 });
-	const archived = useServerData("/production-orders", { limit: 1, archived: true });
-	return useHasData() && isEmpty(inUse) && isEmpty(archived);
+/** Whether the company has ever had an order. Undefined until that is known. */
+function useHasOrders() {
+	const hasData = useHasData();
+	const holdsOne = useView((view) => view.orders.all().length > 0);
+	const inUse = useServerData("/production-orders", { limit: 1 }).data;
+	const archived = useServerData("/production-orders", { limit: 1, archived: true }).data;
+	if (holdsOne) return true;
+	if (!hasData || !inUse || !archived) return undefined;
+	return inUse.items.length + archived.items.length > 0;
 }
 
 function SectionRow({ section: { id, name, params, title, icon }, navigation }) {
@@ -35,13 +40,12 @@ function SectionRow({ section: { id, name, params, title, icon }, navigation }) 
 export default function AdminScreen({ navigation }) {
 	const session = useAccountStore((account) => account.session);
 	const online = useWorkStore((work) => work.online);
-	const starting = useHasNoOrderYet();
+	const hasOrders = useHasOrders();
+	const starting = hasOrders === false;
 	const scan = useRecordScan();
 	const hasSidebar = useIsTablet();
-	useLiveTopics("refused");
-	// Beside the sidebar, work is repeated for its counts, and tools since they lie below its fold.
-	const repeated = starting ? ["Tools"] : ["Work", "Tools"];
-	const groups = SECTION_GROUPS.filter(({ title }) => !hasSidebar || repeated.includes(title));
+	useLiveTopics("refused", "orders", "stock");
+	const groups = hasSidebar ? [] : SECTION_GROUPS;
 	const connect = session && <ConnectCard session={session} />;
 	return (
 		<AdminFrame
@@ -54,6 +58,8 @@ export default function AdminScreen({ navigation }) {
 				<Banner tone="warn" text="Offline" detail="Changes in Admin need a connection." />
 			)}
 			<RefusedBanner onReview={() => navigation.navigate("Refused")} />
+			<BlockedMembers />
+			{hasOrders && <Today />}
 			{starting && <FirstSteps />}
 			{starting && connect}
 			{groups.map(({ title, sections }) => (
@@ -67,6 +73,7 @@ export default function AdminScreen({ navigation }) {
 			))}
 
 			{!starting && connect}
+			<LastBackup />
 		</AdminFrame>
 	);
 }
