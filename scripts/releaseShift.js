@@ -6,9 +6,13 @@ import {
 	countEntry,
 	countMissing,
 	countNote,
+	countRemark,
 	finishLocation,
 	removeCountEntries,
+	sendBack,
 } from "../rules/actions/counts.js";
+import { dropLesson, tieBarcode, weighSample } from "../rules/actions/countLessons.js";
+import { countNow } from "../rules/actions/countNow.js";
 import {
 	acceptOrder,
 	cancelOrder,
@@ -130,7 +134,14 @@ async function count(act, id) {
 	await act(removeCountEntries, { ...params, entryId: key });
 	await act(countMissing, params, { lines: [{ locationId, productId: id("WASHER-M8") }] });
 	await act(countNote, params, { locationId, note: "A drum with no label" });
+	await act(countRemark, params, { ...bolts, note: "Rusty" });
+	const productId = id("NUT-M8");
+	await act(sendBack, params, { lines: [{ locationId, productId }] });
+	await act(weighSample, params, { productId, qty: 20, weightKg: 0.1 });
+	const { decision } = await act(tieBarcode, params, { productId, barcode: "NUTS" });
+	await act(dropLesson, params, { lesson: decision.records.countLessons[0].id });
 	await act(finishLocation, params, { locationId });
+	await act(countNow, {}, { locationId: id("A-02") });
 }
 
 /** Gives the path of the request after which the failed action can be retried. */

@@ -9,13 +9,13 @@ import { codeRefusals } from "../../../rules/refusals/codes";
 import { countRefusals } from "../../../rules/refusals/counts";
 import { nounOfKind, resolveScan } from "../../../rules/resolveScan";
 import { label } from "../../../rules/schemas/fields";
+import { labelledQty } from "../../../rules/units/labelled";
 import { unknownCodeRefusal } from "../../../rules/unknownCode";
 import { enterCount, markMissing, removeEntries } from "./entering";
 import { countLineAt } from "../../services/counting/lines";
 import {
 	addedItemTask,
 	carrierOf,
-	labelledQty,
 	linesMeant,
 	needsDecision,
 	onTopOf,

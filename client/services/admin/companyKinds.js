@@ -90,6 +90,7 @@ const products = {
 			fields: [
 				{ name: "code", label: "Unit" },
 				{ name: "factor", label: "Factor", type: "number" },
+				{ name: "barcode", label: "Unit's barcode", optional: true },
 			],
 		},
 		{

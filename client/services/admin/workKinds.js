@@ -235,6 +235,7 @@ const counts = {
 		locationField("locationIds", "Locations", {
 			type: "refs",
 			sets: locationSets,
+			offersDue: true,
 			hint: "With none, the products below are counted wherever they lie.",
 		}),
 		{
@@ -244,8 +245,22 @@ const counts = {
 			table: "products",
 			hint: "With none, everything at the locations is counted.",
 		},
+		{ name: "blind", label: "Blind", type: "flag", hint: "Counters do not see what is expected." },
+		{
+			name: "approveOverPct",
+			label: "Needs a supervisor above",
+			type: "number",
+			unit: () => "%",
+			optional: true,
+			hint: "With a larger difference on any line, only a supervisor can post.",
+		},
 	],
-	copy: ({ locationIds, productIds }) => ({ locationIds, productIds }),
+	copy: ({ locationIds, productIds, blind, approveOverPct }) => ({
+		locationIds,
+		productIds,
+		blind,
+		approveOverPct,
+	}),
 	readParams: { lines: "review" },
 	links: ({ id }) => [{ title: "Review", icon: "open-outline", to: ["CountReview", { id }] }],
 	describe: ({ code, locationIds, productIds, status }) => ({

@@ -2,7 +2,8 @@
 import { isCounted, lastEntry } from "../../../rules/counts/tally.js";
 import { matchingLines } from "../../../rules/stock/lines.js";
 import { isKeptInPieces } from "../../../rules/units/table.js";
-import { isKeptByWeight, qtyFromWeight } from "../../../rules/weights.js";
+import { labelledQty } from "../../../rules/units/labelled.js";
+import { isKeptByWeight } from "../../../rules/weights.js";
 import { lineAt } from "../../../rules/facts/stock.js";
 import { meIn } from "../../../rules/facts/view.js";
 
@@ -41,13 +42,6 @@ export function scannedAmount({ product, serial, count, unit, packs, scaleCode, 
 	if (unit && !scaleCode) return { qty: packs, unitCode: unit.code };
 	if (isKeptByWeight(product)) return scaleCode ? { scaleCode } : null;
 	return isKeptInPieces(product) ? { qty: count ?? 1 } : null;
-}
-
-/** The base quantity that a GS1 label or a case's barcode states, if it states one. */
-export function labelledQty({ product, count, unit, weightKg }) {
-	if (product.tracking === "serial") return null;
-	if (!isKeptByWeight(product)) return count;
-	return weightKg ? qtyFromWeight(product, weightKg) : unit && count;
 }
 
 /** The task for an added product, whose lot, serial and container the counter can still change. */
