@@ -36,6 +36,8 @@ function screenFrames(phone) {
 function overflow(view, placeOf) {
 	const place = placeOf(view);
 	if (!place || !view.parent || view.props.position === "absolute") return null;
+	// A drawing's shapes have its own coordinates.
+	if (view.parent.name.startsWith("RNSVG")) return null;
 	if (isScroller(view.parent) || place.width * place.height === 0) return null;
 	const by = stickOut(place, placeOf(view.parent));
 	if (by > SLACK) return `${described(view)} overflows by ${Math.round(by)}`;

@@ -3,7 +3,8 @@ import { connectCode } from "../../services/server/access";
 import { Banner, Card, QrCode, Section, Stack, Txt } from "../ui";
 
 const OWN_MACHINE = /^https?:\/\/(localhost|127\.[\d.]+|\[::1\]|0\.0\.0\.0)(:|$)/;
-const WORDS = { flexGrow: 1, flexShrink: 1, flexBasis: 220 };
+// On a phone, a row's only flexible child wraps by its least width, and not by its basis.
+const WORDS = { flex: 1, minWidth: 220 };
 
 export default function ConnectCard({ session: { address, company } }) {
 	return (

@@ -1,32 +1,16 @@
 // Whether an order's material is there, and how much of it has not been booked.
 import { batchCount } from "../../../rules/production/batches.js";
-import { inEffect, isFinished } from "../../../rules/production/order.js";
+import { inEffect } from "../../../rules/production/order.js";
 import { isShortForOutput, unusedForOutput } from "../../../rules/production/plannedUse.js";
-import { productIdsIn } from "../../../rules/production/recipe.js";
-import { amountUsed, remainingOf, shortComponents } from "../../../rules/production/targets.js";
-import { plus, total } from "../../../rules/quantities.js";
-import { isSuggestable } from "../../../rules/stock/lines.js";
+import { materialNeeds } from "../../../rules/production/shortage.js";
+import { shortComponents } from "../../../rules/production/targets.js";
+import { plus } from "../../../rules/quantities.js";
 
 /** The products that the order still needs more of than is in stock. Null when it needs nothing. */
-export function productsLacking({ products, stockLines }, order, actor) {
-	const productOf = (id) => products.get(id);
-	const short = isFinished(order) ? [] : shortComponents(order, productOf);
-	if (short.length === 0) return null;
-	const inStock = (productId) => ({
-		productId,
-		qtyBase: total(
-			stockLines.by("product", productId).filter((line) => isSuggestable(line, actor)),
-		),
-	});
-	const needed = new Map();
-	const lacking = new Set();
-	for (const { line, productId, target, used } of short) {
-		const product = productOf(productId);
-		needed.set(product, (needed.get(product) ?? 0) + remainingOf(target, used));
-		const there = amountUsed(productIdsIn([line]).map(inStock), product, productOf);
-		if (there < needed.get(product)) lacking.add(product);
-	}
-	return [...lacking];
+export function productsLacking(view, order, actor) {
+	const needs = materialNeeds(view, [order], actor);
+	if (needs.length === 0) return null;
+	return needs.filter(({ lacking }) => lacking.length > 0).map(({ product }) => product);
 }
 
 /**
