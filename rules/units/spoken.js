@@ -25,8 +25,8 @@ export function spokenUnit(qty, unitCode) {
 	return { code, times: times * 1000 };
 }
 
-const KILOGRAMS = { code: "kg", times: 1 };
-const GRAMS = { code: "g", times: 1000 };
+export const KILOGRAMS = { code: "kg", times: 1 };
+export const GRAMS = { code: "g", times: 1000 };
 
 /** As `spokenUnit`, for a weight. It is g or kg, as on a scale, and g for a product that is kept so. */
 export function spokenWeightUnit(kg, product) {

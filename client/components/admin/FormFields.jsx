@@ -13,6 +13,7 @@ import {
 	Field,
 	IconButton,
 	Labelled,
+	Row,
 	Section,
 	Stack,
 	Txt,
@@ -46,20 +47,16 @@ function Choice({ form, name, label, hint, options }) {
 }
 
 function Flag({ form, name, label, hint }) {
+	const checked = Boolean(getIn(form.values, name));
 	return (
-		<Stack gap="xs">
-			<Chips
-				label={label}
-				options={[{ value: true, label }]}
-				value={getIn(form.values, name) ? [true] : []}
-				onChange={(chosen) => form.setFieldValue(name, chosen.length > 0)}
+		<Card flush>
+			<Row
+				title={label}
+				detail={hint}
+				{...{ label, checked }}
+				onPress={() => form.setFieldValue(name, !checked)}
 			/>
-			{Boolean(hint) && (
-				<Txt size="small" tone="soft">
-					{hint}
-				</Txt>
-			)}
-		</Stack>
+		</Card>
 	);
 }
 

@@ -17,7 +17,7 @@ function NextButton({ order, controls, open }) {
 	const { kind, line, batch } = nextWork(products, order, controls.batch);
 	const buttons = {
 		component: () => ({
-			title: `Next: ${shortened(products.get(line.productId).name)}`,
+			title: `${batch > controls.batch ? `Batch ${batch}` : "Next"}: ${shortened(products.get(line.productId).name)}`,
 			onPress: () => attempt((view) => controls.chooseLine(view, line, batch)),
 		}),
 		output: () => ({

@@ -1,20 +1,43 @@
 // A code for a weight that is keyed by hand, for training. Whatever books it records it as typed.
-import { outcomeOf } from "../../../rules/refusal";
+import { useState } from "react";
 import { readScaleCode, scaleCodeFor, TYPED_SCALE } from "../../../rules/weights";
-import { useTypedQty } from "../../hooks/ui/useTypedQty";
-import { QuantityPad } from "../ui";
+import { qtyText } from "../../../rules/wording";
+import { QuantityDialog } from "../layout";
+import { Button } from "../ui";
 import { WEIGHT_UNITS } from "../weighing";
 import ScaleDisplay from "./ScaleDisplay";
 
+const NOTE = { text: "A test weight. It is recorded as typed", tone: "soft" };
+
+const codeOf = ({ qty, unitCode }) => scaleCodeFor(TYPED_SCALE, qty, unitCode);
+
 export default function KeyedWeight() {
-	const entry = useTypedQty(WEIGHT_UNITS.baseUnit, 25);
-	const code = scaleCodeFor(TYPED_SCALE, entry.shown || "0", entry.unitCode);
-	const { refusal } = outcomeOf(() => readScaleCode(code));
-	const text = refusal?.message ?? "A test weight. It is recorded as typed";
+	const [weight, setWeight] = useState({ qty: 25, unitCode: "kg" });
+	const [keying, setKeying] = useState(false);
+
+	/** A weight that no handheld would take is refused here. */
+	function show(keyed) {
+		readScaleCode(codeOf(keyed));
+		setWeight(keyed);
+	}
+
 	return (
 		<>
-			<ScaleDisplay code={!refusal && code} note={{ text, tone: "soft", icon: "keypad-outline" }} />
-			<QuantityPad label="Weight" product={WEIGHT_UNITS} entry={entry} />
+			<ScaleDisplay
+				figure={qtyText(weight.qty, weight.unitCode)}
+				code={codeOf(weight)}
+				note={NOTE}
+			/>
+			<Button main icon="keypad-outline" title="Key a weight" onPress={() => setKeying(true)} />
+			{keying && (
+				<QuantityDialog
+					title="Test weight"
+					action="Show code"
+					product={WEIGHT_UNITS}
+					onConfirm={show}
+					onClose={() => setKeying(false)}
+				/>
+			)}
 		</>
 	);
 }

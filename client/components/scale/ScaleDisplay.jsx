@@ -12,11 +12,9 @@ export default function ScaleDisplay({ figure, code, note }) {
 	return (
 		<Card role="group" aria-label="Scale display">
 			<Stack align="center">
-				{figure !== undefined && (
-					<Txt bold center size="giant" tone={code ? "emerald" : "soft"}>
-						{figure ?? "–"}
-					</Txt>
-				)}
+				<Txt bold center size="giant" tone={code ? "emerald" : "soft"}>
+					{figure ?? "–"}
+				</Txt>
 				<Stack align="center" style={{ height: size + CODE_MARGIN, justifyContent: "center" }}>
 					{code ? <QrCode code={code} size={size} /> : <Icon name={note.icon} size={64} />}
 				</Stack>

@@ -42,8 +42,9 @@ export default function AmountDialog(props) {
 		>
 			{notes}
 			{amount.needsQuantity && <Banner tone="warn" {...quantityQuestion(product)} />}
-			{isImplausible && <Banner tone="warn" text={WRONG_UNIT_QUESTION} />}
+
 			{(weighs || scale.reading) && <ScalePanel scale={scale} product={product} />}
+			{isImplausible && <Banner tone="warn" text={WRONG_UNIT_QUESTION} />}
 			{gauge && weighs && <TargetGauge {...gauge} />}
 			{gauge && !weighs && (
 				<Txt bold>{`${partText(gauge.product, gauge.booked, gauge.target.qtyBase)} deducted`}</Txt>

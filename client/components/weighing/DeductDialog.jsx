@@ -12,16 +12,16 @@ import { useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useDeduction } from "../../hooks/weighing/useDeduction";
 import { useQuestion } from "../../hooks/weighing/useQuestion";
-import { Button, Chips, Stack } from "../ui";
+import { Button, Select, Stack } from "../ui";
 import AmountDialog from "./AmountDialog";
 import DeductNotes from "./DeductNotes";
 import DeductQuestion from "./DeductQuestion";
 import OlderLotQuestion from "./OlderLotQuestion";
 
 const VESSELS = [
-	{ value: "separate", label: "Separate" },
-	{ value: "same", label: "Add to same" },
-	{ value: "from", label: "Take from" },
+	{ value: "separate", label: "A vessel for each" },
+	{ value: "same", label: "Add to the same vessel" },
+	{ value: "from", label: "Take from the vessel" },
 ];
 
 function headingOf(view, order, { source, replaces }, { product, progress, batch, available }) {
@@ -101,7 +101,7 @@ export default function DeductDialog({ order, weighing }) {
 			onClose={weighing.close}
 		>
 			{amount.weighs && !task.replaces && (
-				<Chips
+				<Select
 					label="Vessel"
 					options={VESSELS}
 					value={scale.vessel}

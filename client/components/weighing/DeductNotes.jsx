@@ -8,16 +8,26 @@ import { amountText, holdText } from "../../../rules/wording";
 import { attempt } from "../../hooks/queue/attempt";
 import { useToday, useView } from "../../hooks/queue/useWork";
 import { doubtsAbout } from "../../services/weighing/doubts";
-import { Banner, Button } from "../ui";
+import { Banner, Button, Stack } from "../ui";
+
+/** The button goes below, since beside it the text would have no room on a small handheld. */
+const Offer = ({ tone = "warn", text, action, onPress }) => (
+	<Stack gap="xs">
+		<Banner tone={tone} text={text} />
+		<Button tone="accent" title={action} onPress={onPress} />
+	</Stack>
+);
 
 function BatchDone({ order, batch, onStart }) {
 	const products = useView((view) => view.products);
 	const next = nextComponent(order, (id) => products.get(id), batch)?.batch;
 	if (!(next > batch)) return null;
 	return (
-		<Banner tone="warn" text={`Batch ${batch} of ${batchCount(order)} is all weighed`}>
-			<Button title={`Start batch ${next}`} onPress={() => onStart(next)} />
-		</Banner>
+		<Offer
+			text={`Batch ${batch} of ${batchCount(order)} is all weighed`}
+			action={`Start batch ${next}`}
+			onPress={() => onStart(next)}
+		/>
 	);
 }
 
@@ -48,17 +58,19 @@ export default function DeductNotes({ order, weighing, deduction, onRefer }) {
 				<Banner key={doubt.title} tone="warn" text={doubt.title} />
 			))}
 			{isShort && judged.progress.standing !== "implausible" && (
-				<Banner tone="warn" text={`The books have only ${amountText(product, available)} here`}>
-					<Button title="Send to supervisor" onPress={onRefer} />
-				</Banner>
+				<Offer
+					text={`The books have only ${amountText(product, available)} here`}
+					action="Send to supervisor"
+					onPress={onRefer}
+				/>
 			)}
 			{!isShort && (!source || available === 0) && (
-				<Banner
+				<Offer
 					tone="info"
-					text={source ? "Used up here. Scan the next lot or container" : "No source"}
-				>
-					<Button title="Choose" onPress={() => attempt(chooseNext)} />
-				</Banner>
+					text={source ? "Used up here. Scan the next lot or container" : "Scan the source again"}
+					action="Choose a source"
+					onPress={() => attempt(chooseNext)}
+				/>
 			)}
 		</>
 	);

@@ -25,8 +25,8 @@ const UseRow = memo(function UseRow({ use, lineProductId, onChange }) {
 	);
 	return (
 		<Row
-			icon={use.referred ? "hourglass-outline" : "return-down-forward"}
-			tone={use.referred ? "amber" : "soft"}
+			icon={use.referred && "hourglass-outline"}
+			tone="amber"
 			title={use.productId === lineProductId ? text : `${product.name}: ${text}`}
 			detail={[...remarksOn(use, product, people), facts].join("\n")}
 		>

@@ -1,10 +1,9 @@
 // The components in a batch record: each batch against its targets, and what a reviewer must look at.
 import { batchCount, madeByBatches } from "../../../rules/production/batches.js";
 import { remarksOn, usedText } from "../../../rules/production/componentWording.js";
-import { inEffect } from "../../../rules/production/order.js";
+import { inEffect, isFinished } from "../../../rules/production/order.js";
 import {
 	amountUsed,
-	asEntered,
 	componentProgress,
 	deviationOf,
 	isToWeigh,
@@ -17,7 +16,7 @@ import { STANDINGS } from "../../constants/standings.js";
 import { markup } from "./html.js";
 import { WEIGHT_COLUMNS, weightCells } from "./recordTables.js";
 
-const COLUMNS = ["Source", "Lot or serial", "Quantity", ...WEIGHT_COLUMNS];
+const COLUMNS = ["Source", "Lot or serial", "Booked", ...WEIGHT_COLUMNS];
 
 const signOf = (number) => (number > 0 ? "+" : "");
 
@@ -131,7 +130,9 @@ export function componentFindings(view, order, { when, who }) {
 		for (const item of items) {
 			const product = productOf(item.productId);
 			const name = dotted(batch && `Batch ${batch}`, lineName(product, item));
-			if (item.target && item.standing !== "within") {
+			// While batches are still to come, their total is bound to be short.
+			const isJudged = item.target && (!isTotal || isFinished(order));
+			if (isJudged && item.standing !== "within") {
 				const isUnapproved = item.line.strict && !isTotal && isToWeigh(item);
 				const title = dotted(isTotal && "In all", name, isUnapproved && "strict, and not approved");
 				exceptions.push(`${title}: ${deviationText(product, item)}`);
@@ -139,7 +140,8 @@ export function componentFindings(view, order, { when, who }) {
 			for (const use of inEffect(item.uses).filter(isRemarkable)) {
 				const used = productOf(use.productId);
 				const remarks = remarksOn(use, used, view.people).join(". ");
-				exceptions.push(`${name}: ${usedText(used, asEntered(use))}. ${remarks}`);
+				const instead = used === product ? "" : `${used.name}, `;
+				exceptions.push(`${name}: ${instead}${usedText(used, use)}. ${remarks}`);
 			}
 			for (const change of correctionsOf(item, productOf)) corrections.push({ ...change, name });
 		}

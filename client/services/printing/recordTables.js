@@ -2,14 +2,23 @@
 import { meIn } from "../../../rules/facts/view.js";
 import { asEntered } from "../../../rules/production/targets.js";
 import { zoneNameHere } from "../../../rules/time.js";
-import { authorText } from "../../../rules/wording.js";
+import { figureIn, GRAMS, KILOGRAMS, spokenWeightUnit } from "../../../rules/units/spoken.js";
+import { authorText, spokenText } from "../../../rules/wording.js";
 import { markup } from "./html.js";
 
-export const WEIGHT_COLUMNS = ["Gross, kg", "Tare, kg", "Net, kg", "Scale"];
+export const WEIGHT_COLUMNS = ["Gross", "Tare", "Net", "Scale"];
+
+/** Grams wherever kilograms would round a weight, or make it hard to read. */
+function weightTexts(weights) {
+	const isExactInKg = weights.every((kg) => figureIn(KILOGRAMS, kg) === kg);
+	const unit = isExactInKg ? spokenWeightUnit(weights.at(-1)) : GRAMS;
+	return weights.map((kg) => spokenText(unit, kg));
+}
 
 export function weightCells(entry) {
 	const { grossKg, tareKg, weightKg, scaleId, typed } = asEntered(entry);
-	return [grossKg, tareKg, weightKg, weightKg != null && (scaleId ?? (typed ? "typed" : "label"))];
+	if (weightKg == null) return WEIGHT_COLUMNS.map(() => null);
+	return [...weightTexts([grossKg, tareKg, weightKg]), scaleId ?? (typed ? "typed" : "label")];
 }
 
 /** Gives `table(columns, entries, cellsOf, remarksOf)`, `when(at)`, `who(id)`, and the times' `zone`. */

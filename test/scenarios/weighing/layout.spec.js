@@ -39,5 +39,7 @@ layoutTest("the parts of the scale screen", async ({ worker, plant, fits }) => {
 	await worker.scan("ST,+001234.5  g");
 	await fits("Cable");
 	await worker.tap("Test weight");
-	await fits("Test weight");
+	await fits("Cable");
+	await worker.tap("Key a weight");
+	await fits("Show code");
 });

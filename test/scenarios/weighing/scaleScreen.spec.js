@@ -15,8 +15,9 @@ test("a test weight is booked as typed", async ({ worker, plant }) => {
 
 test("an operator keys a test weight, or reads a scale that types", async ({ worker, plant }) => {
 	await worker.signIn(await plant.operator());
-	await worker.tapEach("Settings", /^Scale screen/);
+	await worker.tapEach("Settings", /^Scale screen/, "Key a weight");
 	await worker.keyIn(12.4);
+	await worker.tap("Show code");
 	await worker.seesIn("QR code SC:TYPED;W:12.4;U:kg", "");
 
 	await worker.tap("As a keyboard");

@@ -70,7 +70,8 @@ test("ingredients go into one tub with no re-taring, until one is undone", async
 		[salt, 0.25],
 	]);
 	await worker.scan("BIN-Oats");
-	await worker.tapEach("Add to same", /^Tare/);
+	await worker.choose("Vessel", "Add to the same vessel");
+	await worker.tap(/^Tare/);
 	await weigh(worker, [scale(1.2), scale(11.2)], "10 of 10 kg");
 	worker.resetSteps();
 	await weigh(worker, ["BIN-Sugar", scale(16.25)], "5.05 of 5 kg");
@@ -90,7 +91,7 @@ test("a drum on the scale is booked by what it lost", async ({ worker, plant }) 
 	const syrup = await inBins(plant, "Syrup", { D1: 200 });
 	const order = await openBlend({ worker, plant }, [[syrup, 12]]);
 	await worker.scan("BIN-D1");
-	await worker.tap("Take from");
+	await worker.choose("Vessel", "Take from the vessel");
 	await worker.scan(scale(218.4));
 	await worker.sees("Take some, and scan the scale");
 	await weigh(worker, [scale(211.4)], "Deducted 7 kg Syrup");

@@ -79,7 +79,7 @@ test(
 		const record = await printRecord(worker);
 		for (const text of [
 			"Sugar &lt;b&gt;",
-			"BIN-O2O212.4 kg13.61.212.4S1operator",
+			"BIN-O2O212.4 kg13.6 kg1.2 kg12.4 kgS1operator",
 			"deviation +13 g (+0.1%)",
 			"Undone by",
 			"Output lot: MO-",
