@@ -95,3 +95,33 @@ test("a supervisor adds, returns and undoes on a finished order, and the record 
 		/Undid 20 kg, lot O1\. Before: 48 kg\. After: 28 kg.*?Reason: It was another/,
 	);
 });
+
+test("an order that was finished days ago, and is on no device, is corrected online", async ({
+	worker,
+	plant,
+}) => {
+	const oats = await inBins(plant, "Oats", { O1: 100 });
+	const order = await plant.order(await blendOf(plant, [[oats, 50]]));
+	const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
+	await plant.post("/registrations", { workCenterId: plant.workCenter.id, at: hoursAgo(53) });
+	await plant.post(`${order.path}/accept`, { at: hoursAgo(52) });
+	await plant.post(`${order.path}/start`, { at: hoursAgo(51) });
+	await plant.post(`${order.path}/complete`, { producedQty: 100, at: hoursAgo(50) });
+	expect((await plant.get("/working-set")).changes.orders ?? []).toEqual([]);
+
+	await worker.signIn(plant);
+	await worker.tapEach(
+		"Admin",
+		/^Production orders/,
+		"Finished",
+		RegExp(`^${order.number}`),
+		"Open order",
+	);
+	await worker.tap("Oats, 0 of 50 kg");
+	await weigh(worker, [scale(50)], `${order.number} is completed`);
+	await worker.fill("Reason", "Never entered");
+	await worker.tap("Book 50 kg");
+	await worker.sees("50 of 50 kg");
+	// The bin was counted since, so its balance already lacks those oats.
+	expect(await plant.balance(oats)).toBe(100);
+});

@@ -106,6 +106,10 @@ test("a scale that is too coarse, overloaded or overdue is questioned", async ({
 	await worker.tap("Book 2 kg");
 	await worker.sees("2 of 2 kg");
 	expect(await printRecord(worker)).toContain("Scale BENCH was overdue for its check");
+
+	await worker.tap("Weigh output");
+	await weigh(worker, [scale(50, "kg", "FLOOR")], /weighs up to 30 kg/);
+	await weigh(worker, [scale(25, "kg", "FLOOR")], "Weighed 25 kg of output");
 });
 
 test("a listed substitute counts, and another one needs a supervisor and a reason", async ({
