@@ -1,4 +1,4 @@
-// What an action is. docs/architecture.md shows how to add one.
+// What an action is. docs/actions.md shows how to add one.
 //
 // An action is `{params, body}`: the ids in its path, and what the worker entered.
 // `facts` are the rows that it is decided on, as a view (rules/facts).
@@ -16,6 +16,7 @@ import { outcomeOf } from "../refusal.js";
  * - `body`: zod fields. A resend is known by them in their order, so released ones keep theirs.
  *   With `id` among them, the action creates an entry, and the device fills it in.
  * - `document`: the table of the record that `params.id` names.
+ * - `standInId(params)`: the record that a supervisor books it on if that one does not exist.
  * - `needs(action, facts)`: what the server must load, as keys by loader (server/actions/tables.js).
  *   It is asked again with what has been loaded, until it names nothing new.
  * - `describe(facts, action)`: the action in a worker's words.

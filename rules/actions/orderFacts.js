@@ -3,11 +3,13 @@ import { need } from "../facts/view.js";
 import { isFinished } from "../production/order.js";
 import { plannedLines } from "../production/plannedUse.js";
 import { productIdsIn } from "../production/recipe.js";
+import { earlierIdOf } from "../production/remainder.js";
 import { storedEntries } from "../production/storing.js";
 
 export const orderIn = (facts, { id }) => need(facts.orders, id, "Production order");
 
-export const ON_AN_ORDER = { role: "operator", document: "orders" };
+/** A remainder that a device made offline never comes to be if colleagues had filled the plan. */
+export const ON_AN_ORDER = { role: "operator", document: "orders", standInId: earlierIdOf };
 
 /** Every product that an order's lines are judged by. */
 export const componentIdsOf = (order) => [

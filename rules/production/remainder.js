@@ -17,6 +17,12 @@ export const isRemainder = ({ id }) => SUFFIX.test(id);
 export const remainderIdOf = ({ id }) =>
 	`${id.replace(SUFFIX, "")}-r${Number(SUFFIX.exec(id)?.[1] ?? 0) + 1}`;
 
+/** The id of the order that this one is the remainder of, or null. */
+export function earlierIdOf({ id }) {
+	const count = Number(SUFFIX.exec(id)?.[1] ?? 0);
+	return count === 0 ? null : id.replace(SUFFIX, count === 1 ? "" : `-r${count - 1}`);
+}
+
 /** MO-7-R1, or the first number after that which no order has. */
 export function remainderNumber(facts, { number }) {
 	const stem = number.replace(SUFFIX, "").slice(0, LIMITS.name - SUFFIX_ROOM);

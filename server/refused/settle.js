@@ -14,24 +14,26 @@ import { bookMovements } from "../stock/ledger.js";
 import { storedAction } from "./items.js";
 
 /** The same decision again: in the worker's name, at its own moment, with the supervisor's authority. */
-async function book(write, item, reading) {
-	const action = storedAction(item);
+async function book(write, item, reading, action = storedAction(item)) {
 	const { userId, moment, clientOpId } = item;
-	const { movements } = await takeAction(
-		{
-			...write,
-			userId,
-			sentBy: userId === write.userId ? null : write.userId,
-			at: moment.at,
-			moment,
-			clientOpId,
-			entryId: action.body.id ?? clientOpId,
-			approved: true,
-			reading,
-		},
-		action,
-	);
-	return movements;
+	const actor = {
+		...write,
+		userId,
+		sentBy: userId === write.userId ? null : write.userId,
+		at: moment.at,
+		moment,
+		clientOpId,
+		entryId: action.body.id ?? clientOpId,
+		approved: true,
+		reading,
+	};
+	try {
+		return (await takeAction(actor, action)).movements;
+	} catch (refusal) {
+		const id = refusal.code === "not_found" && action.definition.standInId?.(action.params);
+		if (!id) throw refusal;
+		return book(write, item, reading, { ...action, params: { ...action.params, id } });
+	}
 }
 
 /** Stock that one action lacked may have come with a later one, and then it was never missing. */

@@ -181,6 +181,13 @@ test("work for an order that a restore has lost is listed with what was entered,
 	assert.equal((await open()).length, 1);
 });
 
+test("work on a remainder that never came to be is booked on the order before it", async (t) => {
+	const { plant, member, order, place, balance, settle } = await offlineAtWork(t, 30);
+	await member.refusal(`${order.path}-r1/component-uses`, { ...place, qty: 8 });
+	await settle("book");
+	assert.deepEqual([await balance(), (await plant.get(order.path)).uses.length], [22, 1]);
+});
+
 test("an unknown field is a 400 that names it, and the action is listed as it came", async (t) => {
 	const { member, order, place, open, balance, settle } = await offlineAtWork(t, 30);
 	const refusal = await member.refusal(`${order.path}/component-uses`, {

@@ -8,6 +8,7 @@ import { placeKey } from "../../rules/stock/lines.js";
 import { groupBy } from "../../server/db/batches.js";
 import { findImbalances } from "../../server/stock/verify.js";
 import { apiClient } from "../support/api.js";
+import { firstOrderOf } from "./shelves.js";
 
 const KEY_LENGTH = 36;
 
@@ -69,22 +70,20 @@ export async function checkBooksEqualShelves(server, plant, { shelves, world }) 
 		"=",
 		"produce",
 	);
-	const byOrder = groupBy(
+	const stored = groupBy(
 		await produced.execute(),
-		({ orderId, productId }) => orderId + productId,
+		({ orderId, productId }) => firstOrderOf(orderId) + productId,
 	);
-	for (const order of await rowsOf(server, plant, "orders", [
+	const orders = await rowsOf(server, plant, "orders", [
 		"id",
 		"number",
 		"productId",
-		"producedQty",
-	]).execute()) {
-		const made = shelves.madeByOrder.get(order.id) ?? 0;
-		const booked = [
-			fromThousandths(order.producedQty),
-			sumOf(byOrder.get(order.id + order.productId)),
-		];
-		assert.deepEqual([order.number, ...booked], [order.number, made, made]);
+		"producedQty as qty",
+	]).execute();
+	for (const [id, job] of groupBy(orders, (order) => firstOrderOf(order.id))) {
+		const [{ number, productId }] = job;
+		const made = shelves.madeByOrder.get(id) ?? 0;
+		assert.deepEqual([number, sumOf(job), sumOf(stored.get(id + productId))], [number, made, made]);
 	}
 }
 

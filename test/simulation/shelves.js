@@ -7,6 +7,9 @@ import { sidesOf } from "../../rules/stock/movements.js";
 /** What orders make is tallied by order, since Complete stores it wherever the order says by then. */
 const ofGoods = (movements = []) => movements.filter(({ type }) => type !== "produce");
 
+/** An order and its remainders are one job. */
+export const firstOrderOf = (id) => id.replace(/-r\d+$/, "");
+
 export function openShelves({ firstStock, palletIds }) {
 	const lines = new Map(firstStock.map((line) => [placeKey(line), { ...line }]));
 	const madeByOrder = new Map();
@@ -52,8 +55,8 @@ export function openShelves({ firstStock, palletIds }) {
 			// An undo says that the goods never left, which a count that missed them has disproved.
 			ofGoods(decision.movements).every(({ datedLike }) => !datedLike || unobserved.has(datedLike)),
 
-		/** `view` is what the device showed before. */
-		happen(action, decision, view) {
+		/** `foreseen` is the decision on `view`, which the worker saw. A fetch may have come since. */
+		happen(action, decision, foreseen, view) {
 			for (const id of spentBy(action, decision)) spent.add(id);
 			for (const movement of ofGoods(decision.movements)) {
 				for (const [, place, change] of sidesOf(movement)) {
@@ -63,9 +66,9 @@ export function openShelves({ firstStock, palletIds }) {
 				if (entryId && from)
 					unobserved.set(entryId, [...(unobserved.get(entryId) ?? []), placeKey(from)]);
 			}
-			for (const { id, producedQty } of decision.records?.orders ?? []) {
+			for (const { id, producedQty } of foreseen.records?.orders ?? []) {
 				const added = minus(producedQty, view.orders.get(id)?.producedQty ?? 0);
-				madeByOrder.set(id, plus(madeByOrder.get(id) ?? 0, added));
+				madeByOrder.set(firstOrderOf(id), plus(madeByOrder.get(firstOrderOf(id)) ?? 0, added));
 			}
 		},
 

@@ -120,8 +120,7 @@ export async function simulate(server, { seed, actions, devices }) {
 		const { kind } = definition;
 		const isCounting = definition.document === "counts";
 		if (isCounting) await clock.step();
-		// No fetch may come between what the worker sees and what they do.
-		await handheld.queue.pickUp();
+
 		const { view, session, sync } = handheld;
 		const [params, body] =
 			triesOn(view, random, { onShelf: shelves.qtyAt, ...world })[kind]() || [];
@@ -133,7 +132,7 @@ export async function simulate(server, { seed, actions, devices }) {
 		if (!foreseen || !shelves.canHappen(action, foreseen)) return;
 		try {
 			const { key, label, decision } = await sync.perform(definition, params, body);
-			shelves.happen(action, decision, view);
+			shelves.happen(action, decision, foreseen, view);
 			shelves.observe(decision.records?.countLines ?? []);
 			const movedQty = total((decision.movements ?? []).filter(({ type }) => type !== "produce"));
 			beeped.push({
