@@ -1,7 +1,12 @@
 // The shift that fills a release's device: every kind of action and every state, on the demo's data.
 import { ownerOf } from "../client/services/server/queryKeys.js";
 import { deduct, returnComponent, undoDeduction } from "../rules/actions/components.js";
-import { addToContainer, moveContainer, removeFromContainer } from "../rules/actions/containers.js";
+import {
+	addToContainer,
+	moveContainer,
+	moveStock,
+	removeFromContainer,
+} from "../rules/actions/containers.js";
 import {
 	countEntry,
 	countMissing,
@@ -114,6 +119,11 @@ async function pickAndStore(act, id, view) {
 	const bags = { productId: id("BAG-5KG") };
 	await act(addToContainer, tub, { ...bags, qty: 2, unitCode: "bundle", seenQty: 450 });
 	await act(removeFromContainer, tub, { ...bags, qty: 30, seenQty: 100 });
+	await act(
+		moveStock,
+		{},
+		{ ...bags, locationId: id("A-03"), toLocationId: id("A-02"), qty: 20, seenQty: 380 },
+	);
 	await act(moveContainer, tub, { locationId: id("FG-01") });
 
 	const [{ id: receiptId, lines }] = view.receipts.by("code", fold("GR-4002"));

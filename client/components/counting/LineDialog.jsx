@@ -47,7 +47,10 @@ function scanFor(entry, { isNew }, nextScans) {
 		if (!byWeight) setOptions([...options, "weigh"]);
 	};
 	return byWeight
-		? { prompt: "Scan the scale with all of it on", on: { ...on, container: scale.takeVessel } }
+		? {
+				prompt: "Put everything on the scale, then scan it",
+				on: { ...on, container: scale.takeVessel },
+			}
 		: { prompt: "Type, or scan a scale", on };
 }
 

@@ -129,7 +129,7 @@ export default function BulkCompleteDialog({ selection, onClose }) {
 		/>
 	);
 	const scan = {
-		prompt: "Scan a location for those without",
+		prompt: "Scan a location for the orders that have none",
 		on: { location: ({ location }) => place(unplaced, location) },
 	};
 	const shortcuts = (

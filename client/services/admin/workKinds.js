@@ -26,6 +26,7 @@ import {
 import { DECIMAL_MARK } from "../forms/values.js";
 import { lateText, ORDER_COLUMNS } from "./orderColumns.js";
 import { pickProgress } from "./pickProgress.js";
+import { receiptProgress } from "./receiptProgress.js";
 
 export const ARCHIVED_TAB = { label: "Archived", params: { archived: true } };
 
@@ -41,6 +42,13 @@ const statusTabs = (open, finished) => [
 	{ label: "Finished", params: { status: finished } },
 	ARCHIVED_TAB,
 ];
+
+const partnerField = (label) => ({
+	name: "partner",
+	label,
+	optional: true,
+	input: { autoCapitalize: "words" },
+});
 
 const linesField = (...own) => ({
 	name: "lines",
@@ -156,9 +164,9 @@ const documentKind = ({ name, states, remark, ...kind }) => ({
 	noun: name.toLowerCase(),
 	importable: true,
 	keyField: "number",
-	describe: ({ number, lines, status }) => ({
+	describe: ({ number, partner, lines, status }) => ({
 		title: number,
-		detail: dotted(plural(lines.length, "line"), remark?.(lines)),
+		detail: dotted(partner, plural(lines.length, "line"), remark?.(lines)),
 		state: states[status],
 	}),
 	label: ({ id, number }) => ({ code: codeFor(kind.scanned, id), title: number, detail: name }),
@@ -181,7 +189,11 @@ const pickOrders = documentKind({
 	purpose: "List what a picker should fetch.",
 	tabs: statusTabs("open,in_progress", "done"),
 	schema: pickOrderSchema,
-	fields: [NUMBER_FIELD, linesField(locationField("locationId", "Only from", { optional: true }))],
+	fields: [
+		NUMBER_FIELD,
+		partnerField("Customer"),
+		linesField(locationField("locationId", "Only from", { optional: true })),
+	],
 	toForm: asPlanned,
 	progress: pickProgress,
 	remark(lines) {
@@ -201,8 +213,10 @@ const receipts = documentKind({
 	schema: receiptSchema,
 	fields: [
 		NUMBER_FIELD,
+		partnerField("Supplier"),
 		linesField(locationField("targetLocationId", "Target location"), ...TRACKING_FIELDS),
 	],
+	progress: receiptProgress,
 	links: floorLink("Receipt", "receipts", "Open put-away"),
 });
 

@@ -152,3 +152,17 @@ test("offline, what really came is keyed in or read from a GS1 label, and the di
 		{ lot: "X", qtyBase: 9.5, expiry: "2049-04-03" },
 	]);
 });
+
+test("a supervisor names the supplier, and sees what came in place of what", async ({
+	worker,
+	plant,
+}) => {
+	const { receipt, near } = await delivery(plant);
+	await plant.post(`${receipt.lines[0].path}/store`, { locationId: near, qtyBase: 8, lot: "L7" });
+	await worker.signIn(plant);
+	await worker.tapEach("Admin", /^Receipts/, new RegExp(`^${receipt.number}`));
+	await worker.sees(/8 pcs · Lot L7\s+Expected 10 pcs, lot L1/);
+	await worker.fill("Supplier", "Valley mill");
+	await worker.tap("Save");
+	await expect.poll(async () => (await plant.get(receipt.path)).partner).toBe("Valley mill");
+});
