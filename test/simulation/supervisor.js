@@ -1,5 +1,6 @@
 // The simulated supervisor: changes things behind the backs of offline devices, and settles the list.
 import assert from "node:assert/strict";
+import { definitionOf } from "../../rules/actions/index.js";
 import { placeOf } from "../../rules/stock/lines.js";
 import { csvApi } from "../support/csvApi.js";
 
@@ -137,14 +138,23 @@ export function supervisorOf({ server, plant, world, shelves, clock, random, not
 		async closeTheBooks() {
 			const items = await openItems();
 			await recountFor(items, (await book(items, true)).skipped);
-			const { done, skipped } = await book(items);
+			const { done } = await book(items);
 			done.forEach(() => note("booked"));
+			// Where a clock jumped, an undo can stand before its entry, and goes through the second time.
+			await book(await openItems());
+			// What is left takes back an entry that never came to be, as when a colleague stored it first.
+			const left = await openItems();
+			const isIdleUndo = (item) => item.code === "not_found" && definitionOf(item).undoes;
 			assert.deepEqual(
-				skipped.map(
-					({ id, message }) => `${items.find((item) => item.id === id).action}: ${message}`,
-				),
+				left
+					.filter((item) => !isIdleUndo(item))
+					.map(({ action, message }) => `${action}: ${message}`),
 				[],
 			);
+			await plant.post("/refused-actions/settle", {
+				ids: left.map(({ id }) => id),
+				decision: "dismiss",
+			});
 			await finishOrders(0);
 		},
 	};
