@@ -1,7 +1,7 @@
 // Records as files that import again. The results of work follow, in columns that an import leaves out.
 import { columnNames } from "../../rules/files/columns.js";
 import { shortQty } from "../../rules/picking/order.js";
-import { isFinished, scrapQty } from "../../rules/production/order.js";
+import { isFinished, ORDER_STATUSES, scrapQty } from "../../rules/production/order.js";
 import { goodsOf, isPending } from "../../rules/putaway/receipt.js";
 import { ascending } from "../../rules/text.js";
 import { chunks } from "../db/batches.js";
@@ -14,23 +14,26 @@ import { pickOrderLayout, receiptLayout, recipeLayout } from "./lineLayouts.js";
 import { loadRows } from "./values.js";
 
 /** The results of some days are whole only with the work that was archived since. */
-async function listedIds({ db, companyId }, { table }, datedBy, span) {
+async function listedIds({ db, companyId }, { table }, { datedBy, statuses }, span) {
 	const all = db.selectFrom(table).select(["id", "sortKey"]).where("companyId", "=", companyId);
-	const listed = span ? whereWithin(all, datedBy, span) : all.where("archived", "=", 0);
+	const listed = span
+		? whereWithin(all.where("status", "in", statuses), datedBy, span)
+		: all.where("archived", "=", 0);
 	const rows = await listed.execute();
 	return rows.sort((a, b) => ascending(a.sortKey, b.sortKey)).map(({ id }) => id);
 }
 
 /**
  * `results` is `{column: (row) => value}`, and `load(scope, records)` adds what they need.
- * `datedBy` is the table's column that a span of days goes by.
+ * `datedBy` is the table's column that a span of days goes by. Its index starts with the status, so
+ * a query names all `statuses`.
  */
-const recordExport = (name, layout, { results = {}, load, datedBy } = {}) => ({
+const recordExport = (name, layout, { results = {}, load, ...dating } = {}) => ({
 	columns: [...columnNames(name), ...Object.keys(results)],
-	takesDates: Boolean(datedBy),
+	takesDates: Boolean(dating.datedBy),
 	async *pages(scope, span) {
 		const { kind } = layout;
-		for (const ids of chunks(await listedIds(scope, kind, datedBy, span), PART_ROWS)) {
+		for (const ids of chunks(await listedIds(scope, kind, dating, span), PART_ROWS)) {
 			const found = await findRecords(scope, kind, ids);
 			const listed = ids.map((id) => found.get(id));
 			const records = load ? await load(scope, listed) : listed;
@@ -48,6 +51,7 @@ const listOf = (values) => [...new Set(values.filter(Boolean))].join(";");
 
 const orderResults = {
 	datedBy: "statusAt",
+	statuses: ORDER_STATUSES,
 	async load(scope, orders) {
 		const made = await findRecords(scope, products, new Set(orders.map((one) => one.productId)));
 		const detailed = await withDetails(scope, orderLayout.kind, orders);
@@ -71,6 +75,7 @@ const orderResults = {
 const stored = (field) => (line) => (isPending(line) ? null : goodsOf(line)[field]);
 
 const receiptResults = {
+	statuses: ["pending", "stored"],
 	datedBy: "updatedAt",
 	results: {
 		status: (line) => line.status,
@@ -83,6 +88,7 @@ const receiptResults = {
 };
 
 const pickResults = {
+	statuses: ["open", "in_progress", "done"],
 	datedBy: "updatedAt",
 	results: {
 		pickedQty: (line) => line.pickedQty,

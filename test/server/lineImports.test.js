@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { csvApi } from "../support/csvApi.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
+import { inDays } from "../support/warehouse.js";
 
 const RECIPES = "sku,perQty,component,qty,unit";
 const RECEIPTS = "number,sku,qty,unit,location,lot,serial,expiry";
@@ -122,7 +123,9 @@ test("an imported receipt is stored, and the same file then changes nothing", as
 		qtyBase: 98,
 	});
 	assert.equal(await plant.balance(flour, "L1"), 98);
-	const [{ qty, storedQty, storedLot }, pending] = await csv.exportedRows("receipts");
+	const [{ qty, storedQty, storedLot }, pending] = await csv.exportedRows(
+		`receipts?from=${inDays(-1)}`,
+	);
 	assert.deepEqual([qty, storedQty, storedLot, pending.storedQty], ["100", "98", "L1", ""]);
 
 	const stored = await plant.get(`/receipts/${id}`);
@@ -175,7 +178,7 @@ test("an imported pick order keeps what was picked, and its export shows that", 
 	await plant.post(`${path}/${lines[1].id}/close`);
 
 	await csv.imports("pick-orders", [PICKS, "SO-1,FLOUR,8,", "SO-1,BAG,2,A-01"]);
-	assert.deepEqual(await csv.exported("pick-orders"), [
+	assert.deepEqual(await csv.exported(`pick-orders?from=${inDays(-1)}`), [
 		"SO-1,FLOUR,8,kg,,Deli,4,0,L1",
 		"SO-1,BAG,2,pcs,A-01,Deli,0,2,",
 	]);
