@@ -39,7 +39,7 @@ test("a code is the same whether its accent is one character or two", async () =
 
 test("a file as a spreadsheet saves it gives the same as the clean one", async () => {
 	const { plant, csv } = await emptyPlant();
-	await plant.product({ sku: "FLOUR", tracking: "batch" });
+	await plant.product({ sku: "FLOUR", baseUnit: "kg", tracking: "batch" });
 	const saved = [
 		"sku,location,lot,expiry,qty\nFLOUR,A-01,L1,2027-04-25,1012.5\n",
 		"Stock, March;;;;\r\n;;;;\r\nSKU;Location;Lot;Expiry Date;Quantity\r\n\r\nFLOUR;A-01;L1;25.04.2027;1.012,5\r\n;;;;\r\n",

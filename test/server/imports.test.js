@@ -17,7 +17,12 @@ const server = await serverForSuite();
 async function stockedPlant() {
 	const plant = await createPlant(server);
 	const bolt = await plant.product({ sku: "BOLT", name: "Bolt", barcodes: ["B1", "B2"] });
-	const flour = await plant.product({ sku: "FLOUR", name: "Flour", tracking: "batch" });
+	const flour = await plant.product({
+		sku: "FLOUR",
+		name: "Flour",
+		tracking: "batch",
+		divisible: true,
+	});
 	const motor = await plant.product({ sku: "MOTOR", name: "Motor", tracking: "serial" });
 	await plant.location({ code: "B-01" });
 	return { plant, csv: csvApi(server, plant), bolt, flour, motor };
