@@ -1,4 +1,5 @@
 // What each order adds to each figure of a report. rules/reports/totals.js says what a share holds.
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { daysLate } from "../../rules/production/lateness.js";
 import { massBalance } from "../../rules/production/massBalance.js";
 import { isRemainder } from "../../rules/production/remainder.js";
@@ -6,12 +7,15 @@ import { fromThousandths } from "../../rules/quantities.js";
 import { splitOverDays } from "../../rules/reports/period.js";
 import { FIGURES } from "../../rules/reports/totals.js";
 import { dayAt, isoTime } from "../../rules/time.js";
-import { byId } from "../db/batches.js";
+import { byId, chunks } from "../db/batches.js";
 import { withTotals } from "../production/entries.js";
 import { products } from "../records/products.js";
 import { findRecords } from "../records/store.js";
 import { dailyScrap, endedPauses, outputSoFar } from "./dailyEntries.js";
 import { periodOrders } from "./periodOrders.js";
+
+/** SQLite never yields, and the floor's scans must not wait for a quarter's report. */
+const ORDERS_A_TURN = 100;
 
 const isAmong = (days, day) => Boolean(day) && day >= days[0].day && day <= days.at(-1).day;
 
@@ -106,12 +110,15 @@ const SOURCES = {
 
 /** Of one `figure`, `workCenterId` or `productId`, or else of all. */
 export async function sharesOf(scope, days, { figure: wanted, ...filters }) {
-	const orders = byId(await periodOrders(scope, days, filters));
 	const shares = [];
-	for (const figure of wanted ? [wanted] : FIGURES) {
-		for (const source of SOURCES[figure]) {
-			for (const share of await source(scope, orders, days)) shares.push({ figure, ...share });
+	for (const some of chunks(await periodOrders(scope, days, filters), ORDERS_A_TURN)) {
+		const orders = byId(some);
+		for (const figure of wanted ? [wanted] : FIGURES) {
+			for (const source of SOURCES[figure]) {
+				for (const share of await source(scope, orders, days)) shares.push({ figure, ...share });
+			}
 		}
+		await nextTurn();
 	}
 	return shares;
 }

@@ -4,7 +4,7 @@ import Svg, { Rect } from "react-native-svg";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import { dayText, durationText, outputText, weekdayText } from "../../services/today/words";
-import { Card, Chips, Scroll, Section, Touchable, Txt } from "../ui";
+import { Card, Chips, Scroll, Section, Stack, Touchable, Txt } from "../ui";
 
 const BAR = { width: 36, height: 120, inset: 5, stroke: 1.5 };
 const HOUR_MS = 3_600_000;
@@ -67,14 +67,16 @@ export default function DayChart({ report: { total, days }, onOpen }) {
 	const most = Math.max(...columns.flatMap(({ value, plan }) => [value, plan]));
 	return (
 		<Section title="Day by day">
-			<Card style={styles.card}>
-				<Chips
-					tabs
-					label="Chart"
-					options={all.map(({ name }) => ({ value: name, label: name }))}
-					value={series.name}
-					onChange={choose}
-				/>
+			<Card flush style={styles.card}>
+				<Stack style={styles.inset}>
+					<Chips
+						tabs
+						label="Chart"
+						options={all.map(({ name }) => ({ value: name, label: name }))}
+						value={series.name}
+						onChange={choose}
+					/>
+				</Stack>
 				<Scroll horizontal contentContainerStyle={styles.columns}>
 					{columns.map(({ day, text, ...column }) => (
 						<Touchable
@@ -93,7 +95,7 @@ export default function DayChart({ report: { total, days }, onOpen }) {
 						</Touchable>
 					))}
 				</Scroll>
-				<Txt size="small" tone="soft">
+				<Txt size="small" tone="soft" style={styles.inset}>
 					{series.legend}
 				</Txt>
 			</Card>
@@ -102,7 +104,9 @@ export default function DayChart({ report: { total, days }, onOpen }) {
 }
 
 const useStyles = themedStyles(() => ({
-	card: { padding: SPACE.md, gap: SPACE.md },
+	// The columns take the card's whole width, so that a week fits a phone.
+	card: { paddingVertical: SPACE.md, gap: SPACE.md },
+	inset: { paddingHorizontal: SPACE.md },
 	columns: { flexGrow: 1 },
 	column: { flexGrow: 1, minWidth: TOUCH.least, alignItems: "center", paddingHorizontal: SPACE.xs },
 }));

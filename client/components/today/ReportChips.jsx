@@ -36,7 +36,6 @@ export function DayChips({ choice }) {
 	return (
 		<>
 			<Chips
-				tabs
 				label="Days"
 				options={[...choice.daysNames, OTHER_DAYS].map((name) => ({ value: name, label: name }))}
 				value={choice.daysName ?? OTHER_DAYS}

@@ -2,16 +2,20 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useDeferredValue, useMemo } from "react";
 import { expiringLots, lateOrders, shortages } from "../../../rules/reports/outlook";
+import { daysBetween } from "../../../rules/time";
 import { actorNow, useWorkStore } from "../../src/stores/workStore";
 import { useServerData } from "../admin/useServer";
 import { useToday, useView } from "../queue/useWork";
 
-const EVERY_MS = 30_000;
+const EVERY_MS = 60_000;
+/** A longer report costs the server too much to be read again and again. */
+const MOST_LIVE_DAYS = 7;
 
 /** Gives the `report` once it is there, and any `error` with `retry`. */
 export function useReport(params) {
 	const online = useWorkStore((work) => work.online);
-	const options = { enabled: useIsFocused() && online, refetchInterval: EVERY_MS };
+	const isLive = daysBetween(params.from, params.to) < MOST_LIVE_DAYS;
+	const options = { enabled: useIsFocused() && online, refetchInterval: isLive && EVERY_MS };
 	const { data, error, refetch } = useServerData("/reports/production", params, options);
 	return { report: data, error: online ? error : null, retry: refetch };
 }
