@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { isFinished } from "../../../rules/production/order";
 import { dotted } from "../../../rules/wording";
 import { ORDER_STATES } from "../../constants/orderStates";
-import { SPACE, TOUCH } from "../../constants/theme";
+import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { useView } from "../../hooks/queue/useWork";
 import { Card, Icon, List, Pill, QrCode, Stack, Touchable, Txt } from "../ui";
 import MaterialFact from "./MaterialFact";
@@ -83,14 +83,15 @@ const styles = StyleSheet.create({
 	column: { flexGrow: 1, width: 264 },
 	narrow: { flexGrow: 1, width: 180 },
 	cards: { padding: 0, gap: SPACE.xs },
-	card: { flexDirection: "row", alignItems: "center" },
+	// A rounder corner would cut into the white that a scanner needs around the code.
+	card: { flexDirection: "row", alignItems: "center", borderRadius: RADIUS.sm },
 	number: { flexShrink: 1 },
 	who: { flex: 1 },
 	facts: {
 		flex: 1,
 		minWidth: 0,
 		minHeight: TOUCH.least,
-		paddingTop: SPACE.xs,
+		paddingVertical: SPACE.xs,
 		paddingLeft: SPACE.md,
 		paddingRight: SPACE.xs,
 	},

@@ -1,10 +1,11 @@
 // One table of quantities and locations for the orders that are completed together.
 import { useState } from "react";
 import { placeText } from "../../../rules/facts/stock";
+import { firstToExpire, outputExpiry } from "../../../rules/production/expiry";
 import { isUnderWay } from "../../../rules/production/order";
 import { shortOfPlan } from "../../../rules/production/remainder";
 import { plural } from "../../../rules/text";
-import { amountText } from "../../../rules/wording";
+import { amountText, dotted } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
 import { useDrafts } from "../../hooks/production/useDrafts";
 import { useView } from "../../hooks/queue/useWork";
@@ -13,6 +14,7 @@ import { useOnce } from "../../hooks/ui/useOnce";
 import { completionOf } from "../../services/production/completionDraft";
 import { unusedMaterial } from "../../services/production/material";
 import { bulkTitle } from "../../services/production/orderList";
+import { actorNow } from "../../src/stores/workStore";
 import { Dialog, LocationChooser } from "../layout";
 import { Button, List, Row, Stack, Txt } from "../ui";
 import CompleteButtons, { UnusedBanner } from "./CompleteButtons";
@@ -27,6 +29,23 @@ const isReady = (row) =>
 function quantityText({ order, product, body, isStale }) {
 	if (isStale) return `${body.producedQty} or ${amountText(product, order.producedQty)}?`;
 	return body.producedQty > 0 ? amountText(product, body.producedQty) : "No quantity";
+}
+
+function Expiry({ row: { order, product, body } }) {
+	const expiry = outputExpiry(order, product, body, actorNow());
+	const first = product.tracking !== "none" && firstToExpire(order)?.expiry;
+	const isOutlived = first && (!expiry || first < expiry);
+	const text = dotted(
+		expiry && `Expires ${expiry}`,
+		isOutlived && `A component expires on ${first}`,
+	);
+	return (
+		Boolean(text) && (
+			<Txt size="small" tone={isOutlived ? "amber" : "soft"}>
+				{text}
+			</Txt>
+		)
+	);
 }
 
 function OutputRow({ row, onEdit, onRemainder }) {
@@ -63,6 +82,7 @@ function OutputRow({ row, onEdit, onRemainder }) {
 					/>
 				</Stack>
 			)}
+			<Expiry row={row} />
 			{shortQty > 0 && (
 				<Row
 					title={`New order for the other ${amountText(product, shortQty)}`}

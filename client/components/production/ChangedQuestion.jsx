@@ -3,7 +3,7 @@ import { entryForTotal } from "../../../rules/production/output";
 import { refusalOf } from "../../../rules/refusal";
 import { amountText } from "../../../rules/wording";
 import { Dialog } from "../layout";
-import { Button, Stack, Txt } from "../ui";
+import { Button, Txt } from "../ui";
 
 /** `keyed` is `{producedQty, seenQty}`. `onChoose(totalQty)` gets the total that is meant. */
 export default function ChangedQuestion({ order, product, keyed, onChoose, onClose }) {
@@ -16,19 +16,15 @@ export default function ChangedQuestion({ order, product, keyed, onChoose, onClo
 		const totalQty = Math.max(0, totalFor(reading) ?? order.producedQty);
 		if (!choices.has(totalQty)) choices.set(totalQty, title);
 	}
-	const footer = (
-		<Stack>
-			{[...choices].reverse().map(([totalQty, title]) => (
-				<Button key={totalQty} title={title} onPress={() => onChoose(totalQty)} />
-			))}
-		</Stack>
-	);
 	return (
-		<Dialog title="The quantity has changed" footer={footer} onClose={onClose}>
+		<Dialog title="The quantity has changed" onClose={onClose}>
 			<Txt>
 				{`You entered ${amount(keyed.producedQty)} when ${order.number} had ${amount(keyed.seenQty)}. ` +
 					`It now has ${amount(order.producedQty)}.`}
 			</Txt>
+			{[...choices].reverse().map(([totalQty, title]) => (
+				<Button key={totalQty} title={title} onPress={() => onChoose(totalQty)} />
+			))}
 		</Dialog>
 	);
 }

@@ -24,7 +24,7 @@ import SerialList from "./SerialList";
 import StorageFields from "./StorageFields";
 import TotalEditor from "./TotalEditor";
 
-/** The order with its automatic lines booked, whose lots can shorten the expiry. */
+/** The order with its automatic lines booked, which count in the mass and can shorten the expiry. */
 const withAutomaticUses = (view, order) =>
 	outcomeOf(() => takeAsPlanned(view, order, {}, { ...actorNow(), entryId: "preview" })).value
 		?.order ?? order;
@@ -49,6 +49,7 @@ export default function CompleteDialog({ order, open, onClose }) {
 	const bySerial = product.tracking === "serial";
 	const shortQty = shown.producedQty > 0 ? shortOfPlan(shown) : 0;
 	const { items } = unusedMaterial(view, [shown]);
+	const afterwards = withAutomaticUses(view, shown);
 	const shortBatches = batchesShort(view, order);
 
 	function change(fields) {
@@ -110,12 +111,7 @@ export default function CompleteDialog({ order, open, onClose }) {
 				<Banner tone="warn" text={`Short in batch ${shortBatches.join(", ")}`} />
 			)}
 			{hasRest && (
-				<StorageFields
-					order={withAutomaticUses(view, shown)}
-					product={product}
-					entered={draft}
-					onChange={change}
-				/>
+				<StorageFields order={afterwards} product={product} entered={draft} onChange={change} />
 			)}
 			{bySerial && (hasRest || order.storedQty < order.plannedQty) && (
 				<SerialList
@@ -124,7 +120,7 @@ export default function CompleteDialog({ order, open, onClose }) {
 					onChange={changeSerials}
 				/>
 			)}
-			<MassFigures order={shown} />
+			<MassFigures order={afterwards} />
 			{isCounting && <TotalEditor completion={completion} onClose={() => setCounting(false)} />}
 		</Dialog>
 	);

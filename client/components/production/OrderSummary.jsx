@@ -29,6 +29,13 @@ export default function OrderSummary({ order, product, batch, open }) {
 	const { tone } = ORDER_STATES[order.status];
 	const reason = order.events.findLast(({ step, late }) => step !== "note" && !late)?.reason;
 	const lastStored = inEffect(order.outputs).findLast(({ storedQty }) => storedQty > 0);
+	const label = lastStored && (
+		<Button
+			title="Label"
+			label="Label for what was stored last"
+			onPress={() => open("label", { entry: lastStored })}
+		/>
+	);
 	const isPartStored =
 		order.storedQty > 0 && (!isFinished(order) || order.storedQty < order.producedQty);
 	return (
@@ -54,13 +61,10 @@ export default function OrderSummary({ order, product, batch, open }) {
 				/>
 				<Fact icon="hourglass-outline" text={order.expiry && `Expires ${order.expiry}`} />
 			</Stack>
-			{!isFinished(order) && <OtherSteps {...{ order, product, batch, open }} />}
-			{lastStored && (
-				<Button
-					title="Label for what was stored last"
-					icon="print-outline"
-					onPress={() => open("label", { entry: lastStored })}
-				/>
+			{isFinished(order) ? (
+				label
+			) : (
+				<OtherSteps {...{ order, product, batch, open }}>{label}</OtherSteps>
 			)}
 		</Card>
 	);

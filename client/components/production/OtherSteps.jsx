@@ -18,7 +18,7 @@ function ClosedStep({ step, why }) {
 	);
 }
 
-export default function OtherSteps({ order, product, batch, open }) {
+export default function OtherSteps({ order, product, batch, open, children }) {
 	const products = useView((view) => view.products);
 	const next = order.status === "running" && nextWork(products, order, batch).kind;
 	const offers = (kind) => isUnderWay(order) && next !== kind;
@@ -28,6 +28,8 @@ export default function OtherSteps({ order, product, batch, open }) {
 				const why = stepRefusal(order, step)?.message;
 				return why && <ClosedStep key={step} step={step} why={why} />;
 			})}
+			<Stack grow />
+			{children}
 			{offers("output") && (
 				<Button
 					title="Output"
@@ -44,5 +46,5 @@ export default function OtherSteps({ order, product, batch, open }) {
 
 const styles = StyleSheet.create({
 	closed: { minWidth: TOUCH.least, minHeight: TOUCH.least, justifyContent: "center" },
-	open: { flexGrow: 1, paddingHorizontal: SPACE.sm },
+	open: { paddingHorizontal: SPACE.sm },
 });

@@ -40,7 +40,8 @@ layoutTest("storing, noting and correcting output", async ({ worker, plant, fits
 	await plant.post(`${order.path}/output`, { addQty: 1 });
 	await worker.sees(/^100 pcs so far/);
 	await worker.tap("Set");
-	await fits(/^Replace/, /^Keep/);
+	await worker.sees("The quantity has changed");
+	await fits("Close");
 	await worker.tapEach("Close", "Close", "Cancel order");
 	await fits("Cancel without a reason");
 	await worker.tapEach("Close", "Complete");
