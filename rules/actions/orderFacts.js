@@ -54,9 +54,10 @@ export function outputNeeds({ params, body }, facts, { stores, lowers } = {}) {
 	};
 }
 
-/** The order that an action names, once the location that it names is known to exist. */
+/** The order that an action names, once the place that it names is known to exist. */
 export function orderFor(facts, { params, body }) {
 	const order = orderIn(facts, params);
 	if (body.outputLocationId) need(facts.locations, body.outputLocationId, "Location");
+	if (body.containerId) need(facts.containers, body.containerId, "Container");
 	return order;
 }

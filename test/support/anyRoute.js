@@ -6,7 +6,10 @@ const ALSO_SENT = {
 	"POST /stock-adjustments": ["locationId"],
 	"POST /containers/{id}/move": ["locationId"],
 	"POST /production-orders/{id}/component-uses": ["locationId", ["qty", 1]],
-	"POST /production-orders/{id}/output": [["addQty", 1]],
+	"POST /production-orders/{id}/output": [
+		["addQty", 1],
+		["store", true],
+	],
 	"POST /production-orders/bulk": [["action", "complete"]],
 	"POST /lot-holds": ["lot"],
 	"GET /recall": ["lot"],

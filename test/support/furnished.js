@@ -97,6 +97,7 @@ export async function furnish(plant, mark) {
 	const anywhere = {
 		...{ productId, locationId, containerId, parentId, workCenterId, countId, userId },
 		...{ productIds: productId, locationIds: spareId, orderId: order.id, originalUserId: userId },
+		supplyLocationId: spareId,
 		...{ outputLocationId: spareId, toLocationId: spareId, targetLocationId: locationId },
 	};
 	const texts = {
