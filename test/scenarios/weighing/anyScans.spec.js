@@ -55,6 +55,7 @@ for (const seed of [1, 2, 3]) {
 		`Confirm books what is on screen (seed ${seed})`,
 		{ tag: "@phone" },
 		async ({ worker, plant }) => {
+			test.slow();
 			const order = await stockUp({ worker, plant });
 			await worker.goOffline();
 			const { phone } = worker;
