@@ -3,6 +3,8 @@ import { sql } from "kysely";
 import { fold } from "../../rules/text.js";
 import { rowsBy } from "../db/batches.js";
 import { whereEqual } from "../http/pages.js";
+import { products } from "../records/products.js";
+import { findRecords } from "../records/store.js";
 import { serialKey } from "../stock/lines.js";
 
 async function lotsNamed({ db, companyId }, name, productId) {
@@ -36,24 +38,21 @@ async function serialsNamed({ db, companyId }, name, productId) {
 
 /** The batch record of an untracked product names an output lot too, which no stock carries. */
 async function untrackedOutputsNamed({ db, companyId }, name, productId) {
-	const untracked = whereEqual(db.selectFrom("products").select("id"), {
-		companyId,
-		tracking: "none",
-		id: productId,
-	});
-	const rows = await db
-		.selectFrom("orders")
-		.select(["id", "productId", "lot", "number"])
-		.where("companyId", "=", companyId)
-		.where((eb) =>
-			eb.or([
-				eb("lot", "=", name),
-				eb(sql`lower(lot)`, "=", fold(name)),
-				eb("key", "=", fold(name)),
-			]),
-		)
-		.where("productId", "in", untracked)
+	const all = db.selectFrom("orders").select(["id", "companyId", "productId", "lot", "number"]);
+	const named = await all
+		.where("lot", "is not", null)
+		.where(sql`lower(lot)`, "=", sql`lower(${name})`)
+		.union(all.where("companyId", "=", companyId).where("key", "=", fold(name)))
 		.execute();
+	const made = await findRecords(
+		{ db, companyId },
+		products,
+		named.map((row) => row.productId),
+	);
+	const rows = named.filter(
+		(row) =>
+			made.get(row.productId)?.tracking === "none" && (!productId || row.productId === productId),
+	);
 	return rows.map((row) => ({
 		productId: row.productId,
 		lot: row.lot ?? row.number,
