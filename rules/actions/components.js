@@ -10,6 +10,7 @@ import {
 	undoUse,
 } from "../production/corrections.js";
 
+import { withLateUse } from "../production/plannedUse.js";
 import { outcomeOf } from "../refusal.js";
 import * as field from "../schemas/fields.js";
 import { weighingOf } from "../weights.js";
@@ -29,7 +30,10 @@ function orderNeeds({ params, body }, facts, productIds = []) {
 	const order = facts.orders.get(params.id);
 	const judgedBy = order?.uses ? componentIdsOf(order) : [];
 	// A new use is judged against totals, so it costs the same on a long order.
-	const isNewUse = body.productId && !body.replaces;
+	const isNewUse =
+		body.productId &&
+		!body.replaces &&
+		!order?.uses?.some((use) => use.assumed && use.productId === body.productId);
 	const own = isNewUse
 		? { orderTotals: [{ id: params.id, entryId: body.id }] }
 		: { wholeOrders: [params.id] };
@@ -90,7 +94,7 @@ export const deduct = defineAction({
 		`${deductionText(productIn(facts, body), body)} from ${holderName(facts, body)} for ${nameIn(facts.orders, params.id)}`,
 	decide(facts, { params, body }, actor) {
 		const { referral, ...outcome } = deductComponent(facts, orderIn(facts, params), body, actor);
-		if (!referral) return decisionOf(outcome);
+		if (!referral) return decisionOf(withLateUse(facts, outcome, actor));
 		const { refer, ...listed } = { ...body, id: actor.entryId };
 		const action = { definition: deduct, params, body: listed };
 		return { ...decisionOf(outcome), referred: [{ action, refusal: referral }] };

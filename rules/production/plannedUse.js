@@ -8,7 +8,7 @@ import { orderRefusals } from "../refusals/orders.js";
 import { spreadOver } from "../stock/draws.js";
 import { isSuggestable, placeKey, placeOf } from "../stock/lines.js";
 import { ascending, fold } from "../text.js";
-import { returnPart, withUseChanged } from "./corrections.js";
+import { findUse, returnPart, withUseChanged } from "./corrections.js";
 import { inEffect, scrapQty } from "./order.js";
 import { lineIdOf } from "./recipe.js";
 import { unusedQty } from "./targets.js";
@@ -132,9 +132,9 @@ function assumedUses(order, line) {
 }
 
 /** When output turns out to be less, what was assumed for the difference never left its place. */
-export function returnAssumed(facts, before, { reason }, actor) {
+export function returnAssumed(facts, before, { reason }, actor, lines = before.components) {
 	const all = { order: before, movements: [] };
-	for (const line of before.components) {
+	for (const line of lines) {
 		const assumed = assumedUses(all.order, line);
 		if (assumed.length === 0) continue;
 		const ids = new Set(assumed.map(({ use }) => use.id));
@@ -149,4 +149,14 @@ export function returnAssumed(facts, before, { reason }, actor) {
 		}
 	}
 	return all;
+}
+
+/** A deduction that syncs late was already part of what a colleague has since used as planned. */
+export function withLateUse(facts, { order, movements }, actor) {
+	const use = findUse(order, actor.entryId);
+	const line = use && order.components.find((one) => isOfLine(one)(use));
+	const assumedSince = line && assumedUses(order, line).some((one) => one.use.at > use.at);
+	if (!assumedSince) return { order, movements };
+	const back = returnAssumed(facts, order, {}, actor, [line]);
+	return { order: back.order, movements: [...back.movements, ...movements] };
 }

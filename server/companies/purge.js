@@ -15,7 +15,7 @@ export async function companyTables(db) {
 export async function purgeCompany(db, companyId) {
 	const tables = await companyTables(db);
 	await db.transaction().execute(async (trx) => {
-		// The company's row first, which waits for a write that is under way.
+		// Deleting the company's row first waits for any write under way, and lets no new one start.
 		await trx.deleteFrom("companies").where("id", "=", companyId).execute();
 		for (const table of tables) {
 			await trx.deleteFrom(table).where("companyId", "=", companyId).execute();

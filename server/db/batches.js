@@ -3,7 +3,7 @@ import { prepared } from "./prepared.js";
 
 const CHUNK_ROWS = 500;
 
-/** A long insert takes more time to build than to run, so it pays only when it runs many times. */
+/** Building a 500-row statement is slow, so only an import that reuses it many times gets one. */
 const rowsAnInsert = (rows) => (rows.length < 4 * CHUNK_ROWS ? 32 : CHUNK_ROWS);
 
 export function* chunks(items, size = CHUNK_ROWS) {

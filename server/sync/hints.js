@@ -15,7 +15,8 @@ async function admit(app, socket, next) {
 		socket.data = { companyId, tokenHash: hashToken(token) };
 		next();
 	} catch (error) {
-		// A device gives up after a refusal, and tries again after a closed connection.
+		// A bad token is refused, which ends the device's tries. If the database failed, the connection
+		// is just closed, so that the device connects again.
 		if (error instanceof Refusal) next(error);
 		else socket.conn.close();
 	}

@@ -44,6 +44,19 @@ test("an automatic line follows stored output and scrap, less what was scanned",
 	assert.equal(await plant.balance(part), 950);
 });
 
+test("a deduction that syncs after a colleague used its line as planned is not consumed twice", async () => {
+	const { plant, part, does } = await lineOf({}, {});
+	await plant.stock(part, 400);
+	const { statusAt: at } = await does("output", { addQty: 100 });
+	await does("complete", { useAsPlanned: true });
+	await does("component-uses", { productId: part.id, locationId: plant.shelf.id, qty: 150, at });
+	const consumed = await plant.list("/movements?type=consume");
+	assert.deepEqual(
+		consumed.map(({ qtyBase }) => qtyBase),
+		[400, -150, 150],
+	);
+});
+
 test("an undone pallet and a correction give back what was assumed for them", async () => {
 	const { plant, part, path, does } = await lineOf();
 	await plant.stock(part, 5000);

@@ -11,7 +11,7 @@ export const MOST_RESULTS = 50;
 const FEW_RESULTS = 5;
 const SLICE_MS = 6;
 const CORRECTED_LENGTH = { least: 3, most: 24 };
-/** Code is slowest on its first run, so that is over before the first key. */
+/** Runs a search ahead of the worker, since the first run of any code is its slowest. */
 const REHEARSAL = ["e 1", "rehearsal"];
 const SPELT_WORDS = /[^ \d]+/g;
 
