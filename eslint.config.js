@@ -3,6 +3,7 @@ import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
 import { hermesRules } from "./scripts/hermesLint.js";
+import { oneVariable } from "./scripts/oneVariableLint.js";
 
 const zone = (target, from) => ({ target, from });
 const client = (...folders) => folders.map((folder) => `client/${folder}`);
@@ -48,6 +49,7 @@ export default [
 	},
 	js.configs.recommended,
 	...expo,
+	oneVariable,
 	{
 		files: ["**/*.{js,jsx,cjs}"],
 		languageOptions: { globals: globals.node },

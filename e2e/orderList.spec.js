@@ -10,10 +10,8 @@ test("a drag down the check marks selects the orders that it crosses", async ({
 }) => {
 	await openList({ worker, plant }, Array(5).fill("released"));
 	await worker.tap("Select orders");
-	const [from, to] = [
-		await card(worker, "MO-1").boundingBox(),
-		await card(worker, "MO-3").boundingBox(),
-	];
+	const from = await card(worker, "MO-1").boundingBox();
+	const to = await card(worker, "MO-3").boundingBox();
 	const { mouse } = worker.page;
 	await mouse.move(from.x + 24, from.y + 40);
 	await mouse.down();

@@ -35,7 +35,8 @@ function supplyOf(productId, { stockOf, locationOf, rule = "fefo", at, timeZone 
 
 /** Sets stock aside for a line, so that the next one is not sent to the same goods. */
 function reserve(line, supply) {
-	let [first, left] = [null, leftToPick(line)];
+	let first = null;
+	let left = leftToPick(line);
 	for (const source of supply) {
 		if (left === 0) break;
 		if (source.free === 0 || (line.locationId && line.locationId !== source.stock.locationId))
@@ -52,7 +53,8 @@ function reserve(line, supply) {
  * stock lines with the `locationId` of their container filled in.
  */
 export function suggestStock(lines, facts) {
-	const [supplies, suggestions] = [new Map(), new Map()];
+	const supplies = new Map();
+	const suggestions = new Map();
 	// A line that names its location has no other choice, so it is served first.
 	const open = lines.filter(isOpenLine).sort((a, b) => !a.locationId - !b.locationId);
 	for (const line of open) {

@@ -32,7 +32,8 @@ export function checkNesting(containerId, parents, childrenOf) {
 export function transferEnds(type, { id, code, locationId, archived }) {
 	if (!locationId) throw warehouseRefusals.containerNowhere(code);
 	if (archived && type === "add") throw generalRefusals.archived(code);
-	const [inside, loose] = [{ containerId: id }, { locationId }];
+	const inside = { containerId: id };
+	const loose = { locationId };
 	return type === "add" ? { from: loose, to: inside } : { from: inside, to: loose };
 }
 

@@ -94,8 +94,8 @@ export async function keepRefused(write, id, action, refusal) {
 	if (isDiscard) await changeRefused(write, [item], { discardedAt: write.now });
 	else if (!isMoot && item.rev !== write.rev)
 		await changeRefused(write, [item], refusalColumns(refusal));
-	// A worker's Discard does not say that the material never moved. A supervisor's does.
-	if (isMoot || (isDiscard && hasRole(write.roles, "supervisor")))
+	// A worker's Discard does not say that the material never moved, whoever sends it.
+	if (isMoot || (refusal.details.dismissed && hasRole(write.roles, "supervisor")))
 		await settleRefused(write, [item], "dismissed");
 }
 

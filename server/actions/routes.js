@@ -19,7 +19,10 @@ const ABOUT_THE_ACTION = {
 	seenRev: field.whole.min(0).nullish().describe("The `rev` of the last working set before it"),
 	sentAt: field.moment.nullish().describe("`at` plus the time since, on the device's clock"),
 	reading: field.name.nullish().describe("One of the `readings` that a refusal offered"),
-	discarded: z.boolean().nullish().describe("Books nothing, and notes that it was discarded"),
+	discarded: z
+		.enum(["list", "dismiss"])
+		.nullish()
+		.describe("Books nothing. It is listed for a supervisor, or as one you dismiss it"),
 };
 const envelopeSchema = z.object({ ...envelope, ...ABOUT_THE_ACTION });
 
@@ -52,7 +55,8 @@ async function takeSent(write, definition, request) {
 	const [item] = await findRefused(write, [id]);
 	if (item && item.status !== "open")
 		throw queueRefusals.alreadySettled(item.status, { moot: true });
-	if (discarded) throw queueRefusals.discarded(null, { moot: true });
+	if (discarded)
+		throw queueRefusals.discarded(null, { moot: true, dismissed: discarded === "dismiss" });
 	const moment = item?.moment ?? momentOfAction(write, request.body);
 	if (Date.parse(write.now) - Date.parse(moment.at) > LIMITS.lateDays * DAY_MS)
 		throw queueRefusals.tooOld();

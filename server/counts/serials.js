@@ -41,7 +41,8 @@ export async function traceSerials(scope, lines) {
 	const history = await loadHistory(scope.db, rows, finds.map(lastEntry));
 	const rowsBySerial = groupBy(rows, keyOf);
 	const lastFinds = new Map(finds.map((line) => [keyOf(line), line]));
-	const [outdated, sources] = [new Set(), new Map()];
+	const outdated = new Set();
+	const sources = new Map();
 
 	for (const line of finds) {
 		const moment = lastEntry(line);

@@ -21,7 +21,8 @@ function decode(bytes, faults) {
 /** Calls `onRow(row, cells)` for each row. After a broken quote the rest cannot be trusted. */
 function splitRows(text, { delimiter, newline }, faults, onRow) {
 	const parts = Readable.from(inParts(text, PART_CHARACTERS));
-	let [row, received] = [0, 0];
+	let row = 0;
+	let received = 0;
 	function chunk({ data, errors, meta }) {
 		// The parser also reports on a row that the part's end has cut, and which it reads again.
 		const broken = errors.find((error) => error.row < data.length);

@@ -20,7 +20,8 @@ export async function findImbalances(db) {
 		.select(["id", "productId", "qty as held", sql`0`.as("moved")])
 		.unionAll(movedOn(db, "toLineId", 1))
 		.unionAll(movedOn(db, "fromLineId", -1));
-	const [held, moved] = [db.fn.sum("held"), db.fn.sum("moved")];
+	const held = db.fn.sum("held");
+	const moved = db.fn.sum("moved");
 	const faulty = db
 		.selectFrom(parts.as("parts"))
 		.select(["id", "productId", held.as("held"), moved.as("moved")])

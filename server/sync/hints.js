@@ -32,7 +32,8 @@ export function startHints(app, databaseUrl) {
 	const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: 10_000 });
 	const rooms = new Set();
 	const tell = (changed) => io.to(changed).emit("changed");
-	let [timer, relay] = [null, null];
+	let timer = null;
+	let relay = null;
 
 	io.use((socket, next) => admit(app, socket, next));
 	io.on("connection", (socket) => socket.on("watch", (topics) => watch(socket, topics)));

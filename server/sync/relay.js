@@ -14,7 +14,8 @@ const ROOMS_A_MESSAGE = 50;
 /** Calls `onRooms(rooms)` for what other processes publish. Gives `{publish(rooms), close()}`. */
 export function startRelay({ db, log }, databaseUrl, onRooms) {
 	const self = randomUUID();
-	let [client, closed] = [null, false];
+	let client = null;
+	let closed = false;
 
 	function receive({ payload }) {
 		const [sender, ...rooms] = payload.split("\n");

@@ -6,7 +6,7 @@ import { resolveScan } from "../../rules/resolveScan.js";
 import { unknownCodeRefusal } from "../../rules/unknownCode.js";
 
 const catalogueOf = (...barcodes) =>
-	viewOf({ products: barcodes.map((id) => ({ id, sku: `SKU ${id}`, barcodes: [id] })) });
+	viewOf({ products: barcodes.map((id) => ({ id, sku: `SKU ${id}`, barcodes: [id], units: [] })) });
 const productsFor = (view, text) => resolveScan(view, text).map(({ product }) => product.id);
 
 test("a UPC-E and its UPC-A find each other, whichever the catalogue holds", () => {
@@ -31,7 +31,7 @@ test("eight digits that are a product's own barcode, or no UPC-E, are not expand
 
 const PLANT = viewOf({
 	locations: [{ id: "shelf", code: "Z-01" }],
-	products: [{ id: "flour", sku: "FLOUR", barcodes: ["4006381333931"] }],
+	products: [{ id: "flour", sku: "FLOUR", barcodes: ["4006381333931"], units: [] }],
 });
 const SCALE = "SC:S1;W:1500;U:g";
 
@@ -73,7 +73,7 @@ test("an archived record says so, unless it still has stock to be taken out", ()
 	const records = {
 		locations: [{ id: "old", code: "OLD-1", archived }],
 		containers: [{ id: "bin", code: "BIN", locationId: "old", archived }],
-		products: [{ id: "rye", sku: "RYE", barcodes: ["4006381333931"], archived }],
+		products: [{ id: "rye", sku: "RYE", barcodes: ["4006381333931"], units: [], archived }],
 	};
 	const stockLines = [{ productId: "rye", containerId: "bin", qtyBase: 2 }];
 	for (const [text, name] of [

@@ -12,6 +12,7 @@ const product = (id, barcode, tracking = "batch") => ({
 	sku: id,
 	baseUnit: "kg",
 	barcodes: [barcode],
+	units: [],
 	tracking,
 });
 const products = [

@@ -12,6 +12,7 @@ const product = (id, barcode, tracking = "batch") => ({
 	id,
 	sku: id,
 	barcodes: [barcode],
+	units: [],
 	tracking,
 });
 const PRODUCTS = [

@@ -67,7 +67,7 @@ test("user reset-password lets a locked-out supervisor in, and signs out their d
 
 test("verify passes sound books, and names a balance that differs or is lost", async () => {
 	const { db } = server;
-	const { id } = await plant.stock(await plant.product({ sku: "BOLT" }), 7.5);
+	const { id } = await plant.stock(await plant.product({ sku: "BOLT", divisible: true }), 7.5);
 	assert.equal((await run(["verify"])).code, 0);
 
 	const sound = await companyRows(db, plant.company.id);

@@ -30,7 +30,8 @@ function databaseWithFractions() {
 	copyRow("products", { ...named("kit"), recipe: `{"perQty":1,"components":${half("recipe")}}` });
 	const order = { productId: "scrapped", plannedQty: 1000, producedQty: 0 };
 	copyRow("orders", { ...named("c"), ...order, components: half("ordered") });
-	copyRow("orderEntries", { orderId: "c", list: "scraps", entry: '{"qtyBase":0.5}' });
+	const scrap = { id: "spilled", userId: "operator", at: "2027-01-01T08:00:00.000Z", qtyBase: 0.5 };
+	copyRow("orderEntries", { orderId: "c", list: "scraps", entry: JSON.stringify(scrap) });
 	copyRow("pickOrders", { ...named("d"), lines: half("picked") });
 	copyRow("countLines", { id: "e", productId: "counted", line: '{"countedQty":0.5}' });
 	const { rev } = old.prepare("select rev from companies").get();

@@ -126,7 +126,7 @@ test("a product's base unit and tracking are fixed by its first movement", async
 
 test("the largest and smallest quantities come back as exact numbers", async () => {
 	for (const qty of [1_000_000_000, 999_999_999.999, 0.001]) {
-		const product = await plant.product();
+		const product = await plant.product({ baseUnit: "kg" });
 		assert.equal((await plant.stock(product, qty)).qtyBase, qty);
 		assert.equal((await plant.list(`/movements?productId=${product.id}`))[0].qtyBase, qty);
 	}

@@ -21,6 +21,8 @@ export function openShelves({ firstStock, palletIds }) {
 	const qtyAt = (place) => lines.get(placeKey(place))?.qtyBase ?? 0;
 
 	function spentBy({ definition, ...action }, { done }) {
+		// Two workers cannot both return, or one return and another undo, the same goods.
+		if (action.params.useId) return [action.params.useId];
 		if (definition.document === "receipts") return done ?? [action.params.lineId];
 		return definition.undoes?.(action) ?? [];
 	}

@@ -41,8 +41,11 @@ function handheldOnWeakWifi(server, plant, radio, note) {
 	return handheld;
 }
 
-/** Runs until `actions` have beeped. Gives how often each fault happened, and each kind was taken. */
-export async function simulate(server, { seed, actions, devices }) {
+/**
+ * Runs until `actions` have beeped. Gives how often each fault happened, and each kind was taken.
+ * With a `calm` of 2, handhelds restart, fetch and change hands half as often.
+ */
+export async function simulate(server, { seed, actions, devices, calm = 1 }) {
 	const random = seeded(seed);
 	const plant = await createPlant(server);
 	const beeped = [];
@@ -72,12 +75,10 @@ export async function simulate(server, { seed, actions, devices }) {
 		}
 	}
 
-	/** A supervisor's Discard would say that the work never happened, so only workers discard. */
-	async function dealWithStuck({ sync, session }, { key, label, lastStatus, lastError }) {
+	async function dealWithStuck({ sync }, { key, label, lastStatus, lastError }) {
 		assert.notEqual(lastStatus, 400, `The app sent a malformed request. ${label}: ${lastError}`);
 		if (random.chance(0.1) && note("retry")) await sync.retry([key]);
-		else if (random.chance(0.1) && session.user.id !== plant.userId && note("discard"))
-			await sync.discard([key]);
+		else if (random.chance(0.1) && note("discard")) await sync.discard([key]);
 	}
 
 	async function setAside({ unsynced, sync }) {
@@ -105,7 +106,7 @@ export async function simulate(server, { seed, actions, devices }) {
 
 	async function live(handheld) {
 		for (const [name, [chance, happen]] of Object.entries(EVENTS)) {
-			if (random.chance(chance) && note(name)) await happen(handheld);
+			if (random.chance(chance / calm) && note(name)) await happen(handheld);
 		}
 		if (handheld.life.expired) await changeUser(handheld);
 		for (const action of stuckOn(handheld)) await dealWithStuck(handheld, action);

@@ -11,7 +11,9 @@ const RETRY_MS = 3000;
  * `cancel()`, for when that user signs in again and sends the rest themselves.
  */
 export function sendAfterSignOut({ session, device, after, onGone }) {
-	let [sync, timer, ended] = [null, null, false];
+	let sync = null;
+	let timer = null;
+	let ended = false;
 	function end() {
 		ended = true;
 		clearTimeout(timer);

@@ -68,7 +68,11 @@ export function sentAgain({ status, key, retries = 0 }) {
 	return { status: "pending", clientOpId, retries: retries + 1, attempts: 0, lastError: null };
 }
 
-export const discarded = (action) => ({ ...sentAgain(action), discarded: true });
+/** The server is to "list" it for a supervisor, unless a supervisor says to "dismiss" it. */
+export const discarded = (action, outcome = "list") => ({
+	...sentAgain(action),
+	discarded: outcome,
+});
 
 /**
  * When an action is taken: `at`, on the server's clock and after all that the device has seen or

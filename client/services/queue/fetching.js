@@ -23,8 +23,11 @@ function restAfter({ whole, changes }) {
 
 /** `sendWhenFree(job)` runs a request when no other is out, and gives whether it got through. */
 export function fetching({ queue, http, device, hasHints }, { timers, sendWhenFree }) {
-	let [waiting, watched, fetchedOnly] = [null, null, null];
-	let [isBehind, areOrdersBehind] = [false, false];
+	let waiting = null;
+	let watched = null;
+	let fetchedOnly = null;
+	let isBehind = false;
+	let areOrdersBehind = false;
 
 	let countsOnScreen = [];
 

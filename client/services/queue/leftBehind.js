@@ -17,7 +17,8 @@ export async function findLeftBehind(storage, session, departed) {
 		const all = await stored.load();
 		const actions = all.filter((action) => action.status !== "booked" && !isListed(action));
 		if (actions.length === 0) continue;
-		const [userId, { userName }] = [owner.slice(company.length), actions[0]];
+		const userId = owner.slice(company.length);
+		const { userName } = actions[0];
 		found.push({ userId, userName, actions, remove: () => stored.remove(all) });
 	}
 	return found;
@@ -33,5 +34,5 @@ export async function takeOver(sync, { userId, actions, remove }) {
 export const discardLeftBehind = (sync, left) =>
 	takeOver(sync, {
 		...left,
-		actions: left.actions.map((action) => ({ ...action, ...discarded(action) })),
+		actions: left.actions.map((action) => ({ ...action, ...discarded(action, "dismiss") })),
 	});

@@ -27,7 +27,9 @@ export function startSync({
 	const { queue } = parts;
 	const inTurn = oneAtATime();
 	const timers = namedTimers();
-	let [stopped, draining, failures] = [false, null, 0];
+	let stopped = false;
+	let draining = null;
+	let failures = 0;
 
 	const sendWhenFree = (job) =>
 		inTurn(async () => {

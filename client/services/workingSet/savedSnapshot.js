@@ -48,7 +48,8 @@ export function savedSnapshot(store, owner) {
 
 		async save({ view, newerOrders, ...facts }) {
 			if (whole) for (const name of Object.keys(TABLES)) markChanged(name, view[name].all());
-			const [written, before] = [[...changed], saved];
+			const written = [...changed];
+			const before = saved;
 			saved = new Set([...(whole ? [] : saved), ...written]);
 			[changed, whole] = [new Set(), false];
 			const entries = written.map((chunk) => {

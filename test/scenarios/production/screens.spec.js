@@ -56,7 +56,8 @@ test("Add component joins the lines that an order took from its recipe", async (
 	worker,
 	plant,
 }) => {
-	const [bolt, nut] = [await plant.product(), await plant.product()];
+	const bolt = await plant.product();
+	const nut = await plant.product();
 	const glue = await plant.product({ name: "Glue" });
 	const components = [bolt, nut].map(({ id }) => ({ productId: id, qtyBase: 4 }));
 	const { id: productId } = await plant.product({ recipe: { perQty: 1, components } });

@@ -4,7 +4,8 @@ import { expect, test } from "../../drivers/fixtures.js";
 
 /** Opens a running order that needs 4 bolts, of which a bin holds 10. */
 async function openBoltOrder({ worker, plant }) {
-	const [bolt, bin] = [await plant.product({ name: "Bolt" }), await plant.container()];
+	const bolt = await plant.product({ name: "Bolt" });
+	const bin = await plant.container();
 	await plant.stock(bolt, 10, { containerId: bin.id });
 	const fields = {
 		components: [{ productId: bolt.id, qtyBase: 4 }],

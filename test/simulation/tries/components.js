@@ -10,9 +10,8 @@ export function componentTries({ any, given, stock, qtyOf, pick, chance, isAlone
 			{ weightKg: isAlone ? qty - 0.0004 : qty },
 		]);
 	return {
-		// Two devices could both return all of one use, which no shelf would show.
 		returnComponent: onRunning(({ id, uses }) =>
-			given(isAlone && pick(uses), (use) => [{ id, useId: use.id }, amountOf(1)]),
+			given(pick(uses), (use) => [{ id, useId: use.id }, amountOf(1)]),
 		),
 		deduct: onRunning(({ id, productId, uses }) =>
 			given(
