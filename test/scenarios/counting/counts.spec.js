@@ -194,7 +194,11 @@ test("a lot is chosen among the known ones, or typed", async ({ worker, plant })
 		await worker.tap("Add item");
 		await worker.tap(/^Oats SKU/);
 		await worker.choose("Lot", option);
-		if (option !== "L1") await worker.fill("Lot", "L9");
+		if (option !== "L1") {
+			await worker.fill("Lot", "L9");
+			// The keypad comes back once the keyboard has gone.
+			await worker.press("Enter");
+		}
 		await worker.keyIn(qty);
 		await worker.tap("Save");
 		await worker.sees(`${qty} kg`);

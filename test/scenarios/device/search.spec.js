@@ -10,7 +10,7 @@ test(
 		await openRunningOrder({ worker, plant });
 		await worker.tap(/^Output location/);
 		await worker.sees("A-01");
-		const list = () => worker.phone.front().findLast(({ name }) => name.endsWith("ScrollView"));
+		const list = () => worker.phone.front().find(({ name }) => name.endsWith("ScrollView"));
 		const scrolled = list();
 		const size = { width: 360, height: 400 };
 		await worker.phone.send(scrolled, "topScroll", {

@@ -45,7 +45,8 @@ test("Complete asks about a quantity that was keyed before more was recorded", a
 	worker,
 	plant,
 }) => {
-	const [, dock] = [await plant.location({ code: "COLD" }), await plant.location({ code: "DOCK" })];
+	await plant.location({ code: "COLD" });
+	const dock = await plant.location({ code: "DOCK" });
 	const { product } = await openBatch({ worker, plant });
 	await worker.tapEach("Complete", "As planned: 10 pcs");
 	await worker.scan("LC:COLD");
