@@ -4,6 +4,7 @@ import { pickOrderUses } from "./picking/uses.js";
 import { orderUses } from "./production/uses.js";
 import { receiptUses } from "./putaway/uses.js";
 import { catalogueUses } from "./records/catalogueUses.js";
+import { refusedUses } from "./refused/uses.js";
 import { stockUses } from "./stock/uses.js";
 
 export const USES = [
@@ -13,4 +14,5 @@ export const USES = [
 	pickOrderUses,
 	receiptUses,
 	countUses,
+	refusedUses,
 ].flat();

@@ -10,6 +10,7 @@ import * as z from "zod";
 import { putMovements } from "../facts/stock.js";
 import { draftOf } from "../facts/view.js";
 import { outcomeOf } from "../refusal.js";
+import { queueRefusals } from "../refusals/queue.js";
 
 /**
  * - `kind`, `role`, `summary`, and `path`, which queues store, so it never changes.
@@ -55,12 +56,15 @@ export function putDecision(draft, { records = {}, movements = [] }, { at, appro
 		for (const row of rows) draft.put(table, row);
 }
 
-/** The decision of a bulk action. Each of its parts is decided on what those before it left. */
+/** The decision of a bulk action. Each of its parts is decided on what those before it left.
+ * On a second try, `actor.settledParts` has those that a supervisor has booked or dismissed since. */
 export function decideParts(facts, parts, actor) {
 	const draft = draftOf(facts);
 	const all = { records: {}, movements: [], referred: [], settles: [], done: [], skipped: [] };
 	for (const [id, { definition, ...action }] of parts) {
 		const { value: decision, refusal } = outcomeOf(() => {
+			const settled = actor.settledParts?.get(id);
+			if (settled) throw queueRefusals.alreadySettled(settled.status, { moot: true });
 			const own = definition.decide(draft, action, actor);
 			putDecision(draft, own, actor);
 			return own;

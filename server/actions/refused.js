@@ -92,8 +92,10 @@ export async function keepRefused(write, id, action, refusal) {
 	if (item.status !== "open") return;
 
 	if (isDiscard) await changeRefused(write, [item], { discardedAt: write.now });
-	else if (!isMoot && item.rev !== write.rev)
-		await changeRefused(write, [item], refusalColumns(refusal));
+	else if (!isMoot && !action.isMalformed && item.rev !== write.rev) {
+		const body = JSON.stringify(action.body);
+		await changeRefused(write, [item], { body, ...refusalColumns(refusal) });
+	}
 	// A worker's Discard does not say that the material never moved, whoever sends it.
 	if (isMoot || (refusal.details.dismissed && hasRole(write.roles, "supervisor")))
 		await settleRefused(write, [item], "dismissed");

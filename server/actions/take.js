@@ -1,6 +1,12 @@
 // Takes an action that a device sent or a supervisor books, and keeps the list of refused ones true.
 import { decideAndBook } from "./decide.js";
-import { keepRefused, refusedIdOf, withdrawRefused } from "./refused.js";
+import {
+	findRefused,
+	keepRefused,
+	refusedIdOf,
+	settleRefused,
+	withdrawRefused,
+} from "./refused.js";
 
 /** Clears up after an action that was referred to a supervisor, and will now never be booked. */
 export async function withdraw(write, action) {
@@ -10,13 +16,32 @@ export async function withdraw(write, action) {
 		: { decision: {}, movements: [] };
 }
 
+/** The items that an earlier try of a bulk action left on the list, by the id of their part. */
+async function listedParts(write, action) {
+	const { partIds, partOf } = action.definition;
+	const idsByItem = new Map();
+	for (const id of partIds?.(action) ?? []) {
+		const part = partOf(action, id);
+		if (part.definition.changesBooks) idsByItem.set(refusedIdOf(write.userId, part, write.at), id);
+	}
+	const items = await findRefused(write, [...idsByItem.keys()]);
+	return new Map(items.map((item) => [idsByItem.get(item.id), item]));
+}
+
 /** Gives what `decideAndBook` gives. Each part that a bulk action skips is refused on its own. */
 export async function takeAction(write, action) {
 	const { definition } = action;
 	if (definition.undoes && (await withdrawRefused(write, action, definition.undoes(action)))) {
 		return withdraw(write, action);
 	}
-	const taken = await decideAndBook(write, action);
+	const listed = await listedParts(write, action);
+	const settledParts = new Map([...listed].filter(([, { status }]) => status !== "open"));
+	const taken = await decideAndBook({ ...write, settledParts }, action);
+	await settleRefused(
+		write,
+		(taken.decision.done ?? []).flatMap((id) => listed.get(id) ?? []),
+		"booked",
+	);
 	const { skipped = [], referred = [], settles = [] } = taken.decision;
 	for (const earlier of settles) await withdrawRefused(write, earlier, [earlier.entryId]);
 	const parts = skipped.map(({ id, refusal }) => ({

@@ -188,6 +188,43 @@ test("work on a remainder that never came to be is booked on the order before it
 	assert.deepEqual([await balance(), (await plant.get(order.path)).uses.length], [22, 1]);
 });
 
+test("a skipped part of a bulk action is booked once, whichever of Retry and Book comes first", async (t) => {
+	for (const first of ["book", "retry"]) {
+		const { plant, member, order, open, settle } = await offlineAtWork(t, 30);
+		await plant.post(`${order.path}/output`, { addQty: 5, outputLocationId: plant.shelf.id });
+		const sent = {
+			action: "complete",
+			orderIds: [order.id],
+			outputs: { [order.id]: { producedQty: 42, seenQty: 0 } },
+			at: isoTime(),
+		};
+		await member.post("/production-orders/bulk", sent);
+		const [{ id }] = await open();
+		const book = () => settle("book", { ids: [id], readings: { [id]: "add" } });
+		const retry = () => member.post("/production-orders/bulk", { ...sent, reading: "add" });
+		for (const step of first === "book" ? [book, retry] : [retry, book]) await step();
+		assert.deepEqual([(await plant.get(order.path)).producedQty, await open()], [47, []]);
+	}
+});
+
+test("an entry that is sent again with another quantity is listed with that one", async (t) => {
+	const { member, order, place, open } = await offlineAtWork(t, 30);
+	for (const qty of [5000, 50])
+		await member.refusal(`${order.path}/component-uses`, { ...place, id: "one-entry", qty });
+	assert.deepEqual(
+		(await open()).map(({ action }) => action.slice(0, 12)),
+		["Deduct 50 kg"],
+	);
+});
+
+test("a product's unit is fixed while a refused action has it", async (t) => {
+	const { plant, member, order, place } = await offlineAtWork(t, 30);
+	const { id } = await plant.product({ baseUnit: "g" });
+	await member.refusal(`${order.path}/component-uses`, { ...place, productId: id, qty: 500 });
+	const { status, body } = await plant.send("PATCH", `/products/${id}`, { baseUnit: "kg" });
+	assert.deepEqual([status, /a refused action/.test(body.message)], [422, true]);
+});
+
 test("an unknown field is a 400 that names it, and the action is listed as it came", async (t) => {
 	const { member, order, place, open, balance, settle } = await offlineAtWork(t, 30);
 	const refusal = await member.refusal(`${order.path}/component-uses`, {

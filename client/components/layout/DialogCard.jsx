@@ -73,7 +73,7 @@ export default function DialogCard({
 							<View style={styles.list}>{children}</View>
 						) : (
 							<Scroll
-								style={[styles.scroll, isSideways && styles.oneRow]}
+								style={[styles.scroll, isSideways && styles.oneRow, padIsBeside && styles.rest]}
 								contentContainerStyle={[styles.body, isLow && styles.lowBody]}
 							>
 								{remarkScrolls && remark}
@@ -120,6 +120,8 @@ const useStyles = themedStyles(({ colors }) => ({
 	list: { flex: 1 },
 	scroll: { flexShrink: GIVES_WAY_FIRST },
 	oneRow: { minHeight: TOUCH.least },
+	// The keypad beside it gives the card its height.
+	rest: { flexBasis: TOUCH.least, flexGrow: 1, flexShrink: 0 },
 	body: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md, gap: SPACE.md },
 	lowBody: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, gap: SPACE.sm },
 	side: { width: "44%", flexGrow: 0, flexShrink: 0, borderLeftWidth: 1, borderColor: colors.line },

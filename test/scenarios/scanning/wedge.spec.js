@@ -139,7 +139,7 @@ test(
 		}
 		await worker.pause(REACH_FOR_SCANNER_MS);
 		await worker.scan("12345");
-		await worker.seesError("Code not recognised");
+		await worker.seesError("Finish or close this step");
 		await worker.seesIn("Quantity: 17", "17");
 	},
 );

@@ -25,6 +25,9 @@ test("an empty bin is no tare unless one was asked for, and an output's tare sta
 	await worker.tap(/^Tare/);
 	await weigh(worker, ["EMPTY", scale(29)], "Weighed 20 kg of output");
 	await worker.tap("Close");
+	const next = await plant.runningOrder(await plant.operator());
+	await worker.scan(next.kanbanCode);
+	await worker.sees(next.number);
 	await weigh(worker, ["REWORK", scale(10)], "Deducted 10 kg Blend");
 	await expect.poll(() => plant.balance(oats)).toBe(75);
 });
