@@ -9,6 +9,7 @@ import { need } from "../facts/view.js";
 import { outcomeOf } from "../refusal.js";
 import { countRefusals } from "../refusals/counts.js";
 import { generalRefusals } from "../refusals/general.js";
+import { hasRole } from "../roles.js";
 import {
 	countEntrySchema,
 	countNoteSchema,
@@ -171,7 +172,12 @@ export const removeCountEntries = countAction({
 		countFor(facts, action.params, actor);
 		const keys = removedKeys(action);
 		const ids = new Set(removedIds(action).map(fold));
-		const countLines = linesHolding(facts, keys).map((line) => withoutEntries(line, ids));
+		const lines = linesHolding(facts, keys);
+		const takesSendBack = lines
+			.flatMap(({ remarks = [] }) => remarks)
+			.some(({ id, mode }) => mode === "recount" && ids.has(fold(id)));
+		if (takesSendBack && !hasRole(actor.roles, "supervisor")) throw countRefusals.sendBackStays();
+		const countLines = lines.map((line) => withoutEntries(line, ids));
 		if (countLines.length > 0) return { records: { countLines } };
 		const wasThere = keys.some((key) => facts.countEntries.get(key));
 		throw wasThere

@@ -5,8 +5,8 @@ import { linesOfSerial } from "../facts/stock.js";
 import { need, needInUse } from "../facts/view.js";
 import { confirmedGoods, storeGoods } from "../putaway/receipt.js";
 import * as field from "../schemas/fields.js";
-import { placeOf } from "../stock/lines.js";
-import { plural } from "../text.js";
+import { placeOf, withLotOfSerial } from "../stock/lines.js";
+import { fold, plural } from "../text.js";
 import { amountText, itemText } from "../wording.js";
 import { decideParts, defineAction, needsOfAll } from "./define.js";
 import { nameIn, productIn } from "./words.js";
@@ -61,12 +61,15 @@ export const storeLine = defineAction({
 			locationOf: (id) => need(facts.locations, id, "Location"),
 			serialInStock: (one) => linesOfSerial(facts, one).length > 0,
 		});
+		const earlier = goods.serial
+			? [...linesOfSerial(facts, goods), ...facts.emptyLines.by("serial", fold(goods.serial))]
+			: [];
 		const arrival = {
 			type: "putaway",
 			product: productIn(facts, goods),
 			qtyBase: goods.qtyBase,
 			expiry: goods.expiry,
-			to: placeOf({ ...goods, locationId }),
+			to: withLotOfSerial(placeOf({ ...goods, locationId }), earlier),
 			ref: params.id,
 		};
 		return { records: { receipts: isLost ? [] : [receipt] }, movements: [arrival] };

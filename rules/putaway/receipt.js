@@ -87,10 +87,23 @@ function lineToStore(receipt, lineId, { productOf }) {
 	throw warehouseRefusals.alreadyStored({ product: productOf(line), line: goodsOf(line) });
 }
 
-/** Goods whose line is gone, or was stored by someone else, get an `unplanned` line of their own. */
-function lineToBook(receipt, lineId, planned, { entryId }) {
+/** A line that is stored already may hold these very goods, and `reading` has to say. */
+function checkMoreCame(line, goods, { productOf, reading }) {
+	const stored = goodsOf(line);
+	const isAlike = sameText(stored.lot, goods.lot) && sameText(stored.serial, goods.serial);
+	if (!isAlike || reading === "add") return;
+	const facts = { product: productOf(line), line: stored, qtyBase: goods.qtyBase };
+	throw reading === "same"
+		? warehouseRefusals.alreadyStored(facts, { moot: true })
+		: warehouseRefusals.storedSince(facts);
+}
+
+/** Goods whose line is gone, or that came on top of a stored one, get an `unplanned` line. */
+function lineToBook(receipt, lineId, planned, context) {
 	const line = receipt.lines.find(({ id }) => id === lineId);
 	if (line && isPending(line)) return line;
+	if (line) checkMoreCame(line, planned, context);
+	const { entryId } = context;
 	return { ...planned, id: `${lineId}-${entryId}`.toLowerCase(), unplanned: true };
 }
 

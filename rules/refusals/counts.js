@@ -36,6 +36,7 @@ export const countRefusals = catalogue({
 		text: ({ name, location }) => `${name} was counted at ${location}, so it is not missing`,
 	},
 	entryGone: { stale: true, text: "This entry is already removed" },
+	sendBackStays: { status: 403, text: "Only a supervisor can take back a request for a recount" },
 	tallyFull: {
 		text: `A line holds at most ${LIMITS.bulkRecords} entries. Replace them with their total`,
 	},

@@ -54,6 +54,15 @@ export const warehouseRefusals = catalogue({
 	itemFirst: { text: "Scan the item first, then its destination" },
 	notOnReceipt: { stale: true, text: ({ what, number }) => `${what} is not on ${number}` },
 	alreadyStored: { text: ({ product, line }) => `${itemText(product, line)} is already stored` },
+	storedSince: {
+		status: 409,
+		text: ({ product, line }) =>
+			`${amountText(product, line.qtyBase)} ${itemText(product, line)} is already stored on this line`,
+		readings: ({ product, qtyBase }) => ({
+			same: "These are the same goods: book nothing",
+			add: `More came: add ${amountText(product, qtyBase)}`,
+		}),
+	},
 	otherLineThere: {
 		text: ({ code, amount }) =>
 			`${code} is the target of the line with ${amount}. To store that, scan ${code} again`,

@@ -67,6 +67,19 @@ export function chooseLine(product, lines, wanted) {
 	return matches.find((line) => holderKey(line) === holderKey(place)) ?? matches[0];
 }
 
+/**
+ * A serial that comes back is still of its lot, for holds and recalls. `lines` has those that hold it
+ * or that it has left, oldest first.
+ */
+export function withLotOfSerial(place, lines) {
+	if (!place.serial || place.lot) return place;
+	const own = lines.filter(
+		(line) => line.productId === place.productId && sameText(line.serial, place.serial),
+	);
+	const last = own.find(({ qtyBase }) => qtyBase > 0) ?? own.findLast(({ lot }) => lot);
+	return { ...place, lot: last?.lot ?? null };
+}
+
 /** A shortfall is the user's mistake, unless the balance that they saw covered the quantity. */
 export function shortfallRefusal(product, line, wanted, seenQty) {
 	const refusal = seenQty >= wanted ? stockRefusals.stockChanged : stockRefusals.shortfall;

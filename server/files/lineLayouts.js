@@ -3,7 +3,8 @@
 // As in layouts.js, but `named` is about a line. `shared` are the columns that hold for the whole
 // record. `linesOf(record)` gives its lines, `toLine(given, product, before)` judges one, and
 // `toFields(values, lines, before)` puts them into the record.
-import { checkAboveZero, toBaseQty } from "../../rules/quantities.js";
+import Big from "big.js";
+import { checkAboveZero, checkLargest, toBaseQty } from "../../rules/quantities.js";
 import { plannedLine } from "../../rules/putaway/receipt.js";
 import { fileRefusals } from "../../rules/refusals/files.js";
 import { positive } from "../../rules/schemas/fields.js";
@@ -25,6 +26,13 @@ function withEarlierSettings(lines, earlier = []) {
 	});
 }
 
+/** A file has no cells for by-products, so they keep their share of what the recipe makes. */
+const byProductsPer = (perQty, recipe) =>
+	recipe.byProducts.map((line) => {
+		const qtyBase = new Big(line.qtyBase).times(perQty).div(recipe.perQty).prec(12).toNumber();
+		return { ...line, qtyBase: checkLargest(qtyBase) };
+	});
+
 export const recipeLayout = {
 	kind: products,
 	needsRecord: true,
@@ -43,7 +51,9 @@ export const recipeLayout = {
 			throw fileRefusals.cellInvalid({ name: "perQty", cause: "is required" }, { field: "perQty" });
 		}
 		const components = withEarlierSettings(lines, recipe?.components);
-		return { recipe: { ...recipe, perQty, ...(batchQty && { batchQty }), components } };
+		const isRescaled = recipe?.byProducts && recipe.perQty !== perQty;
+		const scaled = isRescaled && { byProducts: byProductsPer(perQty, recipe) };
+		return { recipe: { ...recipe, perQty, ...(batchQty && { batchQty }), components, ...scaled } };
 	},
 };
 

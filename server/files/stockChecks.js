@@ -13,7 +13,7 @@ const heldLines = (db) => db.selectFrom("stockLines").where("qty", ">", 0);
 const placeIn = ({ observation }) => observation.place;
 
 /** The rows of the stock lines that hold the serials of these places, wherever they lie. */
-export function linesOfSerials({ db }, places) {
+function linesOfSerials({ db }, places) {
 	const keys = places.flatMap(({ productId, serial }) =>
 		serial ? serialKey(productId, serial) : [],
 	);

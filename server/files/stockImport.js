@@ -9,17 +9,11 @@ import { groupBy } from "../db/batches.js";
 import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
 import { bookMovements, bookObservations } from "../stock/ledger.js";
-import { serialKey, toLine } from "../stock/lines.js";
+import { serialHistory, serialKey, toLine } from "../stock/lines.js";
 import { storedLines } from "../stock/openLines.js";
 import { changing, checkKeysOnce, columnAtFault, differences, loadNamed } from "./checks.js";
 import { inParts, SAVED_ROWS } from "./inParts.js";
-import {
-	checkExpiries,
-	checkSerials,
-	checkZerosKept,
-	linesOfSerials,
-	someLinesAt,
-} from "./stockChecks.js";
+import { checkExpiries, checkSerials, checkZerosKept, someLinesAt } from "./stockChecks.js";
 
 const NOTE = "Import";
 const NAMED = {
@@ -108,7 +102,7 @@ export const stockImport = {
 			const named = recordsOf({ row, values });
 			return named ? { row, values, named, place: placeNamed(values, named) } : [];
 		});
-		const serials = await linesOfSerials(
+		const serials = await serialHistory(
 			scope,
 			placed.map(({ place }) => place),
 		);

@@ -14,8 +14,18 @@ import { orders } from "../production/orders.js";
 import { products } from "../records/products.js";
 import { findRecords, requireRecord, rowsOf } from "../records/store.js";
 import { goodsToHold, linesOfGoods, placeHolds, releaseHold, toHold } from "../stock/holds.js";
+import { findGoods } from "./find.js";
 
 const role = "supervisor";
+
+/** A movement came before a release if it was booked before, or taken before and synced later. */
+const beforeRelease =
+	({ rev, releasedAt }) =>
+	(eb) =>
+		eb.or([
+			eb("bookedRev", "<", rev),
+			eb("at", "<", releasedAt).and(eb("seenRev", "is", null).or("seenRev", "<", rev)),
+		]);
 
 /** What each order took from these lines while the hold stood: work that synced late, or was booked. */
 async function usesDuring({ db }, hold, lines) {
@@ -24,7 +34,7 @@ async function usesDuring({ db }, hold, lines) {
 		.select(["type", "orderId", "qty", "userId", "at"])
 		.where("type", "in", ["consume", "pick"])
 		.where("bookedRev", ">", hold.heldRev)
-		.$if(Boolean(hold.releasedAt), (query) => query.where("bookedRev", "<", hold.rev))
+		.$if(Boolean(hold.releasedAt), (query) => query.where(beforeRelease(hold)))
 		.orderBy("at");
 	const lineIds = lines.map(({ id }) => id);
 	const rows = await selectIn(taken, "fromLineId", lineIds);
@@ -78,6 +88,15 @@ async function requireHold({ db, companyId }, id) {
 
 const readHold = async (scope, id) => (await withDetails(scope, [await requireHold(scope, id)]))[0];
 
+/** As in a recall, `lot` may name a serial. Goods that have not come yet can be held too. */
+async function goodsNamed(scope, body) {
+	const product = await requireRecord(scope, products, body.productId);
+	const asked = goodsToHold(product, body);
+	if (product.tracking !== "serial" || asked.serial) return asked;
+	const [found] = await findGoods(scope, body);
+	return found?.serial ? goodsToHold(product, found) : asked;
+}
+
 export function holdRoutes(app) {
 	readRoute(app, {
 		path: "/lot-holds",
@@ -104,7 +123,7 @@ export function holdRoutes(app) {
 		summary: "Hold a lot or a serial, so that nobody can use or pick it",
 		body: holdSchema.shape,
 		async run(write, { body }) {
-			const goods = goodsToHold(await requireRecord(write, products, body.productId), body);
+			const goods = await goodsNamed(write, body);
 			const { holds, earlier } = await placeHolds(write, [goods], body.reason);
 			if (earlier.length > 0) throw holdRefusals.alreadyHeld(earlier[0], { id: earlier[0].id });
 			return readHold(write, holds[0].id);

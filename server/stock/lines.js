@@ -2,7 +2,7 @@
 import { fromThousandths } from "../../rules/quantities.js";
 import { fold } from "../../rules/text.js";
 import { familyIds } from "./nesting.js";
-import { inChunks, selectIn } from "../db/batches.js";
+import { inChunks, rowsBy, selectIn } from "../db/batches.js";
 import { prepared } from "../db/prepared.js";
 
 export const toLine = (row) => ({
@@ -39,3 +39,11 @@ export async function linesAt({ db }, { productId, locationId, containerId }) {
 }
 
 export const serialKey = (productId, serial) => `${productId};${fold(serial)}`;
+
+/** The rows of the lines that hold the serials of these places or once did, oldest first. */
+export async function serialHistory({ db }, places) {
+	const keys = places.flatMap(({ productId, serial }) =>
+		serial ? serialKey(productId, serial) : [],
+	);
+	return (await rowsBy(db, "stockLines", "serialKey", keys)).sort((a, b) => a.rev - b.rev);
+}

@@ -10,7 +10,7 @@ import { locations } from "../records/locations.js";
 import { products } from "../records/products.js";
 import { requireRecord } from "../records/store.js";
 import { bookObservations } from "./ledger.js";
-import { toLine } from "./lines.js";
+import { serialHistory, toLine } from "./lines.js";
 import { storedLines } from "./openLines.js";
 import { loadPlace } from "./places.js";
 
@@ -53,7 +53,8 @@ async function listStock(scope, { query }) {
 
 async function adjustStock(write, { body }) {
 	const { product, container, lines } = await loadPlace(write, body);
-	const observation = judgeAdjustment(product, lines, body);
+	const known = body.serial ? (await serialHistory(write, [body])).map(toLine) : lines;
+	const observation = judgeAdjustment(product, known, body);
 	await bookObservations(write, [observation]);
 	const [row] = await storedLines(write.db, [observation.place]);
 	return { ...toLine(row), locationId: row.locationId ?? container.locationId };

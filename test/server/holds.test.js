@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pick } from "../../rules/actions/picking.js";
 import { storeLine } from "../../rules/actions/putaway.js";
+import { csvApi } from "../support/csvApi.js";
 import { handheldOf } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
@@ -151,3 +152,53 @@ test("an offline device refuses a held lot, also one that it has only just store
 		});
 	}
 });
+
+test("a use from during a hold that syncs after its release is named, and a later one is not", async () => {
+	const { plant, goods, pickPath } = await twoLots();
+	const body = { productId: goods.productId, lot: "L1", reason: "Metal found", at: minutesAgo(30) };
+	const { id } = await plant.post("/lot-holds", body);
+	await plant.post(`/lot-holds/${id}/release`, { reason: "Cleared" });
+	await plant.post(pickPath, { ...goods, qty: 1, at: minutesAgo(20) });
+	await plant.post(pickPath, { ...goods, qty: 2 });
+	const { lateUses } = await plant.get(`/lot-holds/${id}`);
+	assert.deepEqual(
+		lateUses.map(({ qtyBase }) => qtyBase),
+		[1],
+	);
+});
+
+async function motorOfLot() {
+	const plant = await createPlant(server);
+	const motor = await plant.product({ sku: "MOTOR", tracking: "serial" });
+	await plant.stock(motor, 1, { serial: "S2", lot: "M1" });
+	const hold = (lot) => plant.post("/lot-holds", { productId: motor.id, lot, reason: "Sparks" });
+	return { plant, motor, hold };
+}
+
+test("a serial that is typed as a lot is held", async () => {
+	const { hold } = await motorOfLot();
+	const { lot, serial, onHand } = await hold("s2");
+	assert.deepEqual([lot, serial, onHand], [null, "S2", 1]);
+});
+
+const WAYS_BACK = {
+	async "a receipt"(plant, motor) {
+		const receipt = await receiptOf(plant, [[motor, 1, { serial: "S2" }]]);
+		await plant.post(`${receipt.lines[0].path}/store`, { locationId: plant.shelf.id });
+	},
+	"an adjustment": (plant, motor) => plant.stock(motor, 1, { serial: "S2" }),
+	"an import": (plant) =>
+		csvApi(server, plant).imports("stock", ["sku,location,serial,qty", "MOTOR,A-01,S2,1"]),
+};
+
+for (const [way, bringBack] of Object.entries(WAYS_BACK)) {
+	test(`a serial that comes back by ${way} is held with its lot`, async () => {
+		const { plant, motor, hold } = await motorOfLot();
+		const { lines } = await pickOrderOf(plant, [[motor, 1]]);
+		await plant.post(`${lines[0].path}/pick`, { locationId: plant.shelf.id, serial: "S2", qty: 1 });
+		await hold("M1");
+		await bringBack(plant, motor);
+		const [line] = await plant.list("/stock-lines");
+		assert.deepEqual([line.lot, line.hold?.reason], ["M1", "Sparks"]);
+	});
+}

@@ -184,3 +184,17 @@ test("an imported pick order keeps what was picked, and its export shows that", 
 	]);
 	assert.equal((await csv.upload("pick-orders", [PICKS, "SO-1,FLOUR,3,"])).status, 422);
 });
+
+test("a recipe's by-products follow a new perQty, and its batch size stays", async () => {
+	const { plant, csv, flour, salt, bread } = await bakery();
+	const components = [{ productId: flour.id, qtyBase: 0.5, tolerancePct: 5 }];
+	const byProducts = [{ productId: salt.id, qtyBase: 0.07 }];
+	const path = `/products/${bread.id}`;
+	await plant.patch(path, { recipe: { perQty: 1, batchQty: 40, components, byProducts } });
+	await csv.imports("recipes", [RECIPES, "BREAD,100,FLOUR,50,"]);
+	const { recipe } = await plant.get(path);
+	assert.deepEqual(
+		[recipe.byProducts[0].qtyBase, recipe.batchQty, recipe.components[0].tolerancePct],
+		[7, 40, 5],
+	);
+});

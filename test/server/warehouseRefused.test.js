@@ -18,11 +18,12 @@ async function warehouse() {
 	return {
 		...{ plant, worker, far, bolt, flour, open },
 		here: { locationId: plant.shelf.id },
-		async bookAll() {
+		async bookAll(reading) {
 			const ids = (await open()).map(({ id }) => id);
 			const { done, skipped } = await plant.post("/refused-actions/settle", {
 				ids,
 				decision: "book",
+				readings: Object.fromEntries(ids.map((id) => [id, reading])),
 			});
 			assert.deepEqual([done.length > 0, skipped], [true, []]);
 		},
@@ -190,7 +191,7 @@ test("each line that a bulk store skipped is listed, and can be booked", async (
 		],
 	);
 
-	await bookAll();
+	await bookAll("add");
 	assert.deepEqual(await spreadOf(bolt), { [plant.shelf.id]: 19 });
 	const { status, lines } = await plant.get(receipt.path);
 	assert.equal(status, "stored");
@@ -224,5 +225,26 @@ for (const [verb, sign] of [
 			[far.id]: 10,
 			[bin.id]: 10 + 6 * sign,
 		});
+	});
+}
+
+for (const [reading, balance] of [
+	["same", 10],
+	["add", 20],
+]) {
+	test(`Book asks about a store whose line was stored again, and "${reading}" leaves ${balance}`, async () => {
+		const { plant, worker, far, bolt, here, open, bookAll } = await warehouse();
+		const receipt = await receiptOf(plant, [[bolt, 10]]);
+		const [line] = receipt.lines;
+		await plant.patch(receipt.path, { lines: [{ ...line, targetLocationId: far.id }] });
+		await worker.refusal(`${line.path}/store`, here);
+		await worker.post(`${line.path}/store`, { locationId: far.id });
+
+		const ids = (await open()).map(({ id }) => id);
+		const { skipped } = await plant.post("/refused-actions/settle", { ids, decision: "book" });
+		assert.deepEqual(Object.keys(skipped[0].readings), ["same", "add"]);
+		assert.equal(await plant.balance(bolt), 10);
+		await bookAll(reading);
+		assert.deepEqual([await plant.balance(bolt), await open()], [balance, []]);
 	});
 }
