@@ -9,13 +9,15 @@ import {
 	returnPart,
 	undoUse,
 } from "../production/corrections.js";
-
+import { followComponentExpiry } from "../production/expiry.js";
+import { inTurn } from "../production/output.js";
 import { withLateUse } from "../production/plannedUse.js";
+import { lineIdOf, takesProduct } from "../production/recipe.js";
 import { outcomeOf } from "../refusal.js";
 import * as field from "../schemas/fields.js";
 import { weighingOf } from "../weights.js";
 import { defineAction } from "./define.js";
-import { componentIdsOf, ON_AN_ORDER, orderIn } from "./orderFacts.js";
+import { componentIdsOf, entryNeeds, ON_AN_ORDER, orderIn, storedIdsOf } from "./orderFacts.js";
 import { goodsText, holderName, measuredText, nameIn, productIn } from "./words.js";
 
 const PATH = "/production-orders/:id/component-uses";
@@ -25,18 +27,21 @@ const reason = field.note
 	.nullish()
 	.describe("Needed on a finished order, or for an unlisted product");
 
+/** Whether a deduction may count for a line that has been used as planned. */
+const meetsAssumed = (order, { productId, lineId }) =>
+	order.components.some(
+		(line) =>
+			(takesProduct(line, productId) || lineIdOf(line) === lineId) &&
+			order.uses.some((use) => use.assumed && use.productId === line.productId),
+	);
+
 /** The order with its uses, and every product that its lines are judged by. */
 function orderNeeds({ params, body }, facts, productIds = []) {
 	const order = facts.orders.get(params.id);
-	const judgedBy = order?.uses ? componentIdsOf(order) : [];
+	const judgedBy = order?.uses ? [...componentIdsOf(order), ...storedIdsOf(order)] : [];
 	// A new use is judged against totals, so it costs the same on a long order.
-	const isNewUse =
-		body.productId &&
-		!body.replaces &&
-		!order?.uses?.some((use) => use.assumed && use.productId === body.productId);
-	const own = isNewUse
-		? { orderTotals: [{ id: params.id, entryId: body.id }] }
-		: { wholeOrders: [params.id] };
+	const isNewUse = body.productId && !body.replaces && !(order?.uses && meetsAssumed(order, body));
+	const own = entryNeeds({ params, body }, facts, !isNewUse);
 	return { ...own, products: [...productIds, ...judgedBy] };
 }
 
@@ -94,7 +99,10 @@ export const deduct = defineAction({
 		`${deductionText(productIn(facts, body), body)} from ${holderName(facts, body)} for ${nameIn(facts.orders, params.id)}`,
 	decide(facts, { params, body }, actor) {
 		const { referral, ...outcome } = deductComponent(facts, orderIn(facts, params), body, actor);
-		if (!referral) return decisionOf(withLateUse(facts, outcome, actor));
+		if (!referral) {
+			const booked = () => withLateUse(facts, outcome, actor);
+			return decisionOf(inTurn(outcome.order, booked, (one) => followComponentExpiry(facts, one)));
+		}
 		const { refer, ...listed } = { ...body, id: actor.entryId };
 		const action = { definition: deduct, params, body: listed };
 		return { ...decisionOf(outcome), referred: [{ action, refusal: referral }] };

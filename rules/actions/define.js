@@ -16,6 +16,7 @@ import { queueRefusals } from "../refusals/queue.js";
  * - `kind`, `role`, `summary`, and `path`, which queues store, so it never changes.
  * - `body`: zod fields. A resend is known by them in their order, so released ones keep theirs.
  *   With `id` among them, the action creates an entry, and the device fills it in.
+ * - `withSeen(facts, action)`: the body with what the device saw, which it adds before it queues it.
  * - `document`: the table of the record that `params.id` names.
  * - `standInId(params)`: the record that a supervisor books it on if that one does not exist.
  * - `needs(action, facts)`: what the server must load, as keys by loader (server/actions/tables.js).
@@ -38,6 +39,7 @@ export function defineAction({ body = {}, ...definition }) {
 	const pattern = new RegExp(`^${definition.path.replace(/:(\w+)/g, "([^/]+)")}$`);
 	return {
 		changesBooks: true,
+		withSeen: (_facts, action) => action.body,
 		...definition,
 		body: z.strictObject(body),
 		pattern,

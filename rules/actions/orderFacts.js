@@ -1,15 +1,42 @@
 // What the actions on an order's output have in common: the facts that they need, and their decision.
 import { need } from "../facts/view.js";
+import { componentDatedEntries } from "../production/expiry.js";
 import { isFinished } from "../production/order.js";
 import { plannedLines } from "../production/plannedUse.js";
 import { productIdsIn } from "../production/recipe.js";
 import { earlierIdOf } from "../production/remainder.js";
 import { storedEntries } from "../production/storing.js";
+import { orderRefusals } from "../refusals/orders.js";
+import * as field from "../schemas/fields.js";
 
 export const orderIn = (facts, { id }) => need(facts.orders, id, "Production order");
 
 /** A remainder that a device made offline never comes to be if colleagues had filled the plan. */
 export const ON_AN_ORDER = { role: "operator", document: "orders", standInId: earlierIdOf };
+
+/** A supervisor can change a released order's product while a device works on it offline. */
+export const SEEN_PRODUCT = {
+	seenProductId: field.id.nullish().describe("The order's product, as the worker saw it"),
+};
+
+export const withSeenProduct = (facts, { params, body }) => ({
+	seenProductId: facts.orders.get(params.id)?.productId,
+	...body,
+});
+
+/** The products that an order has put into stock. */
+export const storedIdsOf = (order) =>
+	order.outputs.flatMap(({ storedQty, productId }) =>
+		storedQty > 0 ? [productId ?? order.productId] : [],
+	);
+
+/** The order with totals for its entries, unless it `isWhole` or a use can change their expiry. */
+export function entryNeeds({ params, body }, facts, isWhole) {
+	const order = facts.orders.get(params.id);
+	return isWhole || (order && componentDatedEntries(facts, order).length > 0)
+		? { wholeOrders: [params.id] }
+		: { orderTotals: [{ id: params.id, entryId: body.id }] };
+}
 
 /** Every product that an order's lines are judged by. */
 export const componentIdsOf = (order) => [
@@ -24,20 +51,20 @@ export const componentIdsOf = (order) => [
 export function outputNeeds({ params, body }, facts, { stores, lowers } = {}) {
 	const order = facts.orders.get(params.id);
 	const isWhole = lowers || (body.producedQty != null && order?.storedQty > 0);
-	const own = isWhole
-		? { wholeOrders: [params.id] }
-		: { orderTotals: [{ id: params.id, entryId: body.id }] };
+	const own = entryNeeds({ params, body }, facts, isWhole);
 	if (!order) return own;
 	const productId = body.productId ?? order.productId;
 	const books = stores || isFinished(order);
 	const lines = books ? plannedLines(order, body) : [];
 	const stored = isWhole ? storedEntries(order) : [];
-	const judgesLines = isWhole || lines.length > 0 || body.remainder;
+	const isStrict = stores && order.components.some(({ strict }) => strict);
+	const judgesLines = isWhole || isStrict || lines.length > 0 || body.remainder;
 	return {
 		...own,
 		products: [
 			productId,
 			order.productId,
+			body.seenProductId,
 			...(judgesLines ? componentIdsOf(order) : []),
 			...order.outputs.map((entry) => entry.productId),
 		],
@@ -45,7 +72,7 @@ export function outputNeeds({ params, body }, facts, { stores, lowers } = {}) {
 		locations: [body.outputLocationId],
 		containers: [body, ...stored].map(({ containerId }) => containerId),
 		serials: (body.serials ?? []).map((serial) => ({ productId, serial })),
-		stockAnywhere: lines.map((line) => line.productId),
+		stockAnywhere: [...lines.map((line) => line.productId), ...(lowers ? storedIdsOf(order) : [])],
 		stock: stored.map(({ locationId, containerId }) => ({
 			productId,
 			locationId,
@@ -54,9 +81,14 @@ export function outputNeeds({ params, body }, facts, { stores, lowers } = {}) {
 	};
 }
 
-/** The order that an action names, once the place that it names is known to exist. */
+/** The order that an action names, once its product and the place that it names hold. */
 export function orderFor(facts, { params, body }) {
 	const order = orderIn(facts, params);
+	if (body.seenProductId && body.seenProductId !== order.productId) {
+		const productOf = (id) => need(facts.products, id, "Product");
+		const seen = productOf(body.seenProductId);
+		throw orderRefusals.orderProductChanged({ seen, product: productOf(order.productId) });
+	}
 	if (body.outputLocationId) need(facts.locations, body.outputLocationId, "Location");
 	if (body.containerId) need(facts.containers, body.containerId, "Container");
 	return order;

@@ -9,7 +9,14 @@ import * as field from "../schemas/fields.js";
 import { plural } from "../text.js";
 import { amountText } from "../wording.js";
 import { decideParts, defineAction, needsOfAll } from "./define.js";
-import { ON_AN_ORDER, orderFor, orderIn, outputNeeds } from "./orderFacts.js";
+import {
+	ON_AN_ORDER,
+	orderFor,
+	orderIn,
+	outputNeeds,
+	SEEN_PRODUCT,
+	withSeenProduct,
+} from "./orderFacts.js";
 import { outputDecision } from "./plannedUse.js";
 import { nameIn, productIn } from "./words.js";
 
@@ -88,11 +95,13 @@ const completion = {
 	useAsPlanned: z.boolean().nullish().describe("Books what is still unused of each line"),
 	remainder: z.boolean().nullish().describe("Releases an order for what is short of the plan"),
 	replaces: field.opId.nullish().describe("The id of a refused Complete that this one settles"),
+	...SEEN_PRODUCT,
 };
 
 export const completeOrder = stepAction("complete", "Complete", {
 	...finishing(complete),
 	body: { ...completion, ...entryId },
+	withSeen: withSeenProduct,
 	needs(action, facts) {
 		const needs = outputNeeds(action, facts, { stores: true });
 		const order = action.body.remainder && facts.orders.get(action.params.id);
@@ -106,7 +115,8 @@ export const completeOrder = stepAction("complete", "Complete", {
 	describe(facts, { params, body }) {
 		const order = facts.orders.get(params.id);
 		const qty = body.producedQty ?? body.seenQty;
-		const made = order && qty ? ` with ${amountText(productIn(facts, order), qty)}` : "";
+		const productId = body.seenProductId ?? order?.productId;
+		const made = order && qty ? ` with ${amountText(productIn(facts, { productId }), qty)}` : "";
 		return `Complete ${nameIn(facts.orders, params.id)}${made}`;
 	},
 });
@@ -139,6 +149,12 @@ export const stepOrders = defineAction({
 		outputs: z.record(field.id, z.strictObject(completion)).nullish(),
 		...reason,
 		...entryId,
+	},
+	withSeen(facts, action) {
+		const { body } = action;
+		if (body.action !== "complete") return body;
+		const outputs = body.orderIds.map((id) => [id, withSeenProduct(facts, stepOf(action, id))]);
+		return { ...body, outputs: Object.fromEntries(outputs) };
 	},
 	partIds: ({ body }) => body.orderIds,
 	partOf: stepOf,

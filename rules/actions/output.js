@@ -7,7 +7,7 @@ import * as field from "../schemas/fields.js";
 import { weighingOf } from "../weights.js";
 import { kgText, qtyText } from "../wording.js";
 import { defineAction } from "./define.js";
-import { ON_AN_ORDER, orderFor, outputNeeds } from "./orderFacts.js";
+import { ON_AN_ORDER, orderFor, outputNeeds, SEEN_PRODUCT, withSeenProduct } from "./orderFacts.js";
 import { outputDecision } from "./plannedUse.js";
 import { holderName, nameIn } from "./words.js";
 
@@ -22,7 +22,8 @@ const orderChange = ({ route, rule, words, lowers, ...definition }) =>
 		needs: (action, facts) =>
 			outputNeeds(action, facts, { stores: action.body.store || action.body.productId, lowers }),
 		describe(facts, { params, body }) {
-			const product = facts.products.get(body.productId ?? facts.orders.get(params.id)?.productId);
+			const madeId = body.seenProductId ?? facts.orders.get(params.id)?.productId;
+			const product = facts.products.get(body.productId ?? madeId);
 			const amount = (qty) => qtyText(qty, body.unitCode ?? product?.baseUnit ?? "").trim();
 			return `${words(body, amount, facts)} for ${nameIn(facts.orders, params.id)}`;
 		},
@@ -66,7 +67,9 @@ export const output = orderChange({
 		expiry: field.day.nullish(),
 		serials: field.serials,
 		productId: field.id.nullish().describe("A by-product of the recipe, which is stored at once"),
+		...SEEN_PRODUCT,
 	},
+	withSeen: withSeenProduct,
 	movementTypes: { produce: "Produced" },
 	words: outputText,
 	rule: (facts, order, { body }, actor) => recordOutput(facts, order, body, actor),
@@ -81,7 +84,9 @@ export const scrap = orderChange({
 		qty: field.quantity,
 		unitCode: field.name.nullish(),
 		reason: field.name,
+		...SEEN_PRODUCT,
 	},
+	withSeen: withSeenProduct,
 	words: ({ qty }, amount) => `Scrap ${amount(qty)}`,
 	rule: (facts, order, { body }, actor) => recordScrap(facts, order, body, actor),
 });
@@ -110,7 +115,7 @@ export const correctProduced = orderChange({
 		producedQty: field.quantity,
 		reason: field.note.min(1, "is required"),
 		seenQty: field.quantity.nullish(),
-		outputLocationId: field.id.nullish(),
+		outputLocationId: field.id.nullish().describe("Where more goes, or where the excess lies now"),
 		serials: field.serials.describe("Those that are added, or those that go"),
 	},
 	lowers: true,

@@ -1,11 +1,13 @@
 // Using one line of an order as planned. It is what a supervisor books when output could not take it.
-import { checkTakesOutput } from "../production/output.js";
+import { followComponentExpiry } from "../production/expiry.js";
+import { checkTakesOutput, inTurn } from "../production/output.js";
 import { takeLine, unusedForOutput } from "../production/plannedUse.js";
 import { lineIdOf } from "../production/recipe.js";
 import { orderRefusals } from "../refusals/orders.js";
 import * as field from "../schemas/fields.js";
+import { deduct } from "./components.js";
 import { defineAction } from "./define.js";
-import { componentIdsOf, ON_AN_ORDER, orderIn } from "./orderFacts.js";
+import { componentIdsOf, entryNeeds, ON_AN_ORDER, orderIn, storedIdsOf } from "./orderFacts.js";
 import { nameIn, productIn } from "./words.js";
 
 const lineIn = (order, { lineId }) => order?.components.find((line) => lineIdOf(line) === lineId);
@@ -22,8 +24,8 @@ export const plannedUse = defineAction({
 		const earlier = order?.uses.filter((use) => use.productId === productId) ?? [];
 		const supplyId = facts.workCenters.get(order?.workCenterId)?.supplyLocationId;
 		return {
-			orderTotals: [{ id: params.id, entryId: body.id }],
-			products: order ? [productId, ...componentIdsOf(order)] : [],
+			...entryNeeds({ params, body }, facts),
+			products: order ? [productId, ...componentIdsOf(order), ...storedIdsOf(order)] : [],
 			workCenters: [order?.workCenterId],
 			locations: [supplyId, ...earlier.map(({ locationId }) => locationId)],
 			containers: earlier.map(({ containerId }) => containerId),
@@ -43,7 +45,13 @@ export const plannedUse = defineAction({
 		}
 		const taken = takeLine(facts, before, line, actor, { findsMissing: actor.approved });
 		if (taken.refusal) throw taken.refusal;
-		return { records: { orders: [taken.order] }, movements: taken.movements };
+		return outputDecision(
+			inTurn(
+				before,
+				() => taken,
+				(one) => followComponentExpiry(facts, one),
+			),
+		);
 	},
 });
 
@@ -52,11 +60,11 @@ export function outputDecision({ order, remainder, movements, referred = [] }) {
 	return {
 		records: { orders: remainder ? [order, remainder] : [order] },
 		movements,
-		referred: referred.map(({ id, lineId, refusal }) => ({
+		referred: referred.map(({ id, lineId, stop, refusal }) => ({
 			action: {
-				definition: plannedUse,
+				definition: stop ? deduct : plannedUse,
 				params: { id: order.id },
-				body: { id: id.slice(-64), lineId },
+				body: { id: id.slice(-64), lineId, ...stop },
 			},
 			refusal,
 		})),

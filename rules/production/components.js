@@ -101,7 +101,7 @@ export function judgeDeduction(givenFacts, givenOrder, body, actor) {
 }
 
 /** A supervisor approves by booking the refused action, or by taking it themselves. */
-function approverOf({ approved, sentBy, userId, roles }) {
+export function approverOf({ approved, sentBy, userId, roles }) {
 	if (approved) return sentBy ?? userId;
 	return !sentBy && hasRole(roles, "supervisor") ? userId : null;
 }

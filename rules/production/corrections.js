@@ -89,5 +89,8 @@ export function returnPart(facts, before, useId, body, actor) {
 		reversed: false,
 	};
 	const order = withEntry(before, "uses", entry, actor);
-	return { order, movements: movementsOf(order, order.uses.at(-1), product) };
+	// On a finished order it corrects the use, so a count since then has already found the material.
+	const dating = entry.late && !actor.approved && { at: use.takenAt ?? use.at, datedLike: use.id };
+	const movements = movementsOf(order, order.uses.at(-1), product);
+	return { order, movements: movements.map((movement) => ({ ...movement, ...dating })) };
 }

@@ -1,11 +1,13 @@
 // Complete and Cancel. Both store whatever output is left.
 import { orderRefusals } from "../refusals/orders.js";
 import { sameText } from "../text.js";
+import { approverOf } from "./components.js";
 import { isAfterFinish, isOvertaken, stepRefusal, withLateStep, withStep } from "./lifecycle.js";
 import { isFinished } from "./order.js";
 import { bookOutput, entryForTotal, productMadeBy } from "./output.js";
 import { unusedForOutput } from "./plannedUse.js";
 import { remainderOf } from "./remainder.js";
+import { strictLinesLeftShort } from "./strictLines.js";
 
 /** The place of the rest becomes the order's, so that late output follows it there. */
 function storeTheRest(facts, before, entry, body, actor) {
@@ -57,11 +59,16 @@ export function complete(facts, before, body, actor) {
 	const remainder = body.remainder && !staysOpen && remainderOf(facts, outcome.order, actor);
 	const details = remainder ? { remainder: remainder.number } : {};
 	const step = wasFinished || staysOpen ? withLateStep : withStep;
-	return { ...outcome, order: step(outcome.order, "complete", details, actor), remainder };
+	const endsUnapproved = step === withStep && !approverOf(actor);
+	const short = endsUnapproved ? strictLinesLeftShort(facts, outcome, actor) : [];
+	const order = step(outcome.order, "complete", details, actor);
+	return { ...outcome, order, referred: [...outcome.referred, ...short], remainder };
 }
 
 /** A supervisor has to hear that their Cancel came too late, so it is refused. */
 export function cancel(facts, before, { reason, ...body }, actor) {
+	if (before.status === "completed" && !actor.approved)
+		throw orderRefusals.alreadyThere(before.status);
 	const refusal = stepRefusal(before, "cancel");
 	if (refusal) throw refusal;
 	if (!actor.approved && isOvertaken(before, actor)) throw orderRefusals.workWentOn();

@@ -2,7 +2,8 @@
 //
 // An entry is `{id, qtyBase, storedQty, weightKg}`: what it adds to the order's `producedQty` and to
 // its `storedQty`. Either can be 0 or negative. It may add:
-// - its weighing, and `totalQty` if it set the total, with the `reason` of a supervisor's correction;
+// - its weighing, and `keyed` where its quantity was entered beside that;
+// - `totalQty` if it set the total, with the `reason` of a supervisor's correction;
 // - where it was stored: `locationId` or `containerId`, `lot`, `expiry` and `serials`;
 // - `takesBack`, the id of the stored entry that its negative `storedQty` comes out of;
 // - `productId`, for a by-product, which counts toward neither total.
@@ -10,8 +11,9 @@ import { need } from "../facts/view.js";
 import { checkAboveZero, checkLargest, minus, plus, toBaseQty } from "../quantities.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { qtyFromWeight, weighingOf } from "../weights.js";
+import { followComponentExpiry } from "./expiry.js";
 import { isAfterFinish } from "./lifecycle.js";
-import { isFinished, isUnderWay, unstoredQty } from "./order.js";
+import { inEffect, isFinished, isUnderWay, unstoredQty } from "./order.js";
 import { returnAssumed, takeAsPlanned } from "./plannedUse.js";
 import {
 	outputMovements,
@@ -21,6 +23,8 @@ import {
 	undoEntry,
 	withOutput,
 } from "./storing.js";
+import { judgedKgPerUnit } from "./targets.js";
+import { addedByWeight, isRoundingOf } from "./uses.js";
 
 export const productMadeBy = (facts, order) => need(facts.products, order.productId, "Product");
 
@@ -58,14 +62,27 @@ export function entryForTotal(order, product, { producedQty, unitCode, seenQty }
 	return qtyBase === 0 ? { qtyBase } : { qtyBase, totalQty: plus(order.producedQty, qtyBase) };
 }
 
-function entryForAddition(product, body, weighing) {
+/** As with components, a weighing books the rounded running total, so that it may add 0. */
+function weighedQty(order, product, perUnit, { weightKg }) {
+	const weighed = inEffect(order.outputs).filter(
+		(entry) =>
+			entry.weightKg && !entry.keyed && (entry.productId ?? order.productId) === product.id,
+	);
+	const earlier = isRoundingOf(weighed, perUnit) ? weighed : [];
+	return Math.max(0, addedByWeight(earlier, weightKg, perUnit));
+}
+
+function entryForAddition(order, product, body, weighing) {
+	const perUnit = body.addQty == null && judgedKgPerUnit(product);
+	if (perUnit) return { qtyBase: weighedQty(order, product, perUnit, weighing), ...weighing };
+	const keyed = weighing && body.addQty != null && { keyed: true };
 	const qty =
 		body.addQty == null
 			? qtyFromWeight(product, weighing.weightKg)
 			: toBaseQty(product, body.addQty, body.unitCode);
 	if (qty === null && body.store) throw orderRefusals.storeNeedsQuantity(product);
 	// A weight that the product's unit cannot express is kept for the yield, and adds nothing.
-	return { qtyBase: qty === null ? 0 : checkAboveZero(qty), ...weighing };
+	return { qtyBase: qty === null ? 0 : checkAboveZero(qty), ...weighing, ...keyed };
 }
 
 function checkTotal(order, product, { approved }) {
@@ -92,13 +109,19 @@ export function bookOutput(facts, before, { entry, storeQty = 0, hasFallen }, bo
 		return { order: next, movements: outputMovements(next, next.outputs.at(-1), product) };
 	}
 	const falls = hasFallen || entry.qtyBase < 0;
+	// A correction takes only what it adds, since the components may have been corrected too.
+	const settledQty = body.reason ? before.producedQty : null;
 	// Material comes first, since the expiry can depend on it.
 	return inTurn(
 		changed,
 		(order) => (falls ? returnAssumed(facts, order, body, actor) : { order }),
-		(order) => (storesAll || qty > 0 ? takeAsPlanned(facts, order, body, actor) : { order }),
+		(order) =>
+			storesAll || qty > 0
+				? takeAsPlanned(facts, order, { ...body, settledQty }, actor)
+				: { order },
 		addEntry,
 		(order) => takeBackExcess(facts, order, product, body, actor),
+		(order) => followComponentExpiry(facts, order),
 	);
 }
 
@@ -109,7 +132,7 @@ function storeByProduct(facts, before, body, weighing, actor) {
 		throw orderRefusals.notAByProduct(product);
 	}
 	if (body.addQty == null && !weighing) throw orderRefusals.storeNeedsQuantity(product);
-	const entry = entryForAddition(product, { ...body, store: true }, weighing);
+	const entry = entryForAddition(before, product, { ...body, store: true }, weighing);
 	const storage = planStorage(facts, before, product, entry.qtyBase, body, actor);
 	const order = withOutput(before, { productId: product.id, ...entry, ...storage }, actor);
 	return { order, movements: outputMovements(order, order.outputs.at(-1), product) };
@@ -155,7 +178,7 @@ export function recordOutput(facts, before, body, actor) {
 	const isPlaced = body.outputLocationId && !stores && !isFinished(before);
 	const order = isPlaced ? { ...before, outputLocationId: body.outputLocationId } : before;
 	const entry = adds
-		? entryForAddition(product, body, weighing)
+		? entryForAddition(order, product, body, weighing)
 		: entryForTotal(order, product, sets ? body : {}, actor);
 	const storeQty = stores ? recordedQty || (adds ? entry.qtyBase : "all") : 0;
 	return bookOutput(facts, order, { entry, storeQty }, body, actor);
@@ -177,7 +200,7 @@ export function undoOutput(facts, before, entryId, actor) {
 	);
 }
 
-/** A supervisor's new total for a finished order. More goes where the last of it went. */
+/** A supervisor's new total for a finished order. Unless it names a location, more goes where the last went. */
 export function correctOutput(facts, order, body, actor) {
 	if (!isFinished(order)) throw orderRefusals.correctUnfinished();
 	const entry = entryForTotal(order, productMadeBy(facts, order), body, actor);
@@ -186,7 +209,7 @@ export function correctOutput(facts, order, body, actor) {
 	}
 	const last = storedEntries(order).at(-1);
 	const place = body.outputLocationId
-		? {}
+		? { movedTo: body.outputLocationId }
 		: { outputLocationId: last?.locationId, containerId: last?.containerId };
 	const noted = { ...entry, totalQty: entry.totalQty ?? order.producedQty, reason: body.reason };
 	const outcome = bookOutput(facts, order, { entry: noted }, { ...body, ...place }, actor);

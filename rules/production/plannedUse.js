@@ -75,12 +75,15 @@ function placeForMissing(facts, order, product, lines) {
 /**
  * Takes what is unused of one line, as far as it is there. Gives the `order`, the `movements`, and a
  * `refusal` for what it could not take. With `findsMissing`, the books need not have it.
+ * What was unused at a produced quantity of `settledQty` stays so.
  */
-export function takeLine(facts, before, line, actor, { findsMissing = false } = {}) {
-	const qty = unusedForOutput(facts, before, line);
+export function takeLine(facts, before, line, actor, { findsMissing = false, settledQty } = {}) {
+	const leftQty =
+		settledQty == null ? 0 : unusedForOutput(facts, { ...before, producedQty: settledQty }, line);
+	const qty = minus(unusedForOutput(facts, before, line), leftQty);
 	const product = productsIn(facts)(line.productId);
 	const taken = { order: before, movements: [] };
-	if (qty === 0) return taken;
+	if (qty <= 0) return taken;
 	if (line.strict && !findsMissing) {
 		const isShort = isShortForOutput(facts, before, line);
 		return { ...taken, refusal: isShort && orderRefusals.plannedNeedsWeighing(product) };
@@ -111,7 +114,9 @@ export function takeAsPlanned(facts, before, body, actor) {
 	for (const line of plannedLines(before, body)) {
 		const id = `${actor.entryId}-${before.components.indexOf(line)}`;
 		const own = { ...actor, entryId: id, reading: null };
-		const { order, movements, refusal } = takeLine(draft, all.order, line, own);
+		const { order, movements, refusal } = takeLine(draft, all.order, line, own, {
+			settledQty: body.settledQty,
+		});
 		// A product can stand on several lines.
 		putMovements(draft, movements);
 		all.order = order;

@@ -1,5 +1,5 @@
 // Putting an order's output into stock, and taking it back out. output.js says what an entry holds.
-import { lineAt, linesOfSerial } from "../facts/stock.js";
+import { lineAt, linesAtLocation, linesOfSerial } from "../facts/stock.js";
 import { need } from "../facts/view.js";
 import { minus, plus, total } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
@@ -7,8 +7,8 @@ import { orderRefusals } from "../refusals/orders.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { spreadOver } from "../stock/draws.js";
 import { placeKey, placeOf } from "../stock/lines.js";
-import { fold, sameText } from "../text.js";
-import { outputExpiry } from "./expiry.js";
+import { ascending, fold, sameText } from "../text.js";
+import { outputExpiry, withoutExpiryOf } from "./expiry.js";
 import { inEffect, isFinished, reverseEntry, unstoredQty, withEntry } from "./order.js";
 
 /** The entries that put the order's own product into stock, oldest first. */
@@ -113,6 +113,13 @@ const datedLike = ({ id, at }, movements) =>
 const takenBackFrom = (order, entry) =>
 	inEffect(order.outputs).filter(({ takesBack }) => takesBack === entry.id);
 
+/** The order's lot and expiry are those of the last entry that is still stored. */
+function withLastLot(order) {
+	const last = storedEntries(order).at(-1);
+	if (!last && isFinished(order)) return order;
+	return { ...order, lot: last?.lot ?? null, expiry: last?.expiry ?? null };
+}
+
 /** Undoes an entry, with whatever was taken back from it. Gives the `order` and the `movements`. */
 export function undoEntry(facts, before, entryId, actor) {
 	const { order: marked, entry } = reverseEntry(before, "outputs", entryId, actor);
@@ -124,17 +131,29 @@ export function undoEntry(facts, before, entryId, actor) {
 	for (const one of undone) order = counting(order, one, -1);
 	const producedQty = minus(order.producedQty, entry.productId ? 0 : entry.qtyBase);
 	const movements = undone.flatMap((one) => outputMovements(order, one, product, -1));
-	return { order: { ...order, producedQty }, movements: datedLike(entry, movements) };
+	movements.push(...withoutExpiryOf(facts, before, entry, product));
+	return { order: withLastLot({ ...order, producedQty }), movements: datedLike(entry, movements) };
+}
+
+/** The stored entries, newest first. With `movedTo`, each has the place where its lot lies there. */
+function entriesToTakeFrom(facts, order, movedTo) {
+	const entries = storedEntries(order).reverse();
+	if (!movedTo) return entries;
+	const lines = linesAtLocation(facts, movedTo)
+		.filter(({ productId }) => productId === order.productId)
+		.sort((a, b) => b.qtyBase - a.qtyBase || ascending(placeKey(a), placeKey(b)));
+	return entries.map((entry) => {
+		const containerId = lines.find(({ lot }) => fold(lot) === fold(entry.lot))?.containerId ?? null;
+		return { ...entry, locationId: containerId ? null : movedTo, containerId };
+	});
 }
 
 /** Newest first, and from the stock that is still there if that is enough. */
-function quantitiesToTakeBack(facts, order, excessQty) {
-	const stored = storedEntries(order)
-		.reverse()
-		.map((entry) => ({
-			entry,
-			qtyBase: total([entry, ...takenBackFrom(order, entry)], ({ storedQty }) => storedQty),
-		}));
+function quantitiesToTakeBack(facts, order, entries, excessQty) {
+	const stored = entries.map((entry) => ({
+		entry,
+		qtyBase: total([entry, ...takenBackFrom(order, entry)], ({ storedQty }) => storedQty),
+	}));
 	const left = new Map();
 	const stillThere = stored.map(({ entry, qtyBase }) => {
 		const place = { ...entry, productId: order.productId };
@@ -146,14 +165,13 @@ function quantitiesToTakeBack(facts, order, excessQty) {
 	return draws.map(({ line, qtyBase }) => ({ entry: line.entry, qtyBase }));
 }
 
-function serialsToTakeBack(order, excessQty, given) {
+function serialsToTakeBack(order, entries, excessQty, given) {
 	const named = new Set(given.map(fold));
 	if (named.size !== excessQty) throw orderRefusals.serialsToTakeBack(excessQty);
 	const stranger = given.find((serial) => !order.serials.some((own) => sameText(own, serial)));
 	if (stranger) throw orderRefusals.serialNotMadeHere(stranger);
 	// A serial that was taken back and stored again comes out of its last entry.
-	return storedEntries(order)
-		.reverse()
+	return entries
 		.map((entry) => ({ entry, serials: entry.serials.filter((one) => named.delete(fold(one))) }))
 		.filter(({ serials }) => serials.length > 0)
 		.map((part) => ({ ...part, qtyBase: part.serials.length }));
@@ -163,10 +181,11 @@ function serialsToTakeBack(order, excessQty, given) {
 export function takeBackExcess(facts, before, product, body, actor) {
 	const excessQty = -unstoredQty(before);
 	if (excessQty <= 0) return { order: before };
+	const entries = entriesToTakeFrom(facts, before, body.movedTo);
 	const parts =
 		product.tracking === "serial"
-			? serialsToTakeBack(before, excessQty, body.serials ?? [])
-			: quantitiesToTakeBack(facts, before, excessQty);
+			? serialsToTakeBack(before, entries, excessQty, body.serials ?? [])
+			: quantitiesToTakeBack(facts, before, entries, excessQty);
 	let order = before;
 	const movements = parts.flatMap(({ entry, qtyBase, serials }, index) => {
 		const { locationId, containerId, lot } = entry;

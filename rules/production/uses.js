@@ -36,6 +36,16 @@ function wentByWeight({ id, keyed, weightKg, qtyBase }, perUnit) {
 	return weightKg && !keyed && (isTotal || Math.abs(weightKg / perUnit - qtyBase) < MOST_ROUNDING);
 }
 
+const totalKgOf = (entries) => entries.reduce((kg, { weightKg }) => kg.plus(weightKg), new Big(0));
+
+/** Whether what these entries booked is their weight, but for rounding. */
+export const isRoundingOf = (entries, perUnit) =>
+	totalKgOf(entries).div(perUnit).minus(total(entries)).abs().lt(MOST_ROUNDING);
+
+/** What `weightKg` adds to the rounded total of the `weighed` entries, less what they booked. */
+export const addedByWeight = (weighed, weightKg, perUnit) =>
+	minus(roundQty(totalKgOf(weighed).plus(weightKg).div(perUnit).prec(14)), total(weighed));
+
 const usesOfStockLine = (order, place) =>
 	inEffect(order.uses).filter((use) => placeKey(use) === placeKey(place));
 
@@ -49,11 +59,7 @@ export function measureUse(order, product, place, body, sign = 1) {
 	const weighing = perUnit && body.qty == null && weighingOf(body);
 	if (!weighing) return measure(product, body);
 	const weighed = usesOfStockLine(order, place).filter((use) => wentByWeight(use, perUnit));
-	const totalKg = weighed.reduce(
-		(kg, use) => kg.plus(use.weightKg),
-		new Big(sign * weighing.weightKg),
-	);
-	const change = minus(roundQty(totalKg.div(perUnit).prec(14)), total(weighed));
+	const change = addedByWeight(weighed, sign * weighing.weightKg, perUnit);
 	return { qtyBase: Math.max(0, sign * change), weighing };
 }
 

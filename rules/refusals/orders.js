@@ -37,6 +37,10 @@ export const orderRefusals = catalogue({
 			`The produced quantity has changed to ${amountText(product, producedQty)}`,
 		readings: totalReadings,
 	},
+	orderProductChanged: {
+		status: 409,
+		text: ({ seen, product }) => `The order now makes ${product.name}, and no longer ${seen.name}`,
+	},
 	outputTooLate: {
 		status: 409,
 		text: (status) => `The order was ${status} before this output arrived`,

@@ -2,7 +2,8 @@
 //
 // A movement is `{type, product, qtyBase, from?, to?}`, where `from` and `to` are places, and a
 // negative quantity is a reversal. It may add:
-// - `expiry`, as stated for the lot that arrives, and `setsExpiry` if that overrules the books;
+// - `expiry`, as stated for the lot that arrives, and `setsExpiry` if that overrules the books,
+//   or `clearsExpiry` with it where the lot is left with none;
 // - `shortfall()`, which words the refusal when the stock is not there;
 // - `orderId`, `countId`, `entryId`, and `ref`: the document on the side that has no place;
 // - `reason`, a key of MOVEMENT_REASONS, and `note`, which a person wrote;
@@ -107,7 +108,7 @@ export function applyMovements(books, given, { findsMissing = false } = {}) {
 		}
 		// An adjustment is a difference, and its balance has been checked.
 		checkTracking(product, to ?? from, movement.type === "adjust" ? 0 : Math.abs(qtyBase));
-		if (expiry && to?.lot) {
+		if ((expiry || movement.clearsExpiry) && to?.lot) {
 			// More of a lot never makes what is already there keep longer.
 			const lot = lots.get(lotKey(to));
 			lot.expiry = movement.setsExpiry ? expiry : earlier(lot.expiry, expiry);

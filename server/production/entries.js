@@ -27,7 +27,7 @@ const TOTALLED_BY = {
 		"keyed",
 		"closesShort",
 	],
-	outputs: ["productId", "locationId", "containerId", "lot"],
+	outputs: ["productId", "locationId", "containerId", "lot", "keyed"],
 	scraps: [],
 };
 

@@ -1,6 +1,6 @@
 // Production orders as records, and the saving of what work does to them.
 import { codeFor } from "../../rules/codes.js";
-import { isFinished, NO_PROGRESS } from "../../rules/production/order.js";
+import { inEffect, isFinished, NO_PROGRESS } from "../../rules/production/order.js";
 import {
 	checkAboveZero,
 	fromThousandths,
@@ -47,7 +47,13 @@ const columnsOf = (order) => ({
 	...progressColumns(order),
 });
 
-function checkPlanChange(order, before) {
+/** A supervisor can book refused work on an order that is still released. */
+async function hasBookedWork(write, order) {
+	const [{ uses, outputs, scraps }] = await withAllEntries(write, [order]);
+	return [uses, outputs, scraps].some((entries) => inEffect(entries).length > 0);
+}
+
+async function checkPlanChange(write, order, before) {
 	const changed = (name) => JSON.stringify(order[name]) !== JSON.stringify(before[name]);
 	if (order.archived && !isFinished(before)) throw orderRefusals.archiveUnfinished();
 	// A finished order that has no location needs one before late output can be booked.
@@ -59,15 +65,16 @@ function checkPlanChange(order, before) {
 	];
 	const field = fixed.find((name) => name && changed(name));
 	if (field && isFinished(before)) throw orderRefusals.alreadyThere(before.status, { field });
-	if (before.status === "released") return;
-	if (changed("productId")) throw orderRefusals.planFixed("product", { field: "productId" });
-	if (changed("workCenterId"))
+	const hasBegun = before.status !== "released";
+	if (changed("productId") && (hasBegun || (await hasBookedWork(write, before))))
+		throw orderRefusals.planFixed("product", { field: "productId" });
+	if (hasBegun && changed("workCenterId"))
 		throw orderRefusals.planFixed("work center", { field: "workCenterId" });
 }
 
 async function toRow(write, order, before) {
 	const { workCenterId, productId, outputLocationId = null } = order;
-	if (before) checkPlanChange(order, before);
+	if (before) await checkPlanChange(write, order, before);
 	await requireInUse(write, workCenters, [workCenterId], [before?.workCenterId]);
 	await requireInUse(write, locations, [outputLocationId], [before?.outputLocationId]);
 	const found = await requireInUse(write, products, [productId], [before?.productId]);

@@ -209,3 +209,35 @@ test("an order that moved away leaves a device's work center, however many order
 	await device.settle();
 	assert.equal(device.view.orders.get(id).workCenterId, other.id);
 });
+
+test("work on an order that was given another product meanwhile is never booked as that", async (t) => {
+	const { plant, id, path, device, a, book } = await sharedOrder(t, []);
+	await a(ORDER_STEPS.accept);
+	await a(ORDER_STEPS.start);
+	await a(output, { addQty: 500 });
+	await a(scrap, { qty: 2, reason: "Spilled" });
+	await a(
+		stepOrders,
+		{ action: "complete", orderIds: [id], outputs: { [id]: { producedQty: 600 } } },
+		{},
+	);
+	const other = await plant.product({ name: "Flour", baseUnit: "kg" });
+	await plant.patch(path, { productId: other.id });
+	await device.settle();
+	const open = await plant.list("/refused-actions?status=open");
+	assert.deepEqual(
+		open.map(({ message }) => message.startsWith("The order now makes Flour")),
+		[true, true, true],
+	);
+	assert.equal((await book()).skipped.length, 3);
+	const { producedQty, scraps } = await plant.get(path);
+	assert.deepEqual([producedQty, scraps, await plant.balance(other)], [0, [], 0]);
+});
+
+test("a released order keeps its product once output was booked on it", async (t) => {
+	const { plant, path, byB, book } = await sharedOrder(t, []);
+	await assert.rejects(byB("output", { addQty: 5 }), /Start the order first/);
+	await book();
+	const productId = (await plant.product()).id;
+	await assert.rejects(plant.patch(path, { productId }), /The product cannot change/);
+});

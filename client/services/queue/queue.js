@@ -64,7 +64,8 @@ export async function openQueue(session, device, onChange) {
 		if (!hasRole(meIn(state.view).roles, role)) throw generalRefusals.roleMissing(role);
 		const clientOpId = device.newId();
 		const entry = "id" in definition.body.shape && { id: clientOpId };
-		const body = parseInput(definition.body, { ...fields, ...entry });
+		const entered = { params, body: { ...fields, ...entry } };
+		const body = parseInput(definition.body, definition.withSeen(state.view, entered));
 		const action = {
 			key: clientOpId,
 			clientOpId,

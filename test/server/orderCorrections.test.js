@@ -1,0 +1,175 @@
+// What is booked after the fact leaves the right stock, lot and expiry.
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
+import { createPlant } from "../support/plant.js";
+import { serverForSuite } from "../support/suite.js";
+import { inDays } from "../support/warehouse.js";
+import { scale } from "../support/weighing.js";
+
+const plant = await createPlant(await serverForSuite());
+const operator = await plant.operator();
+const locationId = plant.shelf.id;
+const reason = "Checked again";
+const REPACK = { tracking: "batch", shelfLifeDays: 365, expiryFromComponents: true };
+
+async function ingredient(qty, lot) {
+	const product = await plant.product({ baseUnit: "kg", ...(lot && { tracking: "batch" }) });
+	await plant.stock(product, qty, lot);
+	return product;
+}
+
+/** A running order for 100, which takes 100 of any `part`. */
+async function orderFor(fields, part, line) {
+	const components = part && [{ productId: part.id, qtyBase: 100, ...line }];
+	const made = await plant.product({
+		...fields,
+		...(part && { recipe: { perQty: 100, components } }),
+	});
+	const plan = { productId: made.id, plannedQty: 100, outputLocationId: locationId };
+	const { id, path } = await plant.runningOrder(operator, plan);
+	const does = (route, body, by = operator) => by.post(`${path}/${route}`, body);
+	const stock = () => plant.list(`/stock-lines?productId=${made.id}`);
+	return {
+		made,
+		does,
+		uses: (product, body) => does("component-uses", { productId: product.id, locationId, ...body }),
+		expiries: async () => (await stock()).map(({ expiry }) => expiry),
+		waiting: async () =>
+			(await plant.list("/refused-actions?status=open")).filter((item) => item.documentId === id),
+	};
+}
+
+/** A time that is plainly between what came before and what follows. */
+async function momentBetween() {
+	await sleep(5);
+	const at = new Date().toISOString();
+	await sleep(5);
+	return at;
+}
+
+test("stored output takes the expiry of a component that is used as planned afterwards", async () => {
+	const part = await ingredient(200, { lot: "A", expiry: inDays(10) });
+	const { does, expiries } = await orderFor(REPACK, part);
+	await does("output", { addQty: 50, store: true, lot: "ONE" });
+	await does("output", { addQty: 50, store: true, lot: "TWO" });
+	const { expiry } = await does("complete", { useAsPlanned: true });
+	assert.deepEqual([expiry, ...(await expiries())], Array(3).fill(inDays(10)));
+});
+
+test("stored output takes the expiry of a deduction that syncs late", async () => {
+	const part = await ingredient(200, { lot: "A", expiry: inDays(10) });
+	const { does, uses, expiries } = await orderFor({ ...REPACK, tracking: "serial" }, part);
+	const at = await momentBetween();
+	await does("complete", { producedQty: 2, serials: ["S1", "S2"] });
+	const { expiry } = await uses(part, { qty: 2, at });
+	assert.deepEqual([expiry, ...(await expiries())], Array(3).fill(inDays(10)));
+});
+
+test("an undone pallet leaves neither its expiry nor its lot behind", async () => {
+	const { does, expiries } = await orderFor({ tracking: "batch" });
+	async function storeAndUndo(fields) {
+		const { outputs } = await does("output", { addQty: 10, store: true, ...fields });
+		await does(`output/${outputs.at(-1).id}/reverse`);
+	}
+	await storeAndUndo({ lot: "GOOD", expiry: inDays(-300) });
+	await does("output", { addQty: 10, store: true, lot: "GOOD", expiry: inDays(400) });
+	assert.deepEqual(await expiries(), [inDays(400)]);
+	await storeAndUndo({ lot: "GOOD", expiry: inDays(4) });
+	await storeAndUndo({ lot: "TYPO" });
+	const { lot, expiry } = await does("complete");
+	assert.deepEqual([lot, expiry, await expiries()], ["GOOD", inDays(400), [inDays(400)]]);
+});
+
+test("an undo never makes other stock of the lot keep longer", async () => {
+	const { made, does, expiries } = await orderFor({ tracking: "batch" });
+	const lot = { lot: "OLD", expiry: inDays(5) };
+	await plant.stock(made, 7, lot);
+	const { outputs } = await does("output", { addQty: 10, store: true, ...lot });
+	await does(`output/${outputs[0].id}/reverse`);
+	assert.deepEqual(await expiries(), [inDays(5)]);
+});
+
+test("a corrected quantity leaves a corrected component as it is", async () => {
+	const part = await ingredient(200);
+	const { does } = await orderFor({}, part);
+	const { uses } = await does("complete", { producedQty: 100, useAsPlanned: true });
+	await does(`component-uses/${uses[0].id}/return`, { qty: 30, reason }, plant);
+	await does("corrections", { producedQty: 99, reason }, plant);
+	assert.equal(await plant.balance(part), 130);
+	await does("corrections", { producedQty: 109, reason }, plant);
+	assert.equal(await plant.balance(part), 120);
+});
+
+test("a late substitute takes the place of what was used as planned", async () => {
+	const part = await ingredient(200);
+	const other = await ingredient(200);
+	const { does, uses } = await orderFor({}, part, { substitutes: [other.id] });
+	const at = await momentBetween();
+	await does("complete", { producedQty: 100, useAsPlanned: true });
+	await uses(other, { qty: 40, at });
+	assert.deepEqual([await plant.balance(part), await plant.balance(other)], [140, 160]);
+});
+
+test("a return on a finished order is already in a count since", async () => {
+	const part = await ingredient(100);
+	const { does, uses } = await orderFor({}, part);
+	const [use] = (await uses(part, { qty: 20 })).uses;
+	await does("complete", { producedQty: 100 });
+	await plant.stock(part, 88);
+	await does(`component-uses/${use.id}/return`, { qty: 8, reason }, plant);
+	assert.equal(await plant.balance(part), 88);
+});
+
+test("a correction takes the excess from the location that it was moved to", async () => {
+	const { made, does } = await orderFor({ baseUnit: "kg" });
+	await does("complete", { producedQty: 3960 });
+	const { id } = await plant.location();
+	await plant.post("/stock-moves", { productId: made.id, locationId, toLocationId: id, qty: 3960 });
+	await does("corrections", { producedQty: 396, outputLocationId: id, reason }, plant);
+	assert.equal(await plant.balance(made), 396);
+});
+
+test("the rounding of weighed output never adds up", async () => {
+	const { does } = await orderFor({ baseUnit: "kg" });
+	await does("output", { addQty: 1, scaleCode: scale(3) });
+	const totals = [];
+	for (const grams of [0.4, 1.4, 1.4, 1.4]) {
+		totals.push((await does("output", { scaleCode: scale(grams, "g") })).producedQty);
+	}
+	assert.deepEqual(totals, [1, 1.002, 1.003, 1.005]);
+});
+
+test("a Cancel that meets a completed order is on the supervisor's list", async () => {
+	const { does, waiting } = await orderFor();
+	const at = await momentBetween();
+	await does("complete", { producedQty: 100 });
+	await assert.rejects(does("cancel", { at }, plant), /already completed/);
+	assert.equal((await waiting()).length, 1);
+});
+
+test("a strict line that is short at Complete waits for a supervisor's approval", async () => {
+	const salt = await ingredient(50, { lot: "L1" });
+	const { does, uses, waiting } = await orderFor({}, salt, { strict: true });
+	await uses(salt, { scaleCode: scale(50) });
+	assert.equal((await does("complete", { producedQty: 100 })).status, "completed");
+	const [{ id, documentId, message }] = await waiting();
+	assert.match(message, /50 of 100 kg is outside/);
+	const { skipped } = await plant.post("/refused-actions/settle", { ids: [id], decision: "book" });
+	const last = (await plant.get(`/production-orders/${documentId}`)).uses.at(-1);
+	assert.deepEqual([skipped, last.approvedBy, last.approvedFor], [[], plant.userId, ["under"]]);
+});
+
+for (const [name, kg, producedQty, by, count] of [
+	["a supervisor completes it", 50, 100, plant, 0],
+	["it is right for the output", 50, 50, operator, 0],
+	["it was never weighed", 0, 100, operator, 1],
+]) {
+	test(`a strict line leaves ${count} on the list when ${name}`, async () => {
+		const salt = await ingredient(100);
+		const { does, uses, waiting } = await orderFor({}, salt, { strict: true });
+		if (kg > 0) await uses(salt, { scaleCode: scale(kg) });
+		await does("complete", { producedQty }, by);
+		assert.equal((await waiting()).length, count);
+	});
+}
