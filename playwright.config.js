@@ -1,5 +1,6 @@
 // Each file in test/scenarios runs in Chromium and on the Android bundle, against the real server.
 // The tag @ios adds the iOS bundle, and @phone leaves out the browser. e2e is for the browser alone.
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { launchOptions, PHONE } from "./e2e/support/chromium.js";
 
@@ -20,7 +21,7 @@ export default defineConfig({
 	timeout: 120_000,
 	expect: { timeout: 15_000 },
 	forbidOnly: Boolean(process.env.CI),
-	workers: 2,
+	workers: Math.max(2, availableParallelism() - 1),
 	fullyParallel: true,
 	reporter: "list",
 	use: {

@@ -27,8 +27,21 @@ const readText = (release, name) => readFileSync(releaseFile(release, name), "ut
 
 export const readKept = (release, name) => JSON.parse(readText(release, `${name}.json`));
 
-/** Today's server on a copy of a release's database, with its supervisor's `api`. */
+/** Tokens expire, and a week-old action goes to a supervisor. Gives the function that sets it back. */
+function setClockTo(release) {
+	const queued = Object.entries(readKept(release, "device")).filter(([key]) =>
+		key.startsWith("queue/"),
+	);
+	const lastAt = Math.max(...queued.map(([, text]) => Date.parse(JSON.parse(text).at)));
+	const { now } = Date;
+	const offset = lastAt + 60_000 - now();
+	Date.now = () => now() + offset;
+	return () => (Date.now = now);
+}
+
+/** Today's server on a copy of a release's database and on its day, with its supervisor's `api`. */
 export async function serveRelease(release) {
+	const resetClock = setClockTo(release);
 	const data = scratchFolder();
 	const packed = readFileSync(releaseFile(release, "database.sqlite.gz"));
 	writeFileSync(databaseFile(data), gunzipSync(packed));
@@ -36,7 +49,8 @@ export async function serveRelease(release) {
 	const server = await startServer({ storage: { data } });
 	const { signIn } = readKept(release, "requests");
 	const { token } = await apiClient(server.url).post("/auth/sign-in", signIn);
-	return { ...server, api: apiClient(server.url, token) };
+	const close = () => server.close().finally(resetClock);
+	return { ...server, close, api: apiClient(server.url, token) };
 }
 
 /** The keys and values of a release's device, as a Map, for a server at `address`. */
