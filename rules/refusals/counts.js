@@ -3,7 +3,7 @@ import { recountReason } from "../counts/reasons.js";
 import { LIMITS } from "../limits.js";
 import { catalogue } from "../refusal.js";
 
-import { itemText } from "../wording.js";
+import { amountText, itemText } from "../wording.js";
 
 const MOST_NAMED = 10;
 
@@ -50,6 +50,16 @@ export const countRefusals = catalogue({
 		text: (lines) => `Nothing was posted. Recount or clear: ${recountText(lines)}`,
 	},
 	tooUnsureToBook: { status: 409, text: (lines) => `Count this again: ${recountText(lines)}` },
+	outputMayBeCounted: {
+		status: 409,
+		text: ({ product, qtyBase }) =>
+			`${product.name} was counted there after ${amountText(product, qtyBase)} of this output ` +
+			"had been recorded. Did the count include it?",
+		readings: ({ product, qtyBase }) => ({
+			counted: "It was counted: do not add it again",
+			uncounted: `It was not counted: add ${amountText(product, qtyBase)}`,
+		}),
+	},
 	approvalNeeded: {
 		status: 403,
 		text: (pct) => `A difference is over ${pct}%, so a supervisor has to post this count`,

@@ -2,6 +2,7 @@
 import { needsOfAll } from "../../rules/actions/define.js";
 import { TABLES as FACT_TABLES } from "../../rules/facts/tables.js";
 import { draftOf, viewOf } from "../../rules/facts/view.js";
+import { withCountedOutput } from "../counts/countedOutput.js";
 import { bookMovements } from "../stock/ledger.js";
 import { LOADERS, TABLES } from "./tables.js";
 
@@ -35,7 +36,7 @@ export async function decideAndBook(write, action) {
 	const { definition, params } = action;
 	const facts = await loadFacts(write, (loaded) => needsOfAll([action], loaded));
 	const decision = definition.decide(facts, action, write);
-	const movements = await bookMovements(write, decision.movements ?? []);
+	const movements = await bookMovements(write, await withCountedOutput(write, facts, decision));
 
 	const answersWith = definition.answersWith ?? definition.document;
 	let record = facts[answersWith]?.get(params.id);
