@@ -1,12 +1,12 @@
 // Putting an order's output into stock, and taking it back out. output.js says what an entry holds.
-import { lineAt, linesAtLocation, linesOfSerial } from "../facts/stock.js";
+import { lineAt, linesAtLocation, linesOfSerial, locationIdOf } from "../facts/stock.js";
 import { need } from "../facts/view.js";
 import { minus, plus, total } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { spreadOver } from "../stock/draws.js";
-import { placeKey, placeOf } from "../stock/lines.js";
+import { holderKey, placeKey, placeOf } from "../stock/lines.js";
 import { ascending, fold, sameText } from "../text.js";
 import { outputExpiry, withoutExpiryOf } from "./expiry.js";
 import { inEffect, isFinished, reverseEntry, unstoredQty, withEntry } from "./order.js";
@@ -133,6 +133,18 @@ export function undoEntry(facts, before, entryId, actor) {
 	const movements = undone.flatMap((one) => outputMovements(order, one, product, -1));
 	movements.push(...withoutExpiryOf(facts, before, entry, product));
 	return { order: withLastLot({ ...order, producedQty }), movements: datedLike(entry, movements) };
+}
+
+/** The locations that hold the order's lots, once less than it stored is left where it put them. */
+export function locationsMovedTo(facts, order) {
+	const entries = storedEntries(order);
+	const lines = facts.stockLines
+		.by("product", order.productId)
+		.filter(({ lot }) => entries.some((entry) => fold(entry.lot) === fold(lot)));
+	const holders = new Set(entries.map(holderKey));
+	if (total(lines.filter((line) => holders.has(holderKey(line)))) >= order.storedQty) return [];
+	const ids = new Set(lines.map((line) => locationIdOf(facts, line)));
+	return [...ids].flatMap((id) => facts.locations.get(id) ?? []);
 }
 
 /** The stored entries, newest first. With `movedTo`, each has the place where its lot lies there. */

@@ -2,12 +2,15 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
+import { locationsMovedTo } from "../../rules/production/storing.js";
+import { handheldOf } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
 import { inDays } from "../support/warehouse.js";
 import { scale } from "../support/weighing.js";
 
-const plant = await createPlant(await serverForSuite());
+const server = await serverForSuite();
+const plant = await createPlant(server);
 const operator = await plant.operator();
 const locationId = plant.shelf.id;
 const reason = "Checked again";
@@ -121,11 +124,16 @@ test("a return on a finished order is already in a count since", async () => {
 	assert.equal(await plant.balance(part), 88);
 });
 
-test("a correction takes the excess from the location that it was moved to", async () => {
+test("a correction takes the excess from the location that it was moved to", async (t) => {
 	const { made, does } = await orderFor({ baseUnit: "kg" });
-	await does("complete", { producedQty: 3960 });
+	const order = await does("complete", { producedQty: 3960 });
 	const { id } = await plant.location();
 	await plant.post("/stock-moves", { productId: made.id, locationId, toLocationId: id, qty: 3960 });
+	const { view } = await handheldOf(t, { server, plant, member: operator });
+	assert.deepEqual(
+		locationsMovedTo(view, order).map((one) => one.id),
+		[id],
+	);
 	await does("corrections", { producedQty: 396, outputLocationId: id, reason }, plant);
 	assert.equal(await plant.balance(made), 396);
 });

@@ -22,7 +22,7 @@ export async function buildWorld(plant, random, { isAlone = false } = {}) {
 	const motor = await plant.product({ tracking: "serial" });
 	const components = [
 		{ productId: bolt.id, qtyBase: 5, automatic: true },
-		{ productId: flour.id, qtyBase: 2 },
+		{ productId: flour.id, qtyBase: 2, substitutes: [bran.id] },
 	];
 	const kit = await plant.product({
 		...blend,

@@ -1,11 +1,13 @@
 // A supervisor's correction of what a finished order produced.
 import { useState } from "react";
 import { correctProduced } from "../../../rules/actions/output";
+import { locationsMovedTo } from "../../../rules/production/storing";
 import { plus } from "../../../rules/quantities";
 import { orderRefusals } from "../../../rules/refusals/orders";
 import { amountText } from "../../../rules/wording";
 import { REASONS } from "../../constants/orderStates";
 import { serialScans } from "../../hooks/production/storageScans";
+import { useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useOrderAction } from "../../hooks/weighing/useOrderAction";
 import { Dialog } from "../layout";
@@ -61,11 +63,20 @@ function SerialCorrection({ order, product, correct, children, ...dialog }) {
 
 export default function CorrectDialog({ order, product, onClose }) {
 	const [reason, setReason] = useState(null);
+	const [outputLocationId, setLocationId] = useState(null);
+	const places = locationsMovedTo(useView(), order).map(({ id, code }) => ({
+		value: id,
+		label: code,
+	}));
 	const take = useOrderAction();
 
 	async function correct(producedQty, seenQty, serials) {
 		if (!reason) throw orderRefusals.reasonMissing();
-		await take(correctProduced, { id: order.id }, { producedQty, reason, seenQty, serials });
+		await take(
+			correctProduced,
+			{ id: order.id },
+			{ producedQty, reason, seenQty, serials, outputLocationId },
+		);
 		return `Corrected from ${amountText(product, seenQty)} to ${amountText(product, producedQty)}`;
 	}
 
@@ -75,7 +86,21 @@ export default function CorrectDialog({ order, product, onClose }) {
 		title: "Correct the quantity",
 		subtitle: `It says ${amountText(product, order.producedQty)}. The stock follows.`,
 		onClose,
-		children: <Chips label="Reason" options={OPTIONS} value={reason} onChange={setReason} />,
+		children: (
+			<>
+				<Chips label="Reason" options={OPTIONS} value={reason} onChange={setReason} />
+				{places.length > 0 && (
+					<Section title="Where it lies now">
+						<Chips
+							label="Where it lies now"
+							options={places}
+							value={outputLocationId}
+							onChange={setLocationId}
+						/>
+					</Section>
+				)}
+			</>
+		),
 	};
 	if (product.tracking === "serial") return <SerialCorrection {...shared} correct={correct} />;
 	return <ProducedDialog isFinal {...shared} actions={[{ title: "Correct", run: correct }]} />;
