@@ -45,6 +45,8 @@ const ROLE_RULES = [
 
 /** These are only compared with the entries or lines of the document in the path. */
 const NEVER_LOOKED_UP = [
+	"body.seenProductId",
+	"body.outputs.seenProductId",
 	"body.tallyId",
 	"body.alsoIds",
 	"body.lines.id",

@@ -95,6 +95,7 @@ export async function furnish(plant, mark) {
 		"POST /production-orders/{id}/scrap/{entryId}/reverse": { entryId: scrapId },
 	};
 	const anywhere = {
+		seenProductId: order.productId,
 		...{ productId, locationId, containerId, parentId, workCenterId, countId, userId },
 		...{ productIds: productId, locationIds: spareId, orderId: order.id, originalUserId: userId },
 		supplyLocationId: spareId,
