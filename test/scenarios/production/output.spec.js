@@ -158,6 +158,23 @@ test("3960 for 396 is questioned, and a supervisor corrects it afterwards", asyn
 	);
 });
 
+test("a correction takes the excess from where it lies now", async ({ worker, plant }) => {
+	const blend = await plant.product({ baseUnit: "kg" });
+	const plan = { productId: blend.id, plannedQty: 400, outputLocationId: plant.shelf.id };
+	const order = await plant.runningOrder(await plant.operator(), plan);
+	await plant.post(`${order.path}/complete`, { producedQty: 3960 });
+	const { id: toLocationId, code } = await plant.location();
+	const from = { productId: blend.id, locationId: plant.shelf.id };
+	await plant.post("/stock-moves", { ...from, toLocationId, qty: 3960 });
+	await worker.signIn(plant);
+	await worker.sees("Admin");
+	await worker.scan(order.kanbanCode);
+	await worker.tapEach("Correct the quantity", "Keyed wrongly", code);
+	await worker.keyIn(396);
+	await worker.tap("Correct");
+	await expect.poll(() => plant.balance(blend)).toBe(396);
+});
+
 test("As planned asks before it changes 137 kg, and can be undone", async ({ worker, plant }) => {
 	const { jar } = await openJars({ worker, plant }, { baseUnit: "kg" }, { plannedQty: 400 });
 	await worker.tap("Record output");

@@ -9,13 +9,17 @@ export function componentTries({ any, given, stock, qtyOf, pick, chance, isAlone
 			{ qty, scaleCode: `SC:S1;W:${qty};U:kg` },
 			{ weightKg: isAlone ? qty - 0.0004 : qty },
 		]);
+	const substituteIn = (components) => {
+		const ids = components.flatMap((line) => line.substitutes ?? []);
+		return stock((line) => ids.includes(line.productId));
+	};
 	return {
 		returnComponent: onRunning(({ id, uses }) =>
 			given(pick(uses), (use) => [{ id, useId: use.id }, amountOf(1)]),
 		),
-		deduct: onRunning(({ id, productId, uses }) =>
+		deduct: onRunning(({ id, productId, components, uses }) =>
 			given(
-				stock((line) => line.productId !== productId),
+				(chance(0.2) && substituteIn(components)) || stock((line) => line.productId !== productId),
 				(line) => {
 					const qty = qtyOf(line);
 					const fromTheBooks = [
