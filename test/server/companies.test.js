@@ -70,6 +70,21 @@ test("demos are private, and close when the first real company is made", async (
 	assert.equal((await one.send("GET", "/products")).status, 401);
 });
 
+test("the demo's weighing room has an emptied jar, and a weighing that waits", async (t) => {
+	const demo = await enterDemo(await start(t));
+	const [{ id }] = await demo.list("/production-orders?q=MO-1101");
+	const writeOffs = await demo.list(`/movements?orderId=${id}&type=adjust`);
+	assert.deepEqual(
+		writeOffs.map(({ qtyBase }) => qtyBase),
+		[-0.002],
+	);
+	const { uses } = await demo.get(`/production-orders/${id}`);
+	assert.deepEqual(
+		uses.flatMap(({ referred }) => referred?.qtyBase ?? []),
+		[3],
+	);
+});
+
 test("with --demo, the first real company closes no demo", async (t) => {
 	const server = await start(t, { demo: true });
 	const demo = await enterDemo(server);
