@@ -1,7 +1,7 @@
 // Calendar days in a company's time zone. Moments are ISO strings in UTC, which sort as text.
 import { sameText } from "./text.js";
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 const MINUTE_MS = 60_000;
 const calendars = new Map();
 
@@ -21,6 +21,9 @@ export const OLDER_ZONE_NAMES = {
 };
 
 export const isoTime = (ms = Date.now()) => new Date(ms).toISOString();
+
+/** Of days or of moments. Blanks do not count, and with none it is null. */
+export const earliest = (...times) => times.filter(Boolean).sort()[0] ?? null;
 
 function isKnownHere(timeZone) {
 	try {

@@ -19,6 +19,8 @@ const PLAIN_NUMBER = /^(\d+(\.\d*)?|\.\d+)$/;
 
 export const roundKg = (value) => new Big(value).round(6, Big.roundHalfUp).toNumber();
 
+export const sumKg = (masses) => roundKg(masses.reduce((sum, kg) => sum.plus(kg ?? 0), new Big(0)));
+
 export const toKg = (number, unitCode) => roundKg(new Big(number).times(kgIn(unitCode)));
 
 function checkWeight(value) {

@@ -1,5 +1,5 @@
 // What the actions on an order's output have in common: the facts that they need, and their decision.
-import { need } from "../facts/view.js";
+import { need, productsIn } from "../facts/view.js";
 import { componentDatedEntries } from "../production/expiry.js";
 import { isFinished } from "../production/order.js";
 import { plannedLines } from "../production/plannedUse.js";
@@ -85,7 +85,7 @@ export function outputNeeds({ params, body }, facts, { stores, lowers } = {}) {
 export function orderFor(facts, { params, body }) {
 	const order = orderIn(facts, params);
 	if (body.seenProductId && body.seenProductId !== order.productId) {
-		const productOf = (id) => need(facts.products, id, "Product");
+		const productOf = productsIn(facts);
 		const seen = productOf(body.seenProductId);
 		throw orderRefusals.orderProductChanged({ seen, product: productOf(order.productId) });
 	}

@@ -40,6 +40,8 @@ export function need(table, id, noun) {
 	return row;
 }
 
+export const productsIn = (facts) => (id) => need(facts.products, id, "Product");
+
 /** As `need`, for what new work is about to refer to. */
 export function needInUse(table, id, noun) {
 	const row = need(table, id, noun);

@@ -1,6 +1,6 @@
 // Deducting a component: which line and batch it counts for, and who has to approve it.
 import { putMovements } from "../facts/stock.js";
-import { draftOf, need } from "../facts/view.js";
+import { draftOf, productsIn } from "../facts/view.js";
 import { componentRefusals } from "../refusals/components.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
@@ -61,7 +61,7 @@ export function withoutUse(facts, order, useId, body, actor) {
 export function judgeDeduction(givenFacts, givenOrder, body, actor) {
 	const undone = body.replaces && withoutUse(givenFacts, givenOrder, body.replaces, body, actor);
 	const { facts, order, use: replaced } = undone || { facts: givenFacts, order: givenOrder };
-	const productOf = (id) => need(facts.products, id, "Product");
+	const productOf = productsIn(facts);
 	const product = productOf(body.productId);
 	const batch = batchFor(order, body.batch ?? replaced?.batch, productOf, actor);
 	const sameLineId = replaced?.productId === product.id && (replaced.lineId ?? product.id);

@@ -2,9 +2,8 @@
 import { total } from "../quantities.js";
 import { placeOf } from "../stock/lines.js";
 import { sameText } from "../text.js";
-import { addDays, dayAt } from "../time.js";
+import { addDays, dayAt, earliest } from "../time.js";
 import { inEffect } from "./order.js";
-import { earlierExpiry } from "./uses.js";
 
 /** The use whose lot expires first, if any has an expiry. */
 export function firstToExpire(order) {
@@ -23,7 +22,7 @@ export function outputExpiry(order, product, { lot, expiry }, { at, timeZone }) 
 	const { shelfLifeDays, expiryFromComponents } = product;
 	const usual = shelfLifeDays == null ? null : addDays(dayAt(at, timeZone), shelfLifeDays);
 	const ofComponents = expiryFromComponents ? firstToExpire(order)?.expiry : null;
-	return earlierExpiry(expiry ?? ofLot ?? usual, ofLot, ofComponents);
+	return earliest(expiry ?? ofLot ?? usual, ofLot, ofComponents);
 }
 
 const productIdOf = (order, entry) => entry.productId ?? order.productId;
@@ -59,7 +58,7 @@ export function followComponentExpiry(facts, before) {
 	);
 	const isOwn = tooLate.some(({ productId }) => !productId);
 	return {
-		order: { ...before, outputs, ...(isOwn && { expiry: earlierExpiry(before.expiry, expiry) }) },
+		order: { ...before, outputs, ...(isOwn && { expiry: earliest(before.expiry, expiry) }) },
 		movements: tooLate.map((entry) =>
 			redating(facts.products.get(productIdOf(before, entry)), entry, { expiry }),
 		),
@@ -77,7 +76,7 @@ export function withoutExpiryOf(facts, before, entry, product) {
 	const lines = facts.stockLines.by("product", product.id).filter(isOfLot);
 	const isShared = total(lines) > total(own, ({ storedQty }) => storedQty);
 	if (isShared || lines.some(({ expiry }) => expiry !== entry.expiry)) return [];
-	const expiry = earlierExpiry(...own.filter((one) => one !== entry).map((one) => one.expiry));
+	const expiry = earliest(...own.filter((one) => one !== entry).map((one) => one.expiry));
 	if (expiry === entry.expiry) return [];
 	return [redating(product, entry, { expiry, setsExpiry: true, clearsExpiry: !expiry })];
 }

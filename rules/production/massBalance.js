@@ -1,11 +1,9 @@
 // The mass that went into an order, the mass that came out, and the yield.
 import Big from "big.js";
 import { minus, total } from "../quantities.js";
-import { isKeptByWeight, kgPerUnit, roundKg } from "../weights.js";
+import { isKeptByWeight, kgPerUnit, sumKg } from "../weights.js";
 import { inEffect } from "./order.js";
 import { percentOf } from "./targets.js";
-
-const sumKg = (masses) => roundKg(masses.reduce((sum, kg) => sum.plus(kg ?? 0), new Big(0)));
 
 /** What was weighed, or else what the quantity stands for. Null when nobody can tell. */
 function massOf(product, { qtyBase, weightKg }) {

@@ -1,7 +1,7 @@
 // Material that is booked as planned, with nobody scanning it: an automatic line whenever output is
 // stored, and any line when the worker says so at Complete. Such a use is marked `assumed`.
 import { locationIdOf, putMovements } from "../facts/stock.js";
-import { draftOf, need } from "../facts/view.js";
+import { draftOf, productsIn } from "../facts/view.js";
 import { minus, plus, total } from "../quantities.js";
 import { outcomeOf } from "../refusal.js";
 import { orderRefusals } from "../refusals/orders.js";
@@ -13,8 +13,6 @@ import { inEffect, scrapQty } from "./order.js";
 import { lineIdOf } from "./recipe.js";
 import { unusedQty } from "./targets.js";
 import { makeUse } from "./uses.js";
-
-const productsIn = (facts) => (id) => need(facts.products, id, "Product");
 
 /** Scrap took its share of the material too. */
 export const unusedForOutput = (facts, order, line) =>

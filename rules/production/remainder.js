@@ -1,6 +1,6 @@
 // The order for what another was completed short of. A device makes it offline, so it needs no new id.
 import { codeFor } from "../codes.js";
-import { need } from "../facts/view.js";
+import { productsIn } from "../facts/view.js";
 import { LIMITS } from "../limits.js";
 import { minus } from "../quantities.js";
 import { fold } from "../text.js";
@@ -36,7 +36,7 @@ export function remainderOf(facts, order, { at }) {
 	const id = remainderIdOf(order);
 	const plannedQty = shortOfPlan(order);
 	if (plannedQty === 0 || facts.orders.get(id)) return null;
-	const productOf = (productId) => need(facts.products, productId, "Product");
+	const productOf = productsIn(facts);
 	return {
 		...order,
 		...NO_PROGRESS,

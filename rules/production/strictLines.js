@@ -1,5 +1,5 @@
 // A strict line that is short at Complete does not block it, but a supervisor has to approve it.
-import { need } from "../facts/view.js";
+import { productsIn } from "../facts/view.js";
 import { componentRefusals } from "../refusals/components.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { placeOf } from "../stock/lines.js";
@@ -24,7 +24,7 @@ function firstShortBatch(order, lineId, productOf) {
  * adds `stop`, the deduction that ends it short. One that was never weighed is to be used as planned.
  */
 export function strictLinesLeftShort(facts, { order, referred }, actor) {
-	const productOf = (id) => need(facts.products, id, "Product");
+	const productOf = productsIn(facts);
 	return order.components.flatMap((line, index) => {
 		const lineId = lineIdOf(line);
 		if (!line.strict || referred.some((one) => one.lineId === lineId)) return [];

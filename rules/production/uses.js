@@ -12,6 +12,7 @@
 // - `approvedBy` with `approvedFor`, a `reason`, and `late` when the order was already finished;
 // - `referred`, the amounts that wait for a supervisor. Until then its own are 0.
 import Big from "big.js";
+import { earliest } from "../time.js";
 import { linesAt, needPlace } from "../facts/stock.js";
 import { minus, roundQty, total } from "../quantities.js";
 import { planDraws, spreadOver } from "../stock/draws.js";
@@ -74,8 +75,6 @@ function writeOffsAfter(draws, lines, mostQty) {
 	return spreadOver(left, Math.max(0, Math.min(total(left), mostQty))).map(portionOf);
 }
 
-export const earlierExpiry = (...expiries) => expiries.filter(Boolean).sort()[0] ?? null;
-
 const hasAmount = ({ qty, scaleCode, weightKg }) => (qty ?? scaleCode ?? weightKg) != null;
 
 /** Gives the `use` that a body makes, and the `shortfall()` refusal if the books cannot cover it. */
@@ -90,7 +89,7 @@ export function planUse(facts, order, body, actor) {
 	if (takes && qtyBase === 0 && isUnknown && !actor.approved) {
 		throw stockRefusals.noneThere({ product, line: stock });
 	}
-	const expiry = earlierExpiry(stock.expiry, body.expiry);
+	const expiry = earliest(stock.expiry, body.expiry);
 	if (takes) checkUsable({ ...stock, expiry }, actor);
 	const mostQty = body.seenQty == null ? Infinity : minus(body.seenQty, qtyBase);
 	const empties = body.emptied && !shortfall;

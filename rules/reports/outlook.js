@@ -5,7 +5,7 @@ import { materialNeeds } from "../production/shortage.js";
 import { plus } from "../quantities.js";
 import { lotKey } from "../stock/lines.js";
 import { ascending, sortedBy } from "../text.js";
-import { dayAt, daysBetween } from "../time.js";
+import { addDays, dayAt, daysBetween } from "../time.js";
 
 export const EXPIRY_WARNING_DAYS = 14;
 const NEVER_DUE = "9999";
@@ -38,10 +38,11 @@ export function shortages(view, actor, workCenterId) {
 /** `{product, lot, serial, qtyBase, daysLeft}` of the stock that expires soon or has, soonest first. */
 export function expiringLots({ products, stockLines }, { at, timeZone }) {
 	const today = dayAt(at, timeZone);
+	const lastDay = addDays(today, EXPIRY_WARNING_DAYS);
 	const lots = new Map();
 	for (const line of stockLines.all()) {
-		const daysLeft = line.expiry && daysBetween(today, line.expiry);
-		if (!line.expiry || daysLeft > EXPIRY_WARNING_DAYS) continue;
+		if (!line.expiry || line.expiry > lastDay) continue;
+		const daysLeft = daysBetween(today, line.expiry);
 		const serial = line.lot ? null : line.serial;
 		const key = `${lotKey(line)};${serial}`;
 		const qtyBase = plus(lots.get(key)?.qtyBase ?? 0, line.qtyBase);

@@ -6,12 +6,11 @@
 // - paused: `ms` and `reason`;
 // - yield: `inKg` and `outKg`;
 // - completed: `daysLate`.
-import Big from "big.js";
 import { percentOf } from "../production/targets.js";
 import { total } from "../quantities.js";
 import { fold } from "../text.js";
 import { knownUnit } from "../units/table.js";
-import { roundKg } from "../weights.js";
+import { sumKg } from "../weights.js";
 
 export const FIGURES = ["output", "scrap", "paused", "yield", "completed"];
 
@@ -20,9 +19,6 @@ export function unitName(code) {
 	const unit = knownUnit(code);
 	return unit?.kind === "pieces" ? "pcs" : (unit?.symbol ?? fold(code));
 }
-
-const sumKg = (shares, name) =>
-	roundKg(shares.reduce((sum, share) => sum.plus(share[name]), new Big(0)));
 
 function byUnit(shares, names) {
 	const units = [...new Set(shares.map(({ order }) => order.unit))].sort();
@@ -35,8 +31,8 @@ function byUnit(shares, names) {
 
 export function totalsOf(shares) {
 	const of = (figure) => shares.filter((share) => share.figure === figure);
-	const inKg = sumKg(of("yield"), "inKg");
-	const outKg = sumKg(of("yield"), "outKg");
+	const inKg = sumKg(of("yield").map((share) => share.inKg));
+	const outKg = sumKg(of("yield").map((share) => share.outKg));
 	return {
 		output: byUnit(of("output"), ["plannedQty", "madeQty"]),
 		scrap: byUnit(of("scrap"), ["qty"]),

@@ -9,6 +9,7 @@
 // - `reason`, a key of MOVEMENT_REASONS, and `note`, which a person wrote;
 // - `datedLike`, the id of an entry of its order whose moment it takes, as an undo does;
 // - `counted`: its sides, "from" or "to", whose balance a later count has already fixed.
+import { earliest } from "../time.js";
 import { checkLargest, minus, plus } from "../quantities.js";
 import { stockRefusals } from "../refusals/stock.js";
 import { checkTracking, lotKey, placeKey, placeOf, shortfallRefusal } from "./lines.js";
@@ -22,8 +23,6 @@ export const MOVEMENT_REASONS = {
 	alreadyCounted: "Offsets late work that was already in the balance",
 };
 
-const earlier = (a, b) => (a && b ? (a < b ? a : b) : (a ?? b ?? null));
-
 /** Each side of a movement as `[side, place, change of its balance]`. */
 export const sidesOf = ({ from, to, qtyBase }) =>
 	[
@@ -34,7 +33,7 @@ export const sidesOf = ({ from, to, qtyBase }) =>
 /** Stock without a lot is as old as the delivery that filled its line, wherever it is moved. */
 function ageOnArrival(line, source, at) {
 	if (line.qtyBase === 0) return source?.receivedAt ?? at;
-	return earlier(line.receivedAt, source?.receivedAt);
+	return earliest(line.receivedAt, source?.receivedAt);
 }
 
 function checkSerialsOnce(books, lines) {
@@ -111,7 +110,7 @@ export function applyMovements(books, given, { findsMissing = false } = {}) {
 		if ((expiry || movement.clearsExpiry) && to?.lot) {
 			// More of a lot never makes what is already there keep longer.
 			const lot = lots.get(lotKey(to));
-			lot.expiry = movement.setsExpiry ? expiry : earlier(lot.expiry, expiry);
+			lot.expiry = movement.setsExpiry ? expiry : earliest(lot.expiry, expiry);
 		}
 		movements.push(movement);
 	}

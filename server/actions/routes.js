@@ -1,5 +1,6 @@
 // Turns each action's definition into a route.
 import * as z from "zod";
+import { DAY_MS } from "../../rules/time.js";
 import { ACTIONS } from "../../rules/actions/index.js";
 import { LIMITS } from "../../rules/limits.js";
 import { queueRefusals } from "../../rules/refusals/queue.js";
@@ -10,7 +11,6 @@ import { findRefused, keepRefused, refusedIdOf, settleRefused } from "./refused.
 import { TABLES } from "./tables.js";
 import { takeAction } from "./take.js";
 
-const DAY_MS = 86_400_000;
 /** Far more than a request takes on its way. */
 const CLOCK_JUMP_MS = 120_000;
 

@@ -2,11 +2,10 @@
 
 import { lastEntry } from "../../rules/counts/tally.js";
 import { ascending } from "../../rules/text.js";
-import { isoTime } from "../../rules/time.js";
+import { DAY_MS, isoTime } from "../../rules/time.js";
 import { byId, groupBy, rowsBy, upsertAll } from "../db/batches.js";
 import { openCounts } from "./counts.js";
 
-const DAY_MS = 86_400_000;
 const NEVER_COUNTED_DAYS = 365;
 /** A difference at the last count, or work refused since, is as bad as a month without a count. */
 const DAYS_A_SIGN = 30;

@@ -5,7 +5,7 @@ import { LIMITS } from "../../rules/limits.js";
 import { countRefusals } from "../../rules/refusals/counts.js";
 import { familyOf } from "../../rules/stock/containers.js";
 import { isAfter } from "../../rules/stock/moments.js";
-import { isoTime } from "../../rules/time.js";
+import { DAY_MS, isoTime } from "../../rules/time.js";
 import { groupBy, rowsBy, selectIn } from "../db/batches.js";
 import { findRecords } from "../records/store.js";
 import { loadNesting } from "../stock/nesting.js";
@@ -17,8 +17,6 @@ import { bookPlan, checkNoRecount, productsOf } from "./posting.js";
 import { storeRevisions } from "./results.js";
 import { hasMovedOn, rowsOfSerials } from "./serials.js";
 import { traceContainers } from "./whereabouts.js";
-
-const DAY_MS = 86_400_000;
 
 /** The lines of the counts that work from this write's moment can still bear on. */
 async function postedLines({ db, companyId, at }, column, values) {

@@ -5,7 +5,7 @@ import { placeKey } from "../../rules/stock/lines.js";
 import { fold } from "../../rules/text.js";
 import { selectIn } from "../db/batches.js";
 import { whereEqual } from "../http/pages.js";
-import { serialKey } from "../stock/lines.js";
+import { serialKey, serialKeysOf } from "../stock/lines.js";
 import { withoutZeros } from "./checks.js";
 import { inParts } from "./inParts.js";
 
@@ -13,12 +13,8 @@ const heldLines = (db) => db.selectFrom("stockLines").where("qty", ">", 0);
 const placeIn = ({ observation }) => observation.place;
 
 /** The rows of the stock lines that hold the serials of these places, wherever they lie. */
-function linesOfSerials({ db }, places) {
-	const keys = places.flatMap(({ productId, serial }) =>
-		serial ? serialKey(productId, serial) : [],
-	);
-	return selectIn(heldLines(db).selectAll(), "serialKey", keys);
-}
+const linesOfSerials = ({ db }, places) =>
+	selectIn(heldLines(db).selectAll(), "serialKey", serialKeysOf(places));
 
 /** Enough rows of a product's lines at a place to tell one from several, and to name a few. */
 export const someLinesAt = ({ db }, { productId, locationId, containerId }) =>

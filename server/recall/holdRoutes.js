@@ -5,7 +5,7 @@ import { generalRefusals } from "../../rules/refusals/general.js";
 import { holdRefusals } from "../../rules/refusals/holds.js";
 import * as field from "../../rules/schemas/fields.js";
 import { holdSchema, reasonSchema } from "../../rules/schemas/warehouse.js";
-import { holdKey, holdKeysOf } from "../../rules/stock/holds.js";
+import { holdKey } from "../../rules/stock/holds.js";
 import { groupBy, rowsBy, selectIn } from "../db/batches.js";
 import { pageQuery, readPage, whereEqual, whereWords } from "../http/pages.js";
 import { readRoute, writeRoute } from "../http/routes.js";
@@ -13,7 +13,7 @@ import { pickOrders } from "../picking/pickOrders.js";
 import { orders } from "../production/orders.js";
 import { products } from "../records/products.js";
 import { findRecords, requireRecord, rowsOf } from "../records/store.js";
-import { goodsToHold, linesOfGoods, placeHolds, releaseHold, toHold } from "../stock/holds.js";
+import { goodsToHold, linesByHoldKey, placeHolds, releaseHold, toHold } from "../stock/holds.js";
 import { findGoods } from "./find.js";
 
 const role = "supervisor";
@@ -48,10 +48,7 @@ async function usesDuring({ db }, hold, lines) {
 
 /** Adds what is `onHand`, and the `lateUses` with the numbers of their orders. */
 async function withDetails(scope, rows) {
-	const lines = (await linesOfGoods(scope.db, rows)).flatMap((line) =>
-		holdKeysOf(line).map((key) => ({ ...line, key })),
-	);
-	const linesByHold = groupBy(lines, ({ key }) => key);
+	const linesByHold = await linesByHoldKey(scope.db, rows);
 	const holds = [];
 	for (const row of rows) {
 		const own = linesByHold.get(holdKey(row)) ?? [];

@@ -1,9 +1,8 @@
 // A lot or a serial both ways: all that was made from it, and all that went into it.
 import { fromThousandths } from "../../rules/quantities.js";
-import { holdKeysOf } from "../../rules/stock/holds.js";
 import { ascending, sortable } from "../../rules/text.js";
 import { byId, groupBy, selectIn } from "../db/batches.js";
-import { linesOfGoods, loadHolds } from "../stock/holds.js";
+import { linesByHoldKey, loadHolds } from "../stock/holds.js";
 import { findGoods } from "./find.js";
 import { isLink, keyOf } from "./flows.js";
 import { DOWNSTREAM, follow, UPSTREAM } from "./tree.js";
@@ -68,12 +67,8 @@ async function loadDocuments({ db, companyId }, nodes) {
 
 /** Gives `linesOf(node)`: the rows of its stock lines, empty ones too. */
 async function loadLines({ db }, nodes) {
-	const rows = await linesOfGoods(
-		db,
-		nodes.filter(({ orderId }) => !orderId),
-	);
-	const keyed = rows.flatMap((row) => holdKeysOf(row).map((key) => ({ ...row, key })));
-	const byKey = groupBy(keyed, ({ key }) => key);
+	const goods = nodes.filter(({ orderId }) => !orderId);
+	const byKey = await linesByHoldKey(db, goods);
 	return (node) => byKey.get(keyOf(node)) ?? [];
 }
 

@@ -5,7 +5,7 @@ import { outcomeOf, wordedRefusal } from "../../rules/refusal.js";
 import { LIMITS } from "../../rules/limits.js";
 import { hasRole } from "../../rules/roles.js";
 import { parseInput } from "../../rules/schemas/parse.js";
-import { isoTime } from "../../rules/time.js";
+import { DAY_MS, isoTime } from "../../rules/time.js";
 import { loadFacts } from "../actions/decide.js";
 import { readPage, whereEqual, whereWords } from "../http/pages.js";
 import { memberships } from "../records/memberships.js";
@@ -94,7 +94,7 @@ export const refusedCollection = {
 			.where("companyId", "=", companyId);
 		const shown = hasRole(roles, "supervisor") ? all : all.where("userId", "=", userId);
 		if (since !== null) return shown.where("rev", ">", since).execute();
-		const lately = isoTime(Date.now() - LIMITS.lateDays * 86_400_000);
+		const lately = isoTime(Date.now() - LIMITS.lateDays * DAY_MS);
 		const settled = all
 			.where("status", "in", ["booked", "dismissed"])
 			.where("position", ">", lately)

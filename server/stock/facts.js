@@ -1,12 +1,12 @@
 // Stock and containers, as actions need them.
 import { familyOf } from "../../rules/stock/containers.js";
-import { chunks, rowsBy, selectIn } from "../db/batches.js";
+import { chunks, selectIn } from "../db/batches.js";
 import { prepared } from "../db/prepared.js";
 import { loaderOf } from "../records/facts.js";
 import { locations } from "../records/locations.js";
 import { toRecord } from "../records/store.js";
 import { containers } from "./containers.js";
-import { serialKey, toLine } from "./lines.js";
+import { serialHistory, toLine } from "./lines.js";
 import { asItStood, loadNesting } from "./nesting.js";
 
 const IDS_A_QUERY = 200;
@@ -87,9 +87,7 @@ export const stockLoaders = {
 
 	/** By `{productId, serial}`: its line, and those that it has left, oldest first. */
 	async serials(scope, wanted) {
-		const keys = wanted.map(({ productId, serial }) => serialKey(productId, serial));
-		const rows = ownRows(scope, await rowsBy(scope.db, "stockLines", "serialKey", keys));
-		const lines = rows.sort((a, b) => a.rev - b.rev).map(toLine);
+		const lines = ownRows(scope, await serialHistory(scope, wanted)).map(toLine);
 		return { stockLines: lines, emptyLines: lines };
 	},
 };

@@ -3,11 +3,9 @@ import { LIMITS } from "../../rules/limits.js";
 import { fromThousandths } from "../../rules/quantities.js";
 import { placeKey } from "../../rules/stock/lines.js";
 import { isAfter, isOrderUnknown } from "../../rules/stock/moments.js";
-import { isoTime } from "../../rules/time.js";
+import { DAY_MS, isoTime } from "../../rules/time.js";
 import { groupBy, selectIn } from "../db/batches.js";
 import { storedLines } from "./openLines.js";
-
-const DAY_MS = 86_400_000;
 
 export const MOMENT_COLUMNS = ["at", "rev", "seenRev", "clockJumped"];
 

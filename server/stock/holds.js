@@ -7,7 +7,7 @@ import { groupBy, insertAll, rowsBy, selectIn, updateRows } from "../db/batches.
 import { newId } from "../db/ids.js";
 import { changedRows } from "../records/collection.js";
 import { rowsOf } from "../records/store.js";
-import { serialKey } from "./lines.js";
+import { serialKeysOf } from "./lines.js";
 
 const table = "lotHolds";
 
@@ -22,10 +22,7 @@ export async function loadHolds(db, places) {
 
 /** The rows of the stock lines, empty ones too, of these lots and serials. */
 export async function linesOfGoods(db, goods) {
-	const serialKeys = goods.flatMap((one) =>
-		one.serial ? serialKey(one.productId, one.serial) : [],
-	);
-	const found = [await rowsBy(db, "stockLines", "serialKey", serialKeys)];
+	const found = [await rowsBy(db, "stockLines", "serialKey", serialKeysOf(goods))];
 	const lots = goods.filter(({ serial }) => !serial);
 	for (const [productId, own] of groupBy(lots, (one) => one.productId)) {
 		const ofProduct = db.selectFrom("stockLines").selectAll().where("productId", "=", productId);
@@ -33,6 +30,13 @@ export async function linesOfGoods(db, goods) {
 		found.push(await selectIn(ofProduct, "lotKey", lotKeys));
 	}
 	return [...new Map(found.flat().map((row) => [row.id, row])).values()];
+}
+
+/** The same rows, by the key of each hold that would cover them. */
+export async function linesByHoldKey(db, goods) {
+	const rows = await linesOfGoods(db, goods);
+	const keyed = rows.flatMap((row) => holdKeysOf(row).map((key) => ({ ...row, key })));
+	return groupBy(keyed, ({ key }) => key);
 }
 
 /** Every device listens for the catalogue, so a hold reaches it on whatever screen. */
@@ -90,7 +94,6 @@ export async function releaseHold(write, row, reason) {
 	const release = { releaseReason: reason, releasedBy: write.userId, releasedAt: write.at };
 	await updateRows(write.db, table, { ...release, rev: write.rev }, [row.id]);
 	await markLines(write, [row]);
-	return { ...row, ...release, rev: write.rev };
 }
 
 export const holdCollection = {

@@ -40,10 +40,11 @@ export async function linesAt({ db }, { productId, locationId, containerId }) {
 
 export const serialKey = (productId, serial) => `${productId};${fold(serial)}`;
 
+export const serialKeysOf = (places) =>
+	places.flatMap(({ productId, serial }) => (serial ? serialKey(productId, serial) : []));
+
 /** The rows of the lines that hold the serials of these places or once did, oldest first. */
 export async function serialHistory({ db }, places) {
-	const keys = places.flatMap(({ productId, serial }) =>
-		serial ? serialKey(productId, serial) : [],
-	);
-	return (await rowsBy(db, "stockLines", "serialKey", keys)).sort((a, b) => a.rev - b.rev);
+	const rows = await rowsBy(db, "stockLines", "serialKey", serialKeysOf(places));
+	return rows.sort((a, b) => a.rev - b.rev);
 }

@@ -1,8 +1,6 @@
 // A supervisor chooses lines to be counted again. Those with a large difference are ticked at first.
-import { useLayoutEffect } from "react";
 import { isLarge, needsApproval } from "../../../rules/counts/review";
 import { plural } from "../../../rules/text";
-import { useLatest } from "../../hooks/ui/useLatest";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { useTicks } from "../../hooks/ui/useTicks";
 import { sendLinesBack } from "../../hooks/counting/entering";
@@ -12,13 +10,8 @@ import LineList from "./LineList";
 
 export default function SendBackDialog({ count, lines, onClose }) {
 	const once = useOnce();
-	const ticks = useTicks(lines);
-	const tickLarge = useLatest(() =>
-		ticks.tickOnly(
-			lines.filter((line) => line.recount || isLarge(line) || needsApproval(count, line)),
-		),
-	);
-	useLayoutEffect(tickLarge, [tickLarge]);
+	const large = lines.filter((line) => line.recount || isLarge(line) || needsApproval(count, line));
+	const ticks = useTicks(lines, large);
 	const { ticked } = ticks;
 	const footer = (
 		<Button

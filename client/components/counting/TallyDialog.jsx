@@ -1,9 +1,8 @@
 // Every entry of a line with who made it: those that count, those that were replaced, and remarks.
 import { useState } from "react";
 import { isCountOpen } from "../../../rules/counts/scope";
-import { hasRole } from "../../../rules/roles";
 import { dotted, itemText } from "../../../rules/wording";
-import { useMe, useView } from "../../hooks/queue/useWork";
+import { useHasRole, useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { markMissing, removeEntries } from "../../hooks/counting/entering";
 import {
@@ -45,7 +44,7 @@ function EntryRow({ product, entry, isReplaced, onRemove }) {
 export default function TallyDialog({ count, line, locationId, onClose }) {
 	const view = useView();
 	const once = useOnce();
-	const isSupervisor = hasRole(useMe().roles, "supervisor");
+	const isSupervisor = useHasRole("supervisor");
 	const [clearing, setClearing] = useState(false);
 	const product = view.products.get(line.productId);
 	const open = isCountOpen(count);

@@ -10,9 +10,7 @@ import { useOnce } from "../../hooks/ui/useOnce";
 import { momentText } from "../../services/ui/times";
 import { perform } from "../../src/stores/workStore";
 import { Confirm } from "../layout";
-import { IconButton, Row } from "../ui";
-
-const SHOWN_AT_FIRST = 3;
+import { FirstFew, IconButton, Row } from "../ui";
 
 const Entry = memo(function Entry({ entry, product, onUndo, open }) {
 	const who = useView((view) => authorText(view.people, entry));
@@ -37,11 +35,8 @@ const Entry = memo(function Entry({ entry, product, onUndo, open }) {
 
 /** `undo` is the action that undoes one of them, and `open` comes from `useOrderTask`. */
 export default function EntryList({ order, entries, product, undo, open }) {
-	const [showsAll, setShowsAll] = useState(false);
 	const [undoing, setUndoing] = useState(null);
 	const once = useOnce();
-	const all = inEffect(entries).reverse();
-	const shown = showsAll ? all : all.slice(0, SHOWN_AT_FIRST);
 
 	async function reverse() {
 		await perform(undo, { id: order.id, entryId: undoing.id });
@@ -51,21 +46,16 @@ export default function EntryList({ order, entries, product, undo, open }) {
 
 	return (
 		<>
-			{shown.map((entry) => (
-				<Entry
-					key={entry.id}
-					{...{ entry, product, open }}
-					onUndo={isUnderWay(order) && setUndoing}
-				/>
-			))}
-			{shown.length < all.length && (
-				<Row
-					icon="ellipsis-horizontal"
-					tone="soft"
-					title={`Show all ${all.length}`}
-					onPress={() => setShowsAll(true)}
-				/>
-			)}
+			<FirstFew
+				items={inEffect(entries).reverse()}
+				renderItem={(entry) => (
+					<Entry
+						key={entry.id}
+						{...{ entry, product, open }}
+						onUndo={isUnderWay(order) && setUndoing}
+					/>
+				)}
+			/>
 			{undoing && (
 				<Confirm
 					title="Undo this entry?"

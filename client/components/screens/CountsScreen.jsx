@@ -59,7 +59,6 @@ export default function CountsScreen({ navigation }) {
 			/>
 			{choosing && (
 				<LocationChooser
-					scan={{ prompt: "Scan a location", on: { location: countHere } }}
 					onChoose={(location) => once((view) => countHere({ location }, view))}
 					onClose={() => setChoosing(false)}
 				/>

@@ -7,6 +7,7 @@ export { default as Chips } from "./Chips";
 export { default as Empty, Skeletons } from "./Empty";
 export { default as Field, errorOf } from "./Field";
 export { default as Figures } from "./Figures";
+export { default as FirstFew } from "./FirstFew";
 export { default as Icon } from "./Icon";
 export { default as IconButton } from "./IconButton";
 export { default as Input } from "./Input";

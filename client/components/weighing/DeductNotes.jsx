@@ -1,8 +1,8 @@
 // What a worker must know about the open deduction before Confirm.
+import { earliest } from "../../../rules/time";
 import { batchCount } from "../../../rules/production/batches";
 import { scaleNamed } from "../../../rules/production/guards";
 import { nextComponent } from "../../../rules/production/targets";
-import { earlierExpiry } from "../../../rules/production/uses";
 import { isExpiredOn } from "../../../rules/stock/lines";
 import { amountText, holdText } from "../../../rules/wording";
 import { attempt } from "../../hooks/queue/attempt";
@@ -36,7 +36,7 @@ export default function DeductNotes({ order, weighing, deduction, onRefer }) {
 	const today = useToday();
 	const { source, label, replaces } = weighing.task;
 	const { product, progress, judged, available, batch } = deduction;
-	const expiry = earlierExpiry(source?.expiry, label?.expiry);
+	const expiry = earliest(source?.expiry, label?.expiry);
 	const isShort = Boolean(judged?.shortfall);
 	const chooseNext = (fresh) =>
 		progress.line

@@ -1,5 +1,5 @@
 // What was used for one line, newest first.
-import { memo, useState } from "react";
+import { memo } from "react";
 import { remarksOn, usedText, weightsOf } from "../../../rules/production/componentWording";
 import { isReturnable } from "../../../rules/production/corrections";
 import { inEffect } from "../../../rules/production/order";
@@ -7,9 +7,7 @@ import { authorText, dotted } from "../../../rules/wording";
 import { attempt } from "../../hooks/queue/attempt";
 import { useView } from "../../hooks/queue/useWork";
 import { momentText } from "../../services/ui/times";
-import { IconButton, Row } from "../ui";
-
-const SHOWN_AT_FIRST = 3;
+import { FirstFew, IconButton, Row } from "../ui";
 
 const UseRow = memo(function UseRow({ use, lineProductId, onChange }) {
 	const product = useView((view) => view.products.get(use.productId));
@@ -38,22 +36,10 @@ const UseRow = memo(function UseRow({ use, lineProductId, onChange }) {
 
 /** `onChange(kind, use)` is `useWeighing`'s `changeUse`. Without it, the uses only show. */
 export default function UseList({ uses, lineProductId, onChange }) {
-	const [showsAll, setShowsAll] = useState(false);
-	const all = inEffect(uses).reverse();
-	const shown = showsAll ? all : all.slice(0, SHOWN_AT_FIRST);
 	return (
-		<>
-			{shown.map((use) => (
-				<UseRow key={use.id} {...{ use, lineProductId, onChange }} />
-			))}
-			{shown.length < all.length && (
-				<Row
-					icon="ellipsis-horizontal"
-					tone="soft"
-					title={`Show all ${all.length}`}
-					onPress={() => setShowsAll(true)}
-				/>
-			)}
-		</>
+		<FirstFew
+			items={inEffect(uses).reverse()}
+			renderItem={(use) => <UseRow key={use.id} {...{ use, lineProductId, onChange }} />}
+		/>
 	);
 }

@@ -2,25 +2,23 @@
 import { useCallback, useMemo, useState } from "react";
 import { goodsOf, isPending } from "../../../rules/putaway/receipt";
 import { clearError } from "../../src/stores/noticeStore";
-
-const NOTHING = new Set();
+import { useTicks } from "../ui/useTicks";
 
 /** `lines` are the receipt's, as the screen lists them. One is in hand, or in `bulk` several. */
 export function useLinesInHand(lines) {
 	const [selecting, setSelecting] = useState(false);
-	const [chosen, setChosen] = useState(NOTHING);
 	const [entered, setEntered] = useState({});
 	const pending = useMemo(() => lines.filter(isPending), [lines]);
-	const inHand = pending.filter(({ id }) => chosen.has(id));
+	const { ids: chosen, ticked: inHand, toggle: tick, tickOnly } = useTicks(pending);
 	const bulk = selecting || inHand.length > 1;
 
-	const toggle = useCallback((id) => {
-		clearError();
-		setChosen((before) => {
-			const next = new Set(before);
-			return next.delete(id) ? next : next.add(id);
-		});
-	}, []);
+	const toggle = useCallback(
+		(id) => {
+			clearError();
+			tick(id);
+		},
+		[tick],
+	);
 
 	return {
 		bulk,
@@ -35,18 +33,18 @@ export function useLinesInHand(lines) {
 		),
 		/** Some `goods` replace what the line expects. */
 		takeUp({ id }, goods) {
-			setChosen(new Set(bulk ? chosen : []).add(id));
+			tickOnly([...lines.filter((line) => bulk && chosen.has(line.id)), { id }]);
 			if (goods) setEntered({ ...entered, [id]: goods });
 		},
 		/** What was skipped is still on the cart, so it stays selected. */
-		keepOnly(ids) {
-			setChosen(new Set(ids));
-			setSelecting(ids.length > 0);
+		keepOnly(skipped) {
+			tickOnly(skipped);
+			setSelecting(skipped.length > 0);
 		},
 		toggleBulk() {
-			if (bulk) setChosen(NOTHING);
+			if (bulk) tickOnly([]);
 			setSelecting(!bulk);
 		},
-		chooseAll: () => setChosen(new Set(pending.map(({ id }) => id))),
+		chooseAll: () => tickOnly(pending),
 	};
 }

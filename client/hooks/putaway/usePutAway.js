@@ -79,7 +79,7 @@ export function usePutAway(receipt, lines) {
 		const skipped = some
 			.filter(({ id }) => reasons.has(id))
 			.map((line) => ({ id: line.id, name: nameIn(view, line), message: reasons.get(line.id) }));
-		hand.keepOnly([...reasons.keys()]);
+		hand.keepOnly(skipped);
 		setQuestion(skipped.length > 0 ? { ask: "skipped", skipped, stored } : null);
 		const goods = stored.length === 1 ? nameIn(view, stored[0]) : plural(stored.length, "line");
 		return `Stored ${goods} at ${location.code}`;

@@ -1,8 +1,10 @@
 // The rows of a list that are ticked.
 import { useCallback, useState } from "react";
 
-export function useTicks(rows) {
-	const [ids, setIds] = useState(() => new Set());
+const idsOf = (rows) => new Set(rows.map(({ id }) => id));
+
+export function useTicks(rows, tickedAtFirst = []) {
+	const [ids, setIds] = useState(() => idsOf(tickedAtFirst));
 	const toggle = useCallback(
 		(id) =>
 			setIds((before) => {
@@ -15,6 +17,6 @@ export function useTicks(rows) {
 		ids,
 		toggle,
 		ticked: ids.size > 0 ? rows.filter(({ id }) => ids.has(id)) : [],
-		tickOnly: (chosen) => setIds(new Set(chosen.map(({ id }) => id))),
+		tickOnly: (chosen) => setIds(idsOf(chosen)),
 	};
 }

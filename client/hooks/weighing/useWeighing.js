@@ -1,11 +1,11 @@
 // What scans and taps on an order mean for its components and weights. A scan only selects.
 import { useMemo, useState } from "react";
+import { earliest } from "../../../rules/time";
 import { batchCount, latestBatch } from "../../../rules/production/batches";
 import { lineFor } from "../../../rules/production/components";
 import { checkTakesComponents } from "../../../rules/production/corrections";
 import { isFinished, isUnderWay } from "../../../rules/production/order";
 import { lineIdOf, productIdsIn, takesProduct } from "../../../rules/production/recipe";
-import { earlierExpiry } from "../../../rules/production/uses";
 import { componentRefusals } from "../../../rules/refusals/components";
 import { checkUsable, matchingLines, placeKey, placeOf } from "../../../rules/stock/lines";
 import { takesWholeNumbers } from "../../../rules/units/table";
@@ -98,7 +98,7 @@ export function useWeighing(order) {
 		const { productId } = source;
 		const isLabelled = from?.label && (!from.source || isSameSource(from.source, source));
 		const label = isLabelled && matchingLines([source], from.label).length > 0 ? from.label : null;
-		checkUsable({ ...source, expiry: earlierExpiry(source.expiry, label?.expiry) }, actorNow());
+		checkUsable({ ...source, expiry: earliest(source.expiry, label?.expiry) }, actorNow());
 		const about = carried(productId, from);
 		const line = lineFor(order, productId, (id) => view.products.get(id), batch);
 		const isAsked = about.replaces || keptLots.includes(lotKey(source));

@@ -6,7 +6,7 @@ import { refusalOf } from "../../../rules/refusal.js";
 import { takesEffect } from "./decisions.js";
 
 /** The actor that the server will see in a queued action. */
-export function actorOf(view, { at, seenRev, originalUserId, body, reading }) {
+function actorOf(view, { at, seenRev, originalUserId, body, reading }) {
 	const me = meIn(view);
 	const people = originalUserId && { userId: originalUserId, sentBy: me.userId };
 	return { ...me, ...people, at, moment: { at, seenRev }, entryId: body.id, reading };

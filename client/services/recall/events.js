@@ -1,7 +1,7 @@
 // What happened to one lot of a recall, as the screen, the printed page and the file all tell it.
 import { placeText } from "../../../rules/facts/stock.js";
 import { isUnderWay } from "../../../rules/production/order.js";
-import { minus, total } from "../../../rules/quantities.js";
+import { minus, plus, total } from "../../../rules/quantities.js";
 import { amountText, itemText } from "../../../rules/wording.js";
 
 const LOST = "A lost record";
@@ -64,10 +64,7 @@ export function eventsOf(view, lot) {
 /** in − used − shipped + adjusted = left. Output without a lot has only the first. */
 export function totalsOf(product, lot) {
 	const figure = (name, qty) => ({ name, text: amountText(product, qty) });
-	const came = figure(
-		"In",
-		total([lot.received, lot.made], (qty) => qty),
-	);
+	const came = figure("In", plus(lot.received, lot.made));
 	if (lot.onHand === null) return [came];
 	const adjusted = figure("Adjusted", lot.adjusted);
 	if (lot.adjusted > 0) adjusted.text = `+${adjusted.text}`;
