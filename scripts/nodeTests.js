@@ -1,11 +1,17 @@
 // Runs the node tests in the folders given. With --postgres they run on a throwaway cluster.
 import { spawnSync } from "node:child_process";
 import { readdirSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import path from "node:path";
 import { parseArgs } from "node:util";
 import { startCluster } from "../test/support/postgres.js";
 
-const RUNNER = ["--test", "--test-reporter=spec", "--test-timeout=600000"];
+const RUNNER = [
+	"--test",
+	"--test-reporter=spec",
+	"--test-timeout=600000",
+	`--test-concurrency=${availableParallelism()}`,
+];
 // These need more than Node, so they run only when they are named.
 const ON_REQUEST = ["postgres", "install"];
 

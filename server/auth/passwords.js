@@ -17,10 +17,10 @@ const derive = (password, salt, cost) =>
 		...cost,
 	});
 
-export async function hashPassword(password) {
+export async function hashPassword(password, cost = COST) {
 	const salt = randomBytes(16).toString("base64url");
-	const key = await derive(password, salt, COST);
-	return ["scrypt", COST.N, COST.r, COST.p, salt, key.toString("base64url")].join("$");
+	const key = await derive(password, salt, cost);
+	return ["scrypt", cost.N, cost.r, cost.p, salt, key.toString("base64url")].join("$");
 }
 
 export async function passwordMatches(password, stored) {

@@ -29,7 +29,7 @@ export async function serve({ port, host, demo, trustProxy, logLevel, ...options
 	const { data, databaseUrl, backupDir } = options;
 	if (databaseUrl && backupDir) throw new Error("--backup-dir is for the embedded database");
 	const backups = databaseUrl ? null : { data, folder: backupDir ?? path.join(data, "backups") };
-	await withDatabase(openDatabase(options), async (db) => {
+	await withDatabase(openDatabase(options, console.log), async (db) => {
 		await beginEpochs(db);
 		const logger = { level: logLevel, stream: process.stderr };
 		const app = await buildApp({ db, databaseUrl, demo, backups, https, trustProxy, logger });

@@ -32,15 +32,10 @@ const withCompaniesLocked = (db, work) =>
 		return work(trx);
 	});
 
-/**
- * Creates an empty company and its first supervisor. `check(db)` may refuse: it runs before the
- * costly hashing, and again under the lock.
- */
-export async function createCompany(db, details, { expiresAt = null, check } = {}) {
+/** Stores an empty company and its first supervisor, unless `check(db)` refuses under the lock. */
+export function insertCompany(db, details, passwordHash, { expiresAt = null, check } = {}) {
 	const { serverName, name, email, supervisorName = email.split("@")[0] } = details;
 	const { timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone } = details;
-	await check?.(db);
-	const passwordHash = await hashPassword(details.password);
 	const now = isoTime();
 	const company = { id: newId(), serverName, name, timeZone };
 
@@ -57,4 +52,10 @@ export async function createCompany(db, details, { expiresAt = null, check } = {
 		const supervisor = { email, name: supervisorName, passwordHash, roles: ["supervisor"] };
 		return { company, supervisor: await saveRecord(write, memberships, supervisor) };
 	});
+}
+
+/** As `insertCompany`, from a password. `check` also runs before the costly hashing. */
+export async function createCompany(db, details, options) {
+	await options?.check?.(db);
+	return insertCompany(db, details, await hashPassword(details.password), options);
 }

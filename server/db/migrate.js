@@ -28,9 +28,22 @@ export async function isUpToDate(db, migrations) {
 	return applied.length === Object.keys(migrations).length;
 }
 
-export async function migrate(db, migrations) {
+/** `tell(text)` hears of each step of an upgrade. A new database is made too quickly for that. */
+export async function migrate(db, migrations, tell = () => {}) {
 	if (await isUpToDate(db, migrations)) return;
-	const provider = { getMigrations: async () => migrations };
+	const applied = await appliedMigrations(db);
+	const waiting = Object.keys(migrations)
+		.filter((name) => !applied.includes(name))
+		.sort();
+	const told = waiting.map((name, index) => {
+		const step = `Upgrading the database: step ${index + 1} of ${waiting.length}`;
+		function up(trx) {
+			if (applied.length > 0) tell(step);
+			return migrations[name].up(trx, (part) => tell(`${step}, ${part}`));
+		}
+		return [name, { up }];
+	});
+	const provider = { getMigrations: async () => ({ ...migrations, ...Object.fromEntries(told) }) };
 	const { error } = await new Migrator({ db, provider }).migrateToLatest();
 	if (error) throw error;
 }

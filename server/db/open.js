@@ -23,9 +23,9 @@ async function connect({ data, databaseUrl }, prepare) {
 }
 
 /** Creates or migrates the database as needed. With neither folder nor URL it is in memory. */
-export async function openDatabase({ data, databaseUrl } = {}) {
+export async function openDatabase({ data, databaseUrl } = {}, tell) {
 	if (data && !databaseUrl) mkdirSync(data, { recursive: true, mode: 0o700 });
-	const db = await connect({ data, databaseUrl }, migrate);
+	const db = await connect({ data, databaseUrl }, (opened, all) => migrate(opened, all, tell));
 	if (!databaseUrl) return db;
 	await db.destroy();
 	return new Kysely({ dialect: postgresDialect(databaseUrl) });

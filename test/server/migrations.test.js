@@ -4,7 +4,8 @@ import { test } from "node:test";
 import { appliedMigrations, loadMigrations, migrate } from "../../server/db/migrate.js";
 import { openDatabase, openExisting, withDatabase } from "../../server/db/open.js";
 import { createTable } from "../../server/db/tables.js";
-import { assertRefused } from "../support/processes.js";
+import { assertRefused, serveDuring } from "../support/processes.js";
+import { keptData } from "../support/releases.js";
 import { runCommand } from "../support/serveCommand.js";
 import { newStorage, storageArgs } from "../support/storage.js";
 
@@ -24,6 +25,15 @@ test("a migration that fails leaves the database as it was", async () => {
 		await assert.rejects(migrate(db, { ...released, 9998: later, 9999: failing }), /half-way/);
 		assert.deepEqual(await state(), before);
 	});
+});
+
+test("serve shows the steps of an upgrade, and none for a new database", async (t) => {
+	const upgraded = await serveDuring(t, { data: keptData("0.1.0") });
+	const steps = upgraded.output().match(/^Upgrading the database: .*/gm);
+	const total = Object.keys(released).length - 5;
+	assert.equal(steps.length, total);
+	assert.equal(steps.at(-1), `Upgrading the database: step ${total} of ${total}`);
+	assert.doesNotMatch((await serveDuring(t, await newStorage())).output(), /Upgrading/);
 });
 
 test("the server refuses a database from a newer release", async () => {

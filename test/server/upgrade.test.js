@@ -1,8 +1,6 @@
 // What migrating does to the rows of 0.1.0, on whichever database the tests run on.
 import assert from "node:assert/strict";
-import { readFileSync, writeFileSync } from "node:fs";
 import { test } from "node:test";
-import { gunzipSync } from "node:zlib";
 import Database from "better-sqlite3";
 import { Kysely } from "kysely";
 import { insertAll } from "../../server/db/batches.js";
@@ -11,17 +9,15 @@ import { databaseFile, withDatabase } from "../../server/db/open.js";
 import { postgresDialect } from "../../server/db/postgres.js";
 import { EmbeddedDialect } from "../../server/db/sqlite.js";
 import { apiClient } from "../support/api.js";
-import { readContent, readKept, releaseFile } from "../support/releases.js";
+import { keptData, readContent, readKept } from "../support/releases.js";
 import { startServer } from "../support/server.js";
-import { newStorage, scratchFolder } from "../support/storage.js";
+import { newStorage } from "../support/storage.js";
 
 const RELEASE = "0.1.0";
 
 /** Today's server on that release's rows, after `change(sqlite)` has edited them. */
 async function upgraded(context, change = () => {}) {
-	const file = databaseFile(scratchFolder());
-	writeFileSync(file, gunzipSync(readFileSync(releaseFile(RELEASE, "database.sqlite.gz"))));
-	const kept = new Database(file);
+	const kept = new Database(databaseFile(keptData(RELEASE)));
 	change(kept);
 	const names = (sql) => kept.prepare(sql).pluck().all();
 	const all = await loadMigrations();

@@ -39,14 +39,18 @@ function setClockTo(release) {
 	return () => (Date.now = now);
 }
 
-/** Today's server on a copy of a release's database and on its day, with its supervisor's `api`. */
-export async function serveRelease(release) {
-	const resetClock = setClockTo(release);
+/** A new data folder with a copy of a release's database. */
+export function keptData(release) {
 	const data = scratchFolder();
 	const packed = readFileSync(releaseFile(release, "database.sqlite.gz"));
 	writeFileSync(databaseFile(data), gunzipSync(packed));
+	return data;
+}
 
-	const server = await startServer({ storage: { data } });
+/** Today's server on a copy of a release's database and on its day, with its supervisor's `api`. */
+export async function serveRelease(release) {
+	const resetClock = setClockTo(release);
+	const server = await startServer({ storage: { data: keptData(release) } });
 	const { signIn } = readKept(release, "requests");
 	const { token } = await apiClient(server.url).post("/auth/sign-in", signIn);
 	const close = () => server.close().finally(resetClock);

@@ -2,6 +2,8 @@
 import { chunks, groupBy, insertAll, rowsBy } from "../batches.js";
 import { addColumns, createTable } from "../tables.js";
 
+const ORDERS_A_REPORT = 20_000;
+
 const thousandths = (qty) => Math.round(qty * 1000);
 
 /** An undone entry was a later row with the same id. */
@@ -107,7 +109,7 @@ async function copyEntries(db, ids) {
 	await insertAll(db, "orderEntriesNext", rows);
 }
 
-export async function up(db) {
+export async function up(db, tell) {
 	await addColumns(db, "products", { expiryFromComponents: "integer" });
 	await addColumns(db, "workCenters", { supplyLocationId: "text" });
 	await addColumns(db, "orders", { storedQty: "bigint", statusMoment: "text", movedRev: "bigint" });
@@ -140,7 +142,12 @@ export async function up(db) {
 	};
 	await createTable(db, "orderEntriesNext", columns, ["orderId", "rev", "position"]);
 	const orders = await db.selectFrom("orders").select("id").execute();
-	for (const ids of chunks(orders.map(({ id }) => id))) await copyEntries(db, ids);
+	let done = 0;
+	for (const ids of chunks(orders.map(({ id }) => id))) {
+		await copyEntries(db, ids);
+		done += ids.length;
+		if (done % ORDERS_A_REPORT === 0) tell(`${done} of ${orders.length} orders`);
+	}
 	await db.schema.dropTable("orderEntries").execute();
 	await db.schema.alterTable("orderEntriesNext").renameTo("orderEntries").execute();
 }
