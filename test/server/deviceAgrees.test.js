@@ -14,7 +14,8 @@ import { seeded } from "../support/seeded.js";
 import { serverForSuite } from "../support/suite.js";
 
 const server = await serverForSuite();
-const SHIFTS = 3;
+const SEEDS = [1, 2, 3];
+const SHIFTS = { least: 3, most: 30 };
 const TRIES_A_SHIFT = 350;
 
 /** These serve decisions, and no screen shows them. */
@@ -51,14 +52,19 @@ async function tryOffline(handheld, random) {
 }
 
 const taken = new Set();
+const neverTaken = () => ACTIONS.map(({ kind }) => kind).filter((kind) => !taken.has(kind));
 
-for (const seed of [1, 2, 3]) {
+/** Ids are random, and so is what a seed picks. The last plant works on until each kind is taken. */
+const worksOn = (seed, shift) =>
+	shift < SHIFTS.least || (seed === SEEDS.at(-1) && shift < SHIFTS.most && neverTaken().length > 0);
+
+for (const seed of SEEDS) {
 	test(`the server books all that a device accepted, to the same end (seed ${seed})`, async (t) => {
 		const random = seeded(seed);
 		const plant = await createPlant(server);
 		const world = await buildWorld(plant, random, { isAlone: true });
 		const handheld = await handheldOf(t, { server, plant });
-		for (let shift = 0; shift < SHIFTS; shift++) {
+		for (let shift = 0; worksOn(seed, shift); shift++) {
 			await world.releaseWork();
 			await handheld.settle();
 			handheld.fateOf = () => "lost";
@@ -83,8 +89,5 @@ for (const seed of [1, 2, 3]) {
 }
 
 test("every kind of action was taken", () => {
-	assert.deepEqual(
-		ACTIONS.map(({ kind }) => kind).filter((kind) => !taken.has(kind)),
-		[],
-	);
+	assert.deepEqual(neverTaken(), []);
 });

@@ -26,6 +26,8 @@ const FAULTS = ["lost", "replyLost", "timedOut", "serverError"];
 const FAULT_SHARE = 0.15;
 const TURNS_A_ROUND = 200;
 const TRIES_A_TURN = 5;
+/** Enough for the rarest event to be expected 30 times. */
+const MOST_EXTRA_TURNS = 15_000;
 const HOUR_MS = 3_600_000;
 
 const stuckOn = (handheld) => handheld.unsynced.filter(isStuck);
@@ -42,10 +44,11 @@ function handheldOnWeakWifi(server, plant, radio, note) {
 }
 
 /**
- * Runs until `actions` have beeped. Gives how often each fault happened, and each kind was taken.
+ * Runs until `actions` have beeped, and on until each fault and kind in `mustHappen` has happened.
+ * Gives how often each did.
  * With a `calm` of 2, handhelds restart, fetch and change hands half as often.
  */
-export async function simulate(server, { seed, actions, devices, calm = 1 }) {
+export async function simulate(server, { seed, actions, devices, calm = 1, mustHappen = [] }) {
 	const random = seeded(seed);
 	const plant = await createPlant(server);
 	const beeped = [];
@@ -173,10 +176,15 @@ export async function simulate(server, { seed, actions, devices, calm = 1 }) {
 		await checkShowsServerState(handheld);
 	}
 
+	const missing = () => mustHappen.filter((what) => !tally[what]);
+
 	try {
 		for (const handheld of handhelds) await changeUser(handheld);
-		for (let turn = 0; beeped.length < actions; turn++) {
-			assert.ok(turn < 20 * actions, "The handhelds accept no more work");
+		for (let turn = 0; beeped.length < actions || missing().length > 0; turn++) {
+			assert.ok(
+				turn < 2 * actions + MOST_EXTRA_TURNS,
+				`${beeped.length} beeped. Never: ${missing()}`,
+			);
 			if (turn % TURNS_A_ROUND === 0) await supervisor.round();
 			const handheld = random.pick(handhelds);
 			const before = beeped.length;

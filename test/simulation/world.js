@@ -12,7 +12,7 @@ export async function buildWorld(plant, random, { isAlone = false } = {}) {
 	for (const { id } of shelves) await plant.container({ locationId: id });
 	const pallet = await plant.container();
 	// No prepared count has this one, so it is left for Count now.
-	if (isAlone) await plant.location();
+	const spare = await plant.location();
 	const bran = await plant.product({ baseUnit: "kg", tracking: "batch", shelfLifeDays: 20 });
 	const recipe = { perQty: 10, components: [], byProducts: [{ productId: bran.id, qtyBase: 1 }] };
 	const blend = { baseUnit: "kg", tracking: "batch", shelfLifeDays: 90 };
@@ -70,6 +70,6 @@ export async function buildWorld(plant, random, { isAlone = false } = {}) {
 		madeIds: [made.id, bran.id],
 		palletIds: [pallet.id],
 		/** The SKU or code of each id. */
-		codes: new Map([flour, bolt, ...shelves].map(({ id, sku, code }) => [id, sku ?? code])),
+		codes: new Map([flour, bolt, spare, ...shelves].map(({ id, sku, code }) => [id, sku ?? code])),
 	};
 }
