@@ -1,7 +1,7 @@
 // What the actions on an order's output have in common: the facts that they need, and their decision.
 import { need, productsIn } from "../facts/view.js";
 import { componentDatedEntries } from "../production/expiry.js";
-import { isFinished } from "../production/order.js";
+import { isFinished, productIdOf } from "../production/order.js";
 import { plannedLines } from "../production/plannedUse.js";
 import { productIdsIn } from "../production/recipe.js";
 import { earlierIdOf } from "../production/remainder.js";
@@ -26,9 +26,7 @@ export const withSeenProduct = (facts, { params, body }) => ({
 
 /** The products that an order has put into stock. */
 export const storedIdsOf = (order) =>
-	order.outputs.flatMap(({ storedQty, productId }) =>
-		storedQty > 0 ? [productId ?? order.productId] : [],
-	);
+	order.outputs.filter(({ storedQty }) => storedQty > 0).map((entry) => productIdOf(order, entry));
 
 /** The order with totals for its entries, unless it `isWhole` or a use can change their expiry. */
 export function entryNeeds({ params, body }, facts, isWhole) {
@@ -53,7 +51,7 @@ export function outputNeeds({ params, body }, facts, { stores, lowers } = {}) {
 	const isWhole = lowers || (body.producedQty != null && order?.storedQty > 0);
 	const own = entryNeeds({ params, body }, facts, isWhole);
 	if (!order) return own;
-	const productId = body.productId ?? order.productId;
+	const productId = productIdOf(order, body);
 	const books = stores || isFinished(order);
 	const lines = books ? plannedLines(order, body) : [];
 	const stored = isWhole ? storedEntries(order) : [];

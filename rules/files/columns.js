@@ -54,7 +54,7 @@ export const IMPORT_COLUMNS = {
 		optional("stage", "text", component.stage),
 		optional("strict", "flag", component.strict),
 		optional("automatic", "flag", component.automatic),
-		optional("batchQty", "number", field.positive.min(0.001, "must be above 0"), ["batch size"]),
+		optional("batchQty", "number", field.batchSize, ["batch size"]),
 	],
 	locations: [
 		required("code", "code", location.code, ["location", "location code"]),

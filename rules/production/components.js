@@ -1,10 +1,12 @@
 // Deducting a component: which line and batch it counts for, and who has to approve it.
-import { putMovements } from "../facts/stock.js";
+import { lineAt, putMovements } from "../facts/stock.js";
 import { draftOf, productsIn } from "../facts/view.js";
+import { plus, total } from "../quantities.js";
 import { componentRefusals } from "../refusals/components.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { hasRole } from "../roles.js";
+import { placeKey } from "../stock/lines.js";
 import { dayAt } from "../time.js";
 import { batchCount, latestBatch } from "./batches.js";
 import {
@@ -53,6 +55,12 @@ export function withoutUse(facts, order, useId, body, actor) {
 	return { ...undone, facts: draft };
 }
 
+/** A bin that was empty after the mistake held just that much, whatever has been put in since. */
+function heldWhenEmptied(replaced, body) {
+	if (!replaced?.writeOffs || placeKey(replaced) !== placeKey(body)) return body.seenQty;
+	return plus(replaced.qtyBase, total(replaced.writeOffs));
+}
+
 /**
  * Works out a deduction, and refuses neither for a shortfall nor for want of approval. Gives the
  * `order` that it would go on, its `use`, its line's `progress` with it, the `approvals` that it
@@ -75,7 +83,8 @@ export function judgeDeduction(givenFacts, givenOrder, body, actor) {
 		? (replaced.takenAt ?? replaced.at)
 		: isLate && !actor.approved && order.statusAt;
 	const at = takenAt || actor.at;
-	const planned = planUse(facts, order, { ...body, lineId, batch }, { ...actor, at });
+	const seenQty = heldWhenEmptied(replaced, body);
+	const planned = planUse(facts, order, { ...body, lineId, batch, seenQty }, { ...actor, at });
 	const withUse = { ...order, uses: [...order.uses, planned.use] };
 	const progress = lineProgress(withUse, lineId, productOf, batch);
 	const scale = scaleNamed(facts, planned.use.scaleId);
@@ -97,7 +106,10 @@ export function judgeDeduction(givenFacts, givenOrder, body, actor) {
 	};
 	const approvals = approvalsFor(order, use, progress, { product, isKeyed: body.qty != null });
 	const reversals = undone?.movements ?? [];
-	return { order, use, progress, approvals, shortfall: planned.shortfall, replaced, reversals };
+	// A count since then found the bin without this material, so today's balance says nothing of it.
+	const isCountedSince = takenAt && lineAt(facts, use).observedAt > takenAt;
+	const shortfall = isCountedSince ? null : planned.shortfall;
+	return { order, use, progress, approvals, shortfall, replaced, reversals };
 }
 
 /** A supervisor approves by booking the refused action, or by taking it themselves. */

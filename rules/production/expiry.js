@@ -3,7 +3,7 @@ import { total } from "../quantities.js";
 import { placeOf } from "../stock/lines.js";
 import { sameText } from "../text.js";
 import { addDays, dayAt, earliest } from "../time.js";
-import { inEffect } from "./order.js";
+import { inEffect, productIdOf } from "./order.js";
 
 /** The use whose lot expires first, if any has an expiry. */
 export function firstToExpire(order) {
@@ -11,21 +11,28 @@ export function firstToExpire(order) {
 	return dated.reduce((first, use) => (use.expiry < first.expiry ? use : first), dated[0]);
 }
 
+const expiryOfLot = (order, product, lot) =>
+	product.id === order.productId && sameText(lot, order.lot) ? order.expiry : null;
+
 /**
  * The stated `expiry`, or else today plus the shelf life. It is never later than that of the lot's
  * earlier pallets, nor than a component's if the product takes its expiry from those.
  */
 export function outputExpiry(order, product, { lot, expiry }, { at, timeZone }) {
 	if (product.tracking === "none") return null;
-	const joinsLot = product.id === order.productId && sameText(lot, order.lot);
-	const ofLot = joinsLot ? order.expiry : null;
+	const ofLot = expiryOfLot(order, product, lot);
 	const { shelfLifeDays, expiryFromComponents } = product;
 	const usual = shelfLifeDays == null ? null : addDays(dayAt(at, timeZone), shelfLifeDays);
 	const ofComponents = expiryFromComponents ? firstToExpire(order)?.expiry : null;
 	return earliest(expiry ?? ofLot ?? usual, ofLot, ofComponents);
 }
 
-const productIdOf = (order, entry) => entry.productId ?? order.productId;
+/** An entry that took its lot's date keeps what it asked for, in case that date is undone. */
+export function expiryFields(order, product, { lot, expiry: asked }, actor) {
+	const expiry = outputExpiry(order, product, { lot, expiry: asked }, actor);
+	const isTheLots = expiry && expiry !== asked && expiry === expiryOfLot(order, product, lot);
+	return { expiry, ...(isTheLots && { askedExpiry: asked ?? null }) };
+}
 
 /** A movement of nothing, which tells the books the expiry of a stored entry's lot. */
 const redating = (product, entry, stated) => ({
@@ -65,18 +72,40 @@ export function followComponentExpiry(facts, before) {
 	};
 }
 
+/** Each of a lot's entries with the expiry that it would have got, had there been no others. */
+function datedAfresh(order, product, entries, { timeZone }) {
+	let expiry = null;
+	return entries.map((entry) => {
+		const { lot, askedExpiry, at } = entry;
+		const asked = { lot, expiry: askedExpiry };
+		const own =
+			askedExpiry === undefined
+				? entry.expiry
+				: outputExpiry({ ...order, lot, expiry }, product, asked, { at, timeZone });
+		expiry = earliest(expiry, own);
+		return own === entry.expiry ? entry : { ...entry, expiry: own };
+	});
+}
+
 /**
- * The movements that take an undone entry's expiry off its lot. A lot that holds more than the order
- * put in, or has been given another date since, keeps what it has.
+ * Takes an `undone` entry's expiry off its lot, and off the later pallets that took it over. A lot that
+ * holds more than the order put in, or has been given another date since, keeps what it has.
  */
-export function withoutExpiryOf(facts, before, entry, product) {
-	if (!entry.expiry) return [];
-	const isOfLot = (one) => productIdOf(before, one) === product.id && sameText(one.lot, entry.lot);
-	const own = inEffect(before.outputs).filter(isOfLot);
+export function withoutExpiryOf(facts, order, undone, product, actor) {
+	const isOfLot = (one) => productIdOf(order, one) === product.id && sameText(one.lot, undone.lot);
+	const own = inEffect(order.outputs).filter(isOfLot);
 	const lines = facts.stockLines.by("product", product.id).filter(isOfLot);
 	const isShared = total(lines) > total(own, ({ storedQty }) => storedQty);
-	if (isShared || lines.some(({ expiry }) => expiry !== entry.expiry)) return [];
-	const expiry = earliest(...own.filter((one) => one !== entry).map((one) => one.expiry));
-	if (expiry === entry.expiry) return [];
-	return [redating(product, entry, { expiry, setsExpiry: true, clearsExpiry: !expiry })];
+	const isRedated = lines.some(({ expiry }) => expiry !== undone.expiry);
+	if (!undone.expiry || isShared || isRedated) return { order, movements: [] };
+
+	const others = own.filter((one) => one !== undone);
+	const dated = datedAfresh(order, product, others, actor);
+	const changed = new Map(others.map((one, index) => [one, dated[index]]));
+	const expiry = earliest(...dated.map((one) => one.expiry));
+	const stated = { expiry, setsExpiry: true, clearsExpiry: !expiry };
+	return {
+		order: { ...order, outputs: order.outputs.map((one) => changed.get(one) ?? one) },
+		movements: expiry === undone.expiry ? [] : [redating(product, undone, stated)],
+	};
 }

@@ -49,6 +49,9 @@ export function reverseEntry(order, list, entryId, { userId, at }) {
 
 export const inEffect = (entries) => entries.filter(({ reversed }) => !reversed);
 
+/** The product of an entry, which is the order's own unless it names another. */
+export const productIdOf = (order, entry) => entry.productId ?? order.productId;
+
 export const scrapQty = (order) => total(inEffect(order.scraps));
 
 /** The output that is recorded, and not in stock yet. */

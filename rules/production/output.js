@@ -5,6 +5,7 @@
 // - its weighing, and `keyed` where its quantity was entered beside that;
 // - `totalQty` if it set the total, with the `reason` of a supervisor's correction;
 // - where it was stored: `locationId` or `containerId`, `lot`, `expiry` and `serials`;
+// - `askedExpiry`, stated or null, where its `expiry` is that of the lot's earlier pallets;
 // - `takesBack`, the id of the stored entry that its negative `storedQty` comes out of;
 // - `productId`, for a by-product, which counts toward neither total.
 import { need } from "../facts/view.js";
@@ -13,7 +14,7 @@ import { orderRefusals } from "../refusals/orders.js";
 import { qtyFromWeight, weighingOf } from "../weights.js";
 import { followComponentExpiry } from "./expiry.js";
 import { isAfterFinish } from "./lifecycle.js";
-import { inEffect, isFinished, isUnderWay, unstoredQty } from "./order.js";
+import { inEffect, isFinished, isUnderWay, productIdOf, unstoredQty } from "./order.js";
 import { returnAssumed, takeAsPlanned } from "./plannedUse.js";
 import {
 	outputMovements,
@@ -65,8 +66,7 @@ export function entryForTotal(order, product, { producedQty, unitCode, seenQty }
 /** As with components, a weighing books the rounded running total, so that it may add 0. */
 function weighedQty(order, product, perUnit, { weightKg }) {
 	const weighed = inEffect(order.outputs).filter(
-		(entry) =>
-			entry.weightKg && !entry.keyed && (entry.productId ?? order.productId) === product.id,
+		(entry) => entry.weightKg && !entry.keyed && productIdOf(order, entry) === product.id,
 	);
 	const earlier = isRoundingOf(weighed, perUnit) ? weighed : [];
 	return Math.max(0, addedByWeight(earlier, weightKg, perUnit));

@@ -8,8 +8,15 @@ import { stockRefusals } from "../refusals/stock.js";
 import { spreadOver } from "../stock/draws.js";
 import { holderKey, placeKey, placeOf } from "../stock/lines.js";
 import { ascending, fold, sameText } from "../text.js";
-import { outputExpiry, withoutExpiryOf } from "./expiry.js";
-import { inEffect, isFinished, reverseEntry, unstoredQty, withEntry } from "./order.js";
+import { expiryFields, withoutExpiryOf } from "./expiry.js";
+import {
+	inEffect,
+	isFinished,
+	productIdOf,
+	reverseEntry,
+	unstoredQty,
+	withEntry,
+} from "./order.js";
 
 /** The entries that put the order's own product into stock, oldest first. */
 export const storedEntries = (order) =>
@@ -65,9 +72,9 @@ export function planStorage(facts, order, product, qty, body, actor) {
 	if (body.expiry && product.tracking === "none") throw stockRefusals.expiryNeedsLot(product);
 	checkSerialsAreNew(facts, product.id, serials);
 	const lot = outputLot(order, product, body.lot);
-	const expiry = outputExpiry(order, product, { lot, expiry: body.expiry }, actor);
+	const dating = expiryFields(order, product, { lot, expiry: body.expiry }, actor);
 	const holder = holderFor(facts, order, body);
-	return { storedQty, ...holder, lot, expiry, ...(serials.length > 0 && { serials }) };
+	return { storedQty, ...holder, lot, ...dating, ...(serials.length > 0 && { serials }) };
 }
 
 /** The order's stored quantity and serials, with an entry counted in (1) or out again (-1). */
@@ -122,16 +129,18 @@ function withLastLot(order) {
 
 /** Undoes an entry, with whatever was taken back from it. Gives the `order` and the `movements`. */
 export function undoEntry(facts, before, entryId, actor) {
-	const { order: marked, entry } = reverseEntry(before, "outputs", entryId, actor);
-	const product = need(facts.products, entry.productId ?? before.productId, "Product");
+	const { entry } = reverseEntry(before, "outputs", entryId, actor);
+	const product = need(facts.products, productIdOf(before, entry), "Product");
+	const redated = withoutExpiryOf(facts, before, entry, product, actor);
 	const backs = takenBackFrom(before, entry);
-	let order = marked;
-	for (const back of backs) order = reverseEntry(order, "outputs", back.id, actor).order;
 	const undone = [...backs, entry];
-	for (const one of undone) order = counting(order, one, -1);
+	let { order } = redated;
+	for (const one of undone) {
+		order = counting(reverseEntry(order, "outputs", one.id, actor).order, one, -1);
+	}
 	const producedQty = minus(order.producedQty, entry.productId ? 0 : entry.qtyBase);
 	const movements = undone.flatMap((one) => outputMovements(order, one, product, -1));
-	movements.push(...withoutExpiryOf(facts, before, entry, product));
+	movements.push(...redated.movements);
 	return { order: withLastLot({ ...order, producedQty }), movements: datedLike(entry, movements) };
 }
 

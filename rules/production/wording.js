@@ -3,6 +3,7 @@ import { minus } from "../quantities.js";
 import { ascending } from "../text.js";
 import { amountText, kgText } from "../wording.js";
 import { usedText } from "./componentWording.js";
+import { productIdOf } from "./order.js";
 
 export const STEPS_TAKEN = {
 	accept: "Accepted",
@@ -53,10 +54,9 @@ export function massFigures({ inKg, outKg, yieldPct, unweighed }) {
 
 /** All that happened on an order as `{text, userId, at}`, newest first. */
 export function timelineOf(order, productOf) {
-	const made = productOf(order.productId);
 	const happenings = (entries, verbOf, textOf) =>
 		entries.flatMap((entry) => {
-			const product = entry.productId ? productOf(entry.productId) : made;
+			const product = productOf(productIdOf(order, entry));
 			const what = `${product.name}: ${textOf(product, entry)}`;
 			const done = { ...entry, text: [verbOf(entry), what].filter(Boolean).join(" ") };
 			const undone = { text: `Undid ${what}`, userId: entry.reversedBy, at: entry.reversedAt };

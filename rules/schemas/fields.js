@@ -32,6 +32,8 @@ export const quantity = number()
 	.min(0, "cannot be negative")
 	.max(LIMITS.quantity, "is above 1,000,000,000");
 export const positive = quantity.gt(0, "must be above 0");
+/** Anything less would be stored as 0. */
+export const batchSize = quantity.min(0.001, "must be above 0");
 export const percentage = quantity.max(100, "is above 100");
 export const whole = number().int("must be a whole number");
 

@@ -6,7 +6,6 @@ import * as field from "./fields.js";
 
 const archived = z.boolean().optional();
 const flag = z.boolean("must be true or false").optional();
-const batchQty = field.quantity.min(0.001, "must be above 0").nullish();
 
 export const componentsSchema = field.listOf(
 	z.object({
@@ -23,7 +22,7 @@ export const componentsSchema = field.listOf(
 
 const recipeSchema = z.object({
 	perQty: field.positive,
-	batchQty,
+	batchQty: field.batchSize.nullish(),
 	components: componentsSchema,
 	byProducts: field
 		.listOf(z.object({ productId: field.id, qtyBase: field.positive }), 50)

@@ -30,6 +30,10 @@ export const sidesOf = ({ from, to, qtyBase }) =>
 		["to", to, qtyBase],
 	].filter(([, place]) => place);
 
+/** The ledger knows every count. A device knows the last of each line, which is enough for a correction. */
+const isCounted = ({ counted, datedLike, at }, side, line) =>
+	counted ? counted.includes(side) : Boolean(datedLike) && line.observedAt > at;
+
 /** Stock without a lot is as old as the delivery that filled its line, wherever it is moved. */
 function ageOnArrival(line, source, at) {
 	if (line.qtyBase === 0) return source?.receivedAt ?? at;
@@ -101,7 +105,7 @@ export function applyMovements(books, given, { findsMissing = false } = {}) {
 		const from = movement.from && openLine(movement.from, at);
 		const to = movement.to && openLine(movement.to, at);
 		for (const [side, line, change] of sidesOf({ from, to, qtyBase })) {
-			if (movement.counted?.includes(side)) continue;
+			if (isCounted(movement, side, line)) continue;
 			if (side === "to" && change > 0) line.receivedAt = ageOnArrival(line, from, at);
 			changeBalance(line, change, movement);
 		}

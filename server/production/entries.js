@@ -3,7 +3,7 @@
 // `list` is "uses", "outputs", "scraps" or "events". `qty` and `storedQty` are thousandths of
 // `productId`, and `weightMg` is the net weight. An undone entry has its `reversedRev`. The event that
 // ends a pause has `pausedMs`, with the pause's `reason`.
-import { ENTRY_LISTS } from "../../rules/production/order.js";
+import { ENTRY_LISTS, productIdOf } from "../../rules/production/order.js";
 import { fromThousandths, toThousandths } from "../../rules/quantities.js";
 import { groupBy, inChunks, insertAll } from "../db/batches.js";
 import { prepared } from "../db/prepared.js";
@@ -40,7 +40,7 @@ function totalKeyOf(list, entry) {
 function columnsOf(order, list, entry) {
 	const isStep = list === "events";
 	return {
-		productId: isStep ? null : (entry.productId ?? order.productId),
+		productId: isStep ? null : productIdOf(order, entry),
 		qty: isStep ? null : toThousandths(entry.qtyBase),
 		storedQty: list === "outputs" ? toThousandths(entry.storedQty) : null,
 		weightMg: entry.weightKg == null ? null : Math.round(entry.weightKg * MG_A_KG),

@@ -1,4 +1,4 @@
-// A lot one step each way: the orders that made it, with what went in, and the orders that used it.
+// A lot one step each way: the orders that made it, with what went in, and those that used it, with what came out.
 import { fromThousandths } from "../../rules/quantities.js";
 import { groupBy } from "../db/batches.js";
 import { orders } from "../production/orders.js";
@@ -9,8 +9,8 @@ import { goodsOfOrders, flowsOf, isLink, keyOf } from "./flows.js";
 const amountOf = (flows) =>
 	fromThousandths(Math.abs(flows.reduce((sum, { change }) => sum + change, 0)));
 
-const inputsOf = (used = []) =>
-	[...groupBy(used, ({ productId, lot }) => keyOf({ productId, lot })).values()].map((own) => ({
+const lotsOf = (flows = []) =>
+	[...groupBy(flows, ({ productId, lot }) => keyOf({ productId, lot })).values()].map((own) => ({
 		productId: own[0].productId,
 		lot: own[0].lot,
 		qtyBase: amountOf(own),
@@ -25,6 +25,7 @@ async function traceOne(scope, goods) {
 		...orderIdsOf("consume"),
 	]);
 	const inputs = await goodsOfOrders(scope, orderIdsOf("produce"), "consume");
+	const outputs = await goodsOfOrders(scope, orderIdsOf("consume"), "produce");
 
 	function linkOf(flow) {
 		const {
@@ -48,9 +49,12 @@ async function traceOne(scope, goods) {
 		lot: goods.lot,
 		madeBy: linked("produce").map((flow) => ({
 			...linkOf(flow),
-			inputs: inputsOf(inputs.get(flow.documentId)),
+			inputs: lotsOf(inputs.get(flow.documentId)),
 		})),
-		usedBy: linked("consume").map(linkOf),
+		usedBy: linked("consume").map((flow) => ({
+			...linkOf(flow),
+			outputs: lotsOf(outputs.get(flow.documentId)),
+		})),
 	};
 }
 

@@ -15,6 +15,7 @@ export const toLine = (row) => ({
 	expiry: row.expiry,
 	receivedAt: row.receivedAt,
 	qtyBase: fromThousandths(row.qty),
+	...(row.observedAt && { observedAt: row.observedAt }),
 	...(row.hold && { hold: JSON.parse(row.hold) }),
 });
 

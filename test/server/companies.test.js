@@ -70,7 +70,7 @@ test("demos are private, and close when the first real company is made", async (
 	assert.equal((await one.send("GET", "/products")).status, 401);
 });
 
-test("the demo's weighing room has an emptied jar, and a weighing that waits", async (t) => {
+test("the demo's weighing room has an emptied jar, a return, a substitute and a weighing that waits", async (t) => {
 	const demo = await enterDemo(await start(t));
 	const [{ id }] = await demo.list("/production-orders?q=MO-1101");
 	const writeOffs = await demo.list(`/movements?orderId=${id}&type=adjust`);
@@ -83,6 +83,8 @@ test("the demo's weighing room has an emptied jar, and a weighing that waits", a
 		uses.flatMap(({ referred }) => referred?.qtyBase ?? []),
 		[3],
 	);
+	assert.equal(uses.find(({ returnOf }) => returnOf).qtyBase, -0.3);
+	assert.deepEqual(uses.find(({ reason }) => reason).approvedFor, ["unlisted"]);
 });
 
 test("with --demo, the first real company closes no demo", async (t) => {

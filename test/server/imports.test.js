@@ -222,17 +222,18 @@ test("stock rows obey the rules of lots, serials and containers", async () => {
 	assert.deepEqual(await csv.exported("stock"), ["MOTOR,B-01,,,S1,,1"]);
 });
 
-test("an imported order takes its recipe, and keeps its progress and its fixed plan", async () => {
+test("an imported order takes its recipe, scales its own lines, and keeps its progress and its fixed plan", async () => {
 	const { plant, csv, bolt, flour } = await stockedPlant();
 	const recipe = { perQty: 2, components: [{ productId: bolt.id, qtyBase: 3 }] };
-	await plant.product({ sku: "FRAME", recipe });
-	await csv.imports("production-orders", [ORDERS, "MO-1,WC-A,FRAME,10,"]);
+	const frame = await plant.product({ sku: "FRAME", recipe });
+	await csv.imports("production-orders", [ORDERS, "MO-1,WC-A,FRAME,30,"]);
 	const path = `/production-orders/${(await plant.list("/production-orders"))[0].id}`;
 	await (await plant.operator()).post(`${path}/accept`);
 
-	await csv.imports("production-orders", [ORDERS, "MO-1,WC-A,FRAME,20,"]);
+	await plant.patch(`/products/${frame.id}`, { recipe: { ...recipe, perQty: 1 } });
+	await csv.imports("production-orders", [ORDERS, "MO-1,WC-A,FRAME,300,"]);
 	const { status, components } = await plant.get(path);
-	assert.deepEqual([status, components[0].qtyBase], ["accepted", 30]);
+	assert.deepEqual([status, components[0].qtyBase], ["accepted", 450]);
 
 	await plant.patch(`/products/${flour.id}`, { archived: true });
 	const file = [ORDERS, "MO-1,WC-A,BOLT,20,", "MO-2,WC-Z,BOLT,1,", "MO-3,WC-A,FLOUR,1,"];

@@ -2,8 +2,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
+import { deduct } from "../../rules/actions/components.js";
+import { lineAt } from "../../rules/facts/stock.js";
 import { locationsMovedTo } from "../../rules/production/storing.js";
 import { handheldOf } from "../support/handheld.js";
+import { orderAtWork } from "../support/orders.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
 import { inDays } from "../support/warehouse.js";
@@ -23,24 +26,10 @@ async function ingredient(qty, lot) {
 }
 
 /** A running order for 100, which takes 100 of any `part`. */
-async function orderFor(fields, part, line) {
+function orderTaking(part, fields, line) {
 	const components = part && [{ productId: part.id, qtyBase: 100, ...line }];
-	const made = await plant.product({
-		...fields,
-		...(part && { recipe: { perQty: 100, components } }),
-	});
-	const plan = { productId: made.id, plannedQty: 100, outputLocationId: locationId };
-	const { id, path } = await plant.runningOrder(operator, plan);
-	const does = (route, body, by = operator) => by.post(`${path}/${route}`, body);
-	const stock = () => plant.list(`/stock-lines?productId=${made.id}`);
-	return {
-		made,
-		does,
-		uses: (product, body) => does("component-uses", { productId: product.id, locationId, ...body }),
-		expiries: async () => (await stock()).map(({ expiry }) => expiry),
-		waiting: async () =>
-			(await plant.list("/refused-actions?status=open")).filter((item) => item.documentId === id),
-	};
+	const recipe = part ? { perQty: 100, components } : null;
+	return orderAtWork(plant, operator, { ...fields, recipe }, { plannedQty: 100 });
 }
 
 /** A time that is plainly between what came before and what follows. */
@@ -53,7 +42,7 @@ async function momentBetween() {
 
 test("stored output takes the expiry of a component that is used as planned afterwards", async () => {
 	const part = await ingredient(200, { lot: "A", expiry: inDays(10) });
-	const { does, expiries } = await orderFor(REPACK, part);
+	const { does, expiries } = await orderTaking(part, REPACK);
 	await does("output", { addQty: 50, store: true, lot: "ONE" });
 	await does("output", { addQty: 50, store: true, lot: "TWO" });
 	const { expiry } = await does("complete", { useAsPlanned: true });
@@ -62,7 +51,7 @@ test("stored output takes the expiry of a component that is used as planned afte
 
 test("stored output takes the expiry of a deduction that syncs late", async () => {
 	const part = await ingredient(200, { lot: "A", expiry: inDays(10) });
-	const { does, uses, expiries } = await orderFor({ ...REPACK, tracking: "serial" }, part);
+	const { does, uses, expiries } = await orderTaking(part, { ...REPACK, tracking: "serial" });
 	const at = await momentBetween();
 	await does("complete", { producedQty: 2, serials: ["S1", "S2"] });
 	const { expiry } = await uses(part, { qty: 2, at });
@@ -70,7 +59,7 @@ test("stored output takes the expiry of a deduction that syncs late", async () =
 });
 
 test("an undone pallet leaves neither its expiry nor its lot behind", async () => {
-	const { does, expiries } = await orderFor({ tracking: "batch" });
+	const { does, expiries } = await orderTaking(null, { tracking: "batch" });
 	async function storeAndUndo(fields) {
 		const { outputs } = await does("output", { addQty: 10, store: true, ...fields });
 		await does(`output/${outputs.at(-1).id}/reverse`);
@@ -84,8 +73,24 @@ test("an undone pallet leaves neither its expiry nor its lot behind", async () =
 	assert.deepEqual([lot, expiry, await expiries()], ["GOOD", inDays(400), [inDays(400)]]);
 });
 
+test("pallets that only took over a mistyped expiry lose it when it is undone", async () => {
+	const { does, expiries } = await orderTaking(null, { tracking: "batch", shelfLifeDays: 365 });
+	const store = (id, expiry) => does("output", { id, addQty: 10, store: true, expiry });
+	await store("pallet-1", inDays(3));
+	await store("pallet-2");
+	await store("pallet-3", inDays(4));
+	const first = await does("output/pallet-1/reverse");
+	assert.deepEqual(
+		[...first.outputs.slice(1).map(({ expiry }) => expiry), ...(await expiries())],
+		[inDays(365), inDays(4), inDays(4)],
+	);
+	await store("pallet-4");
+	const { expiry } = await does("output/pallet-3/reverse");
+	assert.deepEqual([expiry, ...(await expiries())], [inDays(365), inDays(365)]);
+});
+
 test("an undo never makes other stock of the lot keep longer", async () => {
-	const { made, does, expiries } = await orderFor({ tracking: "batch" });
+	const { product: made, does, expiries } = await orderTaking(null, { tracking: "batch" });
 	const lot = { lot: "OLD", expiry: inDays(5) };
 	await plant.stock(made, 7, lot);
 	const { outputs } = await does("output", { addQty: 10, store: true, ...lot });
@@ -95,7 +100,7 @@ test("an undo never makes other stock of the lot keep longer", async () => {
 
 test("a corrected quantity leaves a corrected component as it is", async () => {
 	const part = await ingredient(200);
-	const { does } = await orderFor({}, part);
+	const { does } = await orderTaking(part);
 	const { uses } = await does("complete", { producedQty: 100, useAsPlanned: true });
 	await does(`component-uses/${uses[0].id}/return`, { qty: 30, reason }, plant);
 	await does("corrections", { producedQty: 99, reason }, plant);
@@ -107,7 +112,7 @@ test("a corrected quantity leaves a corrected component as it is", async () => {
 test("a late substitute takes the place of what was used as planned", async () => {
 	const part = await ingredient(200);
 	const other = await ingredient(200);
-	const { does, uses } = await orderFor({}, part, { substitutes: [other.id] });
+	const { does, uses } = await orderTaking(part, {}, { substitutes: [other.id] });
 	const at = await momentBetween();
 	await does("complete", { producedQty: 100, useAsPlanned: true });
 	await uses(other, { qty: 40, at });
@@ -116,7 +121,7 @@ test("a late substitute takes the place of what was used as planned", async () =
 
 test("a return on a finished order is already in a count since", async () => {
 	const part = await ingredient(100);
-	const { does, uses } = await orderFor({}, part);
+	const { does, uses } = await orderTaking(part);
 	const [use] = (await uses(part, { qty: 20 })).uses;
 	await does("complete", { producedQty: 100 });
 	await plant.stock(part, 88);
@@ -124,8 +129,34 @@ test("a return on a finished order is already in a count since", async () => {
 	assert.equal(await plant.balance(part), 88);
 });
 
+test("a device shows a counted balance as it is after a Correct, even of more than that", async (t) => {
+	const part = await ingredient(17);
+	const { id, uses } = await orderTaking(part);
+	const [mistake] = (await uses(part, { qty: 2 })).uses;
+	await plant.stock(part, 5, { at: await momentBetween() });
+	const handheld = await handheldOf(t, { server, plant, member: operator });
+	handheld.fateOf = () => "lost";
+	const place = { productId: part.id, locationId };
+	await handheld.sync.perform(deduct, { id }, { ...place, qty: 12, replaces: mistake.id });
+	assert.equal(lineAt(handheld.view, place).qtyBase, 5);
+	await handheld.settle();
+	assert.deepEqual([handheld.unsynced, await plant.balance(part)], [[], 5]);
+});
+
+test("correcting the last of a bin does not write off its refill", async () => {
+	const part = await ingredient(10);
+	const { uses } = await orderTaking(part);
+	const { id: elsewhere } = await plant.location();
+	await plant.stock(part, 50, { locationId: elsewhere });
+	const [mistake] = (await uses(part, { qty: 7, emptied: true })).uses;
+	const refill = { productId: part.id, locationId: elsewhere, toLocationId: locationId, qty: 50 };
+	await plant.post("/stock-moves", refill);
+	const order = await uses(part, { qty: 9, emptied: true, seenQty: 60, replaces: mistake.id });
+	assert.deepEqual([order.uses[1].writeOffs[0].qtyBase, await plant.balance(part)], [1, 50]);
+});
+
 test("a correction takes the excess from the location that it was moved to", async (t) => {
-	const { made, does } = await orderFor({ baseUnit: "kg" });
+	const { product: made, does } = await orderTaking(null, { baseUnit: "kg" });
 	const order = await does("complete", { producedQty: 3960 });
 	const { id } = await plant.location();
 	await plant.post("/stock-moves", { productId: made.id, locationId, toLocationId: id, qty: 3960 });
@@ -139,7 +170,7 @@ test("a correction takes the excess from the location that it was moved to", asy
 });
 
 test("the rounding of weighed output never adds up", async () => {
-	const { does } = await orderFor({ baseUnit: "kg" });
+	const { does } = await orderTaking(null, { baseUnit: "kg" });
 	await does("output", { addQty: 1, scaleCode: scale(3) });
 	const totals = [];
 	for (const grams of [0.4, 1.4, 1.4, 1.4]) {
@@ -149,7 +180,7 @@ test("the rounding of weighed output never adds up", async () => {
 });
 
 test("a Cancel that meets a completed order is on the supervisor's list", async () => {
-	const { does, waiting } = await orderFor();
+	const { does, waiting } = await orderTaking();
 	const at = await momentBetween();
 	await does("complete", { producedQty: 100 });
 	await assert.rejects(does("cancel", { at }, plant), /already completed/);
@@ -158,7 +189,7 @@ test("a Cancel that meets a completed order is on the supervisor's list", async 
 
 test("a strict line that is short at Complete waits for a supervisor's approval", async () => {
 	const salt = await ingredient(50, { lot: "L1" });
-	const { does, uses, waiting } = await orderFor({}, salt, { strict: true });
+	const { does, uses, waiting } = await orderTaking(salt, {}, { strict: true });
 	await uses(salt, { scaleCode: scale(50) });
 	assert.equal((await does("complete", { producedQty: 100 })).status, "completed");
 	const [{ id, documentId, message }] = await waiting();
@@ -175,7 +206,7 @@ for (const [name, kg, producedQty, by, count] of [
 ]) {
 	test(`a strict line leaves ${count} on the list when ${name}`, async () => {
 		const salt = await ingredient(100);
-		const { does, uses, waiting } = await orderFor({}, salt, { strict: true });
+		const { does, uses, waiting } = await orderTaking(salt, {}, { strict: true });
 		if (kg > 0) await uses(salt, { scaleCode: scale(kg) });
 		await does("complete", { producedQty }, by);
 		assert.equal((await waiting()).length, count);

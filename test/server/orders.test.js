@@ -1,17 +1,16 @@
 // An order's lifecycle and output, one order or many.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { isoTime } from "../../rules/time.js";
+
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
+import { minutesAgo, minutesBeforeNow } from "../support/warehouse.js";
 
 const server = await serverForSuite();
 const plant = await createPlant(server);
 const operator = await plant.operator();
 const outputLocationId = plant.shelf.id;
 const stockOf = (order) => plant.balance({ id: order.productId });
-const minutesAgo = (minutes) =>
-	isoTime(Math.floor(Date.now() / 3_600_000) * 3_600_000 - minutes * 60_000);
 
 test("Accept needs a registration at the order's work center, as it stood at the time", async () => {
 	const other = await plant.post("/work-centers", { code: "WC-B", name: "Line B" });
@@ -30,7 +29,7 @@ test("Accept needs a registration at the order's work center, as it stood at the
 
 test("run time and paused time go by when each step was taken", async () => {
 	const worker = await plant.member("operator");
-	const [t60, t50, t40, t35, t15] = [60, 50, 40, 35, 15].map(minutesAgo);
+	const [t60, t50, t40, t35, t15] = [60, 50, 40, 35, 15].map(minutesBeforeNow());
 	await worker.post("/registrations", { workCenterId: plant.workCenter.id, at: t60 });
 	const { path } = await plant.order();
 	for (const [step, at] of [

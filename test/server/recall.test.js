@@ -241,6 +241,11 @@ test("by-products, returns, corrections and weighings too small to book all coun
 		"M",
 		"R1",
 	]);
+	const [{ usedBy }] = await plant.list("/lot-trace?lot=M");
+	const outputs = usedBy[0].outputs.map(({ lot, qtyBase }) => [lot, qtyBase]);
+	assert.deepEqual(Object.fromEntries(outputs), { C: 9, W: 40 });
+	const [{ madeBy }] = await plant.list("/lot-trace?lot=W");
+	assert.deepEqual(madeBy[0].inputs.map(({ lot }) => lot).sort(), ["M", "R1"]);
 });
 
 test("the output lot of an untracked product leads to its order, in the lot trace too", async () => {

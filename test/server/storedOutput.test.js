@@ -3,29 +3,19 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { massBalance } from "../../rules/production/massBalance.js";
 import { timelineOf } from "../../rules/production/wording.js";
-import { isoTime } from "../../rules/time.js";
+
+import { orderAtWork } from "../support/orders.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
-import { inDays } from "../support/warehouse.js";
+import { inDays, minutesBeforeNow } from "../support/warehouse.js";
 
 const server = await serverForSuite();
 const plant = await createPlant(server);
 const operator = await plant.operator();
 const outputLocationId = plant.shelf.id;
 
-/** A running order for a new product. `does(route, body)` is its operator at work. */
-async function orderFor(productFields, fields) {
-	const product = await plant.product(productFields);
-	const plan = { productId: product.id, plannedQty: 3600, outputLocationId, ...fields };
-	const order = await plant.runningOrder(operator, plan);
-	return {
-		...order,
-		product,
-		does: (route, body) => operator.post(`${order.path}/${route}`, body),
-		refusal: (route, body) => operator.refusal(`${order.path}/${route}`, body),
-		stock: () => plant.list(`/stock-lines?productId=${product.id}`),
-	};
-}
+const orderFor = (productFields, fields) =>
+	orderAtWork(plant, operator, productFields, { plannedQty: 3600, ...fields });
 
 test("a pallet is in stock while the order runs, and Complete stores only the rest", async () => {
 	const { product, number, does, stock } = await orderFor({ tracking: "batch", shelfLifeDays: 30 });
@@ -168,8 +158,12 @@ test("completing short releases the remainder, with its share of the lines and a
 	assert.equal((await plant.list("/production-orders?q=SHORT")).length, 3);
 });
 
-test("a supervisor corrects 3960 to 396 by a linked movement, and the record shows both", async () => {
-	const { id, path, product, does, refusal } = await orderFor({ baseUnit: "kg", name: "Blend" });
+test("a supervisor corrects 3960 to 396 by a linked movement, and the record and the trace follow", async () => {
+	const { id, path, product, does, refusal } = await orderFor({
+		baseUnit: "kg",
+		name: "Blend",
+		tracking: "batch",
+	});
 	const correction = { producedQty: 396, reason: "Keyed a zero too many" };
 	assert.equal((await plant.refusal(`${path}/corrections`, correction))[0], 422);
 	await does("complete", { producedQty: 3960 });
@@ -179,6 +173,9 @@ test("a supervisor corrects 3960 to 396 by a linked movement, and the record sho
 	assert.deepEqual([order.producedQty, await plant.balance(product)], [396, 396]);
 	const moved = await plant.list(`/movements?orderId=${id}`);
 	assert.deepEqual(moved.map(({ qtyBase }) => qtyBase).sort(), [-3564, 3960]);
+	const [{ madeBy }] = await plant.list(`/lot-trace?lot=${order.lot}`);
+	const { lots } = await plant.get(`/recall?lot=${order.lot}`);
+	assert.deepEqual([madeBy[0].qtyBase, lots[0].made], [396, 396]);
 	assert.equal(
 		timelineOf(order, () => product)[1].text,
 		"Blend: Corrected from 3960 kg to 396 kg, Keyed a zero too many",
@@ -206,8 +203,7 @@ test("a note stays on the order, whatever its state", async () => {
 
 test("SQL totals an order's output, scrap and pauses", async () => {
 	const worker = await plant.member("operator");
-	const now = Date.now();
-	const at = (minutes) => isoTime(now - minutes * 60_000);
+	const at = minutesBeforeNow();
 	await worker.post("/registrations", { workCenterId: plant.workCenter.id, at: at(60) });
 	const { id, path } = await plant.order();
 	for (const [route, minutes, body] of [

@@ -7,6 +7,12 @@ export const inDays = (days) => addDays(dayAt(Date.now(), "UTC"), days);
 
 export const minutesAgo = (minutes) => isoTime(Date.now() - minutes * 60_000);
 
+/** A `minutesAgo` that counts from one moment, so that the spans between its times are exact. */
+export function minutesBeforeNow() {
+	const now = Date.now();
+	return (minutes) => isoTime(now - minutes * 60_000);
+}
+
 async function createDocument(plant, route, prefix, lines) {
 	const document = await plant.post(route, {
 		number: `${prefix}-${++serial}`,

@@ -3,10 +3,10 @@
 export const scale = (weight, unit = "kg", id = "S1") => `SC:${id};W:${weight};U:${unit}`;
 
 /** A line is `[product, quantity, more]`, for 100 kg. */
-export async function blendOf(plant, lines, more) {
+export async function blendOf(plant, lines, more, fields) {
 	const components = lines.map(([{ id }, qtyBase, own]) => ({ productId: id, qtyBase, ...own }));
 	const recipe = { perQty: 100, components, ...more };
-	const { id } = await plant.product({ name: "Blend", baseUnit: "kg", recipe });
+	const { id } = await plant.product({ name: "Blend", baseUnit: "kg", recipe, ...fields });
 	return { productId: id, plannedQty: 100, outputLocationId: plant.shelf.id };
 }
 

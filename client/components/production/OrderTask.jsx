@@ -1,4 +1,5 @@
 // The dialog that is open on an order. `tasks` comes from `useOrderTask`.
+import { productIdOf } from "../../../rules/production/order";
 import { amountText } from "../../../rules/wording";
 import { recordProduced, stepOrder } from "../../hooks/production/orderSteps";
 import { useView } from "../../hooks/queue/useWork";
@@ -57,7 +58,7 @@ function AsPlannedQuestion({ order, product, onClose }) {
 }
 
 function OutputLabelDialog({ order, task: { entry }, onClose }) {
-	const product = useView((view) => view.products.get(entry.productId ?? order.productId));
+	const product = useView((view) => view.products.get(productIdOf(order, entry)));
 	return <LabelDialog labels={outputLabels(product, entry)} onClose={onClose} />;
 }
 

@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { output } from "../../../rules/actions/output";
 import { placeText } from "../../../rules/facts/stock";
-import { inEffect, unstoredQty } from "../../../rules/production/order";
+import { inEffect, productIdOf, unstoredQty } from "../../../rules/production/order";
 import { plus } from "../../../rules/quantities";
 import { plural } from "../../../rules/text";
 import { amountText, partText } from "../../../rules/wording";
@@ -65,7 +65,7 @@ function SerialsDialog({ order, product, isOwn, store, on, children, ...dialog }
 
 /** `task` is to "add" or to "store". It may name a by-product's `productId`, and a scanned `place`. */
 export default function OutputDialog({ order, task, open, onClose }) {
-	const product = useView((view) => view.products.get(task.productId ?? order.productId));
+	const product = useView((view) => view.products.get(productIdOf(order, task)));
 	const isOwn = !task.productId;
 	const last = inEffect(order.outputs).findLast(
 		({ productId, storedQty }) => productId === task.productId && storedQty > 0,

@@ -1,6 +1,7 @@
 // An order's batch record: what a reviewer must look at, each weighing, what came out, and a line to sign.
 import { placeText } from "../../../rules/facts/stock.js";
 import { massBalance } from "../../../rules/production/massBalance.js";
+import { productIdOf } from "../../../rules/production/order.js";
 import { entryText, eventText, massFigures } from "../../../rules/production/wording.js";
 import { plural } from "../../../rules/text.js";
 import { amountText, partText } from "../../../rules/wording.js";
@@ -57,7 +58,7 @@ export function batchRecordPage({ view, actions }, order) {
 		{ name: "Output location", text: view.locations.get(order.outputLocationId)?.code },
 	];
 	const outputCells = (entry) => {
-		const made = productOf(entry.productId ?? order.productId);
+		const made = productOf(productIdOf(order, entry));
 		const name = entry.productId ? `${made.name}: ` : "";
 		return [name + entryText(made, entry), ...weightCells(entry)];
 	};

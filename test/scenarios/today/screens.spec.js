@@ -1,6 +1,7 @@
 // The morning meeting on Admin's overview.
 import { test } from "../../drivers/fixtures.js";
-import { day, openMeeting } from "./steps.js";
+import { inDays } from "../../support/warehouse.js";
+import { openMeeting } from "./steps.js";
 
 test(
 	"each figure of the past days opens its orders",
@@ -24,10 +25,10 @@ test("the meeting keeps to the chosen days and work center", async ({ worker, pl
 	await worker.tap("Yesterday");
 	await worker.seesControl("Output: 95 of 100 kg");
 	await worker.tap("Other days");
-	await worker.fill("Last day", day(100));
+	await worker.fill("Last day", inDays(100));
 	await worker.tap("Show");
 	await worker.sees(/a report covers at most 92 days/);
-	await worker.fill("Last day", day(1));
+	await worker.fill("Last day", inDays(1));
 	await worker.tap("Show");
 	await worker.seesControl("Output: 95 of 130 kg");
 	await worker.tap("Oven");

@@ -1,8 +1,7 @@
 // A plant with one day behind it, for the morning meeting.
-import { addDays, dayAt } from "../../../rules/time.js";
+import { inDays } from "../../support/warehouse.js";
 
-export const day = (days) => addDays(dayAt(Date.now(), "UTC"), days);
-const yesterdayAt = (time) => ({ at: `${day(-1)}T${time}:00Z` });
+const yesterdayAt = (time) => ({ at: `${inDays(-1)}T${time}:00Z` });
 
 /**
  * Yesterday MO-1 made 95 of 100 kg of dough from 100 kg of flour, with 3 kg of scrap and a pause of
@@ -14,8 +13,8 @@ export async function plantWithYesterday(plant) {
 	const dough = await plant.product({ name: "Dough", baseUnit: "kg", recipe });
 	const oven = await plant.post("/work-centers", { code: "OVEN", name: "Oven" });
 	const order = (number, plannedQty, due, more) =>
-		plant.order({ number, productId: dough.id, plannedQty, dueDate: day(due), ...more });
-	await plant.stock(flour, 150, { lot: "L1", expiry: day(3), ...yesterdayAt("05:00") });
+		plant.order({ number, productId: dough.id, plannedQty, dueDate: inDays(due), ...more });
+	await plant.stock(flour, 150, { lot: "L1", expiry: inDays(3), ...yesterdayAt("05:00") });
 	await plant.post("/registrations", {
 		workCenterId: plant.workCenter.id,
 		...yesterdayAt("05:00"),

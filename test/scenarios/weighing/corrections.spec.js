@@ -1,5 +1,6 @@
 // Correcting a deduction, returning part of one, and changing a finished order.
 import { expect, test } from "../../drivers/fixtures.js";
+import { minutesAgo } from "../../support/warehouse.js";
 import { blendOf } from "../../support/weighing.js";
 import { inBins, openBlend, printRecord, scale, usesOf, weigh } from "./steps.js";
 
@@ -102,7 +103,7 @@ test("an order that was finished days ago, and is on no device, is corrected onl
 }) => {
 	const oats = await inBins(plant, "Oats", { O1: 100 });
 	const order = await plant.order(await blendOf(plant, [[oats, 50]]));
-	const hoursAgo = (hours) => new Date(Date.now() - hours * 3_600_000).toISOString();
+	const hoursAgo = (hours) => minutesAgo(hours * 60);
 	await plant.post("/registrations", { workCenterId: plant.workCenter.id, at: hoursAgo(53) });
 	await plant.post(`${order.path}/accept`, { at: hoursAgo(52) });
 	await plant.post(`${order.path}/start`, { at: hoursAgo(51) });

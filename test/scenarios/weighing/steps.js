@@ -17,8 +17,8 @@ export async function inBins(plant, name, lots, fields) {
 }
 
 /** Opens a running order for 100 kg of a blend, whose lines are `[product, quantity, more]`. */
-export const openBlend = async (scene, lines, recipe) =>
-	openRunningOrder(scene, await blendOf(scene.plant, lines, recipe));
+export const openBlend = async (scene, lines, recipe, fields) =>
+	openRunningOrder(scene, await blendOf(scene.plant, lines, recipe, fields));
 
 export async function weigh(worker, codes, result) {
 	await worker.scanEach(...codes);

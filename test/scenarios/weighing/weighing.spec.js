@@ -1,12 +1,12 @@
 // Weighing components and output from a scale's QR code.
-import { openRunningOrder } from "../production/steps.js";
+
 import { expect, test } from "../../drivers/fixtures.js";
-import { printRecord, scale, weigh } from "./steps.js";
+import { openBlend, printRecord, scale, weigh } from "./steps.js";
 
 const BY_WEIGHT = { baseUnit: "kg", tracking: "batch" };
 
 /** A running order for 100 kg of a blend. Oats lie in two lots, and cocoa in a box on a pallet. */
-async function openBlend({ worker, plant }) {
+async function openMuesli({ worker, plant }) {
 	const oats = await plant.product({ sku: "OATS", name: "Oats", ...BY_WEIGHT });
 	const sugar = await plant.product({
 		name: "Sugar <b>",
@@ -14,7 +14,7 @@ async function openBlend({ worker, plant }) {
 		...BY_WEIGHT,
 	});
 	const cocoa = await plant.product({ name: "Cocoa", ...BY_WEIGHT });
-	const blend = await plant.product({ name: "Blend", ...BY_WEIGHT });
+
 	const pallet = await plant.container({ code: "PALLET" });
 	await plant.container({ code: "TUB", tareKg: 1.2 });
 	const bins = [
@@ -31,14 +31,9 @@ async function openBlend({ worker, plant }) {
 		[oats, 62.4],
 		[sugar, 25],
 		[cocoa, 12.6],
-	].map(([{ id }, qtyBase]) => ({ productId: id, qtyBase }));
-	const plan = {
-		productId: blend.id,
-		plannedQty: 100,
-		components,
-		outputLocationId: plant.shelf.id,
-	};
-	return { oats, sugar, cocoa, blend, order: await openRunningOrder({ worker, plant }, plan) };
+	];
+	const order = await openBlend({ worker, plant }, components, null, BY_WEIGHT);
+	return { oats, sugar, cocoa, blend: { id: order.productId }, order };
 }
 
 /** Short of the target, the dialog stays open for the next weighing. */
@@ -52,7 +47,7 @@ test(
 	"a three-ingredient batch is weighed with tare, an undo and no Wi-Fi, right to the gram",
 	{ tag: "@ios" },
 	async ({ worker, plant }) => {
-		const { oats, sugar, cocoa, blend } = await openBlend({ worker, plant });
+		const { oats, sugar, cocoa, blend } = await openMuesli({ worker, plant });
 		worker.resetSteps();
 		await weigh(worker, ["BIN-S1", scale(25013, "g")], "25.013 of 25 kg");
 		expect(worker.steps).toEqual({ scans: 2, taps: 1 });
@@ -99,7 +94,7 @@ test("the wrong material and an expired lot are stopped at their scan", async ({
 	worker,
 	plant,
 }) => {
-	const { oats } = await openBlend({ worker, plant });
+	const { oats } = await openMuesli({ worker, plant });
 	const sand = await plant.product({ name: "Sand" });
 	await plant.stock(sand, 5, { containerId: (await plant.container({ code: "BIN-SAND" })).id });
 	await plant.stock(oats, 5, { lot: "OLD", expiry: "2020-01-01" });
@@ -114,7 +109,7 @@ test("a new reading replaces the last, and an excess is acknowledged once", asyn
 	worker,
 	plant,
 }) => {
-	const { sugar } = await openBlend({ worker, plant });
+	const { sugar } = await openMuesli({ worker, plant });
 	await weigh(worker, ["BIN-S1", scale(25000)], "Is the scale set to g or kg?");
 	await worker.tap("Weigh again");
 	await worker.scan(scale(24));
@@ -129,7 +124,7 @@ test("a bin that was just used up is not taken for the weighing vessel", async (
 	worker,
 	plant,
 }) => {
-	await openBlend({ worker, plant });
+	await openMuesli({ worker, plant });
 	await weighPart(worker, ["BIN-O1", scale(50)], "50");
 	await worker.scan("BIN-O1");
 	await worker.seesError("is empty");
@@ -137,14 +132,14 @@ test("a bin that was just used up is not taken for the weighing vessel", async (
 });
 
 test("a batch record says when the server has not booked all of it", async ({ worker, plant }) => {
-	await openBlend({ worker, plant });
+	await openMuesli({ worker, plant });
 	await worker.goOffline();
 	await weigh(worker, ["BIN-S1", scale(25)], "25 of 25 kg");
 	expect(await printRecord(worker)).toContain("Not final: 1 action on this order");
 });
 
 test("a weight may come first, from a label or from the keypad", async ({ worker, plant }) => {
-	const { oats, order } = await openBlend({ worker, plant });
+	const { oats, order } = await openMuesli({ worker, plant });
 	await plant.stock(oats, 30, { lot: "LOOSE" });
 	await worker.scan(scale(12.6));
 	await worker.sees("What did you weigh?");
