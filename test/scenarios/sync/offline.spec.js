@@ -146,6 +146,7 @@ test("a refused step that stays behind at a change of user is pointed out to bot
 	const elsewhere = await plant.post("/work-centers", { code: "WC-B", name: "Line B" });
 	await worker.signIn(await plant.operator());
 	await worker.scan(order.kanbanCode);
+	await worker.seesControl("Accept and start");
 	await worker.goOffline();
 	await worker.tap("Accept and start");
 	await worker.seesUnsynced(2);
