@@ -16,4 +16,7 @@ export const LIMITS = {
 	code: 4000,
 	quantity: 1_000_000_000,
 	pageSize: 1000,
+	// Of the items in one answer. With all that is around them, it stays under 5 MB.
+	listBytes: 3_000_000,
+	unfilledPackageDays: 7,
 };

@@ -3,6 +3,7 @@ import { packOf } from "./barcodes.js";
 import { parseCode } from "./codes.js";
 import { linesAt, linesAtLocation } from "./facts/stock.js";
 import { readGs1 } from "./gs1.js";
+import { outcomeOf } from "./refusal.js";
 import { matchingLines } from "./stock/lines.js";
 import { barcodeKey, otherUpcForm } from "./gtin.js";
 import { fold, sameText } from "./text.js";
@@ -73,11 +74,20 @@ function labelledProducts(view, labels, text) {
 	return [{ kind: "product", product, ...facts, ...(facts.weightKg && { scaleCode: text }) }];
 }
 
+const palletCodes = ([label]) => (label?.sscc ? [label.sscc, `00${label.sscc}`] : []);
+
+/** The ids and codes, folded, of which a container that a scan means has one. */
+export function containerNamesIn(text) {
+	const { kind, value } = outcomeOf(() => parseCode(text)).value ?? {};
+	if (kind === "container") return [fold(value)];
+	if (kind !== "bare") return [];
+	return [fold(value), ...palletCodes(outcomeOf(() => readGs1(value)).value ?? [])];
+}
+
 /** A pallet's label names the pallet by its SSCC, and often its contents too. */
 function gs1Matches(view, text) {
 	const labels = readGs1(text);
-	const sscc = labels[0]?.sscc;
-	const containers = (sscc ? [sscc, `00${sscc}`] : [])
+	const containers = palletCodes(labels)
 		.flatMap((code) => recordsByCode(view, "container", code))
 		.map((container) => ({ kind: "container", container }));
 	return [...containers, ...labelledProducts(view, labels, text)];

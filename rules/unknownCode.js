@@ -15,7 +15,8 @@ export function unknownCodeRefusal(view, text) {
 	const arrived = text.slice(0, SHOWN_CHARACTERS);
 	const isOurs = (code) => outcomeOf(() => resolveScan(view, code)).value?.some(isCertain);
 	const meant = arrived === text && textsOnOtherLayouts(text).find(isOurs);
-	if (!meant) return codeRefusals.codeUnknown(null, { detail: arrived });
+	const scanned = text.length <= LIMITS.code ? text : null;
+	if (!meant) return codeRefusals.codeUnknown({ scanned }, { detail: arrived });
 	return codeRefusals.keyboardLayoutsDiffer(null, {
 		detail: `${meant} arrived as ${arrived}. Set both to the same layout`,
 	});

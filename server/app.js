@@ -10,6 +10,7 @@ import { FEATURES } from "./features.js";
 import { keepHouse } from "./housekeeping.js";
 import { answerError } from "./http/errors.js";
 import { loggingOptions } from "./http/logging.js";
+import { turnAwayOldApps } from "./http/oldApps.js";
 import { serveOpenApi } from "./http/openApi.js";
 import { drainOnClose } from "./http/shutdown.js";
 import { validatorCompiler } from "./http/validation.js";
@@ -80,6 +81,7 @@ export async function buildApp({
 	app.addHook("onRequest", (request, reply, done) =>
 		setSecurityHeaders(request.raw, reply.raw, done),
 	);
+	turnAwayOldApps(app);
 	await app.register(compress, {
 		globalDecompression: false,
 		threshold: 16_384,

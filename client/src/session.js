@@ -40,7 +40,8 @@ async function startWork(session) {
 		queue,
 		http,
 		device,
-		onOnline: (online) => set({ online }),
+		onConnection: set,
+		onProgress: (downloaded) => set({ downloaded }),
 		onNews: tellNews,
 		hasHints: () => useWorkStore.getState().live,
 	});

@@ -18,6 +18,11 @@ export const generalRefusals = catalogue({
 	companyNotFound: { status: 404, text: "Company not found" },
 	notFound: { status: 404, stale: true, text: (noun) => `${noun} not found` },
 	tooLarge: { status: 413, text: (limit) => `Too large: the limit is ${limit}` },
+	workingSetInParts: {
+		status: 413,
+		text: "This plant's data is too large for one answer. Update the app, or ask with inParts=true",
+	},
+	appTooOld: { status: 426, text: "This app is too old for the server. Update the app" },
 	tooManyTries: { status: 429, text: "Too many tries. Wait a few minutes, then try again" },
 	opIdReused: { text: "This clientOpId was already used for another request" },
 	idTaken: { text: "This id is already used by another entry" },

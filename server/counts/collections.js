@@ -2,9 +2,9 @@
 import { withoutExpected } from "../../rules/counts/review.js";
 import { hasRole } from "../../rules/roles.js";
 import { rowsBy } from "../db/batches.js";
-import { recently, recordCollection } from "../records/collection.js";
+import { recently, recordCollection, rowCollection } from "../records/collection.js";
 import { counts } from "./counts.js";
-import { readLessons } from "./lessons.js";
+import { toLesson } from "./lessons.js";
 import { NOTE_COLUMNS, toCountLine } from "./lines.js";
 
 const role = "counter";
@@ -14,23 +14,16 @@ const current = (query) =>
 		.where("archived", "=", 0)
 		.where((eb) => eb("status", "=", "open").or("postedAt", ">", recently()));
 
-const partOfCounts = (table, columns, toItem = (row) => row) => ({
-	role,
-	async read({ db, companyId }, since) {
-		const ids = current(db.selectFrom("counts").select("id").where("companyId", "=", companyId));
-		const all = db.selectFrom(table).select(columns);
-		const rows =
-			since === null
-				? all.where("countId", "in", ids)
-				: all.where("companyId", "=", companyId).where("rev", ">", since);
-		return (await rows.execute()).map(toItem);
-	},
-});
+const ofCurrentCounts = (query, { db, companyId }) => {
+	const ids = current(db.selectFrom("counts").select("id").where("companyId", "=", companyId));
+	// By count alone, or SQLite would walk the lines of all the company's counts.
+	return query.clearWhere().where("countId", "in", ids);
+};
 
-const allLines = partOfCounts("countLines", ["line"], toCountLine);
+const OF_A_COUNT = { role, keys: ["countId", "id"], inUse: [ofCurrentCounts] };
 
-async function readLines(scope, since) {
-	const lines = await allLines.read(scope, since);
+async function linesFor(scope, lineRows) {
+	const lines = lineRows.map(toCountLine);
 	if (hasRole(scope.roles, "supervisor")) return lines;
 	const countIds = lines.map(({ countId }) => countId);
 	const rows = await rowsBy(scope.db, "counts", "id", countIds);
@@ -38,9 +31,11 @@ async function readLines(scope, since) {
 	return lines.map((line) => (blindIds.has(line.countId) ? withoutExpected(line) : line));
 }
 
+const toNote = (row) => Object.fromEntries(NOTE_COLUMNS.map((name) => [name, row[name]]));
+
 export const countCollections = {
-	counts: recordCollection(counts, { role, current }),
-	countLines: { role, read: readLines },
-	countLessons: { role, read: readLessons },
-	countNotes: partOfCounts("countNotes", NOTE_COLUMNS),
+	counts: recordCollection(counts, { role, inUse: [current], hasLongRows: true }),
+	countLines: { table: "countLines", toItems: linesFor, isPersonal: true, ...OF_A_COUNT },
+	countLessons: rowCollection("countLessons", toLesson, { role }),
+	countNotes: rowCollection("countNotes", toNote, OF_A_COUNT),
 };

@@ -1,8 +1,7 @@
 // How what counters have taught the catalogue is stored. rules/counts/lessons.js says what it is.
 import { selectIn, upsertAll } from "../db/batches.js";
-import { changedRows } from "../records/collection.js";
 
-const toLesson = (row) => JSON.parse(row.lesson);
+export const toLesson = (row) => JSON.parse(row.lesson);
 
 export async function loadLessons({ db, companyId }, ids) {
 	const own = db.selectFrom("countLessons").select("lesson").where("companyId", "=", companyId);
@@ -14,6 +13,3 @@ export async function saveLessons({ db, companyId, rev, topics }, lessons) {
 	await upsertAll(db, "countLessons", lessons.map(rowOf), ["rev", "lesson"], ["companyId", "id"]);
 	topics.add("counts");
 }
-
-export const readLessons = async (scope, since) =>
-	(await changedRows(scope, "countLessons", since ?? 0)).map(toLesson);

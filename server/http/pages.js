@@ -30,6 +30,21 @@ export const whereEqual = (query, filters) =>
 		query,
 	);
 
+/** What a column takes in an answer beside its text: its name, or a number. */
+const COLUMN_BYTES = 30;
+
+/** The first `limit` rows, or fewer if they are long, such as orders with many lines. */
+export function rowsOfAPage(rows, limit) {
+	let bytes = 0;
+	const tooMany = rows.findIndex((row, index) => {
+		for (const name in row) {
+			bytes += COLUMN_BYTES + (typeof row[name] === "string" ? Buffer.byteLength(row[name]) : 0);
+		}
+		return index === limit || (index > 0 && bytes > LIMITS.listBytes);
+	});
+	return tooMany === -1 ? rows : rows.slice(0, tooMany);
+}
+
 export async function readPage(query, { limit, cursor }, { by, descending = false, toItem }) {
 	const after = cursor && Buffer.from(cursor, "base64url").toString().replaceAll("\0", "");
 	const rest = after ? query.where(by, descending ? "<" : ">", after) : query;
@@ -37,7 +52,7 @@ export async function readPage(query, { limit, cursor }, { by, descending = fals
 		.orderBy(by, descending ? "desc" : "asc")
 		.limit(limit + 1)
 		.execute();
-	const page = rows.slice(0, limit);
-	const last = rows.length > limit ? page.at(-1)[by.split(".").at(-1)] : null;
+	const page = rowsOfAPage(rows, limit);
+	const last = rows.length > page.length ? page.at(-1)[by.split(".").at(-1)] : null;
 	return { items: page.map(toItem), nextCursor: last && Buffer.from(last).toString("base64url") };
 }

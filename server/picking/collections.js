@@ -6,5 +6,5 @@ const current = (query) =>
 	query.where("status", "in", ["open", "in_progress"]).where("archived", "=", 0);
 
 export const pickingCollections = {
-	pickOrders: recordCollection(pickOrders, { role: "picker", current }),
+	pickOrders: recordCollection(pickOrders, { role: "picker", inUse: [current], hasLongRows: true }),
 };

@@ -85,6 +85,18 @@ export async function rowsByOrder(db, orders) {
 	return byOrder(await inChunks(ids, (chunk) => allEntries(db, chunk)));
 }
 
+const changedEntries = prepared((db, [since, ...orderIds]) =>
+	entriesOf(db, orderIds)
+		.select(ENTRY_COLUMNS)
+		.where((eb) => eb("list", "=", "events").or("rev", ">", since).or("changedRev", ">", since)),
+);
+
+/** As `rowsByOrder`: the steps and notes, and what else was entered or changed after a revision. */
+export async function changedRowsByOrder(db, orders, since) {
+	const ids = orders.map(({ id }) => id);
+	return byOrder(await inChunks(ids, (chunk) => changedEntries(db, [since, ...chunk])));
+}
+
 export async function withAllEntries({ db }, orders) {
 	const rows = await rowsByOrder(db, orders);
 	return orders.map((order) => withLists(order, rows.get(order.id)));
@@ -129,6 +141,7 @@ async function rewriteEntry({ db, rev }, order, list, entry) {
 	await db
 		.updateTable("orderEntries")
 		.set({ ...columnsOf(order, list, entry), reversedRev: entry.reversed ? rev : null })
+		.set("changedRev", rev)
 		.where("orderId", "=", order.id)
 		.where("entryId", "=", entry.id.toLowerCase())
 		.where("list", "=", list)

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import * as z from "zod";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { whereAfter } from "../db/ranges.js";
+import { rowsOfAPage } from "../http/pages.js";
 
 const encode = (place) => Buffer.from(JSON.stringify(place)).toString("base64url");
 const text = z.string().regex(/^[^\0]*$/);
@@ -29,9 +30,10 @@ export async function readSortedPage(query, { limit, cursor, descending }, sort,
 		.orderBy("sortKey", direction)
 		.limit(limit + 1)
 		.execute();
-	const last = rows.length > limit ? rows[limit - 1] : null;
+	const page = rowsOfAPage(rows, limit);
+	const last = rows.length > page.length ? page.at(-1) : null;
 	return {
-		items: rows.slice(0, limit).map(toItem),
+		items: page.map(toItem),
 		nextCursor: last && encode([last.sortValue, last.sortKey]),
 	};
 }

@@ -8,6 +8,7 @@ import { parseInput } from "../../rules/schemas/parse.js";
 import { DAY_MS, isoTime } from "../../rules/time.js";
 import { loadFacts } from "../actions/decide.js";
 import { readPage, whereEqual, whereWords } from "../http/pages.js";
+import { rowCollection } from "../records/collection.js";
 import { memberships } from "../records/memberships.js";
 import { findRecords } from "../records/store.js";
 
@@ -85,20 +86,20 @@ export async function listRefused(scope, { query }) {
 	return { ...page, items };
 }
 
+const settledLately = (query) =>
+	query
+		.where("status", "in", ["booked", "dismissed"])
+		.where("position", ">", isoTime(Date.now() - LIMITS.lateDays * DAY_MS));
+
 /** A supervisor's device counts what is open, and a worker's clears the cards of what is settled. */
-export const refusedCollection = {
-	read({ db, companyId, userId, roles }, since) {
-		const all = db
-			.selectFrom("refusedActions")
-			.select(["id", "status"])
-			.where("companyId", "=", companyId);
-		const shown = hasRole(roles, "supervisor") ? all : all.where("userId", "=", userId);
-		if (since !== null) return shown.where("rev", ">", since).execute();
-		const lately = isoTime(Date.now() - LIMITS.lateDays * DAY_MS);
-		const settled = all
-			.where("status", "in", ["booked", "dismissed"])
-			.where("position", ">", lately)
-			.where((eb) => eb("userId", "=", userId).or("sentBy", "=", userId));
-		return shown.where("status", "=", "open").unionAll(settled).execute();
+export const refusedCollection = rowCollection(
+	"refusedActions",
+	({ id, status }) => ({ id, status }),
+	{
+		inUse: [(query) => query.where("status", "=", "open"), settledLately],
+		visible: (query, { userId, roles }) =>
+			hasRole(roles, "supervisor")
+				? query
+				: query.where((eb) => eb("userId", "=", userId).or("sentBy", "=", userId)),
 	},
-};
+);

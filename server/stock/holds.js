@@ -5,8 +5,7 @@ import { holdCovering, holdKey, holdKeysOf } from "../../rules/stock/holds.js";
 import { fold, searchable } from "../../rules/text.js";
 import { groupBy, insertAll, rowsBy, selectIn, updateRows } from "../db/batches.js";
 import { newId } from "../db/ids.js";
-import { changedRows } from "../records/collection.js";
-import { rowsOf } from "../records/store.js";
+import { rowCollection } from "../records/collection.js";
 import { serialKeysOf } from "./lines.js";
 
 const table = "lotHolds";
@@ -96,9 +95,6 @@ export async function releaseHold(write, row, reason) {
 	await markLines(write, [row]);
 }
 
-export const holdCollection = {
-	async read(scope, since) {
-		const open = () => rowsOf(scope, { table }).where("releasedAt", "is", null).execute();
-		return (await (since === null ? open() : changedRows(scope, table, since))).map(toHold);
-	},
-};
+export const holdCollection = rowCollection(table, toHold, {
+	inUse: [(query) => query.where("releasedAt", "is", null)],
+});

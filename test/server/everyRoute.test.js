@@ -32,6 +32,7 @@ const ROLE_RULES = [
 		"any",
 	],
 	[/^GET \/working-set\/orders$/, "operator"],
+	[/ \/working-set\/(pages|containers)$/, "any"],
 	[/^(PATCH |POST \/[\w-]+$)/, "supervisor"],
 	[
 		/ \/(memberships|upkeep|movements|lot-trace|lot-holds|recall|refused-actions|reports|movement-feed|due-locations|imports|exports)\b/,

@@ -1,4 +1,5 @@
 // Sends a valid request to any route of the OpenAPI document, about a furnished plant's records.
+import { firstPageOf } from "../../server/sync/pages.js";
 import { sampleRequest } from "./openApi.js";
 
 /** Fields that a schema leaves optional, but without which the route would not look at its ids. */
@@ -11,6 +12,9 @@ const ALSO_SENT = {
 		["store", true],
 	],
 	"POST /production-orders/bulk": [["action", "complete"]],
+	"GET /working-set/pages": [
+		["page", firstPageOf({ name: "products", filter: 0, since: null }, 0)],
+	],
 	"POST /lot-holds": ["lot"],
 	"GET /recall": ["lot"],
 	"POST /recall/hold": ["lot"],

@@ -2,6 +2,7 @@
 import { once } from "node:events";
 import { createServer, request as forward } from "node:http";
 import { connect } from "node:net";
+import { APP_LEVEL_HEADER } from "../../rules/appLevel.js";
 import { buildApp } from "../../server/app.js";
 import { openDatabase } from "../../server/db/open.js";
 import { CLUSTER_URL, newStorage } from "./storage.js";
@@ -11,8 +12,8 @@ const isPage = ({ url }) => /^\/($|\?|app\b|_expo\/|assets\/|favicon)/.test(url)
 
 /**
  * `faults.mode` is null, or what happens to each API request: "cut" (no connection), "fail" (503),
- * "hang" (no answer), "dropReply" (booked, but the answer is lost), or "slow" (after `delayMs`).
- * It may be a function of the request. Pages are always served.
+ * "hang" (no answer), "dropReply" (booked, but the answer is lost), "slow" (after `delayMs`), or
+ * "oldApp" (it arrives as from an earlier app). It may be a function of the request. Pages are always served.
  */
 function faultyProxy(port, faults) {
 	function modeFor(request) {
@@ -26,6 +27,7 @@ function faultyProxy(port, faults) {
 		if (mode === "fail") return response.writeHead(503).end();
 		if (mode === "slow") await new Promise((resolve) => setTimeout(resolve, faults.delayMs));
 		const { method, url: path, headers } = request;
+		if (mode === "oldApp") headers[APP_LEVEL_HEADER] -= 1;
 		const upstream = forward({ host: LOOPBACK, port, method, path, headers }, (answer) => {
 			if (mode !== "dropReply")
 				return answer.pipe(response.writeHead(answer.statusCode, answer.headers));

@@ -10,6 +10,7 @@ import { useRoom } from "../../hooks/ui/useRoom";
 import { ScanDock } from "../scanning";
 import { Scroll } from "../ui";
 import Header from "./Header";
+import ServerBanner from "./ServerBanner";
 
 /**
  * `scan` is `{prompt, on}` (see useScanLayer), and `footer` holds the main action. The content
@@ -38,6 +39,7 @@ export default function Screen({ scan, footer, list, centered, children, ...head
 								{children}
 							</Scroll>
 						)}
+						<ServerBanner />
 					</View>
 					<ScanDock prompt={scan?.prompt} isBeside={dockIsBeside}>
 						{footer}

@@ -13,10 +13,12 @@ import { Button, Empty, List, Stack } from "../ui";
 const keysOf = (actions) => actions.map(({ key }) => key);
 
 export default function UnsyncedScreen() {
-	const { actions, online, snapshot, sync } = useWorkStore();
+	const { actions, online, snapshot, downloaded, sync } = useWorkStore();
 	const [discarding, setDiscarding] = useState(null);
 	const stuck = actions.filter((action) => isOpen(action) && isStuck(action));
 	const age = snapshot?.fetchedAt ? `data from ${momentText(snapshot.fetchedAt)}` : "no data yet";
+	const connection = online ? "Online" : "Offline";
+	const isDownloading = online && downloaded !== null;
 
 	// A notice that only leads here would cover the card that says the same.
 	const leadsHere = useNoticeStore(({ notice }) => notice?.detail === SEE_UNSYNCED);
@@ -34,7 +36,7 @@ export default function UnsyncedScreen() {
 			list
 			icon="cloud-upload-outline"
 			title="Unsynced actions"
-			subtitle={`${online ? "Online" : "Offline"}, ${age}`}
+			subtitle={`${isDownloading ? `Downloading ${Math.floor(100 * downloaded)}%` : connection}, ${age}`}
 			footer={
 				<Stack>
 					{stuck.length > 1 && (

@@ -21,12 +21,20 @@ export function useLabelSelection(path, params) {
 	/** All that match, and not only the pages that were scrolled to. */
 	async function addMatching() {
 		const { http } = useWorkStore.getState();
-		const all = await http.get(path, { params: { ...params, limit: LIMITS.pageSize } });
-		if (all.nextCursor) {
+		const matching = [];
+		let cursor;
+		// A page of long records ends early.
+		do {
+			const limit = LIMITS.pageSize - matching.length;
+			const page = await http.get(path, { params: { ...params, limit, cursor } });
+			matching.push(...page.items);
+			cursor = page.nextCursor;
+		} while (cursor && matching.length < LIMITS.pageSize);
+		if (cursor) {
 			const detail = "Search to narrow the list, then select again";
 			throw generalRefusals.tooLarge(`${LIMITS.pageSize} labels at a time`, { detail });
 		}
-		setChosen((now) => now && withAll(now, all.items));
+		setChosen((now) => now && withAll(now, matching));
 	}
 
 	return {

@@ -1,6 +1,8 @@
 // Reads and writes that need a connection, unlike the queued work on the floor.
 import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useCallback, useEffect, useMemo, useRef } from "react";
+import { codeFor } from "../../../rules/codes";
+import { containerIdsIn } from "../../../rules/facts/containerIds";
 import { device } from "../../services/device";
 import { queryClient } from "../../services/server/queryClient";
 import { queryKeys } from "../../services/server/queryKeys";
@@ -10,13 +12,22 @@ import { useOwner } from "../ui/usePersonalPref";
 
 const PAGE_SIZE = 50;
 
+/** Old work names packages that have since been emptied, whose codes the device has to ask for. */
+async function read(http, path, params) {
+	const answer = await http.get(path, { params });
+	const { view, sync } = useWorkStore.getState();
+	const unknown = containerIdsIn(answer).filter((id) => !view.containers.get(id));
+	if (unknown.length > 0) await sync?.findContainers(unknown.map((id) => codeFor("container", id)));
+	return answer;
+}
+
 /** A react-query read of one path. */
 export function useServerData(path, params, options) {
 	const http = useWorkStore((work) => work.http);
 	const queryKey = queryKeys.server(useOwner(), path, params);
 	return useQuery({
 		queryKey,
-		queryFn: () => http.get(path, { params }),
+		queryFn: () => read(http, path, params),
 		enabled: Boolean(http && path),
 		...options,
 	});
@@ -31,8 +42,7 @@ export function useServerPages(path, params, sign) {
 	const http = useWorkStore((work) => work.http);
 	const query = useInfiniteQuery({
 		queryKey: queryKeys.server(useOwner(), path, params, "pages"),
-		queryFn: ({ pageParam: cursor }) =>
-			http.get(path, { params: { limit: PAGE_SIZE, ...params, cursor } }),
+		queryFn: ({ pageParam: cursor }) => read(http, path, { limit: PAGE_SIZE, ...params, cursor }),
 		initialPageParam: null,
 		getNextPageParam: ({ nextCursor }) => nextCursor,
 		placeholderData: keepPreviousData,

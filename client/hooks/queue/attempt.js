@@ -1,4 +1,5 @@
 // Runs what a scan or a tap asks for, and tells the worker how it went.
+import { parseCode } from "../../../rules/codes";
 import { Refusal } from "../../../rules/refusal";
 import { deviceRefusals } from "../../../rules/refusals/device";
 import { dotted } from "../../../rules/wording";
@@ -19,11 +20,17 @@ function refreshed(sync) {
 	});
 }
 
-function dataAge() {
-	const fetchedAt = useWorkStore.getState().snapshot?.fetchedAt;
-	return fetchedAt
-		? `Offline, with data from ${momentText(fetchedAt)}`
-		: "Offline, with no data yet";
+/** Why the server could not be asked about a refusal. */
+function whyUnchecked(scanned) {
+	const { snapshot, online, downloaded, isTooOld } = useWorkStore.getState();
+	if (isTooOld) return "Update the app to get new data";
+	if (online && downloaded !== null) return "The plant's data is still downloading";
+	if (!snapshot?.fetchedAt) return "Offline, with no data yet";
+	const isContainer = scanned && parseCode(scanned).kind === "container";
+	return dotted(
+		`Offline, with data from ${momentText(snapshot.fetchedAt)}`,
+		isContainer && "A new or emptied package needs a connection",
+	);
 }
 
 /** A job that saves nothing is accepted at once, so that the beep comes before the drawing. */
@@ -41,8 +48,11 @@ async function runOnFreshData(job, notes) {
 		const { sync, online } = useWorkStore.getState();
 		if (!error.stale || !sync) throw error;
 		if (online) showNotice({ tone: "info", text: "Checking with the server…" });
+		const { scanned } = error.facts ?? {};
+		// The fetch of changes waits its turn behind this.
+		if (online && scanned) sync.findContainers([scanned]);
 		if (online && (await refreshed(sync))) return run(job);
-		notes.push(dataAge());
+		notes.push(whyUnchecked(scanned));
 		throw error;
 	}
 }

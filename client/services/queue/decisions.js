@@ -10,7 +10,7 @@ import { LIMITS } from "../../../rules/limits.js";
 
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 15_000;
-const WORTH_RESENDING = [401, 408, 429];
+const WORTH_RESENDING = [401, 408, 426, 429];
 
 export const retryDelay = (failures) =>
 	Math.min(FIRST_DELAY_MS * 2 ** (failures - 1), LONGEST_DELAY_MS);

@@ -8,6 +8,7 @@ import { hasRole } from "../../../rules/roles.js";
 import { parseInput } from "../../../rules/schemas/parse.js";
 import { oneAtATime } from "./oneAtATime.js";
 import { ownerOf } from "../server/queryKeys.js";
+import { openDownload } from "../workingSet/download.js";
 import { savedSnapshot } from "../workingSet/savedSnapshot.js";
 import { changesIn, firstSnapshot } from "../workingSet/snapshot.js";
 import { draftOf, meIn } from "../../../rules/facts/view.js";
@@ -28,6 +29,8 @@ export async function openQueue(session, device, onChange) {
 		snapshot: (await cache.load()) ?? firstSnapshot(session),
 		actions: (await stored.load()).map(withKind),
 	};
+
+	const download = await openDownload(cache.pages, state.snapshot);
 
 	function keep(changes) {
 		state = { ...state, ...changes };
@@ -122,6 +125,7 @@ export async function openQueue(session, device, onChange) {
 	async function saveSnapshot() {
 		const { snapshot } = state;
 		await cache.save(snapshot).catch(cache.drop);
+		await download.dropUsedPages();
 		await inTurn(async () => {
 			const included = new Set(snapshot.included);
 			const settled = state.actions.filter(
@@ -135,6 +139,7 @@ export async function openQueue(session, device, onChange) {
 	publish({});
 	return {
 		state: () => state,
+		download,
 
 		/**
 		 * Judges an action, saves it, and only then shows it. A refusal is thrown, and leaves no trace.

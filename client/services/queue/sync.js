@@ -13,13 +13,14 @@ const PROGRESS_EVERY_MS = 1000;
 const NO_FETCHING = { refresh: async () => false, catchUp() {} };
 
 /**
- * `onOnline(isOnline)` follows the connection, and `onNews(action)` hears of an action that the
- * server refused or did only in part. It polls more often unless `hasHints()`. With
- * `onlySends`, nothing is fetched.
+ * `onConnection({online, isTooOld})` follows each request, and `onNews(action)` hears of an action
+ * that the server refused or did only in part. It polls more often unless `hasHints()`. With
+ * `onlySends`, nothing is fetched. For `onProgress`, see fetching.js.
  */
 export function startSync({
-	onOnline = () => {},
+	onConnection = () => {},
 	onNews = () => {},
+	onProgress = () => {},
 	hasHints = () => true,
 	onlySends = false,
 	...parts
@@ -31,22 +32,25 @@ export function startSync({
 	let draining = null;
 	let failures = 0;
 
-	const sendWhenFree = (job) =>
-		inTurn(async () => {
-			if (stopped) return false;
-			try {
-				await job();
-				onOnline(true);
-				return true;
-			} catch (error) {
-				if (!(error instanceof Refusal) && !stopped) throw error;
-				onOnline(error.code !== "unreachable");
-				return false;
-			}
-		});
+	async function send(job) {
+		if (stopped) return false;
+		try {
+			await job();
+			onConnection({ online: true, isTooOld: false });
+			return true;
+		} catch (error) {
+			if (!(error instanceof Refusal) && !stopped) throw error;
+			onConnection({
+				online: error.code !== "unreachable",
+				isTooOld: error.code === "app_too_old",
+			});
+			return false;
+		}
+	}
+	const sendWhenFree = (job) => inTurn(() => send(job));
 	const fetches = onlySends
 		? NO_FETCHING
-		: fetching({ ...parts, hasHints }, { timers, sendWhenFree });
+		: fetching({ ...parts, hasHints, onProgress }, { timers, send, sendWhenFree });
 	const fetchSoon = () => timers.later("fetch", FETCH_AFTER_SEND_MS, fetches.catchUp);
 
 	async function sendAll() {

@@ -1,5 +1,6 @@
 // The HTTP client. Every failure becomes a Refusal whose message can be shown.
 import { create } from "axios";
+import { APP_LEVEL, APP_LEVEL_HEADER } from "../../../rules/appLevel.js";
 import { Refusal } from "../../../rules/refusal.js";
 import { deviceRefusals } from "../../../rules/refusals/device.js";
 
@@ -25,7 +26,7 @@ export function createHttp({ address, token, onUnauthorized }) {
 		baseURL: address,
 		allowAbsoluteUrls: false,
 		timeout: TIMEOUT_MS,
-		headers: token ? { authorization: `Bearer ${token}` } : {},
+		headers: { [APP_LEVEL_HEADER]: APP_LEVEL, ...(token && { authorization: `Bearer ${token}` }) },
 	});
 	http.interceptors.response.use(bodyOf, (error) => {
 		const refusal = toRefusal(error);

@@ -9,6 +9,8 @@ const PREFIX = "workingSet/";
 export function savedSnapshot(store, owner) {
 	const factsKey = `${PREFIX}${owner}/facts`;
 	const keyOf = (chunk) => `${PREFIX}${owner}/${chunk}`;
+	const planKey = keyOf("download/plan");
+	const pageKey = (index) => keyOf(`download/${index}`);
 	let saved = new Set();
 	let changed = new Set();
 	let whole = true;
@@ -17,9 +19,12 @@ export function savedSnapshot(store, owner) {
 		for (const row of rows) changed.add(`${name}/${chunkOf(TABLES[name].keyOf(row))}`);
 	}
 
-	async function drop(prefix) {
+	const removeAll = async (prefix) =>
+		store.multiRemove((await store.getAllKeys()).filter((key) => key.startsWith(prefix)));
+
+	function drop(prefix) {
 		whole = true;
-		await store.multiRemove((await store.getAllKeys()).filter((key) => key.startsWith(prefix)));
+		return removeAll(prefix);
 	}
 
 	return {
@@ -62,6 +67,25 @@ export function savedSnapshot(store, owner) {
 			]);
 			const unused = [...before].filter((chunk) => !saved.has(chunk));
 			if (unused.length > 0) await store.multiRemove(unused.map(keyOf));
+		},
+
+		/** The pages of a download that is under way, and its `plan`. */
+		pages: {
+			async load() {
+				const [[, text]] = await store.multiGet([planKey]);
+				const { format, ...plan } = JSON.parse(text) ?? {};
+				if (format !== FORMAT) return null;
+				const keys = Array.from({ length: plan.pageCount }, (_, index) => pageKey(index));
+				const texts = new Map(await store.multiGet(keys));
+				const pages = keys.map((key) => JSON.parse(texts.get(key)));
+				return pages.every(Boolean) ? { plan, pages } : null;
+			},
+			add: (page, plan) =>
+				store.multiSet([
+					[pageKey(plan.pageCount - 1), JSON.stringify(page)],
+					[planKey, JSON.stringify({ format: FORMAT, ...plan })],
+				]),
+			drop: () => removeAll(keyOf("download/")),
 		},
 
 		drop: () => drop(`${PREFIX}${owner}/`),

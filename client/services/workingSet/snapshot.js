@@ -1,8 +1,11 @@
 // A snapshot is the server's state as a device last fetched it, with the facts of that fetch:
-// `{view, cursor, rev, included, fetchedAt, loadedAt, serverNow, clockOffset}`. `included` lists
-// the queued actions whose effect the view already holds.
+// `{view, cursor, rev, included, fetchedAt, loadedAt, serverNow, clockOffset, onlyAt}`. `included`
+// lists the queued actions whose effect the view already holds. With `onlyAt`, the orders of other
+// work centers than that one may be behind.
+import { containerIdsIn } from "../../../rules/facts/containerIds.js";
 import { meIn, mergeChanges, viewOf } from "../../../rules/facts/view.js";
 import { placeKey } from "../../../rules/stock/lines.js";
+import { withEarlierEntries } from "./joining.js";
 
 /** Starting over once a shift drops the finished work that changes alone would pile up. */
 const RELOAD_AFTER_MS = 12 * 3_600_000;
@@ -56,12 +59,16 @@ export function nextSnapshot(snapshot, answer, acknowledged, now) {
  * The snapshot with an answer of `GET /working-set/orders` beside it, as `newerOrders`. Null when those
  * orders are too many, or name records that the device has not fetched yet.
  */
-export function withNewerOrders(snapshot, earlier, { rev, now, items: orders }) {
-	const { products, workCenters } = snapshot.view;
+export function withNewerOrders(snapshot, earlier, { rev, now, items }) {
+	const { products, workCenters, containers, orders } = snapshot.view;
 	const isKnown = (order) =>
 		workCenters.get(order.workCenterId) &&
 		[order, ...order.components, ...order.uses].every(({ productId }) => products.get(productId));
-	if (!orders?.every(isKnown)) return null;
-	const all = new Map([...earlier.orders, ...orders.map((order) => [order.id, order])]);
+	if (!items?.every(isKnown) || !containerIdsIn(items).every((id) => containers.get(id)))
+		return null;
+	const all = new Map(earlier.orders);
+	for (const order of items) {
+		all.set(order.id, withEarlierEntries(order, all.get(order.id) ?? orders.get(order.id)));
+	}
 	return { ...snapshot, serverNow: Date.parse(now), newerOrders: { ...earlier, rev, orders: all } };
 }

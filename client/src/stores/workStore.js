@@ -8,6 +8,9 @@ export const NO_WORK = {
 	actions: [],
 	snapshot: null,
 	online: true,
+	isTooOld: false,
+	// The share of a download in pages that has arrived, while there is one.
+	downloaded: null,
 	live: false,
 	sync: null,
 	http: null,

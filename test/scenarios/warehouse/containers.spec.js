@@ -31,6 +31,28 @@ test("offline, Add takes a scanned or a chosen lot, and no more than lies loose"
 	expect(await contentOf(plant, bin)).toEqual({ L1: 1.5, L2: 4 });
 });
 
+test("an emptied package is not on the device, and a scan finds it once there is Wi-Fi", async ({
+	worker,
+	plant,
+}) => {
+	const box = await plant.container({ code: "BOX-1", kind: "package" });
+	const part = await plant.product();
+	for (const qty of [5, 0]) await plant.stock(part, qty, { locationId: null, containerId: box.id });
+	await withFlour(worker, plant, await plant.container());
+	await worker.goOffline();
+	await worker.scan(`CT:${box.id}`);
+	await worker.seesError("A new or emptied package needs a connection");
+
+	await worker.goOnline();
+	await worker.seesControl("Unsynced actions: 0");
+	await worker.scan("BOX-1");
+	await worker.sees("BOX-1");
+	await worker.scan("PR:FLOUR;L:L2");
+	await worker.keyIn(4);
+	await worker.tap("Add");
+	await expect.poll(() => contentOf(plant, box)).toEqual({ L2: 4 });
+});
+
 test("a pallet moves with its packages, and never into one of them", async ({ worker, plant }) => {
 	const far = await plant.location({ code: "B-01" });
 	const pallet = await plant.container({ code: "PAL-1" });
