@@ -4,6 +4,7 @@ import { holdCovering } from "../stock/holds.js";
 import { holderKey, placeKey, placeOf } from "../stock/lines.js";
 import { applyMovements } from "../stock/movements.js";
 import { fold, sameText } from "../text.js";
+import { holdText } from "../wording.js";
 import { need } from "./view.js";
 
 export const childrenIn = (view) => (id) => view.containers.by("parent", id);
@@ -48,6 +49,9 @@ const linesOfLot = (view, { productId, lot }) =>
 /** On a device, the hold on any lot or serial, in stock or not. A stock line has its own `hold`. */
 export const holdOn = (view, goods) =>
 	holdCovering(goods, (key) => view.lotHolds.by("goods", key)[0]);
+
+/** "On hold: Metal found", and null for goods that are free. */
+export const holdTextOn = (view, goods) => holdText({ hold: holdOn(view, goods) });
 
 export function putLine(draft, line) {
 	draft.put("stockLines", line);

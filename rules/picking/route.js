@@ -90,16 +90,15 @@ function routedLine(line, position, suggested) {
 /**
  * The order's lines with their suggestions, in the order of the walk. `facts` are
  * `{stockOf, locationOf, at, timeZone}` and the route settings `{rule, zone, bySequence}`.
- * `withUnplaced`, a zone also has the lines with no stock anywhere, so that someone closes them.
+ * Every zone also has the lines with no stock anywhere, so that someone closes them.
  */
 export function planRoute({ lines }, facts) {
-	const { locationOf, zone, bySequence = true, withUnplaced = false } = facts;
+	const { locationOf, zone, bySequence = true } = facts;
 	const suggestions = suggestStock(lines, facts);
 	const route = lines
 		.map((line, position) => routedLine(line, position, suggestions.get(line.id)))
 		.filter(
-			({ locationId }) =>
-				!zone || (locationId ? sameText(locationOf(locationId)?.zone, zone) : withUnplaced),
+			({ locationId }) => !zone || !locationId || sameText(locationOf(locationId)?.zone, zone),
 		);
 	if (!bySequence) return route;
 	return route.sort((a, b) => inWalkingOrder(locationOf(a.locationId), locationOf(b.locationId)));

@@ -1,4 +1,5 @@
 // What a scanned label means on a receipt.
+import { plus } from "../quantities.js";
 import { warehouseRefusals } from "../refusals/warehouse.js";
 import { sameText } from "../text.js";
 import { labelledQty } from "../units/labelled.js";
@@ -28,10 +29,19 @@ export function linesForLabel({ number, lines }, label, goodsOn) {
 	throw warehouseRefusals.notOnReceipt({ what: itemText(product, label), number });
 }
 
+/** The barcode of a case says nothing of the other cases, so each is scanned. */
+export const isOneCase = ({ packs, weightKg }) => packs === 1 && !weightKg;
+
 /** The goods as the label states them, and for the rest as they were. */
 export function labelledGoods(goods, label) {
-	const { lot, serial, expiry, packs, weightKg } = label;
-	// The barcode on one case says what came, and not how many cases.
-	const qtyBase = packs === 1 && !weightKg ? null : labelledQty(label);
-	return confirmedGoods(goods, { qtyBase, lot, serial, expiry });
+	const { lot, serial, expiry } = label;
+	return confirmedGoods(goods, { qtyBase: labelledQty(label), lot, serial, expiry });
+}
+
+/** The goods that were counted case by case, and one more. A line takes one lot. */
+export function withAnotherCase(goods, label) {
+	if (!fits(goods, label))
+		throw warehouseRefusals.caseOfOtherLot({ given: label.lot, wanted: goods.lot });
+	const more = labelledGoods(goods, label);
+	return { ...more, qtyBase: plus(goods.qtyBase, more.qtyBase) };
 }

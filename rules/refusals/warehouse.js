@@ -53,6 +53,10 @@ export const warehouseRefusals = catalogue({
 
 	itemFirst: { text: "Scan the item first, then its destination" },
 	notOnReceipt: { stale: true, text: ({ what, number }) => `${what} is not on ${number}` },
+	caseOfOtherLot: {
+		text: ({ given, wanted }) =>
+			`That case is of lot ${given}, not ${wanted}. It needs a line of its own`,
+	},
 	alreadyStored: { text: ({ product, line }) => `${itemText(product, line)} is already stored` },
 	storedSince: {
 		status: 409,

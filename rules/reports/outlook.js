@@ -35,7 +35,7 @@ export function shortages(view, actor, workCenterId) {
 		.filter(({ lacking }) => lacking.length > 0);
 }
 
-/** `{product, lot, serial, qtyBase, daysLeft}` of the stock that expires soon or has, soonest first. */
+/** `{product, lot, serial, qtyBase, daysLeft, hold}` of the stock that expires soon or has, soonest first. */
 export function expiringLots({ products, stockLines }, { at, timeZone }) {
 	const today = dayAt(at, timeZone);
 	const lastDay = addDays(today, EXPIRY_WARNING_DAYS);
@@ -47,7 +47,7 @@ export function expiringLots({ products, stockLines }, { at, timeZone }) {
 		const key = `${lotKey(line)};${serial}`;
 		const qtyBase = plus(lots.get(key)?.qtyBase ?? 0, line.qtyBase);
 		const product = products.get(line.productId);
-		lots.set(key, { product, lot: line.lot, serial, qtyBase, daysLeft });
+		lots.set(key, { product, lot: line.lot, serial, qtyBase, daysLeft, hold: line.hold });
 	}
 	return sortedBy([...lots.values()], ({ product }) => product.name).sort(
 		(a, b) => a.daysLeft - b.daysLeft,

@@ -8,9 +8,17 @@ const SECOND_TAP_MS = 150;
 
 const textOf = (view) => textsIn(view).join(" ");
 
+const hasGradient = ({ name, children }) =>
+	/LinearGradient/.test(name) || children.some(hasGradient);
+
 function controlState(view) {
 	const { disabled, checked, selected } = view.props.accessibilityState ?? {};
-	return { name: nameOf(view), disabled: Boolean(disabled), checked: Boolean(checked ?? selected) };
+	return {
+		name: nameOf(view),
+		disabled: Boolean(disabled),
+		checked: Boolean(checked ?? selected),
+		filled: hasGradient(view),
+	};
 }
 
 function fieldState(view) {

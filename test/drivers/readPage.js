@@ -30,6 +30,7 @@ export function readPage(inFront) {
 			name: nameOf(control),
 			disabled: control.matches(":disabled, [aria-disabled=true]"),
 			checked: control.matches("[aria-checked=true], [aria-selected=true]"),
+			filled: control.querySelector("[style*=linear-gradient]") !== null,
 		})),
 		fields: all("input, textarea, select").map((field) => ({
 			name: nameOf(field),

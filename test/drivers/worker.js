@@ -35,7 +35,7 @@ function observations(driver) {
 		seesIn: (name, part) => lastNamed("areas", name).toMatchObject({ text: holding(part) }),
 		seesError: (part) => looking(({ alerts }) => alerts).toContainEqual(holding(part)),
 		seesNoError: () => looking(({ alerts }) => alerts).toEqual([]),
-		/** A button, checkbox, radio or tab. `state` may have `disabled` and `checked`. */
+		/** A button, checkbox, radio or tab. `state` may have `disabled`, `checked`, and `filled` as a main button is. */
 		seesControl: (name, state) =>
 			lastNamed("controls", name).toMatchObject({ name: matching(name), ...state }),
 		seesNoControl: (name) => names().not.toContainEqual(matching(name)),

@@ -5,7 +5,7 @@ import { holderKey, placeKey } from "../../../rules/stock/lines";
 import { plural, sortedBy } from "../../../rules/text";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { childrenIn, placeText } from "../../../rules/facts/stock";
-import { aboveExpiry, insideText } from "../warehouse";
+import { insideText, stockFacts } from "../warehouse";
 
 const KINDS = {
 	container: { icon: "cube-outline", noun: "Container" },
@@ -49,12 +49,12 @@ export function nestedEntries(view, container, nested = false) {
 	const lines = view.stockLines.by("holder", holderKey({ containerId: container.id }));
 	const own = lines.sort(LOT_ORDERS.fefo).map((line) => {
 		const product = view.products.get(line.productId);
-		const detail = aboveExpiry(
+		const facts = stockFacts(
 			line,
 			trackingText(line) ?? product.sku,
 			nested && insideText(view, line),
 		);
-		const row = { title: product.name, detail, value: amountText(product, line.qtyBase) };
+		const row = { title: product.name, ...facts, value: amountText(product, line.qtyBase) };
 		return { key: placeKey(line), product, row };
 	});
 	return [

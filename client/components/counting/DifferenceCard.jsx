@@ -1,6 +1,7 @@
 // One line of a review: what was expected, what was counted, and what posting makes of it.
 import { isLarge, isWithinDoubt, LARGE_PCT, needsApproval } from "../../../rules/counts/review";
 import { isCounted } from "../../../rules/counts/tally";
+import { holdTextOn } from "../../../rules/facts/stock";
 import { dotted, itemText } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
 import {
@@ -29,6 +30,7 @@ export default function DifferenceCard({ count, line, onPress }) {
 	const isOverLimit = needsApproval(count, line);
 	const tone = line.recount ? "rose" : isLarge(line) || isOverLimit ? "amber" : "slate";
 	const remark = remarkText(view, line);
+	const held = holdTextOn(view, line);
 	return (
 		<Card tone={tone} onPress={onPress}>
 			<Stack gap="none">
@@ -36,6 +38,11 @@ export default function DifferenceCard({ count, line, onPress }) {
 				<Txt size="small" tone="soft">
 					{dotted(product.sku, whereText(view, line), countersText(view, line.entries))}
 				</Txt>
+				{Boolean(held) && (
+					<Txt bold size="small" tone="rose">
+						{held}
+					</Txt>
+				)}
 				<Txt>{figuresText(line)}</Txt>
 			</Stack>
 			{Boolean(line.differenceQty) && (

@@ -1,6 +1,7 @@
 // Counts one line: by the keypad in any unit, part by part, or by weight.
 import { useState } from "react";
 import { isCounted, isTouched } from "../../../rules/counts/tally";
+import { holdTextOn } from "../../../rules/facts/stock";
 import { deviceRefusals } from "../../../rules/refusals/device";
 import { amountText, dotted, itemText } from "../../../rules/wording";
 import { useLineEntry } from "../../hooks/counting/useLineEntry";
@@ -74,7 +75,12 @@ export default function LineDialog({ count, task, nextScans = {}, onClose }) {
 	return (
 		<Dialog
 			title={task.isNew ? product.name : itemText(product, task.place)}
-			subtitle={dotted(product.sku, whereText(view, entry.named), expected)}
+			subtitle={dotted(
+				product.sku,
+				whereText(view, entry.named),
+				expected,
+				line && holdTextOn(view, line),
+			)}
 			scan={scanFor(entry, task, nextScans)}
 			keypad={!entry.byWeight && !bySerial && <QuantityPad product={product} entry={entry.typed} />}
 			footer={<LineButtons entry={entry} prefersReplace={Boolean(warning || task.isRecount)} />}

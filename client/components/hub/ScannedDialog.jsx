@@ -6,7 +6,7 @@ import { useView } from "../../hooks/queue/useWork";
 import { aboutScan } from "../../services/hub/scanned";
 import { Dialog } from "../layout";
 import { Banner, Card, Row, Section, Txt } from "../ui";
-import { aboveExpiry } from "../warehouse";
+import { stockFacts } from "../warehouse";
 
 const MOST_LINES = 30;
 
@@ -17,9 +17,8 @@ function StockRow({ view, line, byPlace }) {
 	return (
 		<Row
 			title={byPlace ? placeText(view, line) : product.name}
-			detail={aboveExpiry(line, trackingText(line), inside && `in ${inside.code}`)}
+			{...stockFacts(line, trackingText(line), inside && `in ${inside.code}`)}
 			value={amountText(product, line.qtyBase)}
-			valueTone={line.hold ? "rose" : "text"}
 		/>
 	);
 }

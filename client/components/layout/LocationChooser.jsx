@@ -2,13 +2,14 @@
 import { useMemo } from "react";
 import { inWalkingOrder } from "../../../rules/picking/route";
 import { useView } from "../../hooks/queue/useWork";
-import { attempt } from "../../hooks/queue/attempt";
+import { useOnce } from "../../hooks/ui/useOnce";
 import Chooser from "./Chooser";
 
 const describe = ({ code, zone }) => ({ icon: "location-outline", title: code, detail: zone });
 
 /** `onChoose(location, view)` runs inside `attempt`, and the dialog closes once it is accepted. */
 export default function LocationChooser({ title = "Location", onChoose, onClose }) {
+	const once = useOnce();
 	const table = useView((view) => view.locations);
 	const items = useMemo(
 		() =>
@@ -29,7 +30,7 @@ export default function LocationChooser({ title = "Location", onChoose, onClose 
 			items={items}
 			describe={describe}
 			empty="No locations yet"
-			onChoose={(location) => attempt((view) => choose({ location }, view))}
+			onChoose={(location) => once((view) => choose({ location }, view))}
 			onClose={onClose}
 			scan={{ prompt: "Scan a location", on: { location: choose } }}
 		/>

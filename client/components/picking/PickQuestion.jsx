@@ -11,7 +11,7 @@ import { judgedNow } from "../../hooks/picking/usePickRoute";
 import { attempt } from "../../hooks/queue/attempt";
 import { Chooser, Confirm, QuantityDialog } from "../layout";
 import { Banner, Labelled, Txt } from "../ui";
-import { aboveExpiry, insideText } from "../warehouse";
+import { insideText, stockFacts } from "../warehouse";
 
 function hasExpired(view, stock) {
 	const { at, timeZone } = judgedNow(view);
@@ -34,7 +34,7 @@ function WhichItem({ view, question, actions }) {
 	const { line, product, offer } = question;
 	const describe = (stock) => ({
 		title: trackingText(stock) ?? product.name,
-		detail: aboveExpiry(
+		...stockFacts(
 			stock,
 			hasExpired(view, stock) ? "Expired" : isSuggested(line, stock) && "Suggested",
 			insideText(view, stock) ?? "loose",

@@ -5,6 +5,7 @@ import { plural } from "../../../rules/text";
 import { amountText, dotted, trackingText } from "../../../rules/wording";
 import { SPACE } from "../../constants/theme";
 import { themedStyles, useIsTablet } from "../../hooks/ui/useLook";
+import { heldPicksText } from "../../services/picking/words";
 import { Empty, List, Scroll, Stack } from "../ui";
 import { LineRow } from "../warehouse";
 import NextLine from "./NextLine";
@@ -36,7 +37,7 @@ function endOfRoute({ lines }, zone) {
 }
 
 function RouteLines({ view, order, walk, onCloseShort }) {
-	const { products, locations } = view;
+	const { products, locations, lotHolds } = view;
 	const styles = useStyles();
 	const tablet = useIsTablet();
 	const { route, skipped, choose } = walk;
@@ -61,12 +62,13 @@ function RouteLines({ view, order, walk, onCloseShort }) {
 						word,
 						...lots,
 					)}
+					warning={heldPicksText({ lotHolds }, line)}
 					value={`${line.pickedQty} of ${amountText(product, line.qtyBase)}`}
 					onChoose={isOpenLine(line) ? choose : undefined}
 				/>
 			);
 		},
-		[products, locations, inHandId, skipped, choose],
+		[products, locations, lotHolds, inHandId, skipped, choose],
 	);
 
 	const lead = (

@@ -1,6 +1,6 @@
 // The output or the scrap of an order, newest first, each of which can be undone.
 import { memo, useState } from "react";
-import { placeText } from "../../../rules/facts/stock";
+import { holdTextOn, placeText } from "../../../rules/facts/stock";
 import { weightsOf } from "../../../rules/production/componentWording";
 import { inEffect, isUnderWay } from "../../../rules/production/order";
 import { entryText } from "../../../rules/production/wording";
@@ -15,10 +15,11 @@ import { FirstFew, IconButton, Row } from "../ui";
 const Entry = memo(function Entry({ entry, product, onUndo, open }) {
 	const who = useView((view) => authorText(view.people, entry));
 	const place = useView((view) => placeText(view, entry));
+	const held = useView((view) => holdTextOn(view, { ...entry, productId: product.id }));
 	const text = entryText(product, entry);
 	const detail = dotted(place, weightsOf(entry), who, momentText(entry.at));
 	return (
-		<Row title={text} detail={detail}>
+		<Row title={text} detail={detail} warning={held}>
 			{entry.storedQty > 0 && (
 				<IconButton
 					icon="print-outline"

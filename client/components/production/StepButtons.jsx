@@ -18,7 +18,7 @@ function NextButton({ order, controls, open }) {
 	const buttons = {
 		component: () => ({
 			title: `${batch > controls.batch ? `Batch ${batch}` : "Next"}: ${shortened(products.get(line.productId).name)}`,
-			onPress: () => attempt((view) => controls.chooseLine(view, line, batch)),
+			onPress: () => attempt((view) => controls.chooseComponent(view, { line }, batch)),
 		}),
 		output: () => ({
 			title: "Record output",

@@ -29,6 +29,7 @@ export default function StoreQuestion({ view, work }) {
 					product={view.products.get(line.productId)}
 					line={line}
 					goods={goods}
+					label={label}
 					onConfirm={(came) => work.takeUp(line, came)}
 					onClose={onClose}
 				/>

@@ -1,11 +1,8 @@
 // The open counts, and those that were posted in this shift. A location can be counted without one.
 import { useState } from "react";
-import { countNow } from "../../../rules/actions/countNow";
-import { coversLocation, isCountOpen } from "../../../rules/counts/scope";
 import { ascending, sortable } from "../../../rules/text";
 import { useLiveTopics, useView } from "../../hooks/queue/useWork";
-import { useOnce } from "../../hooks/ui/useOnce";
-import { perform } from "../../src/stores/workStore";
+import { countAt } from "../../hooks/counting/entering";
 import { CountCard } from "../counting";
 import { LocationChooser, Screen } from "../layout";
 import { Button, Empty, List } from "../ui";
@@ -13,25 +10,18 @@ import { Button, Empty, List } from "../ui";
 const openFirst = (a, b) =>
 	ascending(a.status, b.status) || ascending(sortable(a.code), sortable(b.code));
 
-/** The open count that covers a location, or else a new one. */
-async function countOf(view, locationId) {
-	const open = view.counts.all().find((one) => isCountOpen(one) && coversLocation(one, locationId));
-	return open ?? (await perform(countNow, {}, { locationId })).decision.records.counts[0];
-}
-
 export default function CountsScreen({ navigation }) {
 	const counts = useView((view) => view.counts)
 		.all()
 		.filter(({ archived }) => !archived)
 		.sort(openFirst);
-	const once = useOnce();
+
 	const [choosing, setChoosing] = useState(false);
 	useLiveTopics("counts");
 	const open = ({ count }) => navigation.navigate("Count", { id: count.id });
 
-	async function countHere({ location }, view) {
-		const { id } = await countOf(view, location.id);
-		setChoosing(false);
+	async function countHere(location, view) {
+		const { id } = await countAt(view, location.id);
 		navigation.navigate("Shelf", { id, locationId: location.id });
 	}
 	return (
@@ -39,7 +29,10 @@ export default function CountsScreen({ navigation }) {
 			list
 			icon="clipboard-outline"
 			title="Inventory"
-			scan={{ prompt: "Scan a count or a location", on: { count: open, location: countHere } }}
+			scan={{
+				prompt: "Scan a count or a location",
+				on: { count: open, location: ({ location }, view) => countHere(location, view) },
+			}}
 			footer={
 				<Button title="Count now" icon="location-outline" onPress={() => setChoosing(true)} />
 			}
@@ -57,12 +50,7 @@ export default function CountsScreen({ navigation }) {
 					/>
 				}
 			/>
-			{choosing && (
-				<LocationChooser
-					onChoose={(location) => once((view) => countHere({ location }, view))}
-					onClose={() => setChoosing(false)}
-				/>
-			)}
+			{choosing && <LocationChooser onChoose={countHere} onClose={() => setChoosing(false)} />}
 		</Screen>
 	);
 }

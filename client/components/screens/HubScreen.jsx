@@ -46,7 +46,7 @@ export default function HubScreen({ navigation, routes }) {
 	const supervises = hasRole(roles, "supervisor");
 	const reachable = routes.filter(({ role }) => !role || hasRole(roles, role));
 	const mayOpen = (route) => reachable.some(({ name }) => name === route);
-	const { on, scanned, open, close } = useHubScans(mayOpen);
+	const { on, scanned, follow, close } = useHubScans(mayOpen);
 	useLiveTopics(supervises ? "refused" : "", scanned ? "stock" : "");
 
 	const tiles = reachable
@@ -88,7 +88,7 @@ export default function HubScreen({ navigation, routes }) {
 					match={scanned}
 					mayOpen={mayOpen}
 					scan={{ prompt: "Scan another code", on }}
-					onOpen={open}
+					onOpen={follow}
 					onClose={close}
 				/>
 			)}

@@ -10,7 +10,7 @@ import { useLiveTopics, useView } from "../../hooks/queue/useWork";
 import { useTypedQty } from "../../hooks/ui/useTypedQty";
 import { Dialog, LocationChooser, Screen } from "../layout";
 import { Button, Empty, List, QuantityPad, Row } from "../ui";
-import { aboveExpiry } from "../warehouse";
+import { stockFacts } from "../warehouse";
 
 const NO_LOCATION = {
 	icon: "location-outline",
@@ -65,7 +65,7 @@ export default function MoveStockScreen({ navigation, route }) {
 	const row = ({ item: line }) => (
 		<Row
 			title={productOf(line).name}
-			detail={aboveExpiry(line, trackingText(line) ?? productOf(line).sku)}
+			{...stockFacts(line, trackingText(line) ?? productOf(line).sku)}
 			value={amountText(productOf(line), line.qtyBase)}
 			onPress={() => move.setInHand(line)}
 		/>

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { EXPIRY_WARNING_DAYS } from "../../../rules/reports/outlook";
 import { plural } from "../../../rules/text";
-import { amountText, itemText, partText } from "../../../rules/wording";
+import { amountText, holdText, itemText, partText } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
 import { expiryText } from "../../services/today/words";
 import { dueText } from "../../services/ui/times";
@@ -25,6 +25,7 @@ const describeShortage = (need) => ({
 const describeLot = (lot) => ({
 	title: itemText(lot.product, lot),
 	detail: amountText(lot.product, lot.qtyBase),
+	warning: holdText(lot),
 	value: expiryText(lot.daysLeft),
 	valueTone: lot.daysLeft < 0 ? "rose" : "amber",
 });

@@ -10,12 +10,13 @@ import Txt from "./Txt";
 /** The title keeps room for a long word. Where that leaves too little, the value goes under it. */
 const TITLE_EMS = 6.5;
 
-/** With `checked` true or false, the row is a checkbox. `value` is an amount at its end. */
+/** With `checked` true or false, the row is a checkbox. `value` is an amount at its end, and a `warning` stands out under the detail. */
 export default function Row({
 	icon,
 	tone = "accent",
 	title,
 	detail,
+	warning,
 	value,
 	valueTone = "text",
 	checked,
@@ -51,6 +52,11 @@ export default function Row({
 					{Boolean(detail) && (
 						<Txt size="small" tone="soft">
 							{detail}
+						</Txt>
+					)}
+					{Boolean(warning) && (
+						<Txt bold size="small" tone="rose">
+							{warning}
 						</Txt>
 					)}
 				</View>

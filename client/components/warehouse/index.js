@@ -2,4 +2,4 @@
 export { default as DocumentList } from "./DocumentList";
 export { default as LineRow } from "./LineRow";
 export { default as NotOnDevice } from "./NotOnDevice";
-export { aboveExpiry, expiryText, insideText } from "./stockWords";
+export { expiryText, insideText, stockFacts } from "./stockWords";

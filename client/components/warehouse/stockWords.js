@@ -3,9 +3,11 @@ import { dotted, holdText } from "../../../rules/wording";
 
 export const expiryText = ({ expiry }) => expiry && `expiry ${expiry}`;
 
-/** The expiry goes below the facts, since a date would break at its hyphens, and a hold below that. */
-export const aboveExpiry = (stock, ...facts) =>
-	[dotted(...facts), expiryText(stock), holdText(stock)].filter(Boolean).join("\n");
+/** A Row's `detail` and `warning`. The expiry goes below the facts, since a date would break at its hyphens. */
+export const stockFacts = (stock, ...facts) => ({
+	detail: [dotted(...facts), expiryText(stock)].filter(Boolean).join("\n"),
+	warning: holdText(stock),
+});
 
 /** "in BOX-1", or nothing for loose stock. */
 export const insideText = (view, { containerId }) =>

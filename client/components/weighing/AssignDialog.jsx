@@ -28,11 +28,7 @@ export default function AssignDialog({ order, weighing }) {
 						icon="enter-outline"
 						title={products.get(productId).name}
 						detail={dotted("Component", line?.stage)}
-						onPress={() =>
-							attempt((view) =>
-								line ? weighing.chooseLine(view, line) : weighing.chooseProduct(view, productId),
-							)
-						}
+						onPress={() => attempt((view) => weighing.chooseComponent(view, { line, productId }))}
 					/>
 				))}
 				<Row

@@ -39,8 +39,7 @@ function ComponentCard({ order, progress, controls }) {
 		others && `or ${others}`,
 	);
 	const isOpen = isUnderWay(order) || controls.mayCorrect;
-	const choose = (view) =>
-		line ? controls.chooseLine(view, line) : controls.chooseProduct(view, productId);
+	const choose = (view) => controls.chooseComponent(view, progress);
 	return (
 		<Card flush>
 			<Row
@@ -64,7 +63,8 @@ export default function ComponentsSection({ order, controls }) {
 	const items = componentProgress(order, (id) => products.get(id), showsBatch && controls.batch);
 
 	async function choose({ id }) {
-		if (await attempt((view) => controls.chooseProduct(view, id))) setSearching(false);
+		if (await attempt((view) => controls.chooseComponent(view, { productId: id })))
+			setSearching(false);
 	}
 
 	return (

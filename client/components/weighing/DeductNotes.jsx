@@ -39,9 +39,7 @@ export default function DeductNotes({ order, weighing, deduction, onRefer }) {
 	const expiry = earliest(source?.expiry, label?.expiry);
 	const isShort = Boolean(judged?.shortfall);
 	const chooseNext = (fresh) =>
-		progress.line
-			? weighing.chooseLine(fresh, progress.line)
-			: weighing.chooseProduct(fresh, product.id);
+		weighing.chooseComponent(fresh, { line: progress.line, productId: product.id });
 	return (
 		<>
 			{batch && !replaces && progress.standing !== "under" && (

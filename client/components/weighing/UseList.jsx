@@ -1,5 +1,6 @@
 // What was used for one line, newest first.
 import { memo } from "react";
+import { holdTextOn } from "../../../rules/facts/stock";
 import { remarksOn, usedText, weightsOf } from "../../../rules/production/componentWording";
 import { isReturnable } from "../../../rules/production/corrections";
 import { inEffect } from "../../../rules/production/order";
@@ -12,6 +13,7 @@ import { FirstFew, IconButton, Row } from "../ui";
 const UseRow = memo(function UseRow({ use, lineProductId, onChange }) {
 	const product = useView((view) => view.products.get(use.productId));
 	const people = useView((view) => view.people);
+	const held = useView((view) => holdTextOn(view, use));
 	const text = usedText(product, use);
 	const facts = dotted(weightsOf(use), authorText(people, use), momentText(use.at));
 	const button = (kind, icon, verb) => (
@@ -27,6 +29,7 @@ const UseRow = memo(function UseRow({ use, lineProductId, onChange }) {
 			tone="amber"
 			title={use.productId === lineProductId ? text : `${product.name}: ${text}`}
 			detail={[...remarksOn(use, product, people), facts].join("\n")}
+			warning={held}
 		>
 			{onChange && isReturnable(use) && button("change", "create-outline", "Change")}
 			{onChange && button("undo", "arrow-undo", "Undo")}

@@ -1,4 +1,5 @@
 // Queues what a counter does to lines, and says in words what came of it.
+import { countNow } from "../../../rules/actions/countNow";
 import {
 	countEntry,
 	countMissing,
@@ -6,11 +7,12 @@ import {
 	removeCountEntries,
 	sendBack,
 } from "../../../rules/actions/counts";
+import { coversLocation, isCountOpen } from "../../../rules/counts/scope";
 import { LIMITS } from "../../../rules/limits";
 import { plural } from "../../../rules/text";
 import { itemText } from "../../../rules/wording";
 import { perform } from "../../src/stores/workStore";
-import { carrierOf, seenAt } from "../../services/counting/scans";
+import { carriedAt, seenAt } from "../../services/counting/scans";
 import { countedText } from "../../services/counting/words";
 
 /** Gives the `records` of each decision. One action takes only so many items. */
@@ -20,6 +22,12 @@ async function inParts(items, act) {
 		all.push((await act(items.slice(i, i + LIMITS.bulkRecords))).decision.records);
 	}
 	return all;
+}
+
+/** The open count that covers a location, or else a new one. */
+export async function countAt(view, locationId) {
+	const open = view.counts.all().find((one) => isCountOpen(one) && coversLocation(one, locationId));
+	return open ?? (await perform(countNow, {}, { locationId })).decision.records.counts[0];
 }
 
 export async function enterCount(count, product, body) {
@@ -35,10 +43,7 @@ export async function remarkOn(count, product, body) {
 
 /** Gives the `text`, and the `entryIds` whose removal undoes it. */
 export async function markMissing(count, locationId, lines, containers) {
-	const placeOf = (line) => ({
-		...seenAt(line, locationId),
-		carrierId: carrierOf(line, containers),
-	});
+	const placeOf = (line) => carriedAt(line, locationId, containers);
 	const records = await inParts(lines, (some) =>
 		perform(countMissing, { id: count.id }, { lines: some.map(placeOf) }),
 	);

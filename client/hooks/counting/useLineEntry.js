@@ -11,7 +11,7 @@ import { kgPerUnit } from "../../../rules/weights";
 import { enterCount, markMissing, remarkOn } from "./entering";
 import { countLineAt } from "../../services/counting/lines";
 import {
-	carrierOf,
+	carriedAt,
 	hasMovedSince,
 	hasTally,
 	linesMeant,
@@ -73,10 +73,7 @@ export function useLineEntry(count, task, onDone) {
 	const byWeight = options.includes("weigh");
 	const unmarked = options.includes("unmarked");
 	const note = (options.includes("note") && fields?.note) || null;
-	const where = line && {
-		...seenAt(line, place.locationId),
-		carrierId: carrierOf(line, containers),
-	};
+	const where = line && carriedAt(line, place.locationId, containers);
 	const body = line && {
 		...where,
 		...(byWeight ? weight.body : { qty: typed.qty, unitCode: typed.unitCode }),

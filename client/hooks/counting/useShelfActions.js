@@ -15,7 +15,7 @@ import { enterCount, markMissing, removeEntries } from "./entering";
 import { countLineAt } from "../../services/counting/lines";
 import {
 	addedItemTask,
-	carrierOf,
+	carriedAt,
 	linesMeant,
 	needsDecision,
 	onTopOf,
@@ -80,10 +80,9 @@ export function useShelfActions(shelf) {
 		close();
 		setOffer(null);
 		return enterCount(count, match.product, {
-			...here(line),
+			...carriedAt(line, locationId, shelf.containers),
 			...onTopOf(line),
 			...amount,
-			carrierId: carrierOf(line, shelf.containers),
 			...facts,
 		});
 	}

@@ -2,7 +2,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { SCANNED_KINDS } from "../../services/hub/scanned";
+import { countAt } from "../counting/entering";
 import { useProductionScans } from "../production/useProductionScans";
+import { useOnce } from "../ui/useOnce";
 
 const ROUTES = { count: "Count", pickOrder: "Pick", receipt: "Receipt", container: "Container" };
 
@@ -10,11 +12,20 @@ const ROUTES = { count: "Count", pickOrder: "Pick", receipt: "Receipt", containe
 export function useHubScans(mayOpen) {
 	const navigation = useNavigation();
 	const productionScans = useProductionScans();
+	const once = useOnce();
 	const [scanned, setScanned] = useState(null);
 	const close = () => setScanned(null);
 	function open(route, params) {
 		close();
 		navigation.navigate(route, params);
+	}
+
+	/** A shelf that no count covers gets one on the way. */
+	function follow(route, params) {
+		if (route !== "Shelf" || params.id) return open(route, params);
+		once(async (view) =>
+			open(route, { ...params, id: (await countAt(view, params.locationId)).id }),
+		);
 	}
 
 	const on = {};
@@ -28,5 +39,5 @@ export function useHubScans(mayOpen) {
 		};
 	}
 	for (const kind of SCANNED_KINDS) on[kind] ??= (match) => setScanned(match);
-	return { on, scanned, open, close };
+	return { on, scanned, follow, close };
 }

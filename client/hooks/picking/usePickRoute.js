@@ -17,7 +17,7 @@ export const routeIn = (view, order, settings) =>
 	planRoute(order, {
 		...judgedNow(view),
 		...settings,
-		withUnplaced: true,
+
 		locationOf: (id) => view.locations.get(id),
 		stockOf: (productId) =>
 			view.stockLines

@@ -31,7 +31,7 @@ export function usePutAway(receipt, lines) {
 		const before = goodsOn(line);
 		const goods = labelledGoods(before, label);
 		const changed = differences(before, goods);
-		if (changed.some((name) => before[name])) setQuestion({ ask: "came", line, goods });
+		if (changed.some((name) => before[name])) setQuestion({ ask: "came", line, goods, label });
 		else takeUp(line, changed.length > 0 && goods);
 	}
 

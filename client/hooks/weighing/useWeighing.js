@@ -177,6 +177,10 @@ export function useWeighing(order) {
 		chooseBatch(lineBatch);
 	}
 
+	/** One of the order's lines, or else a product that it does not list. */
+	const chooseComponent = (view, { line, productId }, lineBatch) =>
+		line ? chooseLine(view, line, lineBatch) : narrow(view, { productId });
+
 	function changeUse(kind, use) {
 		const about = { productId: use.productId, useId: use.id };
 		const source = { ...placeOf(use), expiry: use.expiry };
@@ -187,9 +191,8 @@ export function useWeighing(order) {
 
 	const controls = useControls(batch, mayCorrect, {
 		chooseBatch,
-		chooseLine,
+		chooseComponent,
 		changeUse,
-		chooseProduct: (view, productId) => narrow(view, { productId }),
 		weighOutput: () => begin({ kind: "output", productId: order.productId }),
 	});
 

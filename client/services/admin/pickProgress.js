@@ -2,6 +2,7 @@
 import { placeText } from "../../../rules/facts/stock.js";
 import { isOpenLine, shortQty } from "../../../rules/picking/order.js";
 import { amountText, dotted, partText, trackingText } from "../../../rules/wording.js";
+import { heldPicksText } from "../picking/words.js";
 import { momentText } from "../ui/times.js";
 
 const byWhom = (view, userId, at) => `${view.people.get(userId)?.name}, ${momentText(at)}`;
@@ -41,6 +42,7 @@ export function pickProgress(order, view) {
 			id: line.id,
 			title: product.name,
 			detail: details.filter(Boolean).join("\n"),
+			warning: heldPicksText(view, line),
 			value: partText(product, line.pickedQty, line.qtyBase),
 			...lookOf(line),
 		};

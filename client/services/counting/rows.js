@@ -1,10 +1,10 @@
 // The rows of a shelf: loose stock first and then each container, by name within each.
-import { holdOn } from "../../../rules/facts/stock.js";
+import { holdTextOn } from "../../../rules/facts/stock.js";
 import { minus } from "../../../rules/quantities.js";
 import { isWithinDoubt } from "../../../rules/counts/review.js";
 import { isCounted } from "../../../rules/counts/tally.js";
 import { ascending, sortable } from "../../../rules/text.js";
-import { amountText, dotted, holdText, itemText } from "../../../rules/wording.js";
+import { amountText, dotted, itemText } from "../../../rules/wording.js";
 import { productText } from "../search/productIndex.js";
 import { hasWords, searchText, typedWords } from "../search/words.js";
 import { isBlind } from "./lines.js";
@@ -73,7 +73,7 @@ export function lineRow(view, line, locationId) {
 		product.sku,
 		line.containerId && `in ${containerCode(view, line)}`,
 		line.unmarked && "unmarked",
-		holdText({ hold: holdOn(view, line) }),
+
 		line.locationId !== locationId && `counted at ${view.locations.get(line.locationId).code}`,
 	);
 	return {
@@ -81,6 +81,7 @@ export function lineRow(view, line, locationId) {
 		...state,
 		title: itemText(product, line),
 		detail: books ? `${facts}\n${books}` : facts,
+		warning: holdTextOn(view, line),
 		value: countedText(product, line),
 		valueTone: state.tone,
 	};

@@ -20,6 +20,12 @@ export const seenAt = ({ productId, containerId, lot, serial }, locationId) => (
 export const carrierOf = (line, containers) =>
 	(containers ? containers.get(line.containerId) : lastEntry(line))?.carrierId;
 
+/** A line's place for an entry, with the stray container that it came with. */
+export const carriedAt = (line, locationId, containers) => ({
+	...seenAt(line, locationId),
+	carrierId: carrierOf(line, containers),
+});
+
 export const hasTally = (line) => isCounted(line) && !line.missing;
 
 /** An entry that goes on top of a line's tally, or starts one. */

@@ -1,4 +1,5 @@
 // What a code that is scanned on the hub is, where its stock lies, and what can be done with it.
+import { coversLocation, isCountOpen } from "../../../rules/counts/scope.js";
 import { holdOn, linesAt, linesAtLocation, placeText } from "../../../rules/facts/stock.js";
 import { meIn } from "../../../rules/facts/view.js";
 import { isOpenLine } from "../../../rules/picking/order.js";
@@ -75,7 +76,7 @@ function location(view, { location: record }) {
 	const { id: locationId, code, zone } = record;
 	const counts = some(
 		view.counts,
-		(count) => count.status === "open" && count.locationIds.includes(locationId),
+		(count) => isCountOpen(count) && coversLocation(count, locationId),
 		(count) => count.code,
 	);
 	return {
@@ -87,6 +88,7 @@ function location(view, { location: record }) {
 			...counts.map(({ id, code: name }) =>
 				link("clipboard-outline", `Count for ${name}`, "Shelf", { id, locationId }),
 			),
+			counts.length === 0 && link("clipboard-outline", "Count now", "Shelf", { locationId }),
 			recordLink("locations", record),
 		],
 	};

@@ -1,10 +1,10 @@
 // An order's batch record: what a reviewer must look at, each weighing, what came out, and a line to sign.
-import { placeText } from "../../../rules/facts/stock.js";
+import { holdTextOn, placeText } from "../../../rules/facts/stock.js";
 import { massBalance } from "../../../rules/production/massBalance.js";
-import { productIdOf } from "../../../rules/production/order.js";
+import { inEffect, productIdOf } from "../../../rules/production/order.js";
 import { entryText, eventText, massFigures } from "../../../rules/production/wording.js";
 import { plural } from "../../../rules/text.js";
-import { amountText, partText } from "../../../rules/wording.js";
+import { amountText, itemText, partText } from "../../../rules/wording.js";
 import { ORDER_STATES } from "../../constants/orderStates.js";
 import { documentIdsOf, isOpen } from "../queue/decisions.js";
 import { componentFindings, componentSections } from "./componentRecord.js";
@@ -40,6 +40,22 @@ function unbookedNote(actions, order) {
 	return count > 0 && markup`<h2>${text}</h2>`;
 }
 
+/** A sentence for each lot and serial that the order used or made, and that is on hold now. */
+function holdsOn(view, order) {
+	const made = inEffect(order.outputs).flatMap((entry) =>
+		(entry.serials ?? [null]).map((serial) => ({
+			productId: productIdOf(order, entry),
+			lot: entry.lot,
+			serial,
+		})),
+	);
+	const sentences = [...inEffect(order.uses), ...made].flatMap((one) => {
+		const held = holdTextOn(view, one);
+		return held ? `${itemText(view.products.get(one.productId), one)}. ${held}` : [];
+	});
+	return [...new Set(sentences)];
+}
+
 export function batchRecordPage({ view, actions }, order) {
 	const tools = recordTools(view);
 	const { table } = tools;
@@ -71,8 +87,11 @@ export function batchRecordPage({ view, actions }, order) {
 				`${entryText(product, entry)}: ${tools.who(entry.userId)}, ${tools.when(entry.at)}`,
 		);
 
+	const holds = holdsOn(view, order);
+
 	const title = `Batch record ${order.number}`;
 	const body = markup`${qrMarkup(order.kanbanCode)}<h1>${title}</h1>${unbookedNote(actions, order)}${factList(facts)}
+${holds.length > 0 && findingList("Quality holds", holds)}
 ${findingList("Deviations and approvals", exceptions)}${findingList("Corrections", [...outputCorrections, ...corrections])}
 ${componentSections(view, order, tools)}
 <h2>Output</h2>${table(["Quantity", ...WEIGHT_COLUMNS], order.outputs, outputCells, storage)}

@@ -1,4 +1,5 @@
 // The components in a batch record: each batch against its targets, and what a reviewer must look at.
+import { holdTextOn } from "../../../rules/facts/stock.js";
 import { batchCount, madeByBatches } from "../../../rules/production/batches.js";
 import { remarksOn, usedText } from "../../../rules/production/componentWording.js";
 import { inEffect, isFinished } from "../../../rules/production/order.js";
@@ -66,7 +67,12 @@ export function componentSections(view, order, { table }) {
 		function remarksOf(use) {
 			const used = productOf(use.productId);
 			const substitute = used !== product && `Substitute: ${used.name} (${used.sku})`;
-			return [substitute, use.returnOf && "Returned", ...remarksOn(use, used, view.people)];
+			return [
+				substitute,
+				use.returnOf && "Returned",
+				...remarksOn(use, used, view.people),
+				holdTextOn(view, use),
+			];
 		}
 		const rows =
 			(!isTotal || item.uses.length > 0) && table(COLUMNS, item.uses, cellsOf, remarksOf);

@@ -1,10 +1,10 @@
 // A receipt's lines on screen: their order, their words, and what to warn of before storing them.
-import { holdOn } from "../../../rules/facts/stock.js";
+import { holdTextOn } from "../../../rules/facts/stock.js";
 import { inWalkingOrder } from "../../../rules/picking/route.js";
 import { differences, goodsOf, isPending } from "../../../rules/putaway/receipt.js";
 import { isExpired, matchingLines } from "../../../rules/stock/lines.js";
 import { plural } from "../../../rules/text.js";
-import { amountText, dotted, holdText, itemText, trackingText } from "../../../rules/wording.js";
+import { amountText, dotted, itemText, trackingText } from "../../../rules/wording.js";
 
 export function inListedOrder({ locations }, lines) {
 	const targetOf = (line) => locations.get(line.targetLocationId);
@@ -40,13 +40,10 @@ export function receiptRow(view, line, goods) {
 	const pending = isPending(line);
 	return {
 		title: product.name,
-		detail: [
-			goodsText(product, goods),
-			differenceText(product, line, goods),
-			holdText({ hold: holdOn(view, goods) }),
-		]
+		detail: [goodsText(product, goods), differenceText(product, line, goods)]
 			.filter(Boolean)
 			.join("\n"),
+		warning: holdTextOn(view, goods),
 		value: pending ? `To ${code}` : `Stored at ${code}`,
 		valueTone: pending ? "amber" : "soft",
 	};

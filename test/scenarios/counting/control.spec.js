@@ -78,6 +78,29 @@ test("a location is scanned and counted without Wi-Fi, with no count prepared", 
 	expect(await plant.balance(bolt)).toBe(8);
 });
 
+test(
+	"Count now signals once, and a refused one leaves the locations open",
+	{ tag: "@phone" },
+	async ({ worker, plant }) => {
+		await worker.signIn(await plant.member("counter"));
+		await worker.tapEach("Inventory", "Count now");
+		const signals = () =>
+			worker.device.calls
+				.map(({ module }) => module)
+				.filter((name) => /Haptics|Vibration/.test(name));
+		await worker.seesControl(/^A-01/);
+		worker.device.diskIsFull = true;
+		await worker.tap(/^A-01/);
+		await worker.seesError("Not saved: this device's storage is full");
+		worker.device.diskIsFull = false;
+		await worker.tap(/^A-01/);
+		await worker.sees("Finish location");
+		await worker.seesUnsynced(0);
+		expect(signals()).toEqual(["Vibration", "ExpoHaptics"]);
+		expect(await plant.list("/counts")).toHaveLength(1);
+	},
+);
+
 test("Admin offers the locations that are most due", async ({ worker, plant }) => {
 	await worker.signIn(plant);
 	await worker.tapEach("Admin", /^Counts/, "New count");

@@ -24,6 +24,10 @@ test("the second count of a bin by weight takes 2 scans and 1 tap, on any device
 	await worker.sees("± 2");
 	await worker.tap("Save");
 	await worker.sees("Bolt: ≈ 480 pcs");
+	await worker.tapEach(/^Bolt/, "Weigh");
+	await worker.sees(/^20 pcs weighed 240 g · /);
+	await worker.sees(/^Tare from /);
+	await worker.tap("Close");
 	await worker.seesUnsynced(0);
 	await first.post();
 

@@ -1,4 +1,5 @@
 // Nothing that a counter entered is lost or doubled by a slip of the thumb.
+import Papa from "papaparse";
 import { expect, test } from "../../drivers/fixtures.js";
 import { atShelf, enter, finishAndPost, stocked } from "./steps.js";
 
@@ -9,7 +10,11 @@ test("removing Missing brings back the count, and Replace leads on a tapped line
 	const bolt = await stocked(plant, "Größe 8", 20, { sku: "BOLT" });
 	await atShelf(worker, plant);
 	await worker.scan("BOLT");
-	await enter(worker, /^Größe 8.*1 pcs$/, 18, "Replace");
+	await worker.tap(/^Größe 8.*1 pcs$/);
+	await worker.keyIn(18);
+	await worker.seesControl("Replace", { filled: true });
+	await worker.seesControl("Add", { filled: false });
+	await worker.tap("Replace");
 	await worker.tapEach(/^Größe 8.*18 pcs$/, /^18 pcs By/, "Mark missing", /^Missing By/);
 	await worker.tapEach("Remove Missing", "Close", "Close", "Add item");
 	await worker.fill(/^Search/, "grosse");
@@ -42,7 +47,7 @@ test("marking counted or hidden lines missing asks first, and has one Undo", asy
 	expect((await count.lines()).flatMap(({ countedQty }) => countedQty ?? [])).toEqual([4]);
 });
 
-test("a flag and a note are saved without a quantity, and the label prints from the line", async ({
+test("a flag and a note need no quantity and outlast a Replace, and the label prints from the line", async ({
 	worker,
 	plant,
 }) => {
@@ -58,10 +63,13 @@ test("a flag and a note are saved without a quantity, and the label prints from 
 	expect(await worker.tapToPrint("Print")).toContain("WASHER");
 	await worker.tapEach("Close", "Done", /^Washer.*unmarked/, "Note");
 	await worker.fill("Note", "Rusty");
-	await worker.tapEach("Done", "Finish location", "Review and post");
+	await worker.tap("Done");
+	await enter(worker, /^Washer/, 19, "Replace");
+	await worker.tapEach("Finish location", "Review and post");
 	await worker.sees("Note: Rusty");
 	await worker.sees("Label 1 unmarked");
-	expect(await worker.tapToSave("Export CSV")).toContain("Rusty");
+	const { data } = Papa.parse(await worker.tapToSave("Export CSV"), { header: true });
+	expect(data[0]).toMatchObject({ sku: "WASHER", counted: "19", unmarked: "yes", note: "Rusty" });
 });
 
 test("a counter is told when stock moves while the keypad is open", async ({ worker, plant }) => {

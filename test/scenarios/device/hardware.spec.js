@@ -1,22 +1,18 @@
 // The phone's camera, vibration, printer and clock, as far as the app's side of them goes.
 import { expect, test } from "../../drivers/fixtures.js";
 import { openRunningOrder } from "../production/steps.js";
-import { openCount } from "../../support/counting.js";
+import { atShelf } from "../counting/steps.js";
 import { inDays } from "../../support/warehouse.js";
 
 const ON_PHONES = { tag: ["@phone", "@ios"] };
 const SIDE = 40;
 
 /** Signs in, and opens a shelf with bolts and nuts to count. */
-async function atShelf({ worker, plant }) {
+async function atBolts({ worker, plant }) {
 	const bolt = await plant.product({ sku: "BOLT", name: "Bolt", barcodes: ["042100005264"] });
 	const nut = await plant.product({ sku: "NUT", name: "Nut" });
 	for (const product of [bolt, nut]) await plant.stock(product, 10);
-	const count = await openCount(plant);
-	await worker.signIn(await plant.member("counter"));
-	await worker.sees("Inventory");
-	await worker.scan(`IC:${count.id}`);
-	await worker.tap(/^A-01/);
+	const count = await atShelf(worker, plant);
 	await worker.sees("Bolt");
 	return async function counted() {
 		await worker.seesUnsynced(0);
@@ -47,7 +43,7 @@ async function openCamera({ phone, tap }) {
 }
 
 test("the camera takes only what it shows, and once", ON_PHONES, async ({ worker, plant }) => {
-	const counted = await atShelf({ worker, plant });
+	const counted = await atBolts({ worker, plant });
 	const sight = await openCamera(worker);
 	await sight("NUT", 200);
 	await worker.sees("Move closer, with one code in the frame");
@@ -75,7 +71,7 @@ test(
 	"accept and reject can be felt apart, with the camera too",
 	ON_PHONES,
 	async ({ worker, plant, platform }) => {
-		await atShelf({ worker, plant });
+		await atBolts({ worker, plant });
 		async function feelOf(step, text) {
 			const earlier = worker.device.calls.length;
 			await step();

@@ -1,6 +1,6 @@
 // An external scanner keeps working, whatever else the worker presses, types or opens.
 import { expect, test } from "../../drivers/fixtures.js";
-import { openCount } from "../../support/counting.js";
+import { atShelf } from "../counting/steps.js";
 
 const BOLT = "4006381333931";
 const SCALE = "SC:S1;W:2;U:kg";
@@ -9,15 +9,12 @@ const REACH_FOR_SCANNER_MS = 500;
 const BOTH_PHONES = { tag: ["@phone", "@ios"] };
 
 /** Takes a counter to a shelf with 10 bolts, and enough other lines to have a search box. */
-async function atShelf({ worker, plant }) {
+async function atBolts({ worker, plant }) {
 	const bolt = await plant.product({ name: "Bolt", barcodes: [BOLT] });
 	await plant.stock(bolt, 10);
 	for (let i = 0; i < 9; i++) await plant.stock(await plant.product(), 1);
-	const count = await openCount(plant);
-	await worker.signIn(await plant.member("counter"));
+	const count = await atShelf(worker, plant);
 	await worker.seesUnsynced(0);
-	await worker.scanEach(`IC:${count.id}`, "LC:A-01");
-	await worker.seesControl("Finish location");
 	return {
 		async hasCounted(pieces) {
 			await worker.seesUnsynced(0);
@@ -30,7 +27,7 @@ test(
 	"scans arrive from screen to screen, and after typing",
 	{ tag: "@ios" },
 	async ({ worker, plant }) => {
-		const shelf = await atShelf({ worker, plant });
+		const shelf = await atBolts({ worker, plant });
 		await worker.tap("Type a code");
 		await worker.fill("Code", BOLT);
 		await worker.tap("Use code");
@@ -44,7 +41,7 @@ test(
 	"an editing key replays no scan, and a stray key spoils none",
 	{ tag: "@ios" },
 	async ({ worker, plant }) => {
-		const shelf = await atShelf({ worker, plant });
+		const shelf = await atBolts({ worker, plant });
 		let pieces = 0;
 		for (const key of ["Backspace", "ArrowLeft", "Home", "5"]) {
 			await worker.scan(BOLT);
@@ -59,7 +56,7 @@ test(
 );
 
 test("Tab ends a scan, in a search box too", { tag: "@ios" }, async ({ worker, plant }) => {
-	const shelf = await atShelf({ worker, plant });
+	const shelf = await atBolts({ worker, plant });
 	await worker.scan(BOLT, "Tab");
 	await worker.scan(BOLT, "Tab");
 	await shelf.hasCounted(2);
@@ -76,7 +73,7 @@ test(
 	"a scan into a search box is a scan, and what was typed stays",
 	{ tag: "@ios" },
 	async ({ worker, plant }) => {
-		const shelf = await atShelf({ worker, plant });
+		const shelf = await atBolts({ worker, plant });
 		for (const code of [BOLT, "NO-SUCH-CODE"]) {
 			await worker.fill("Find on this shelf", "bol");
 			await worker.pause(REACH_FOR_SCANNER_MS);
@@ -92,7 +89,7 @@ test(
 	"neither a search box behind a dialog nor a note in it keeps a scan",
 	{ tag: "@ios" },
 	async ({ worker, plant }) => {
-		await atShelf({ worker, plant });
+		await atBolts({ worker, plant });
 		await worker.fill("Find on this shelf", "bol");
 		await worker.tap(/^Bolt/);
 		await worker.pause(REACH_FOR_SCANNER_MS);
@@ -112,7 +109,7 @@ test(
 	"a scan into a note of several lines is no text either",
 	{ tag: "@ios" },
 	async ({ worker, plant }) => {
-		await atShelf({ worker, plant });
+		await atBolts({ worker, plant });
 		await worker.tapEach("Unmarked item", "I can't identify it");
 		await worker.fill("Note", "Grey clips");
 		await worker.pause(REACH_FOR_SCANNER_MS);
@@ -126,7 +123,7 @@ test(
 	"a keyboard types into the keypad, and a scan never does",
 	{ tag: "@ios" },
 	async ({ worker, plant }) => {
-		await atShelf({ worker, plant });
+		await atBolts({ worker, plant });
 		await worker.tap(/^Bolt/);
 		for (const [key, shown] of [
 			["1", "1"],
@@ -148,7 +145,7 @@ test(
 	"a scan stays whole while a dialog opens, or two close",
 	BOTH_PHONES,
 	async ({ worker, plant }) => {
-		const shelf = await atShelf({ worker, plant });
+		const shelf = await atBolts({ worker, plant });
 		const { phone } = worker;
 		const wedge = phone.focused();
 		async function scanAcross(code, name) {
@@ -169,7 +166,7 @@ test(
 	"a field keeps the focus that it asked for, also when its keyboard hides",
 	BOTH_PHONES,
 	async ({ worker, plant }) => {
-		await atShelf({ worker, plant });
+		await atBolts({ worker, plant });
 		const { phone } = worker;
 		await worker.tap("Add item");
 		await phone.emit("keyboardDidHide", { endCoordinates: { screenY: 640, height: 0 } });
@@ -195,7 +192,7 @@ test(
 	"a pasted word stays text when a dialog opens over it at once",
 	BOTH_PHONES,
 	async ({ worker, plant }) => {
-		await atShelf({ worker, plant });
+		await atBolts({ worker, plant });
 		const { phone } = worker;
 		await worker.tap("Something I can't identify");
 		await phone.paste("Blue drum");

@@ -1,8 +1,8 @@
 // A pack's barcode offers what the pack holds, wherever a quantity is asked for.
 import { expect, test } from "../../drivers/fixtures.js";
-import { pickOrderOf } from "../../support/warehouse.js";
+import { pickOrderOf, receiptOf } from "../../support/warehouse.js";
 import { openRunningOrder } from "../production/steps.js";
-import { startPicking } from "./steps.js";
+import { openReceipt, startPicking } from "./steps.js";
 
 const PACK = "4006381333931";
 
@@ -46,6 +46,31 @@ test("a pack's barcode moves 6", async ({ worker, plant }) => {
 	await expect
 		.poll(() => plant.list(`/stock-lines?locationId=${far.id}`))
 		.toMatchObject([{ qtyBase: 6 }]);
+});
+
+test("a pack's barcode puts away 6 a scan, and a typed quantity stands", async ({
+	worker,
+	plant,
+}) => {
+	const water = await waterIn(plant);
+	const receipt = await receiptOf(
+		plant,
+		[6, 24, 240, 100].map((qty) => [water, qty]),
+	);
+	await openReceipt(worker, await plant.member("handler"), receipt);
+	await worker.scanEach(PACK, "A-01", PACK, PACK, PACK);
+	await worker.tap("Use this");
+	await worker.seesIn("In hand", "18 pcs Expected 24 pcs");
+	await worker.scanEach("A-01", PACK);
+	await worker.tapEach("All 240 pcs came", "Confirm and store");
+	await worker.sees("1 of 4 lines left");
+	await worker.scan(PACK);
+	await worker.keyIn(90);
+	await worker.scan(PACK);
+	await worker.tapEach("Use this", "Confirm and store");
+	await expect
+		.poll(async () => (await plant.get(receipt.path)).lines.map((line) => line.storedQty))
+		.toEqual([6, 18, 240, 90]);
 });
 
 test("a pack's barcode deducts 6", async ({ worker, plant }) => {

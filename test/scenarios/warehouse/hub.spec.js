@@ -49,6 +49,20 @@ test("a handler goes from a location's label to moving its stock", async ({ work
 		.toMatchObject([{ lot: "L1", qtyBase: 10, hold: { reason: "Metal found" } }]);
 });
 
+test("a counter goes from a location's label to counting it, in one count", async ({
+	worker,
+	plant,
+}) => {
+	await worker.signIn(await plant.member("counter"));
+	await worker.scan("A-01");
+	await worker.tap("Count now");
+	await worker.sees("Nothing expected here");
+	await worker.tap("Back");
+	await worker.scan("A-01");
+	await worker.seesControl(/^Count for A-01-/);
+	await worker.seesNoControl("Count now");
+});
+
 layoutTest("a scan on the hub", async ({ worker, plant, fits }) => {
 	await heldFlour(plant);
 	await worker.signIn(plant);

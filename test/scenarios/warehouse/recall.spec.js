@@ -2,6 +2,7 @@
 import { apiClient } from "../../support/api.js";
 import { pickOrderOf } from "../../support/warehouse.js";
 import { expect, test } from "../../drivers/fixtures.js";
+import { printRecord } from "../weighing/steps.js";
 import { flourIn } from "./steps.js";
 
 const PARTNER = '=Hotel <b>"Rose"</b>';
@@ -29,6 +30,7 @@ async function breadFromFlour(plant) {
 	const picks = await pickOrderOf(plant, [[bread, 5]]);
 	await plant.patch(picks.path, { number: "PO-1", partner: PARTNER });
 	await plant.post(`${picks.lines[0].path}/pick`, { locationId, qty: 5 });
+	return { flour, order };
 }
 
 test("a scanned lot shows its tree, which is printed, exported and held", async ({
@@ -56,6 +58,27 @@ test("a scanned lot shows its tree, which is printed, exported and held", async 
 	await worker.seesIn("Bread, lot B1", "On hold: Glass");
 	await worker.seesControl("Hold all downstream", { disabled: true });
 	expect(await heldLots(plant)).toEqual(["B1", "L1"]);
+});
+
+test("a held lot shows as held in the movements, a pick order, an order and its batch record", async ({
+	worker,
+	plant,
+}) => {
+	const { flour, order } = await breadFromFlour(plant);
+	await plant.post("/recall/hold", { productId: flour.id, lot: "L1", reason: "Glass" });
+	await worker.signIn(plant);
+	await worker.tapEach("Admin", /^Movements/);
+	await worker.seesList(/^On hold/, Array(4).fill("On hold: Glass"));
+	await worker.tapEach("Back", /^Pick orders/, /^(Done|Finished)/, /^PO-1/);
+	await worker.sees("Lot B1 · On hold: Glass");
+
+	await worker.restart();
+	await worker.scan("WC:WC-A");
+	await worker.scan(order.kanbanCode);
+	await worker.seesList(/^On hold/, Array(2).fill("On hold: Glass"));
+	expect(await printRecord(worker)).toContain(
+		"Quality holdsFlour, lot L1. On hold: GlassBread, lot B1. On hold: Glass",
+	);
 });
 
 test("a typed lot leads back to what went into it, and a shared name asks which", async ({

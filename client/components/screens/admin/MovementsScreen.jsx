@@ -1,5 +1,6 @@
 // The history of stock, newest first. Its route may narrow it to a product, lot, place or order.
 import { MOVEMENT_TYPES } from "../../../../rules/actions";
+import { holdTextOn } from "../../../../rules/facts/stock";
 import { MOVEMENT_REASONS } from "../../../../rules/stock/movements";
 import { amountText, authorText, dotted, itemText } from "../../../../rules/wording";
 import { useAddressState } from "../../../hooks/admin/useAddressState";
@@ -28,6 +29,7 @@ function MovementRow({ movement }) {
 	const { type, qtyBase, fromName, toName, countCode, reason, note } = movement;
 	const product = useView((view) => view.products.get(movement.productId)) ?? NEW_PRODUCT;
 	const who = useView((view) => authorText(view.people, movement));
+	const held = useView((view) => holdTextOn(view, movement));
 	const label = MOVEMENT_TYPES[type];
 	const adjusts = type === "adjust";
 	const what = dotted(
@@ -41,6 +43,7 @@ function MovementRow({ movement }) {
 			icon={adjusts ? "create-outline" : "swap-horizontal-outline"}
 			title={itemText(product, movement)}
 			detail={`${what}\n${dotted(who, momentText(movement.at), note)}`}
+			warning={held}
 			value={(adjusts && qtyBase > 0 ? "+" : "") + amountText(product, qtyBase)}
 			valueTone={qtyBase < 0 ? "rose" : "text"}
 		/>
