@@ -59,6 +59,8 @@ test("a long list is still scrolled to where it was after a record", async ({ wo
 		await admin.page.mouse.wheel(0, 600);
 		await expect(row).toBeInViewport({ timeout: 500 });
 	}).toPass();
+	// The list learns where a scroll ended 100 ms later, which is sooner than a person aims.
+	await admin.page.evaluate(() => new Promise((done) => setTimeout(done, 400)));
 	await row.click();
 	await admin.seesField("Code", "R-40");
 	await admin.page.goBack();

@@ -146,6 +146,7 @@ test("offline, what really came is keyed in or read from a GS1 label, and the di
 	await worker.seesUnsynced(2);
 
 	await worker.goOnline();
+	await worker.seesUnsynced(0);
 	await worker.sees(/Expected 100 kg, lot Y/);
 	expect(await plant.list("/stock-lines")).toMatchObject([
 		{ lot: "J2", qtyBase: 200, expiry: "2049-12-31" },
