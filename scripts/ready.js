@@ -1,8 +1,10 @@
 // Installs what is missing and, with --web, builds the web client. It needs only Node.
-import { hasPackages, hasSqlite, install } from "./packages.js";
+import { hasPackages, hasSqlite, install, installSqlite } from "./packages.js";
 
-if (!hasPackages({ dev: true }) || !hasSqlite()) {
-	console.error("Installing packages. Where SQLite has to be compiled, this takes a few minutes…");
-	install("--foreground-scripts");
-}
-if (process.argv.includes("--web")) await import("./buildWeb.js");
+const isFresh = !hasPackages({ dev: true });
+if (isFresh) await install();
+// Compiling SQLite takes minutes on one core, so the web client is built meanwhile.
+await Promise.all([
+	hasSqlite() || installSqlite(),
+	(isFresh || process.argv.includes("--web")) && import("./buildWeb.js"),
+]);

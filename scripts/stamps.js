@@ -1,5 +1,4 @@
 // Remembers what a step was last run on, so that it runs again only when that changes.
-import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
@@ -24,14 +23,3 @@ export function stampOf(entries) {
 }
 
 export const hasStamp = (file, stamp) => existsSync(file) && readFileSync(file, "utf8") === stamp;
-
-/** Runs a fixed command line, and exits when it fails. Standard output is left to `npm pack`. */
-export function runOrExit(commandLine, options) {
-	const { status } = spawnSync(commandLine, {
-		cwd: ROOT,
-		shell: true,
-		stdio: ["inherit", process.stderr, process.stderr],
-		...options,
-	});
-	if (status !== 0) process.exit(status ?? 1);
-}
