@@ -1,6 +1,7 @@
 // Balances and movements as files. exports.js says what an export is.
 import { columnNames } from "../../rules/files/columns.js";
 import { fromThousandths } from "../../rules/quantities.js";
+import { chunks } from "../db/batches.js";
 import { whereAfter, whereWithin } from "../db/ranges.js";
 import { movementsWithNames, toNamedMovements } from "../reports/namedMovements.js";
 import { PART_ROWS } from "./inParts.js";
@@ -34,11 +35,13 @@ export const stockExport = {
 					eb.fn.coalesce("line.locationId", "containers.locationId"),
 				),
 			)
-			.select(["line.id", "sku", "lot", "serial", "expiry", "qty"])
+			.select(["sku", "lot", "serial", "expiry", "qty"])
 			.select(["locations.code as location", "containers.code as container"])
 			.where("line.companyId", "=", companyId)
-			.where("qty", ">", 0);
-		for await (const rows of inPages(held, "line", ["id"])) {
+			.where("qty", ">", 0)
+			.orderBy("line.id");
+		// In one read, or stock that moves meanwhile would be listed twice or not at all.
+		for (const rows of chunks(await held.execute(), PART_ROWS)) {
 			yield rows.map((row) => ({ ...row, qty: fromThousandths(row.qty) }));
 		}
 	},

@@ -3,6 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
 import { isoTime, startOfDay } from "../../rules/time.js";
+import { exportText } from "../../server/files/exports.js";
 import { csvApi } from "../support/csvApi.js";
 import { feedReader } from "../support/feed.js";
 import { createPlant } from "../support/plant.js";
@@ -97,6 +98,27 @@ test("a long export has each movement once, though all share one moment", async 
 		const lots = (await csv.exportedRows(kind)).map(({ lot }) => lot);
 		assert.deepEqual([lots.length, new Set(lots).size], [1100, 1100]);
 	}
+});
+
+test("stock that moves during an export is in it once", async () => {
+	const plant = await createPlant(server);
+	const flour = await plant.product({ sku: "FLOUR", tracking: "batch" });
+	const rows = Array.from({ length: 600 }, (_, i) => `FLOUR,A-01,L${i},1`);
+	await csvApi(server, plant).imports("stock", ["sku,location,lot,qty", ...rows]);
+	const pieces = exportText({ db: server.db, companyId: plant.company.id }, "stock");
+	await pieces.next();
+	let { value: text } = await pieces.next();
+	const [lot] = /L\d+/.exec(text);
+	const { id: toLocationId } = await plant.location();
+	await plant.post("/stock-moves", {
+		productId: flour.id,
+		lot,
+		qty: 1,
+		locationId: plant.shelf.id,
+		toLocationId,
+	});
+	for await (const piece of pieces) text += piece;
+	assert.equal(text.match(/FLOUR/g).length, 600);
 });
 
 test("the feed gives late work after what was booked before it, with its sender and reason", async () => {
