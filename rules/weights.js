@@ -19,6 +19,10 @@ const PLAIN_NUMBER = /^(\d+(\.\d*)?|\.\d+)$/;
 
 export const roundKg = (value) => new Big(value).round(6, Big.roundHalfUp).toNumber();
 
+/** The sum of weights that are whole milligrams, as a Big. An order may hold hundreds of them. */
+export const totalKgOf = (entries) =>
+	new Big(entries.reduce((mg, { weightKg }) => mg + Math.round(weightKg * 1e6), 0)).times(1e-6);
+
 export const sumKg = (masses) => roundKg(masses.reduce((sum, kg) => sum.plus(kg ?? 0), new Big(0)));
 
 export const toKg = (number, unitCode) => roundKg(new Big(number).times(kgIn(unitCode)));

@@ -3,12 +3,13 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Wedge } from "../components/scanning";
 import CrashScreen from "../components/screens/CrashScreen";
 import { lookFor } from "../constants/theme";
-import { LookContext } from "../hooks/ui/useLook";
+import { LookContext, WindowContext } from "../hooks/ui/useLook";
 import { useCodeIndexesAhead } from "../hooks/scanning/useCodeIndexesAhead";
 import { useScanPump } from "../hooks/scanning/useScanPump";
 import { prepareSignals } from "../services/device/signals";
@@ -46,6 +47,7 @@ function Resumed({ restarted }) {
 
 export default function App() {
 	const look = usePrefsStore(({ theme, textScale }) => lookFor(theme, textScale));
+	const dimensions = useWindowDimensions();
 	useEffect(() => {
 		prepareSignals();
 		return () => void suspend();
@@ -57,7 +59,9 @@ export default function App() {
 				<QueryClientProvider client={queryClient}>
 					<StatusBar style={look.dark ? "light" : "dark"} />
 					<LookContext value={look}>
-						<CrashScreen>{(restarted) => <Resumed restarted={restarted} />}</CrashScreen>
+						<WindowContext value={dimensions}>
+							<CrashScreen>{(restarted) => <Resumed restarted={restarted} />}</CrashScreen>
+						</WindowContext>
 					</LookContext>
 					<Background />
 				</QueryClientProvider>

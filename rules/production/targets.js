@@ -3,9 +3,9 @@
 // Targets and sums are in the base unit of the line's product. Where that has a weight, they go by
 // the weights, to the milligram, and so have more decimals than stock does.
 import Big from "big.js";
-import { roundQty } from "../quantities.js";
+import { roundQty, total } from "../quantities.js";
 import { knownUnit, takesWholeNumbers } from "../units/table.js";
-import { kgPerUnit, roundKg } from "../weights.js";
+import { kgPerUnit, roundKg, totalKgOf } from "../weights.js";
 import { batchCount, madeByBatches } from "./batches.js";
 import { inEffect } from "./order.js";
 import { exactQtyOf, lineIdOf, wholeAbove } from "./recipe.js";
@@ -74,15 +74,16 @@ function worthOf(used, product) {
 /** What these uses come to in units of `product`, its substitutes and returns included. */
 export function amountUsed(uses, product, productOf) {
 	const perUnit = judgedKgPerUnit(product);
-	let kg = new Big(0);
-	let qty = new Big(0);
 	// Until a correction is booked, the entry that it replaces still counts.
-	for (const use of uses.filter(({ referred, replaces }) => !(referred && replaces))) {
-		const { productId, qtyBase, weightKg } = asEntered(use);
-		if (perUnit && weightKg != null) kg = kg.plus(weightKg);
-		else qty = qty.plus(new Big(qtyBase).times(worthOf(productOf(productId), product)));
+	const entered = uses.filter(({ referred, replaces }) => !(referred && replaces)).map(asEntered);
+	const isWeighed = ({ weightKg }) => perUnit && weightKg != null;
+	const counted = entered.filter((use) => !isWeighed(use));
+	let qty = perUnit ? totalKgOf(entered.filter(isWeighed)).div(perUnit) : new Big(0);
+	for (const productId of new Set(counted.map((use) => use.productId))) {
+		const own = total(counted.filter((use) => use.productId === productId));
+		qty = qty.plus(new Big(own).times(worthOf(productOf(productId), product)));
 	}
-	return settled(perUnit ? qty.plus(kg.div(perUnit)) : qty);
+	return settled(qty);
 }
 
 /** Each line's uses by its id. What no line lists goes by its product's. */
@@ -130,8 +131,11 @@ export const isToWeigh = ({ line, standing: stands, uses }) =>
 
 /** The `{line, batch}` to weigh next, in this batch or else a later one. Null when none is left. */
 export function nextComponent(order, productOf, from) {
+	const groups = [...usesByLine(order)];
 	for (let batch = from ?? 1; batch <= batchCount(order); batch++) {
-		const line = componentProgress(order, productOf, from && batch).find(isToWeigh)?.line;
+		const line = order.components.find((one, index) =>
+			isToWeigh(progressOf(order, groups[index], one, productOf, from && batch)),
+		);
 		if (line) return { line, batch: from && batch };
 	}
 	return null;

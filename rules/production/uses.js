@@ -11,7 +11,6 @@
 // - `takenAt`, where the material left before the entry was made;
 // - `approvedBy` with `approvedFor`, a `reason`, and `late` when the order was already finished;
 // - `referred`, the amounts that wait for a supervisor. Until then its own are 0.
-import Big from "big.js";
 import { earliest } from "../time.js";
 import { linesAt, needPlace } from "../facts/stock.js";
 import { minus, roundQty, total } from "../quantities.js";
@@ -25,7 +24,7 @@ import {
 	placeOf,
 } from "../stock/lines.js";
 import { stockRefusals } from "../refusals/stock.js";
-import { measure, weighingOf } from "../weights.js";
+import { measure, totalKgOf, weighingOf } from "../weights.js";
 import { inEffect, withEntry } from "./order.js";
 import { judgedKgPerUnit } from "./targets.js";
 
@@ -37,8 +36,6 @@ function wentByWeight({ id, keyed, weightKg, qtyBase }, perUnit) {
 	return weightKg && !keyed && (isTotal || Math.abs(weightKg / perUnit - qtyBase) < MOST_ROUNDING);
 }
 
-const totalKgOf = (entries) => entries.reduce((kg, { weightKg }) => kg.plus(weightKg), new Big(0));
-
 /** Whether what these entries booked is their weight, but for rounding. */
 export const isRoundingOf = (entries, perUnit) =>
 	totalKgOf(entries).div(perUnit).minus(total(entries)).abs().lt(MOST_ROUNDING);
@@ -47,8 +44,11 @@ export const isRoundingOf = (entries, perUnit) =>
 export const addedByWeight = (weighed, weightKg, perUnit) =>
 	minus(roundQty(totalKgOf(weighed).plus(weightKg).div(perUnit).prec(14)), total(weighed));
 
-const usesOfStockLine = (order, place) =>
-	inEffect(order.uses).filter((use) => placeKey(use) === placeKey(place));
+function usesOfStockLine(order, place) {
+	const key = placeKey(place);
+	const isOfLine = (use) => use.productId === place.productId && placeKey(use) === key;
+	return inEffect(order.uses).filter(isOfLine);
+}
 
 /**
  * The `{qtyBase, weighing}` that a body takes from a stock line, or with `sign` -1 gives back.

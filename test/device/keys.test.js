@@ -75,6 +75,15 @@ test("a device that stalls between two keys loses neither", () => {
 	assert.deepEqual(heard, { scans: [EAN], typed: [], keypad: "" });
 });
 
+test("keys that are handed over late go by the time at which they were pressed", () => {
+	const { heard, reader } = listening({ withKeypad: true });
+	for (const [index, char] of [...`${EAN}\n`].entries()) {
+		reader.add(char, { at: index * SCANNER_MS });
+		wait(400);
+	}
+	assert.deepEqual(heard, { scans: [EAN], typed: [], keypad: "" });
+});
+
 test("a person can type a code, and correct it", () => {
 	const { heard, send } = listening({ withKeypad: true });
 	send("MO-19\b003\n", 400);

@@ -57,10 +57,11 @@ export function browserDriver(page, server, { pressMs = 0 } = {}) {
 	const driver = {
 		read: () => page.evaluate(readPage, IN_FRONT),
 
-		/** No key waits for the one before it, so a slow machine does not slow the scanner. */
+		/** All keys carry one time and none waits for another, so a slow machine does not slow the scanner. */
 		async scan(code, end = "Enter") {
 			devTools ??= await context.newCDPSession(page);
-			const events = [...code, end].flatMap(keyEvents);
+			const timestamp = Date.now() / 1000;
+			const events = [...code, end].flatMap(keyEvents).map((event) => ({ ...event, timestamp }));
 			await Promise.all(events.map((event) => devTools.send("Input.dispatchKeyEvent", event)));
 		},
 		async scanWhole(text) {

@@ -27,7 +27,7 @@ function onKeyDown(event) {
 	event.preventDefault();
 	event.stopImmediatePropagation();
 	lastKeyAt = event.timeStamp;
-	hardwareKeys.add(text);
+	hardwareKeys.add(text, { at: event.timeStamp });
 }
 
 /** Some scanners insert a code whole instead of typing it. */

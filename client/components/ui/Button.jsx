@@ -2,6 +2,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { useLatest } from "../../hooks/ui/useLatest";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
 import { useRoom } from "../../hooks/ui/useRoom";
 import Icon from "./Icon";
@@ -14,7 +15,11 @@ const keptTogether = (title) => title.replace(/ (?=\d+$)/, "\u00a0");
 /** About how wide a bold letter is, for its size. */
 const LETTER_WIDTH = 0.62;
 
-const longestWord = (text) => Math.max(...text.split(" ").map((word) => word.length));
+/** The least width at which no word of a title breaks. */
+function widthFor(title, fontSize) {
+	const letters = Math.max(...title.split(" ").map((word) => word.length));
+	return Math.max(TOUCH.least, Math.round(letters * LETTER_WIDTH * fontSize) + 2 * SPACE.sm);
+}
 
 /**
  * `main` is a screen's one main action, amber unless `fill` says otherwise. `why` disables the
@@ -36,15 +41,12 @@ export default function Button({
 	const styles = useStyles();
 	const { colors, type } = useLook();
 	const { isLow } = useRoom();
+	const press = useLatest(() => onPress?.());
 	// On a small handheld, buttons that share a row need the room for their words.
 	const hidesIcon = isLow && grow;
 	const size = main && !isLow ? "strong" : "body";
 	const words = keptTogether(title);
-	const wordWidth = Math.round(longestWord(words) * LETTER_WIDTH * type[size]);
-	const share = grow && [
-		styles.grow,
-		{ minWidth: Math.max(TOUCH.least, wordWidth + 2 * SPACE.sm) },
-	];
+	const share = grow && [styles.grow, { minWidth: widthFor(words, type[size]) }];
 	const filled = Boolean(fill) && !why;
 	const ink = why ? "soft" : filled ? "onFill" : tone;
 	return (
@@ -52,7 +54,7 @@ export default function Button({
 			label={label ?? title}
 			accessibilityHint={why || undefined}
 			disabled={Boolean(why || busy)}
-			onPress={onPress}
+			onPress={press}
 			style={[
 				styles.button,
 				main && styles.main,

@@ -1,15 +1,17 @@
 // A square button with only an icon. `label` is its accessible name.
 import { RADIUS, TOUCH } from "../../constants/theme";
+import { useLatest } from "../../hooks/ui/useLatest";
 import { themedStyles } from "../../hooks/ui/useLook";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 export default function IconButton({ icon, label, onPress, active, raised, tone = "text" }) {
 	const styles = useStyles();
+	const press = useLatest(() => onPress?.());
 	return (
 		<Touchable
 			label={label}
-			onPress={onPress}
+			onPress={press}
 			style={[styles.button, raised && styles.raised, active && styles.active]}
 		>
 			<Icon name={icon} size={24} tone={active ? "onFill" : tone} />

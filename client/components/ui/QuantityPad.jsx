@@ -4,6 +4,7 @@ import { outcomeOf } from "../../../rules/refusal";
 import { amountText } from "../../../rules/wording";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
 import { useTypedDigits } from "../../hooks/scanning/hardwareKeys";
+import { useLatest } from "../../hooks/ui/useLatest";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { useRoom } from "../../hooks/ui/useRoom";
 import { BACKSPACE } from "../../services/scanning/keyReader";
@@ -30,7 +31,7 @@ export default function QuantityPad({ product, entry, label = "Quantity", decima
 		label: factor === 1 ? code : `${code} × ${factor}`,
 	}));
 	const converted = inBaseUnit(product, entry);
-	const press = (key) => entry.setTyped((typed) => afterKey(typed ?? "", key, decimals));
+	const press = useLatest((key) => entry.setTyped((typed) => afterKey(typed ?? "", key, decimals)));
 	useTypedDigits((chars) => {
 		for (const char of chars) press(KEYPAD_KEYS[char] ?? char);
 		return () => entry.setTyped(entry.typed);

@@ -2,12 +2,14 @@
 import { Picker } from "@react-native-picker/picker";
 import { View } from "react-native";
 import { RADIUS, SPACE, TOUCH } from "../../constants/theme";
+import { useLatest } from "../../hooks/ui/useLatest";
 import { themedStyles, useLook } from "../../hooks/ui/useLook";
 
 /** `options` are `{value, label}`, with strings as values. */
 export default function Select({ label, options, value, onChange, style }) {
 	const styles = useStyles();
 	const { colors } = useLook();
+	const change = useLatest((chosen) => onChange(chosen));
 	return (
 		<View style={[styles.frame, style]}>
 			<Picker
@@ -15,7 +17,7 @@ export default function Select({ label, options, value, onChange, style }) {
 				aria-label={label}
 				prompt={label}
 				selectedValue={value}
-				onValueChange={(chosen) => onChange(chosen)}
+				onValueChange={change}
 				dropdownIconColor={colors.soft}
 				itemStyle={styles.wheel}
 				style={styles.picker}

@@ -9,6 +9,7 @@ import { amountText, dotted, partText } from "../../../rules/wording";
 import { STANDINGS } from "../../constants/standings";
 import { attempt } from "../../hooks/queue/attempt";
 import { useView } from "../../hooks/queue/useWork";
+import { useLatest } from "../../hooks/ui/useLatest";
 import { sourcesFor } from "../../services/weighing/componentSources";
 import { actorNow } from "../../src/stores/workStore";
 import { ProductChooser } from "../layout";
@@ -39,16 +40,18 @@ function ComponentCard({ order, progress, controls }) {
 		others && `or ${others}`,
 	);
 	const isOpen = isUnderWay(order) || controls.mayCorrect;
-	const choose = (view) => controls.chooseComponent(view, progress);
+	const choose = useLatest(() => attempt((view) => controls.chooseComponent(view, progress)));
 	return (
 		<Card flush>
 			<Row
 				{...{ icon, tone, title, detail, value }}
 				valueTone={tone}
 				label={`${title}, ${value}`}
-				onPress={isOpen ? () => attempt(choose) : undefined}
+				onPress={isOpen ? choose : undefined}
 			/>
-			<UseList uses={uses} lineProductId={productId} onChange={isOpen && controls.changeUse} />
+			{uses.length > 0 && (
+				<UseList uses={uses} lineProductId={productId} onChange={isOpen && controls.changeUse} />
+			)}
 		</Card>
 	);
 }

@@ -1,10 +1,9 @@
 // In Admin, a scan of any label, card or badge opens its record.
 import { useNavigation } from "@react-navigation/native";
 import { parseCode } from "../../../rules/codes";
-import { LIMITS } from "../../../rules/limits";
 import { codeRefusals } from "../../../rules/refusals/codes";
 import { generalRefusals } from "../../../rules/refusals/general";
-import { nounOfKind, resolveScan } from "../../../rules/resolveScan";
+import { nounOfKind } from "../../../rules/resolveScan";
 import { sameText } from "../../../rules/text";
 import { unknownCodeRefusal } from "../../../rules/unknownCode";
 import { SCANNED_KINDS } from "../../services/admin/kinds";
@@ -24,8 +23,7 @@ async function memberOf({ serverName, email }) {
 }
 
 /** The `kind` and the `id` of the record that a scan names. */
-async function recordOf(text, view, kinds, prompt) {
-	const matches = text.length > LIMITS.code ? [] : resolveScan(view, text);
+async function recordOf({ text, view, matches }, kinds, prompt) {
 	if (matches[0]?.kind === "badge") return { kind: "memberships", ...(await memberOf(matches[0])) };
 	if (matches[0]?.kind === "scale") {
 		throw codeRefusals.codeUnexpected({ noun: nounOfKind("scale"), prompt });
@@ -47,8 +45,8 @@ export function useRecordScan(preferred) {
 	const noun = preferred?.scanned ? preferred.noun : (preferred?.labelNoun ?? "label");
 	const prompt = `Scan a ${noun} to open it`;
 	const kinds = preferred?.scanned ? [preferred, ...SCANNED_KINDS] : SCANNED_KINDS;
-	async function open(text, view) {
-		const { kind, id } = await recordOf(text, view, kinds, prompt);
+	async function open(text, view, matches) {
+		const { kind, id } = await recordOf({ text, view, matches }, kinds, prompt);
 		navigation.navigate("Record", { kind, id });
 	}
 	return { prompt, on: { text: open } };

@@ -7,7 +7,7 @@ import { checkInScope } from "../../../rules/counts/scope";
 import { LIMITS } from "../../../rules/limits";
 import { codeRefusals } from "../../../rules/refusals/codes";
 import { countRefusals } from "../../../rules/refusals/counts";
-import { nounOfKind, resolveScan } from "../../../rules/resolveScan";
+import { nounOfKind } from "../../../rules/resolveScan";
 import { label } from "../../../rules/schemas/fields";
 import { labelledQty } from "../../../rules/units/labelled";
 import { unknownCodeRefusal } from "../../../rules/unknownCode";
@@ -97,12 +97,10 @@ export function useShelfActions(shelf) {
 		return countScan(match, lines[0] ?? { productId: product.id, containerId, lot, serial }, view);
 	}
 
-	function scanOther(text, view) {
-		const isCode = text.length <= LIMITS.code;
-		const [other] = isCode ? resolveScan(view, text) : [];
+	function scanOther(text, view, [other]) {
 		if (other)
 			throw codeRefusals.codeUnexpected({ noun: nounOfKind(other.kind), prompt: SHELF_PROMPT });
-		const match = isCode && taughtMatch(view, text);
+		const match = text.length <= LIMITS.code && taughtMatch(view, text);
 		if (match) return scanProduct(match, view);
 		const refusal = unknownCodeRefusal(view, text);
 		const tie = {

@@ -3,7 +3,7 @@ import { parseCode } from "../../../rules/codes";
 import { checkSerialsAreNew } from "../../../rules/production/storing";
 import { orderRefusals } from "../../../rules/refusals/orders";
 import { stockRefusals } from "../../../rules/refusals/stock";
-import { isCertain, resolveScan } from "../../../rules/resolveScan";
+import { isCertain } from "../../../rules/resolveScan";
 import { checkTracking } from "../../../rules/stock/lines";
 import { generalRefusals } from "../../../rules/refusals/general";
 import { sameText } from "../../../rules/text";
@@ -29,8 +29,8 @@ export function serialScans(product, serials, onChange) {
 			if (match.product.id !== product.id) throw stockRefusals.serialNeeded(product);
 			return add(match.serial, view);
 		},
-		text(text, view) {
-			const isLabel = parseCode(text).kind !== "bare" || resolveScan(view, text).some(isCertain);
+		text(text, view, matches) {
+			const isLabel = parseCode(text).kind !== "bare" || matches.some(isCertain);
 			if (isLabel) throw orderRefusals.notASerial(text);
 			return add(text, view);
 		},

@@ -62,26 +62,29 @@ export function usePutAway(receipt, lines) {
 		const trial = storeManyLines.decide(view, { params, body: bodyFor(some) }, actorNow());
 		const stored = some.filter(({ id }) => trial.done.includes(id));
 		if (stored.length === 0) throw trial.skipped[0].refusal;
-		const loads = stored.map((line) => ({ ...line, ...goodsOn(line) }));
+		const loads = stored.map((one) => ({ ...one, ...goodsOn(one) }));
 		const warnings = storeWarnings(view, loads, location, actorNow());
 		if ((warnings.offTarget || warnings.expired) && !overriding) {
 			return setQuestion({ ask: "override", location, some, warnings });
 		}
-		await (stored.length === 1
-			? perform(
-					storeLine,
-					{ ...params, lineId: stored[0].id },
-					{ locationId, ...goodsOn(stored[0]) },
-				)
-			: perform(storeManyLines, params, bodyFor(stored)));
-
 		const reasons = new Map(trial.skipped.map(({ id, refusal }) => [id, refusal.message]));
 		const skipped = some
 			.filter(({ id }) => reasons.has(id))
-			.map((line) => ({ id: line.id, name: nameIn(view, line), message: reasons.get(line.id) }));
-		hand.keepOnly(skipped);
-		setQuestion(skipped.length > 0 ? { ask: "skipped", skipped, stored } : null);
-		const goods = stored.length === 1 ? nameIn(view, stored[0]) : plural(stored.length, "line");
+			.map((one) => ({ id: one.id, name: nameIn(view, one), message: reasons.get(one.id) }));
+		function onSaved() {
+			hand.keepOnly(skipped);
+			setQuestion(skipped.length > 0 ? { ask: "skipped", skipped, stored } : null);
+		}
+		const [line] = stored;
+		await (stored.length === 1
+			? perform(
+					storeLine,
+					{ ...params, lineId: line.id },
+					{ locationId, ...goodsOn(line) },
+					onSaved,
+				)
+			: perform(storeManyLines, params, bodyFor(stored), onSaved));
+		const goods = stored.length === 1 ? nameIn(view, line) : plural(stored.length, "line");
 		return `Stored ${goods} at ${location.code}`;
 	}
 

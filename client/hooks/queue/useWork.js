@@ -1,6 +1,6 @@
 // Reading the working set from a screen.
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useCallback, useEffect, useSyncExternalStore } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 import { hasRole } from "../../../rules/roles";
 import { dayAt } from "../../../rules/time";
 import { meIn } from "../../../rules/facts/view";
@@ -37,18 +37,18 @@ export const useHasData = () => useWorkStore(({ snapshot }) => Boolean(snapshot?
 
 /** While this screen is in front, changes to these topics arrive at once instead of by polling. */
 export function useLiveTopics(...topics) {
-	const focused = useIsFocused();
 	const hints = useWorkStore((work) => work.hints);
 	const wanted = topics.join(" ");
-	useEffect(() => {
-		if (!focused || !hints) return undefined;
+	const watch = useCallback(() => {
+		if (!hints) return undefined;
 		const { sync } = useWorkStore.getState();
-		// A timer, so that the screen is drawn before any request is made.
-		const timer = setTimeout(() => {
+		// A frame later, so that the screen is drawn before any request is made.
+		const frame = requestAnimationFrame(() => {
 			const always = ["catalogue", `refused:${meIn(currentView()).userId}`];
 			for (const watcher of [hints, sync]) watcher.watch([...always, ...wanted.split(" ")]);
 			sync.catchUp();
 		});
-		return () => clearTimeout(timer);
-	}, [focused, hints, wanted]);
+		return () => cancelAnimationFrame(frame);
+	}, [hints, wanted]);
+	useFocusEffect(watch);
 }

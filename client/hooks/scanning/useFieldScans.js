@@ -42,7 +42,7 @@ export function useFieldScans(scans, value, onChangeText) {
 		if (scans !== "all" && scans !== "typed") return;
 		const added = keysBetween(before, text, selection?.end);
 		if (added === BACKSPACE) keys.forget();
-		else keys.add(added, () => setText(before));
+		else keys.add(added, { undo: () => setText(before) });
 	}
 
 	function submit(text) {
@@ -54,9 +54,14 @@ export function useFieldScans(scans, value, onChangeText) {
 		return true;
 	}
 
-	/** On a phone, a scanner's Tab shows only by moving the focus. A dialog that opens does so too. */
+	/**
+	 * On a phone, a scanner's Tab shows only by moving the focus. So do a dialog that opens and a tap
+	 * on the next field, so text that came in one piece is taken out only if it is a known code.
+	 */
 	function blur() {
-		if (keys.hasJustRead() && frontLayer()?.id === layer.id) keys.end();
+		if (!keys.hasJustRead() || frontLayer()?.id !== layer.id) return;
+		const pasted = keys.pasted();
+		if (!pasted || read(pasted).value?.length > 0) keys.end();
 	}
 
 	return { change, blur, end: keys.end, submit };

@@ -8,7 +8,8 @@ export const LayerContext = createContext({ id: null, depth: 0, takesScans: fals
 /**
  * `scan` is `{prompt, on}`, or nothing where a scan should be refused. `on` maps a kind of code to
  * `(match, view, matches) => message`, and its order decides between two meanings. `on.text` gets
- * any other scan as text. Handlers run inside `attempt`. `scan.onRefused(text)` hears of a refusal.
+ * any other scan, as `(text, view, matches)`. Handlers run inside `attempt`. `scan.onRefused(text)`
+ * hears of a refusal.
  */
 export function useScanLayer(scan, active) {
 	const depth = useContext(LayerContext).depth + 1;

@@ -18,7 +18,7 @@ function dispatch(scan, { text, at, wasTyped }, view) {
 		if (handle && ofKind.length > 0)
 			return handle({ ...ofKind[0], scannedAt: at, wasTyped }, view, ofKind);
 	}
-	if (scan.on.text) return scan.on.text(cleanScan(text), view);
+	if (scan.on.text) return scan.on.text(cleanScan(text), view, matches);
 	if (matches.length > 0)
 		throw codeRefusals.codeUnexpected({ noun: nounOfKind(matches[0].kind), prompt: scan.prompt });
 	throw unknownCodeRefusal(view, text);

@@ -1,9 +1,14 @@
 // The current theme and text size, and styles as a memoised function of them.
 import { createContext, useContext } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { LARGEST_FONT_SCALE, LINE_HEIGHT, TABLET_WIDTH } from "../../constants/theme";
 
 export const LookContext = createContext(null);
+
+export const WindowContext = createContext(null);
+
+/** As `useWindowDimensions`, which would have each button subscribe to the window by itself. */
+export const useWindow = () => useContext(WindowContext);
 
 /** Gives `{dark, colors, inks, type}`. */
 export const useLook = () => useContext(LookContext);
@@ -22,11 +27,11 @@ export function themedStyles(describe) {
 	};
 }
 
-export const useIsTablet = () => useWindowDimensions().width >= TABLET_WIDTH;
+export const useIsTablet = () => useWindow().width >= TABLET_WIDTH;
 
 /** Gives the height of one line of text by its size's name. */
 export function useLineHeights() {
 	const { type } = useLook();
-	const scale = Math.min(useWindowDimensions().fontScale, LARGEST_FONT_SCALE);
+	const scale = Math.min(useWindow().fontScale, LARGEST_FONT_SCALE);
 	return (size) => Math.ceil(type[size] * LINE_HEIGHT * scale);
 }

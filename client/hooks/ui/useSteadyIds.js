@@ -16,7 +16,7 @@ function withNewAtEnd(shown, wanted) {
 export function useSteadyIds(wanted, listKey) {
 	const [held, setHeld] = useState({ listKey, wanted, ids: wanted });
 	let { ids } = held;
-	if (held.listKey !== listKey || held.wanted !== wanted) {
+	if (held.listKey !== listKey || !same(held.wanted, wanted)) {
 		ids = held.listKey === listKey ? withNewAtEnd(ids, wanted) : wanted;
 		setHeld({ listKey, wanted, ids });
 	}

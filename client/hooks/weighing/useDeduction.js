@@ -1,4 +1,5 @@
 // The deduction that the open dialog stands for, worked out by the rule that will book it.
+import { useMemo } from "react";
 import { deduct } from "../../../rules/actions/components";
 import { judgeDeduction, lineFor, withoutUse } from "../../../rules/production/components";
 import { takenText } from "../../../rules/production/componentWording";
@@ -26,7 +27,7 @@ import { useAmount } from "./useAmount";
 import { useOrderAction } from "./useOrderAction";
 
 /** A correction is shown against the stock and the line as they were without the mistake. */
-function asBefore(view, order, { replaces }) {
+function asBefore(view, order, replaces) {
 	const undone = replaces && outcomeOf(() => withoutUse(view, order, replaces, {}, actorNow()));
 	return undone?.value ?? { facts: view, order };
 }
@@ -45,7 +46,7 @@ export function useDeduction(order, weighing) {
 	const { source, label, replaces } = task;
 	const productOf = (id) => view.products.get(id);
 	const product = productOf(task.productId);
-	const before = asBefore(view, order, task);
+	const before = useMemo(() => asBefore(view, order, replaces), [view, order, replaces]);
 	const batch = replaces ? findUse(order, replaces)?.batch : weighing.batch;
 	// A supervisor may take the line off the order while its dialog is open.
 	const named = order.components.find((one) => lineIdOf(one) === task.lineId);
@@ -65,19 +66,22 @@ export function useDeduction(order, weighing) {
 	});
 
 	const isLaterStage = ({ id, productId }) => id && productId === product.id;
-	const bodyWith = (more, facts = before.facts) => ({
+	const factsBefore = (facts) => (facts === view ? before : asBefore(facts, order, replaces)).facts;
+	const bodyWith = (more, facts) => ({
 		...placeOf(source),
 		...amount.body,
-		seenQty: availableAt(facts, source),
+		seenQty: availableAt(factsBefore(facts), source),
 		...(line && (lineId !== product.id || order.components.some(isLaterStage)) && { lineId }),
 		...(batch && { batch }),
 		...(label?.expiry && { expiry: label.expiry }),
 		...(replaces && { replaces }),
 		...more,
 	});
-	const judge = (more, facts = view) =>
-		judgeDeduction(facts, order, bodyWith(more, asBefore(facts, order, task).facts), actorNow());
-	const judged = source && amount.body ? outcomeOf(judge).value : null;
+	const judgeAnew = (more, facts) =>
+		judgeDeduction(facts, order, bodyWith(more, facts), actorNow());
+	const judged = source && amount.body ? outcomeOf(() => judgeAnew({}, view)).value : null;
+	const isAsShown = (more, facts) => judged && facts === view && Object.keys(more).length === 0;
+	const judge = (more, facts = view) => (isAsShown(more, facts) ? judged : judgeAnew(more, facts));
 
 	function doubtsOf({ use, approvals, progress: after }) {
 		const hasAmount = use.qtyBase > 0 || use.weightKg > 0;
@@ -98,8 +102,7 @@ export function useDeduction(order, weighing) {
 			!more.closesShort &&
 			after.standing === "under" &&
 			(amount.weighs || more.emptied);
-		const body = bodyWith(more, asBefore(fresh, order, task).facts);
-		const action = await take(deduct, { id: order.id }, body, () => {
+		const action = await take(deduct, { id: order.id }, bodyWith(more, fresh), () => {
 			scale.booked();
 			if (!goesOn) weighing.close();
 			else if (more.emptied) weighing.dropSource();

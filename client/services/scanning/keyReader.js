@@ -1,7 +1,8 @@
 // Tells a scanner's keys from a person's by their pace, and cuts them into scans.
 
 // Silence is counted in ticks of a timer, not by the clock. A busy device gets its keys late, and
-// however long it stalls, that is only one tick.
+// however long it stalls, that is only one tick. Where keys carry the time at which they were
+// pressed, no pause counts for more than that says, however late they are handed over.
 const TICK_MS = 30;
 const TICKS = {
 	/** A scanner sends its next key sooner than this. */
@@ -51,6 +52,7 @@ export function keyReader({ onScan, onTyped, toKeypad, inTextField }) {
 	let keys = [];
 	let silence = 0;
 	let timer;
+	let lastAt;
 
 	const unused = () => keys.filter(({ undo }) => !undo);
 
@@ -89,11 +91,16 @@ export function keyReader({ onScan, onTyped, toKeypad, inTextField }) {
 		return false;
 	}
 
-	/** `undo` takes this text out of the field that it landed in, should it turn out to be a scan. */
-	function add(text, undo) {
+	/**
+	 * `undo` takes this text out of the field that it landed in, should it turn out to be a scan.
+	 * `at` is when its key was pressed, in ms.
+	 */
+	function add(text, { undo, at } = {}) {
+		if (at >= lastAt) silence = Math.min(silence, Math.floor((at - lastAt) / TICK_MS));
+		lastAt = at;
 		for (const char of text) {
 			if (ENDS.test(char)) end();
-			else keys.push({ char, pause: silence, undo });
+			else keys.push({ char, pause: silence, undo, isPasted: text.length > 1 });
 			silence = 0;
 		}
 		clearTimeout(timer);
@@ -105,6 +112,11 @@ export function keyReader({ onScan, onTyped, toKeypad, inTextField }) {
 		end,
 		forget,
 		isReading: () => unused().length > 0,
+		/** What would be the scan, if some of it came in one piece as pasted or swiped text does. */
+		pasted() {
+			const scanned = scannedKeys(keys);
+			return scanned.some(({ isPasted }) => isPasted) ? textOf(scanned) : null;
+		},
 		hasJustRead: () => keys.length > 0 && silence < TICKS.toKeypad,
 	};
 }

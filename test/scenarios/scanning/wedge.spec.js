@@ -189,11 +189,20 @@ test("every scroller lets the first tap through", BOTH_PHONES, async ({ newWorke
 });
 
 test(
-	"a pasted word stays text when a dialog opens over it at once",
+	"pasted words stay text when the focus leaves at once, and a code inserted whole does not",
 	BOTH_PHONES,
 	async ({ worker, plant }) => {
-		await atBolts({ worker, plant });
+		const shelf = await atBolts({ worker, plant });
 		const { phone } = worker;
+		for (const text of [BOLT, "Blue drum"]) {
+			await worker.fill("Find on this shelf", "");
+			await Promise.all([phone.paste(text), phone.type(["Tab"])]);
+			await shelf.hasCounted(1);
+		}
+		await worker.seesField("Find on this shelf", "Blue drum");
+		await worker.tap("Clear search");
+		await worker.seesNoError();
+
 		await worker.tap("Something I can't identify");
 		await phone.paste("Blue drum");
 		await phone.tap("Close");
