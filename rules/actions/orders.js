@@ -55,7 +55,7 @@ const stepAction = (step, verb, differences) =>
 		needs: ({ params }) => ({ orders: [params.id], me: step === "accept" ? ["me"] : [] }),
 		describe: (facts, { params }) => `${verb} ${nameIn(facts.orders, params.id)}`,
 		decide(facts, { params, body }, actor) {
-			const context = { ...actor, registeredAt: meIn(facts)?.workCenterId };
+			const context = { registeredAt: meIn(facts)?.workCenterId, ...actor };
 			return { records: { orders: [takeStep(orderIn(facts, params), step, body, context)] } };
 		},
 		...differences,

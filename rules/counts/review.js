@@ -1,4 +1,5 @@
 // What posting makes of a line, and how the differences are ranked.
+import { withFields } from "../objects.js";
 import { minus, plus } from "../quantities.js";
 import { hasRole } from "../roles.js";
 import { ascending } from "../text.js";
@@ -35,7 +36,7 @@ export function judgeLine(line, books) {
 	const skipped = whyNothing(books);
 	const differenceQty = skipped ? 0 : minus(line.countedQty, expectedQty);
 	const recount = skipped ? null : whyRecount(line, books, differenceQty);
-	return { ...line, expectedQty, differenceQty, skipped, recount, orderNumber };
+	return withFields(line, { expectedQty, differenceQty, skipped, recount, orderNumber });
 }
 
 export const needsReview = (line) =>

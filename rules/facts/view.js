@@ -1,5 +1,6 @@
 // A view is the tables of facts by name: on a device its working set with the queued actions
 // applied, and on the server just the rows that one action needs. Only a draft of one is changed.
+import { withFields } from "../objects.js";
 import { generalRefusals } from "../refusals/general.js";
 import { Table } from "./table.js";
 import { TABLES } from "./tables.js";
@@ -20,13 +21,12 @@ export function mergeChanges(view, changes) {
 
 /** A view that actions change with `put(table, row)`, leaving `view` as it is. */
 export function draftOf(view) {
-	const draft = {
-		...view,
+	const draft = withFields(view, {
 		put(name, row) {
 			if (draft[name] === view[name]) draft[name] = view[name].fork();
 			draft[name].put(row);
 		},
-	};
+	});
 	return draft;
 }
 

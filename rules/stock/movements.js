@@ -71,7 +71,7 @@ export function applyMovements(books, given, { findsMissing = false } = {}) {
 		const key = placeKey(place);
 		if (lines.has(key)) return lines.get(key);
 		const stored = books.lineAt(place);
-		const line = { ...placeOf(place), expiry: null, receivedAt: at, qtyBase: 0, ...stored };
+		const line = { expiry: null, receivedAt: at, qtyBase: 0, ...placeOf(place), ...stored };
 		const hold = !stored && books.holdOn(place);
 		if (hold) line.hold = hold;
 		if (line.lot && !lots.has(lotKey(line))) {

@@ -12,9 +12,11 @@ const NO_FACTS = viewOf();
 export async function loadFacts(scope, needsOf) {
 	const facts = draftOf(NO_FACTS);
 	const asked = new Set();
-	for (let before = -1; asked.size > before;) {
-		before = asked.size;
-		for (const [loader, keys] of Object.entries(needsOf(facts))) {
+
+	/** Gives whether there was anything new to load. */
+	async function load(needs) {
+		const before = asked.size;
+		for (const [loader, keys] of Object.entries(needs)) {
 			const fresh = keys.filter((key) => {
 				const name = `${loader} ${typeof key === "object" ? JSON.stringify(key) : key}`;
 				return key && !asked.has(name) && asked.add(name);
@@ -24,8 +26,14 @@ export async function loadFacts(scope, needsOf) {
 				for (const row of rows) facts.put(table, row);
 			}
 		}
+		return asked.size > before;
 	}
-	return facts;
+
+	for (;;) {
+		// Orders and documents name more products, so one query for all of those comes last.
+		const { products = [], ...others } = needsOf(facts);
+		if (!(await load(others)) && !(await load({ products }))) return facts;
+	}
 }
 
 /**

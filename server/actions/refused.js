@@ -27,6 +27,7 @@ function tell({ topics }, items) {
 }
 
 export async function changeRefused(write, items, changes) {
+	if (items.length === 0) return;
 	await updateRows(
 		write.db,
 		"refusedActions",

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { DAY_MS } from "../../rules/time.js";
 import { ACTIONS } from "../../rules/actions/index.js";
 import { LIMITS } from "../../rules/limits.js";
+import { withFields } from "../../rules/objects.js";
 import { queueRefusals } from "../../rules/refusals/queue.js";
 import * as field from "../../rules/schemas/fields.js";
 import { envelope, writeRoute } from "../http/routes.js";
@@ -47,8 +48,6 @@ function momentOfAction({ moment, now, rev }, { at, seenRev, sentAt }) {
 	};
 }
 
-const atMoment = (write, moment) => ({ ...write, moment, at: moment.at });
-
 async function takeSent(write, definition, request) {
 	const { action, id } = actionOf(write, definition, request);
 	const { reading, discarded } = request.body;
@@ -61,7 +60,10 @@ async function takeSent(write, definition, request) {
 	if (Date.parse(write.now) - Date.parse(moment.at) > LIMITS.lateDays * DAY_MS)
 		throw queueRefusals.tooOld();
 
-	const { decision, record } = await takeAction({ ...atMoment(write, moment), reading }, action);
+	const { decision, record } = await takeAction(
+		withFields(write, { moment, at: moment.at, reading }),
+		action,
+	);
 	if (item) await settleRefused(write, [item], "booked");
 	if (!definition.partOf) return record;
 	const skipped = decision.skipped.map((part) => ({ id: part.id, ...part.refusal.toJSON() }));
@@ -70,14 +72,17 @@ async function takeSent(write, definition, request) {
 
 function actionRoute(app, definition) {
 	const { path, role, summary, status } = definition;
-	const { answer = (_write, record) => record, fillIn } =
-		TABLES[definition.answersWith ?? definition.document] ?? {};
+	const {
+		answer = (_write, record) => record,
+		keep,
+		reread,
+	} = TABLES[definition.answersWith ?? definition.document] ?? {};
 
 	async function onRefusal(write, request, refusal, isMalformed) {
 		if (!(await isOfTheCompany(write))) return;
 		const { action, id } = actionOf(write, definition, request);
 		const moment = momentOfAction(write, request.body);
-		await keepRefused(atMoment(write, moment), id, { ...action, isMalformed }, refusal);
+		await keepRefused({ ...write, moment, at: moment.at }, id, { ...action, isMalformed }, refusal);
 	}
 
 	writeRoute(app, {
@@ -90,7 +95,8 @@ function actionRoute(app, definition) {
 		run: (write, request) => takeSent(write, definition, request),
 		...(!definition.partOf && {
 			answer: (write, record) => (record ? answer(write, record) : {}),
-			fillIn,
+			keep,
+			reread,
 		}),
 		onRefusal,
 		async onMalformed({ actor, params, body }, refusal) {

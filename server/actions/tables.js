@@ -34,8 +34,8 @@ const documentTable = (kind) => ({
 });
 
 /**
- * `save(write, pairs)` takes `[before, after]` rows, and may give them as saved. `answer` and
- * `fillIn` are those of a write route whose action answers with such a row.
+ * `save(write, pairs)` takes `[before, after]` rows, and may give them as saved. `answer`, `keep` and
+ * `reread` are those of a write route whose action answers with such a row.
  */
 export const TABLES = {
 	pickOrders: documentTable(pickOrders),

@@ -1,4 +1,5 @@
 // Takes an action that a device sent or a supervisor books, and keeps the list of refused ones true.
+import { withFields } from "../../rules/objects.js";
 import { decideAndBook } from "./decide.js";
 import {
 	findRefused,
@@ -36,7 +37,7 @@ export async function takeAction(write, action) {
 	}
 	const listed = await listedParts(write, action);
 	const settledParts = new Map([...listed].filter(([, { status }]) => status !== "open"));
-	const taken = await decideAndBook({ ...write, settledParts }, action);
+	const taken = await decideAndBook(withFields(write, { settledParts }), action);
 	await settleRefused(
 		write,
 		(taken.decision.done ?? []).flatMap((id) => listed.get(id) ?? []),

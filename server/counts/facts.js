@@ -89,6 +89,11 @@ function containersSeen(lines) {
 	});
 }
 
+async function lineAsShown(scope, line) {
+	const count = await requireRecord(scope, counts, line.countId);
+	return hidesExpected(count, scope.roles) ? withoutExpected(line) : line;
+}
+
 export const countTables = {
 	counts: {
 		...answerOf(counts),
@@ -121,9 +126,11 @@ export const countTables = {
 			const late = isCountOpen(count) ? [] : await bookLateEntries(write, count, pairs);
 			return [...late, ...(await repostContainers(write, containersSeen(rowsOf(pairs))))];
 		},
-		async answer(write, line) {
-			const count = await requireRecord(write, counts, line.countId);
-			return hidesExpected(count, write.roles) ? withoutExpected(line) : line;
+		answer: lineAsShown,
+		keep: ({ countId, id }) => ({ countId, id }),
+		async reread(scope, { countId, id }) {
+			const [line] = await savedLines(scope, { id: countId }, "id", [id]);
+			return lineAsShown(scope, line);
 		},
 	},
 };

@@ -19,7 +19,10 @@ async function judged(scope, count, lines, { elsewhere, outdated }) {
 	const rows = await selectIn(balances, "key", keys);
 	const rowsByKey = new Map(rows.map((row) => [row.key, row]));
 	const entries = lines.flatMap((line) => line.entries);
-	const history = await loadHistory(scope.db, rows, entries);
+	const starts = entries.flatMap((entry) =>
+		entry.tookMs ? { seenRev: entry.seenRev, ...startOf(entry) } : [],
+	);
+	const history = await loadHistory(scope.db, rows, [...entries, ...starts]);
 	const wasUndone = await loadUndone(scope, entries);
 	const orderOf = await loadUnstoredOutput(scope, count, lines);
 

@@ -14,7 +14,7 @@ import { forgetDevices } from "./devices.js";
 import { noteLocationsCounted } from "./due.js";
 import { notesOf, savedLines, writeLines } from "./lines.js";
 import { planPosting } from "./plan.js";
-import { storedResult, storeResult } from "./results.js";
+import { storeResult } from "./results.js";
 import { withUncounted } from "./uncounted.js";
 
 /** Only what the ledger checks and a refusal names. */
@@ -47,7 +47,7 @@ export async function checkNoRecount(write, lines, refusal) {
 /** Books what `planPosting` gave, and gives the rows of the movements. */
 export async function bookPlan(write, { lines, observations, containerMoves }) {
 	const products = await productsOf(write, lines);
-	const withProduct = (one) => ({ ...one, product: products.get(one.place.productId) });
+	const withProduct = (one) => ({ product: products.get(one.place.productId), ...one });
 	const movements = await bookObservations(write, observations.map(withProduct));
 	for (const { containerId, locationId, at } of containerMoves) {
 		await moveContainer(write, containerId, { locationId }, at);
@@ -67,7 +67,8 @@ export async function postCount(write, { params }) {
 
 	await bookPlan(write, plan);
 	const allLines = await withUncounted(write, count, lines);
-	await storeResult(write, count, { lines: allLines, containerMoves });
+	const result = { lines: allLines, containerMoves };
+	await storeResult(write, count, result);
 	const reworked = lines.flatMap(({ id, expectedQty }) =>
 		saved.has(id) && saved.get(id).expectedQty !== expectedQty
 			? { ...saved.get(id), expectedQty }
@@ -79,12 +80,12 @@ export async function postCount(write, { params }) {
 	await noteLocationsCounted(write, count, allLines);
 	await forgetDevices(write, count);
 	const notes = await notesOf(write, count);
-	return { ...count, ...posted, notes, hidesExpected: hidesExpected(count, write.roles) };
+	const isBlind = hidesExpected(count, write.roles);
+	return withPostedLines({ ...count, ...posted, notes, hidesExpected: isBlind }, result);
 }
 
-/** What `postCount` gives, with the lines and container moves that it stored. */
-export async function withPostedLines(db, count) {
-	const { lines, containerMoves } = await storedResult(db, count);
+/** A posted count with the lines and container moves of its result. */
+export function withPostedLines(count, { lines, containerMoves }) {
 	return {
 		...count,
 		lines: count.hidesExpected ? lines.map(withoutExpected) : lines,

@@ -7,6 +7,7 @@ import { recordRoutes } from "../records/recordRoutes.js";
 import { counts } from "./counts.js";
 import { dueLocations } from "./due.js";
 import { postCount, withPostedLines } from "./posting.js";
+import { storedResult } from "./results.js";
 
 export function countRoutes(app) {
 	recordRoutes(app, counts, {
@@ -31,6 +32,7 @@ export function countRoutes(app) {
 		answer: (_write, count) => count,
 		summary: "Book the differences, or answer 409 with the `lines` to recount",
 		run: postCount,
-		fillIn: withPostedLines,
+		keep: ({ lines, containerMoves, ...count }) => count,
+		reread: async ({ db }, count) => withPostedLines(count, await storedResult(db, count)),
 	});
 }

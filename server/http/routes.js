@@ -76,13 +76,17 @@ async function takeWrite(app, route, request) {
 	async function work(write) {
 		if (refusal) throw refusal;
 		const result = await route.run(write, request);
-		if (!route.answer) return { status, result };
-		return { status, result: minimal ? {} : await route.answer(write, result) };
+		if (!route.answer) return { status, body: result };
+		if (minimal) return { status, body: {} };
+		const body = await route.answer(write, result);
+		return { status, body, kept: route.keep?.(body) };
 	}
 	const outcome = await runOnce(app, request, work, route.onRefusal);
-	const body = JSON.parse(outcome.result);
-	const isPartial = route.fillIn && outcome.status < 300 && outcome.result !== "{}";
-	return { status: outcome.status, body: isPartial ? await route.fillIn(app.db, body) : body };
+	const wasKeptShort = route.reread && outcome.isReplay && outcome.status < 300;
+	if (!wasKeptShort || Object.keys(outcome.body).length === 0)
+		return { status: outcome.status, body: outcome.body };
+	const scope = { db: app.db, ...request.actor };
+	return { status: outcome.status, body: await route.reread(scope, outcome.body, request) };
 }
 
 /**
@@ -96,7 +100,8 @@ async function takeWrite(app, route, request) {
  *   `onMalformed(request, refusal)` of one whose fields were refused. With `strict`, an unknown one is.
  * - `answer(write, result)`: turns the result into a record. A client that sends
  *   `Prefer: return=minimal` gets `{}` instead.
- * - `fillIn(db, answer)`: gives an answer with what is too long to store with each one.
+ * - `keep(answer)`: the part of a long answer that is stored. From that, `reread(scope, kept, request)`
+ *   answers a resend, with the record as it is by then.
  */
 export function writeRoute(app, { method = "POST", ...route }) {
 	const input = route.query

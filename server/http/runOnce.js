@@ -2,12 +2,14 @@
 import { createHash } from "node:crypto";
 import { Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
+import { withFields } from "../../rules/objects.js";
 import { hasRole } from "../../rules/roles.js";
 import { isoTime } from "../../rules/time.js";
 import { insertAll, rowsBy } from "../db/batches.js";
 import { prepared } from "../db/prepared.js";
 
 const REPLAYED_REFUSALS = [409, 422];
+const FINGERPRINT_LENGTH = 16;
 
 /** These may differ when the same request is sent again. */
 const OF_THE_SENDING = ["originalUserId", "sentAt", "discarded"];
@@ -25,7 +27,7 @@ function envelopeOf({ method, routeOptions, params, query, body }) {
 	);
 	const hash = createHash("sha256").update(text);
 	if (isFile) hash.update(body);
-	return { ...fields, fingerprint: hash.digest("base64url") };
+	return withFields(fields, { fingerprint: hash.digest("base64url").slice(0, FINGERPRINT_LENGTH) });
 }
 
 /** Who acted. A supervisor may send what a colleague left in a device's queue. */
@@ -59,7 +61,7 @@ export async function withWrite(app, actor, sent, work) {
 		const moment = momentOfWrite(sent.at, now, rev);
 		const { clientOpId, id: entryId = clientOpId } = sent;
 		const own = { db, now, at: moment.at, moment, rev, nextRev, clientOpId, entryId, topics };
-		return work({ ...actor, ...workerOf(actor, sent), ...own });
+		return work(Object.assign(own, actor, workerOf(actor, sent)));
 	});
 	app.hints.send(actor.companyId, topics);
 	return result;
@@ -73,22 +75,24 @@ const operationOf = prepared((db, [companyId, clientOpId]) =>
 		.where("clientOpId", "=", clientOpId),
 );
 
+const refusedWith = (refusal) => ({ status: refusal.status, body: refusal.toJSON() });
+
 async function firstOutcome({ db, companyId, clientOpId, userId }, fingerprint) {
 	const [first] = await operationOf(db, [companyId, clientOpId]);
 	if (!first) return null;
+	// 0.1.0 stored the whole hash.
 	const isSame =
-		(first.originalUserId ?? first.userId) === userId && first.fingerprint === fingerprint;
-	if (isSame) return first;
-	const refusal = generalRefusals.opIdReused();
-	return { status: refusal.status, result: JSON.stringify(refusal) };
+		(first.originalUserId ?? first.userId) === userId && first.fingerprint.startsWith(fingerprint);
+	if (isSame) return { status: first.status, body: JSON.parse(first.result), isReplay: true };
+	return refusedWith(generalRefusals.opIdReused());
 }
 
-async function storeOutcome(write, fingerprint, { status, result }) {
+async function storeOutcome(write, fingerprint, outcome) {
 	const { db, companyId, clientOpId, userId, sentBy, at } = write;
-	const outcome = { status, result: JSON.stringify(result) };
+	const { status, body, kept = body } = outcome;
 	const people = { userId: sentBy ?? userId, originalUserId: sentBy && userId };
 	await insertAll(db, "operations", [
-		{ companyId, clientOpId, ...people, fingerprint, at, ...outcome },
+		{ companyId, clientOpId, ...people, fingerprint, at, status, result: JSON.stringify(kept) },
 	]);
 	return outcome;
 }
@@ -98,7 +102,8 @@ export async function isOfTheCompany({ db, companyId, userId, sentBy }) {
 }
 
 /**
- * Runs `work(write)` unless this `clientOpId` has run before, and gives `{status, result}` as JSON.
+ * Runs `work(write)` unless this `clientOpId` has run before, and gives `{status, body}`. If the work
+ * also gives `kept`, only that is stored, and is the `body` of an outcome that `isReplay`.
  * Refused work is rolled back, and then `onRefusal(write, request, refusal)` runs.
  */
 export async function runOnce(app, request, work, onRefusal) {
@@ -117,14 +122,12 @@ export async function runOnce(app, request, work, onRefusal) {
 		});
 	} catch (refusal) {
 		if (!(refusal instanceof Refusal)) throw refusal;
-		const { status } = refusal;
-		const isReplayed = REPLAYED_REFUSALS.includes(status);
+		const isReplayed = REPLAYED_REFUSALS.includes(refusal.status);
 		if (!isReplayed && !onRefusal) throw refusal;
 		return once(async (write) => {
 			await onRefusal?.(write, request, refusal);
-			return isReplayed
-				? storeOutcome(write, sent.fingerprint, { status, result: refusal })
-				: { status, result: JSON.stringify(refusal) };
+			const outcome = refusedWith(refusal);
+			return isReplayed ? storeOutcome(write, sent.fingerprint, outcome) : outcome;
 		});
 	}
 }

@@ -1,8 +1,10 @@
-// The entries of orders: a row each, with what SQL totals in columns and all of it in `entry`.
+// The entries of orders: a row each, with what SQL totals in columns and the rest in `entry`.
 //
 // `list` is "uses", "outputs", "scraps" or "events". `qty` and `storedQty` are thousandths of
 // `productId`, and `weightMg` is the net weight. An undone entry has its `reversedRev`. The event that
 // ends a pause has `pausedMs`, with the pause's `reason`.
+import { hash } from "node:crypto";
+import { withFields } from "../../rules/objects.js";
 import { ENTRY_LISTS, productIdOf } from "../../rules/production/order.js";
 import { fromThousandths, toThousandths } from "../../rules/quantities.js";
 import { groupBy, inChunks, insertAll } from "../db/batches.js";
@@ -11,6 +13,7 @@ import { prepared } from "../db/prepared.js";
 /** Steps and notes cannot be undone, and need no id. */
 const NO_ID = "";
 const MG_A_KG = 1_000_000;
+const TOTAL_KEY_LENGTH = 12;
 
 /** Entries that agree in these fields can stand as one in a decision. */
 const TOTALLED_BY = {
@@ -31,15 +34,39 @@ const TOTALLED_BY = {
 	scraps: [],
 };
 
+const sharedFields = (list, entry) =>
+	Object.fromEntries(
+		TOTALLED_BY[list].filter((name) => name in entry).map((name) => [name, entry[name]]),
+	);
+
 function totalKeyOf(list, entry) {
 	if (!TOTALLED_BY[list] || entry.referred || entry.returnOf || entry.takesBack) return null;
-	const shared = Object.fromEntries(TOTALLED_BY[list].map((name) => [name, entry[name]]));
-	return JSON.stringify({ ...shared, weightKg: entry.weightKg == null ? null : 0 });
+	const shared = JSON.stringify([sharedFields(list, entry), entry.weightKg == null]);
+	return hash("sha256", shared, "base64url").slice(0, TOTAL_KEY_LENGTH);
+}
+
+/** What a row says of its entry by itself. A plant stores millions of uses, so none repeats this. */
+function impliedFields({ list, entryId, productId, userId, at }) {
+	if (list !== "uses") return { userId, at };
+	return {
+		userId,
+		at,
+		id: entryId,
+		productId,
+		locationId: null,
+		containerId: null,
+		lot: null,
+		serial: null,
+		weightKg: null,
+		reversed: false,
+	};
 }
 
 function columnsOf(order, list, entry) {
 	const isStep = list === "events";
-	return {
+	const columns = {
+		list,
+		entryId: entry.id?.toLowerCase() ?? NO_ID,
 		productId: isStep ? null : productIdOf(order, entry),
 		qty: isStep ? null : toThousandths(entry.qtyBase),
 		storedQty: list === "outputs" ? toThousandths(entry.storedQty) : null,
@@ -51,30 +78,46 @@ function columnsOf(order, list, entry) {
 		userId: entry.userId,
 		at: entry.at,
 		totalKey: totalKeyOf(list, entry),
-		entry: JSON.stringify(entry),
 	};
+	const implied = impliedFields(columns);
+	const rest = {};
+	for (const name in entry) if (entry[name] !== implied[name]) rest[name] = entry[name];
+	columns.entry = JSON.stringify(rest);
+	return columns;
 }
 
-function entryAt({ entry: text, reversedRev }, rev) {
-	const entry = JSON.parse(text);
-	if (!(reversedRev > rev)) return entry;
+const entryOf = (row) => Object.assign(impliedFields(row), JSON.parse(row.entry));
+
+function entryAt(row, rev) {
+	const entry = entryOf(row);
+	if (!(row.reversedRev > rev)) return entry;
 	const { reversedBy, reversedAt, ...before } = entry;
 	return { ...before, reversed: false };
 }
+
+const totalOf = (row) =>
+	Object.assign(sharedFields(row.list, entryOf(row)), {
+		qtyBase: fromThousandths(row.qty),
+		storedQty: fromThousandths(row.storedQty),
+		weightKg: row.weightMg === null ? null : row.weightMg / MG_A_KG,
+	});
 
 const inOrder = (a, b) => a.rev - b.rev || a.position - b.position;
 
 /** The order with the entries of `rows` that it had at the revision `rev`. */
 export function withLists(order, rows = [], rev = Infinity) {
-	const whole = { ...order };
-	for (const list of ENTRY_LISTS) whole[list] = [];
+	const whole = withFields(order, { events: [], uses: [], outputs: [], scraps: [] });
 	for (const row of rows.sort(inOrder)) {
-		if (row.rev <= rev) whole[row.list].push(row.total ?? entryAt(row, rev));
+		if (row.rev <= rev) whole[row.list].push(row.isTotal ? totalOf(row) : entryAt(row, rev));
 	}
 	return whole;
 }
 
-const ENTRY_COLUMNS = ["orderId", "list", "rev", "position", "reversedRev", "entry"];
+/** What `withLists` needs of a row. */
+export const ENTRY_COLUMNS = [
+	...["orderId", "list", "rev", "position", "reversedRev"],
+	...["entryId", "productId", "userId", "at", "entry"],
+];
 
 const entriesOf = (db, orderIds) => db.selectFrom("orderEntries").where("orderId", "in", orderIds);
 const allEntries = prepared((db, orderIds) => entriesOf(db, orderIds).select(ENTRY_COLUMNS));
@@ -102,38 +145,31 @@ export async function withAllEntries({ db }, orders) {
 	return orders.map((order) => withLists(order, rows.get(order.id)));
 }
 
-const singleEntries = prepared((db, [entryId, ...orderIds]) =>
-	entriesOf(db, orderIds)
-		.select(ENTRY_COLUMNS)
-		.where((eb) => eb("totalKey", "is", null).or("entryId", "=", entryId)),
-);
+const SUMMED = ["qty", "storedQty", "weightMg"];
 
-const totals = prepared((db, [entryId, ...orderIds]) =>
-	entriesOf(db, orderIds)
-		.select(["orderId", "list", "totalKey"])
-		.select(({ fn }) => [
-			...["rev", "position"].map((name) => fn.max(name).as(name)),
-			...["qty", "storedQty", "weightMg"].map((name) => fn.sum(name).as(name)),
+/** A total takes its shared fields from any one of its entries. */
+const singlesAndTotals = prepared((db, [entryId, ...orderIds]) => {
+	const singles = entriesOf(db, orderIds)
+		.select(({ lit }) => [...ENTRY_COLUMNS, ...SUMMED, lit(0).as("isTotal")])
+		.where((eb) => eb("totalKey", "is", null).or("entryId", "=", entryId));
+	const totals = entriesOf(db, orderIds)
+		.select(({ fn, lit }) => [
+			...ENTRY_COLUMNS.map((name) => fn.max(name).as(name)),
+			...SUMMED.map((name) => fn.sum(name).as(name)),
+			lit(1).as("isTotal"),
 		])
 		.where("totalKey", "is not", null)
 		.where("reversedRev", "is", null)
 		.where("entryId", "!=", entryId)
-		.groupBy(["orderId", "list", "totalKey"]),
-);
-
-const totalOf = ({ totalKey, qty, storedQty, weightMg }) => ({
-	...JSON.parse(totalKey),
-	qtyBase: fromThousandths(qty),
-	storedQty: fromThousandths(storedQty),
-	weightKg: weightMg === null ? null : weightMg / MG_A_KG,
+		.groupBy(["orderId", "list", "totalKey"]);
+	return singles.unionAll(totals);
 });
 
 /** The orders with their steps, the entry `entryId`, and totals with no id in place of the others. */
 export async function withTotals({ db }, orders, entryId = NO_ID) {
 	const ids = orders.map(({ id }) => id);
-	const read = (query) => inChunks(ids, (chunk) => query(db, [entryId.toLowerCase(), ...chunk]));
-	const summed = (await read(totals)).map((row) => ({ ...row, total: totalOf(row) }));
-	const rows = byOrder([...(await read(singleEntries)), ...summed]);
+	const read = (chunk) => singlesAndTotals(db, [entryId.toLowerCase(), ...chunk]);
+	const rows = byOrder(await inChunks(ids, read));
 	return orders.map((order) => withLists(order, rows.get(order.id)));
 }
 
@@ -162,20 +198,10 @@ export async function saveEntries(write, pairs) {
 					await rewriteEntry(write, after, list, entry);
 					continue;
 				}
-				const entryId = entry.id?.toLowerCase() ?? NO_ID;
-				const key = { orderId: after.id, rev, position: position++, entryId };
-				rows.push({ ...key, companyId, list, ...columnsOf(after, list, entry) });
+				const key = { orderId: after.id, rev, position: position++, companyId };
+				rows.push(Object.assign(key, columnsOf(after, list, entry)));
 			}
 		}
 	}
 	await insertAll(db, "orderEntries", rows);
 }
-
-/** The options of a write route that answers with its whole order, and stores it without entries. */
-export const ANSWER_WITH_ORDER = {
-	answer: ({ now, rev }, { events, uses, outputs, scraps, ...order }) => ({
-		order: { ...order, updatedAt: now },
-		rev,
-	}),
-	fillIn: async (db, { order, rev }) => withLists(order, await allEntries(db, [order.id]), rev),
-};

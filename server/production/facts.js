@@ -1,9 +1,9 @@
 // Orders and registrations, as actions load and save them.
-import { loaderOf } from "../records/facts.js";
+import { answerOf, loaderOf } from "../records/facts.js";
 import { groupBy } from "../db/batches.js";
-import { findByKeys, findRecords } from "../records/store.js";
+import { findByKeys, findRecords, readRecord } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
-import { ANSWER_WITH_ORDER, withLists, withTotals } from "./entries.js";
+import { withAllEntries, withLists, withTotals } from "./entries.js";
 import { findOrders, orders, saveOrders } from "./orders.js";
 import { register, registrationAt } from "./registrations.js";
 
@@ -47,6 +47,13 @@ export const productionLoaders = {
 };
 
 export const productionTables = {
-	orders: { save: saveOrders, ...ANSWER_WITH_ORDER },
+	orders: {
+		save: saveOrders,
+		...answerOf(orders),
+		answer: async (write, order) =>
+			(await withAllEntries(write, [{ ...order, updatedAt: write.now }]))[0],
+		// What 0.1.0 kept of the answer has the id further down.
+		reread: (scope, _kept, { params }) => readRecord(scope, orders, params.id),
+	},
 	me: { save: async (write, [[, me]]) => [await register(write, me.workCenterId)] },
 };

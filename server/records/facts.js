@@ -6,4 +6,7 @@ export const loaderOf = (kind) => async (scope, ids) => ({
 });
 
 /** An action answers with the record as GET by id gives it. */
-export const answerOf = (kind) => ({ answer: (write, { id }) => readRecord(write, kind, id) });
+export function answerOf(kind) {
+	const read = (scope, { id }) => readRecord(scope, kind, id);
+	return { answer: read, keep: ({ id }) => ({ id }), reread: read };
+}

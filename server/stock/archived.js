@@ -2,10 +2,15 @@
 import { plus } from "../../rules/quantities.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { sidesOf } from "../../rules/stock/movements.js";
-import { byId, rowsBy } from "../db/batches.js";
+import { byId, inChunks, rowsBy } from "../db/batches.js";
+import { prepared } from "../db/prepared.js";
 
-function refuseArchived(rows) {
-	const row = rows.find(({ archived }) => archived === 1);
+const archivedAmong = prepared((db, ids, table) =>
+	db.selectFrom(table).selectAll().where("id", "in", ids).where("archived", "=", 1),
+);
+
+async function refuseArchived(db, table, ids) {
+	const [row] = await inChunks(ids, (some) => archivedAmong(db, some, table));
 	if (row) throw generalRefusals.archived(row.code ?? row.sku, { id: row.id });
 }
 
@@ -31,14 +36,15 @@ export async function checkArchivedGainNothing({ db }, movements) {
 	const containers = byId(await rowsBy(db, "containers", "id", containerIds));
 	const locationOf = (place) => (containers.get(place.containerId) ?? place).locationId;
 
-	refuseArchived(gaining(changes, (place) => place.containerId).map((id) => containers.get(id)));
-	refuseArchived(await rowsBy(db, "locations", "id", gaining(changes, locationOf)));
-	refuseArchived(
-		await rowsBy(
-			db,
-			"products",
-			"id",
-			gaining(changes, (place) => place.productId),
-		),
+	await refuseArchived(
+		db,
+		"containers",
+		gaining(changes, (place) => place.containerId),
+	);
+	await refuseArchived(db, "locations", gaining(changes, locationOf));
+	await refuseArchived(
+		db,
+		"products",
+		gaining(changes, (place) => place.productId),
 	);
 }

@@ -1,37 +1,15 @@
 // Stock and containers, as actions need them.
 import { familyOf } from "../../rules/stock/containers.js";
-import { chunks, selectIn } from "../db/batches.js";
-import { prepared } from "../db/prepared.js";
+import { selectIn } from "../db/batches.js";
 import { loaderOf } from "../records/facts.js";
 import { locations } from "../records/locations.js";
 import { toRecord } from "../records/store.js";
 import { containers } from "./containers.js";
-import { serialHistory, toLine } from "./lines.js";
+import { serialHistory, stockHeldBy, toLine } from "./lines.js";
 import { asItStood, loadNesting } from "./nesting.js";
-
-const IDS_A_QUERY = 200;
 
 const distinct = (values) => [...new Set(values.filter(Boolean))];
 const ownRows = ({ companyId }, rows) => rows.filter((row) => row.companyId === companyId);
-
-const selectStock = prepared((db, slots, column, productCount) =>
-	db
-		.selectFrom("stockLines")
-		.selectAll()
-		.where("qty", ">", 0)
-		.where("productId", "in", slots.slice(0, productCount))
-		.where(column, "in", slots.slice(productCount)),
-);
-
-async function stockHeldBy(scope, productIds, column, holderIds) {
-	const found = [];
-	for (const products of chunks(productIds, IDS_A_QUERY)) {
-		for (const holders of chunks(holderIds, IDS_A_QUERY)) {
-			found.push(await selectStock(scope.db, [...products, ...holders], column, products.length));
-		}
-	}
-	return ownRows(scope, found.flat()).map(toLine);
-}
 
 async function containersInside(scope, ids) {
 	const childrenOf = await loadNesting(scope.db, ids);

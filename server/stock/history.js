@@ -4,7 +4,8 @@ import { fromThousandths } from "../../rules/quantities.js";
 import { placeKey } from "../../rules/stock/lines.js";
 import { isAfter, isOrderUnknown } from "../../rules/stock/moments.js";
 import { DAY_MS, isoTime } from "../../rules/time.js";
-import { groupBy, selectIn } from "../db/batches.js";
+import { groupBy, inChunks } from "../db/batches.js";
+import { prepared } from "../db/prepared.js";
 import { storedLines } from "./openLines.js";
 
 export const MOMENT_COLUMNS = ["at", "rev", "seenRev", "clockJumped"];
@@ -24,34 +25,48 @@ export function earliestFor({ at, clockJumped }, now) {
 
 const byLine = (rows) => groupBy(rows, ({ lineId }) => lineId);
 
-/** Each line's changes from `since` on, as moments with `type` and `qty` in signed thousandths. */
-async function changesSince(db, lineIds, since) {
-	const onSide = (side) => {
-		const movements = db.selectFrom("movements").where("at", ">=", since);
-		const columns = [`${side} as lineId`, "type", "qty", ...MOMENT_COLUMNS];
-		return selectIn(movements.select(columns), side, lineIds);
+/** What was seen at all of the moments, and is dated before the `first`, cannot bear on any. */
+const selectNews = prepared((db, [since, first, seenRev, ...lineIds], table, line, columns) =>
+	db
+		.selectFrom(table)
+		.select([`${line} as lineId`, ...columns])
+		.where(line, "in", lineIds)
+		.where("at", ">=", since)
+		.where((eb) => eb("at", ">=", first).or("rev", ">", seenRev)),
+);
+
+const CHANGE_COLUMNS = ["type", "qty", ...MOMENT_COLUMNS];
+
+/** By line: its `changes`, as moments with `type` and `qty` in signed thousandths, and its `observations`. */
+async function newsOf(db, rows, moments, now) {
+	const first = moments.reduce((least, { at }) => (at < least ? at : least), now);
+	const seenRev = moments.reduce(
+		(least, moment) => Math.min(least, moment.seenRev ?? -1),
+		Number.MAX_SAFE_INTEGER,
+	);
+	const since = earliestFor(
+		{ at: first, clockJumped: moments.some((one) => one.clockJumped) },
+		now,
+	);
+	const read = (lines, ...names) =>
+		inChunks(
+			lines.map(({ id }) => id),
+			(ids) => selectNews(db, [since, first, seenRev, ...ids], ...names),
+		);
+
+	const out = await read(rows, "movements", "fromLineId", CHANGE_COLUMNS);
+	for (const change of out) change.qty = -change.qty;
+	const observed = rows.filter(({ observedAt }) => observedAt >= since);
+	return {
+		changes: byLine([...out, ...(await read(rows, "movements", "toLineId", CHANGE_COLUMNS))]),
+		observations: byLine(await read(observed, "observations", "lineId", MOMENT_COLUMNS)),
 	};
-	const out = (await onSide("fromLineId")).map((change) => ({ ...change, qty: -change.qty }));
-	return byLine([...out, ...(await onSide("toLineId"))]);
 }
 
-async function observationsSince(db, rows, since) {
-	const ids = rows.filter(({ observedAt }) => observedAt >= since).map(({ id }) => id);
-	const observations = db.selectFrom("observations").select(["lineId", ...MOMENT_COLUMNS]);
-	return byLine(await selectIn(observations.where("at", ">=", since), "lineId", ids));
-}
-
-/** Answers questions about these stock rows at these moments. */
+/** Answers questions about these stock rows at these moments, and at no others. */
 export async function loadHistory(db, rows, moments) {
 	const now = isoTime();
-	const at = moments.reduce((first, moment) => (moment.at < first ? moment.at : first), now);
-	const since = earliestFor({ at, clockJumped: moments.some((one) => one.clockJumped) }, now);
-	const changes = await changesSince(
-		db,
-		rows.map(({ id }) => id),
-		since,
-	);
-	const observations = await observationsSince(db, rows, since);
+	const { changes, observations } = await newsOf(db, rows, moments, now);
 	const changesOf = (row) => changes.get(row.id) ?? [];
 	const observationsOf = (row) => observations.get(row.id) ?? [];
 	const changesAfter = (row, moment) => changesOf(row).filter((change) => isAfter(change, moment));

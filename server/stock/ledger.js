@@ -1,4 +1,5 @@
 // The one module that changes stock. Every balance stays the sum of its movements.
+import { withFields } from "../../rules/objects.js";
 import { fromThousandths, toThousandths } from "../../rules/quantities.js";
 import { queueRefusals } from "../../rules/refusals/queue.js";
 import { checkTracking, shortfallRefusal } from "../../rules/stock/lines.js";
@@ -46,7 +47,7 @@ function movementRow(write, lines, movement) {
 
 /** Saves what these movements do. Gives their rows, and those of `offsets`, which change no balance. */
 async function book(write, lines, movements, offsets = []) {
-	const dated = movements.map((movement) => ({ ...movement, at: movement.moment.at }));
+	const dated = movements.map((movement) => withFields(movement, { at: movement.moment.at }));
 	const applied = applyMovements(lines.books, dated, { findsMissing: write.approved });
 	await checkArchivedGainNothing(write, applied.movements);
 	await lines.save(applied);
@@ -98,7 +99,7 @@ export async function bookMovements(write, given) {
 	const movements = [];
 	const offsets = [];
 	for (const one of given) {
-		const movement = { ...one, moment: await momentOfMovement(write, one), counted: [] };
+		const movement = withFields(one, { moment: await momentOfMovement(write, one), counted: [] });
 		for (const [side, to, change] of sidesOf(movement)) {
 			const observation = await observationAfter(write, lines.rowAt(to), movement);
 			if (!observation) continue;

@@ -2,7 +2,7 @@
 import { fromThousandths } from "../../rules/quantities.js";
 import { fold } from "../../rules/text.js";
 import { familyIds } from "./nesting.js";
-import { inChunks, rowsBy, selectIn } from "../db/batches.js";
+import { chunks, rowsBy, selectIn } from "../db/batches.js";
 import { prepared } from "../db/prepared.js";
 
 export const toLine = (row) => ({
@@ -27,16 +27,33 @@ export async function linesInContainer(scope, containerId) {
 	return (await selectIn(inStock(scope), "containerId", family)).map(toLine);
 }
 
-const stockHeldBy = prepared((db, [productId, ...holders], column) =>
-	inStock({ db }).where("productId", "=", productId).where(column, "in", holders),
+const IDS_A_QUERY = 200;
+
+const selectStock = prepared((db, slots, column, productCount) =>
+	inStock({ db })
+		.where("productId", "in", slots.slice(0, productCount))
+		.where(column, "in", slots.slice(productCount)),
 );
 
+/** The company's stock of these products whose `column`, a location or a container, is in `holderIds`. */
+export async function stockHeldBy({ db, companyId }, productIds, column, holderIds) {
+	const found = [];
+	for (const products of chunks(productIds, IDS_A_QUERY)) {
+		for (const holders of chunks(holderIds, IDS_A_QUERY)) {
+			found.push(await selectStock(db, [...products, ...holders], column, products.length));
+		}
+	}
+	return found
+		.flat()
+		.filter((row) => row.companyId === companyId)
+		.map(toLine);
+}
+
 /** The stock of a product in a container and its nested packages, or else loose at a location. */
-export async function linesAt({ db }, { productId, locationId, containerId }) {
-	const column = containerId ? "containerId" : "locationId";
-	const holders = containerId ? await familyIds(db, containerId) : [locationId];
-	const rows = await inChunks(holders, (some) => stockHeldBy(db, [productId, ...some], column));
-	return rows.map(toLine);
+export async function linesAt(scope, { productId, locationId, containerId }) {
+	return containerId
+		? stockHeldBy(scope, [productId], "containerId", await familyIds(scope.db, containerId))
+		: stockHeldBy(scope, [productId], "locationId", [locationId]);
 }
 
 export const serialKey = (productId, serial) => `${productId};${fold(serial)}`;
