@@ -16,16 +16,21 @@ export async function loadFacts(scope, needsOf) {
 	/** Gives whether there was anything new to load. */
 	async function load(needs) {
 		const before = asked.size;
+		let loaded = Promise.resolve(facts);
 		for (const [loader, keys] of Object.entries(needs)) {
 			const fresh = keys.filter((key) => {
 				const name = `${loader} ${typeof key === "object" ? JSON.stringify(key) : key}`;
 				return key && !asked.has(name) && asked.add(name);
 			});
 			if (fresh.length === 0) continue;
-			for (const [table, rows] of Object.entries(await LOADERS[loader](scope, fresh, facts))) {
-				for (const row of rows) facts.put(table, row);
-			}
+			// The loaders run side by side, and their rows are put in one after another.
+			loaded = Promise.all([LOADERS[loader](scope, fresh, loaded), loaded]).then(([tables]) => {
+				for (const [table, rows] of Object.entries(tables))
+					for (const row of rows) facts.put(table, row);
+				return facts;
+			});
 		}
+		await loaded;
 		return asked.size > before;
 	}
 

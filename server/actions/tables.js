@@ -12,7 +12,10 @@ import { scales } from "../records/scales.js";
 import { findByKeys } from "../records/store.js";
 import { stockLoaders } from "../stock/facts.js";
 
-/** Each is `load(write, keys, facts)`, and gives the company's rows by table. A key is an id by default. */
+/**
+ * Each is `load(write, keys, loaded)`, and gives the company's rows by table. A key is an id by default.
+ * `loaded` is a promise of the facts, with the rows of the loaders that were named before this one.
+ */
 export const LOADERS = {
 	products: loaderOf(products),
 	locations: loaderOf(locations),

@@ -15,9 +15,9 @@ import { bookLateEntries, repostContainers } from "./reposting.js";
 import { loadWhereabouts } from "./whereabouts.js";
 
 /** An action is about one count, which `counts` has loaded if it is the company's. */
-const inCount = (load) => (scope, keys, facts) => {
-	const count = facts.counts.get(keys[0].countId);
-	return count ? load(scope, count, keys, facts) : {};
+const inCount = (load) => async (scope, keys, loaded) => {
+	const count = (await loaded).counts.get(keys[0].countId);
+	return count ? load(scope, count, keys) : {};
 };
 
 const linesBy = (column) =>

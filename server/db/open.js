@@ -3,14 +3,14 @@ import { existsSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import { Kysely } from "kysely";
 import { appliedMigrations, isUpToDate, loadMigrations, migrate } from "./migrate.js";
-import { postgresDialect } from "./postgres.js";
+import { openPostgres, postgresDialect } from "./postgres.js";
 import { EmbeddedDialect } from "./sqlite.js";
 
 export const databaseFile = (data) => path.join(data, "warehouse.sqlite");
 
 async function connect({ data, databaseUrl }, prepare) {
 	const dialect = databaseUrl
-		? postgresDialect(databaseUrl, { patient: true })
+		? postgresDialect(databaseUrl)
 		: new EmbeddedDialect(data ? databaseFile(data) : ":memory:");
 	const db = new Kysely({ dialect });
 	try {
@@ -28,7 +28,7 @@ export async function openDatabase({ data, databaseUrl } = {}, tell) {
 	const db = await connect({ data, databaseUrl }, (opened, all) => migrate(opened, all, tell));
 	if (!databaseUrl) return db;
 	await db.destroy();
-	return new Kysely({ dialect: postgresDialect(databaseUrl) });
+	return openPostgres(databaseUrl);
 }
 
 /** Opens a database without creating or migrating it, since an older server may be running on it. */

@@ -1,6 +1,7 @@
 // PostgreSQL, for plants that run several server processes.
-import { PostgresDialect, PostgresIntrospector } from "kysely";
+import { Kysely, PostgresDialect, PostgresIntrospector } from "kysely";
 import pg from "pg";
+import { inPipeline } from "./pipeline.js";
 
 // pg gives these as text. Thousandths of the largest quantity are well within a double.
 const types = new pg.TypeOverrides();
@@ -53,11 +54,28 @@ class Client extends PatientClient {
 	}
 }
 
-/** A `patient` one lets a statement take as long as it needs, as a migration's may. */
-export function postgresDialect(url, { patient } = {}) {
-	const pool = new pg.Pool({ ...settingsFor(url), Client: patient ? PatientClient : Client });
-	return new PostgresDialect({ pool: surviveDrops(pool).on("connect", surviveDrops) });
+function poolOf(url, options) {
+	const pool = new pg.Pool({ ...settingsFor(url), ...options });
+	return surviveDrops(pool).on("connect", surviveDrops);
 }
+
+/** It lets a statement take as long as it needs, as a migration's may. */
+export const postgresDialect = (url) =>
+	new PostgresDialect({ pool: poolOf(url, { Client: PatientClient }) });
+
+const pools = new WeakMap();
+
+/** The database that a server works on. */
+export function openPostgres(url) {
+	const pool = poolOf(url, { Client, pipeline: true });
+	const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+	pools.set(db, pool);
+	return db;
+}
+
+/** Runs `work(db)` in a transaction. On PostgreSQL, an insert or an update may fail later in it. */
+export const inQuickTransaction = (db, work) =>
+	pools.has(db) ? inPipeline(pools.get(db), work) : db.transaction().execute(work);
 
 export const singleConnection = (url) => surviveDrops(new pg.Client(settingsFor(url)));
 

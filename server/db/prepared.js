@@ -2,7 +2,7 @@
 import { LRUCache } from "lru-cache";
 import { isPostgres, nameStatement } from "./postgres.js";
 
-const FEW_VALUES = 25;
+const FEW_VALUES = 40;
 
 class Slot {
 	constructor(index) {

@@ -1,12 +1,15 @@
 // A company's writes run one at a time. Those that wait together share one commit to disk.
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { CompiledQuery } from "kysely";
+import { Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
+import { inQuickTransaction } from "./postgres.js";
 import { prepared } from "./prepared.js";
 
 // PostgreSQL slows down beyond 64 savepoints in one transaction.
 const MOST_A_COMMIT = 32;
 const SAVEPOINT = CompiledQuery.raw("savepoint one_write");
+const RELEASE = CompiledQuery.raw("release savepoint one_write");
 const UNDO = CompiledQuery.raw("rollback to savepoint one_write");
 
 const raiseRevision = prepared((db, [id, step]) =>
@@ -34,10 +37,15 @@ async function runTogether(db, companyId, writes) {
 		if (writes.length > 1) await db.executeQuery(SAVEPOINT);
 		try {
 			const result = await work(db, nextRev);
+			// A statement of this write that has failed must not be blamed on the next.
+			if (writes.length > 1) await db.executeQuery(RELEASE);
 			endings.push(() => resolve(result));
 		} catch (error) {
 			if (writes.length === 1) throw error;
-			await db.executeQuery(UNDO).catch(() => Promise.reject(error));
+			// Without the savepoint all of the writes fail, and one's refusal is not the others' answer.
+			await db
+				.executeQuery(UNDO)
+				.catch((cause) => Promise.reject(error instanceof Refusal ? cause : error));
 			endings.push(() => reject(error));
 		}
 	}
@@ -80,8 +88,9 @@ export function sharedCommits(database) {
 			await arrivalsIn(queue);
 			const writes = queue.splice(0, MOST_A_COMMIT);
 			try {
-				const transaction = database.transaction();
-				const endings = await transaction.execute((db) => runTogether(db, companyId, writes));
+				const endings = await inQuickTransaction(database, (db) =>
+					runTogether(db, companyId, writes),
+				);
 				for (const end of endings) end();
 			} catch (error) {
 				for (const { reject } of writes) reject(error);

@@ -165,12 +165,10 @@ const singlesAndTotals = prepared((db, [entryId, ...orderIds]) => {
 	return singles.unionAll(totals);
 });
 
-/** The orders with their steps, the entry `entryId`, and totals with no id in place of the others. */
-export async function withTotals({ db }, orders, entryId = NO_ID) {
-	const ids = orders.map(({ id }) => id);
+/** The rows of each order's steps and of the entry `entryId`, and totals with no id for the others. */
+export async function totalsByOrder(db, orderIds, entryId = NO_ID) {
 	const read = (chunk) => singlesAndTotals(db, [entryId.toLowerCase(), ...chunk]);
-	const rows = byOrder(await inChunks(ids, read));
-	return orders.map((order) => withLists(order, rows.get(order.id)));
+	return byOrder(await inChunks(orderIds, read));
 }
 
 async function rewriteEntry({ db, rev }, order, list, entry) {

@@ -3,7 +3,7 @@ import { answerOf, loaderOf } from "../records/facts.js";
 import { groupBy } from "../db/batches.js";
 import { findByKeys, findRecords, readRecord } from "../records/store.js";
 import { workCenters } from "../records/workCenters.js";
-import { withAllEntries, withLists, withTotals } from "./entries.js";
+import { withAllEntries, withLists, totalsByOrder } from "./entries.js";
 import { findOrders, orders, saveOrders } from "./orders.js";
 import { register, registrationAt } from "./registrations.js";
 
@@ -18,21 +18,22 @@ export const productionLoaders = {
 	workCenters: loaderOf(workCenters),
 
 	/** With no entries, so that a step costs the same on a long order. */
-	orders: async (scope, ids, facts) => bareOrders(await findRecords(scope, orders, ids), facts),
+	orders: async (scope, ids, loaded) =>
+		bareOrders(await findRecords(scope, orders, ids), await loaded),
 
-	ordersByNumber: async (scope, numbers, facts) =>
-		bareOrders(await findByKeys(scope, orders, numbers), facts),
+	ordersByNumber: async (scope, numbers, loaded) =>
+		bareOrders(await findByKeys(scope, orders, numbers), await loaded),
 
 	/** By `{id, entryId}`: with its steps, that entry if it has it, and totals for the others. */
 	async orderTotals(scope, wanted) {
 		const loaded = [];
 		for (const [entryId, alike] of groupBy(wanted, (one) => one.entryId)) {
-			const found = await findRecords(
-				scope,
-				orders,
-				alike.map(({ id }) => id),
-			);
-			loaded.push(await withTotals(scope, [...found.values()], entryId));
+			const ids = alike.map(({ id }) => id);
+			const [found, rows] = await Promise.all([
+				findRecords(scope, orders, ids),
+				totalsByOrder(scope.db, ids, entryId),
+			]);
+			loaded.push([...found.values()].map((order) => withLists(order, rows.get(order.id))));
 		}
 		return { orders: loaded.flat() };
 	},

@@ -8,7 +8,7 @@ import { splitOverDays } from "../../rules/reports/period.js";
 import { FIGURES } from "../../rules/reports/totals.js";
 import { dayAt, isoTime } from "../../rules/time.js";
 import { byId, chunks } from "../db/batches.js";
-import { withTotals } from "../production/entries.js";
+import { totalsByOrder, withLists } from "../production/entries.js";
 import { products } from "../records/products.js";
 import { findRecords } from "../records/store.js";
 import { dailyScrap, endedPauses, outputSoFar } from "./dailyEntries.js";
@@ -81,10 +81,11 @@ async function pauseShares({ db }, orders, days) {
 /** Only a completed order has a yield: until then, material is in the mixer. */
 async function yieldShares(scope, orders, days) {
 	const completed = completions(scope, orders, days);
-	const whole = await withTotals(
-		scope,
-		completed.map(({ order }) => order),
+	const totals = await totalsByOrder(
+		scope.db,
+		completed.map(({ order }) => order.id),
 	);
+	const whole = completed.map(({ order }) => withLists(order, totals.get(order.id)));
 	const named = whole.flatMap((order) => [order, ...order.uses, ...order.outputs]);
 	const ids = new Set(named.flatMap(({ productId }) => productId ?? []));
 	const found = await findRecords(scope, products, ids);

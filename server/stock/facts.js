@@ -17,6 +17,9 @@ async function containersInside(scope, ids) {
 	return { containers: ownRows(scope, rows).map((row) => toRecord(containers, row)) };
 }
 
+/** A container that is loaded already may be as it stood at the action's moment. */
+const notYetIn = (facts, found) => found.filter(({ id }) => !facts.containers.get(id));
+
 export const stockLoaders = {
 	containers: loaderOf(containers),
 
@@ -31,7 +34,7 @@ export const stockLoaders = {
 	containersInside,
 
 	/** By `{productId, locationId?, containerId?}`: what lies there, in nested packages too. */
-	async stock(scope, given, facts) {
+	async stock(scope, given, loaded) {
 		const places = given.filter(({ productId }) => productId);
 		const productIds = distinct(places.map(({ productId }) => productId));
 		const locationIds = distinct(places.map((place) => !place.containerId && place.locationId));
@@ -39,16 +42,16 @@ export const stockLoaders = {
 		const inside = (await containersInside(scope, outerIds)).containers;
 		const containerIds = distinct([...outerIds, ...inside.map(({ id }) => id)]);
 		return {
-			containers: inside.filter(({ id }) => !facts.containers.get(id)),
 			stockLines: [
 				...(await stockHeldBy(scope, productIds, "locationId", locationIds)),
 				...(await stockHeldBy(scope, productIds, "containerId", containerIds)),
 			],
+			containers: notYetIn(await loaded, inside),
 		};
 	},
 
 	/** By product id: all of its stock, with the containers and locations that hold it. */
-	async stockAnywhere(scope, productIds, facts) {
+	async stockAnywhere(scope, productIds, loaded) {
 		const inStock = scope.db.selectFrom("stockLines").selectAll().where("qty", ">", 0);
 		const stockLines = ownRows(scope, await selectIn(inStock, "productId", productIds)).map(toLine);
 		const held = await loaderOf(containers)(
@@ -58,7 +61,7 @@ export const stockLoaders = {
 		const locationIds = [...stockLines, ...held.containers].map(({ locationId }) => locationId);
 		return {
 			stockLines,
-			containers: held.containers.filter(({ id }) => !facts.containers.get(id)),
+			containers: notYetIn(await loaded, held.containers),
 			...(await loaderOf(locations)(scope, distinct(locationIds))),
 		};
 	},
