@@ -1,4 +1,5 @@
 // Queries that are built once, since building one costs more than running it.
+import { OperationNodeTransformer, ValueNode } from "kysely";
 import { LRUCache } from "lru-cache";
 import { isPostgres, nameStatement } from "./postgres.js";
 
@@ -9,6 +10,18 @@ class Slot {
 		this.index = index;
 	}
 }
+
+/** SQLite plans a statement anew at each run if its limit, or the use of an index, hangs on a parameter. */
+class NumbersInText extends OperationNodeTransformer {
+	transformValue(node) {
+		return Number.isInteger(node.value) ? ValueNode.createImmediate(node.value) : node;
+	}
+}
+
+const numbersInText = {
+	transformQuery: ({ node }) => new NumbersInText().transformNode(node),
+	transformResult: ({ result }) => result,
+};
 
 /**
  * Gives `run(db, values, ...names)`, which gives the rows of `build(db, slots, ...names)` with each
@@ -24,7 +37,7 @@ export function prepared(build) {
 		let query = queries.get(key);
 		if (!query) {
 			const slots = values.map((_, index) => new Slot(index));
-			query = build(db, slots, ...names).compile();
+			query = build(db.withPlugin(numbersInText), slots, ...names).compile();
 			queries.set(key, query);
 			if (values.length <= FEW_VALUES) nameStatement(query.sql);
 		}

@@ -161,7 +161,7 @@ test("a connection that goes silent at COMMIT is given up and logged, and the re
 	const send = () =>
 		apiClient(served.url, plant.token).send("POST", path, {
 			...body,
-			clientOpId: "silent-at-commit",
+			clientOpId: "met-with-silence",
 		});
 	assert.deepEqual([(await send()).status, (await send()).status], [500, 200]);
 	assert.match(served.log(), /request failed/);

@@ -16,7 +16,8 @@ const locationId = plant.shelf.id;
 /** In bytes, indexes included. `measure` is "pgsize" for whole pages, or "payload" for what is on them. */
 async function growthBy(work, measure) {
 	const size = async () =>
-		(await sql`select sum(${sql.ref(measure)}) as bytes from dbstat`.execute(server.db)).rows[0].bytes;
+		(await sql`select sum(${sql.ref(measure)}) as bytes from dbstat`.execute(server.db)).rows[0]
+			.bytes;
 	const before = await size();
 	await work();
 	return (await size()) - before;

@@ -81,24 +81,24 @@ test("a late replay books nothing, and shows the order as it is by then", async 
 });
 
 test("a resend books nothing after years, and after the server's housekeeping", async (t) => {
-const storage = await newStorage();
-const first = await startServer({ storage });
-const old = await createPlant(first);
-const part = await old.product();
-await old.stock(part, 10);
-const order = await old.runningOrder(await old.operator());
-const path = `${order.path}/component-uses`;
-const sent = { productId: part.id, locationId: old.shelf.id, qty: 3, clientOpId: "years-ago" };
-const answer = await old.post(path, sent);
-await first.close();
+	const storage = await newStorage();
+	const first = await startServer({ storage });
+	const old = await createPlant(first);
+	const part = await old.product();
+	await old.stock(part, 10);
+	const order = await old.runningOrder(await old.operator());
+	const path = `${order.path}/component-uses`;
+	const sent = { productId: part.id, locationId: old.shelf.id, qty: 3, clientOpId: "years-ago" };
+	const answer = await old.post(path, sent);
+	await first.close();
 
-t.mock.timers.enable({ apis: ["Date"], now: Date.now() + 1000 * DAY_MS });
-const later = await startServer({ storage });
-t.after(later.close);
-const token = await issueToken(later.db, { id: old.userId, companyId: old.company.id });
-const api = apiClient(later.directUrl, token);
-assert.deepEqual(await api.post(path, sent), answer);
-assert.equal((await api.list(`/stock-lines?productId=${part.id}`))[0].qtyBase, 7);
+	t.mock.timers.enable({ apis: ["Date"], now: Date.now() + 1000 * DAY_MS });
+	const later = await startServer({ storage });
+	t.after(later.close);
+	const token = await issueToken(later.db, { id: old.userId, companyId: old.company.id });
+	const api = apiClient(later.directUrl, token);
+	assert.deepEqual(await api.post(path, sent), answer);
+	assert.equal((await api.list(`/stock-lines?productId=${part.id}`))[0].qtyBase, 7);
 });
 
 test("of writes that share a commit, one that fails leaves nothing and spares the others", async () => {
@@ -110,21 +110,21 @@ test("of writes that share a commit, one that fails leaves nothing and spares th
 			.where("id", "=", companyId)
 			.execute();
 	const failsToRead = (db) =>
-append("B")(db).then(() => db.selectFrom("nowhere").selectAll().execute());
-// On PostgreSQL, nobody waits for the answer to a last statement such as this.
-const failsToWrite = (db) =>
-append("D")(db).then(() => db.insertInto("nowhere").values({ id: 1 }).execute());
-const commit = (work) => server.app.commit(companyId, work);
-const outcomes = await Promise.allSettled(
-[append("A"), failsToRead, append("C"), failsToWrite, append("E")].map(commit),
-);
-assert.deepEqual(
-outcomes.map(({ status }) => status),
-["fulfilled", "rejected", "fulfilled", "rejected", "fulfilled"],
-);
-await assert.rejects(commit(failsToWrite), /nowhere/);
-const { name } = await plant.get(`/companies/by-server-name/${plant.serverName}`);
-assert.equal(name, "Test plantACE");
+		append("B")(db).then(() => db.selectFrom("nowhere").selectAll().execute());
+	// On PostgreSQL, nobody waits for the answer to a last statement such as this.
+	const failsToWrite = (db) =>
+		append("D")(db).then(() => db.insertInto("nowhere").values({ id: 1 }).execute());
+	const commit = (work) => server.app.commit(companyId, work);
+	const outcomes = await Promise.allSettled(
+		[append("A"), failsToRead, append("C"), failsToWrite, append("E")].map(commit),
+	);
+	assert.deepEqual(
+		outcomes.map(({ status }) => status),
+		["fulfilled", "rejected", "fulfilled", "rejected", "fulfilled"],
+	);
+	await assert.rejects(commit(failsToWrite), /nowhere/);
+	const { name } = await plant.get(`/companies/by-server-name/${plant.serverName}`);
+	assert.equal(name, "Test plantACE");
 });
 
 test("a refusal is replayed even after its cause is gone", async () => {
