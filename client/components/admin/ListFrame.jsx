@@ -1,6 +1,6 @@
 // The one list pattern: tabs and a search box over rows, with their loading, failed and empty states.
 import { COLUMN_WIDTH, SPACE } from "../../constants/theme";
-import { themedStyles } from "../../hooks/ui/useLook";
+import { themedStyles, useIsTablet } from "../../hooks/ui/useLook";
 import { Chips, Empty, List, SearchBox, Skeletons, Stack } from "../ui";
 import AdminFrame from "./AdminFrame";
 import LoadFailure from "./LoadFailure";
@@ -24,6 +24,8 @@ export default function ListFrame({
 	...frame
 }) {
 	const styles = useStyles();
+	// A mouse cannot scroll tabs sideways.
+	const isWide = useIsTablet();
 	const { items, isStale, error, more, retry } = pages;
 	const nothing = items ? (
 		<Empty {...(search?.value.trim() ? NO_MATCH : empty)} />
@@ -34,7 +36,7 @@ export default function ListFrame({
 		<AdminFrame list {...frame}>
 			{Boolean(tabs || search || tools || error) && (
 				<Stack style={[styles.tools, head && styles.whole]}>
-					{tabs && <Chips tabs {...tabs} />}
+					{tabs && <Chips tabs wraps={isWide} {...tabs} />}
 					{search && <SearchBox {...search} />}
 					{tools}
 					{error && <LoadFailure error={error} onRetry={retry} />}

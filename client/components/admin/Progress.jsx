@@ -1,8 +1,29 @@
 // What the floor has done on a document, line by line.
 import { useState } from "react";
-import { Button, Card, Row, Section } from "../ui";
+import { SPACE } from "../../constants/theme";
+import { Button, Card, Row, Section, Stack, Txt } from "../ui";
 
 const ROWS_AT_ONCE = 20;
+const BELOW = { marginTop: -SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
+
+/** The story of a line is too long for the room beside its value on a phone. */
+const LineResult = ({ detail, warning, ...row }) => (
+	<>
+		<Row {...row} />
+		{Boolean(detail) && (
+			<Stack gap="none" style={BELOW}>
+				<Txt size="small" tone="soft">
+					{detail}
+				</Txt>
+				{Boolean(warning) && (
+					<Txt bold size="small" tone="rose">
+						{warning}
+					</Txt>
+				)}
+			</Stack>
+		)}
+	</>
+);
 
 /** `rows` are Rows' props, each with an `id`. */
 export default function Progress({ rows }) {
@@ -12,7 +33,7 @@ export default function Progress({ rows }) {
 		<Section title="Result">
 			<Card flush>
 				{rows.slice(0, shown).map(({ id, ...row }) => (
-					<Row key={id} {...row} />
+					<LineResult key={id} {...row} />
 				))}
 			</Card>
 			{rows.length > shown && (

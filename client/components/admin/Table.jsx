@@ -76,6 +76,6 @@ const useStyles = themedStyles(({ colors }) => ({
 		paddingHorizontal: SPACE.sm,
 		paddingVertical: SPACE.xs,
 	},
-	figure: { justifyContent: "flex-end" },
+	figure: { justifyContent: "flex-end", paddingLeft: 0, paddingRight: SPACE.xl },
 	text: { flexShrink: 1 },
 }));

@@ -49,7 +49,7 @@ function scanFor(entry, { isNew }, nextScans) {
 	};
 	return byWeight
 		? {
-				prompt: "Put everything on the scale, then scan it",
+				prompt: scale.reading ? "Save, or weigh again" : "Put it all on the scale, then scan",
 				on: { ...on, container: scale.takeVessel },
 			}
 		: { prompt: "Type, or scan a scale", on };

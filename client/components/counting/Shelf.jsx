@@ -89,7 +89,11 @@ export default function Shelf({ count, location, containerId }) {
 			list
 			icon="location-outline"
 			title={selecting ? `${ticks.ticked.length} selected` : location.code}
-			subtitle={dotted(open ? progressText(progress) : "Read-only", count.code)}
+			subtitle={dotted(
+				open ? progressText(progress) : "Read-only",
+				count.blind && "Blind",
+				count.code,
+			)}
 			actions={open && selectButton}
 			onBack={selecting ? toggleSelecting : undefined}
 			scan={scan}

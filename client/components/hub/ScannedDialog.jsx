@@ -3,7 +3,7 @@ import { placeText } from "../../../rules/facts/stock";
 import { placeKey } from "../../../rules/stock/lines";
 import { amountText, trackingText } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
-import { aboutScan } from "../../services/hub/scanned";
+import { aboutScan, isCountedBlind } from "../../services/hub/scanned";
 import { Dialog } from "../layout";
 import { Banner, Card, Row, Section, Txt } from "../ui";
 import { stockFacts } from "../warehouse";
@@ -18,7 +18,7 @@ function StockRow({ view, line, byPlace }) {
 		<Row
 			title={byPlace ? placeText(view, line) : product.name}
 			{...stockFacts(line, trackingText(line), inside && `in ${inside.code}`)}
-			value={amountText(product, line.qtyBase)}
+			value={isCountedBlind(view, line) ? "Blind count" : amountText(product, line.qtyBase)}
 		/>
 	);
 }

@@ -62,8 +62,8 @@ export default function WhatCameDialog({
 	return (
 		<QuantityDialog
 			key={scans}
-			title={`${product.name}: what came?`}
-			subtitle={`Expected ${goodsText(product, line)}`}
+			title="What came?"
+			subtitle={`${product.name} · Expected ${goodsText(product, line)}`}
 			action="Use this"
 			product={product}
 			offered={goods.qtyBase}

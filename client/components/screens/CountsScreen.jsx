@@ -50,7 +50,13 @@ export default function CountsScreen({ navigation }) {
 					/>
 				}
 			/>
-			{choosing && <LocationChooser onChoose={countHere} onClose={() => setChoosing(false)} />}
+			{choosing && (
+				<LocationChooser
+					title="Count now"
+					onChoose={countHere}
+					onClose={() => setChoosing(false)}
+				/>
+			)}
 		</Screen>
 	);
 }

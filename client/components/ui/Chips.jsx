@@ -8,9 +8,9 @@ import Txt from "./Txt";
 
 /**
  * `options` are `{value, label, count?}`. With an array as `value`, several can be on.
- * `tabs` makes it a row of filter tabs that scrolls sideways.
+ * `tabs` makes it a row of filter tabs that scrolls sideways, unless it `wraps`.
  */
-export default function Chips({ label, options, value, onChange, tabs }) {
+export default function Chips({ label, options, value, onChange, tabs, wraps = !tabs }) {
 	const styles = useStyles();
 	const many = Array.isArray(value);
 	const toggled = (chosen) =>
@@ -36,9 +36,13 @@ export default function Chips({ label, options, value, onChange, tabs }) {
 			</Touchable>
 		);
 	});
-	if (!tabs)
+	if (wraps)
 		return (
-			<View role={many ? "group" : "radiogroup"} aria-label={label} style={styles.wrap}>
+			<View
+				role={tabs ? "tablist" : many ? "group" : "radiogroup"}
+				aria-label={label}
+				style={styles.wrap}
+			>
 				{chips}
 			</View>
 		);

@@ -1,6 +1,13 @@
 // What a code that is scanned on the hub is, where its stock lies, and what can be done with it.
-import { coversLocation, isCountOpen } from "../../../rules/counts/scope.js";
-import { holdOn, linesAt, linesAtLocation, placeText } from "../../../rules/facts/stock.js";
+import { hidesExpected } from "../../../rules/counts/review.js";
+import { coversLocation, coversProduct, isCountOpen } from "../../../rules/counts/scope.js";
+import {
+	holdOn,
+	linesAt,
+	linesAtLocation,
+	locationIdOf,
+	placeText,
+} from "../../../rules/facts/stock.js";
 import { meIn } from "../../../rules/facts/view.js";
 import { isOpenLine } from "../../../rules/picking/order.js";
 import { isUnderWay } from "../../../rules/production/order.js";
@@ -23,15 +30,30 @@ const some = (table, test, nameOf = ({ number }) => number) =>
 		nameOf,
 	).slice(0, MOST_OF_A_KIND);
 
+/** A counter could otherwise read here what a blind count hides. */
+export const isCountedBlind = (view, line) =>
+	view.counts
+		.all()
+		.some(
+			(count) =>
+				isCountOpen(count) &&
+				hidesExpected(count, meIn(view).roles) &&
+				coversLocation(count, locationIdOf(view, line)) &&
+				coversProduct(count, line.productId),
+		);
+
+const byName = (view, lines) =>
+	sortedBy(lines, ({ productId }) => view.products.get(productId).name);
+
 const moveLink = (view, locationId) =>
 	link("swap-horizontal-outline", `Move from ${view.locations.get(locationId).code}`, "MoveStock", {
 		locationId,
 	});
 
-/** The open work on this device that asks for a product. */
-function workLinks(view, productId) {
+/** The open work on this device that asks for these goods. Held ones can only be put away. */
+function workLinks(view, goods, isHeld) {
 	const has = (lines, isOpen = () => true) =>
-		lines.some((line) => line.productId === productId && isOpen(line));
+		!isHeld && lines.some((line) => line.productId === goods.productId && isOpen(line));
 	const isHere = (order) => order.workCenterId === meIn(view).workCenterId && isUnderWay(order);
 	const linkTo =
 		(icon, verb, route) =>
@@ -44,7 +66,7 @@ function workLinks(view, productId) {
 		...some(view.pickOrders, ({ lines }) => has(lines, isOpenLine)).map(
 			linkTo("cart-outline", "Pick for", "Pick"),
 		),
-		...some(view.receipts, ({ lines }) => has(lines, isPending)).map(
+		...some(view.receipts, ({ lines }) => matchingLines(lines, goods).some(isPending)).map(
 			linkTo("download-outline", "Put away on", "Receipt"),
 		),
 	];
@@ -58,13 +80,17 @@ function product(view, { product: record, lot, serial }) {
 	);
 	const looseAt = [...new Set(lines.flatMap(({ locationId }) => locationId ?? []))];
 	const hold = (serial && lines[0]?.hold) || holdOn(view, goods);
+	const showsTotal = !lines.some((line) => isCountedBlind(view, line));
 	return {
 		title: itemText(record, goods),
-		subtitle: dotted(`Product ${record.sku}`, `${amountText(record, total(lines))} in stock`),
+		subtitle: dotted(
+			`Product ${record.sku}`,
+			showsTotal && `${amountText(record, total(lines))} in stock`,
+		),
 		warning: holdText({ hold }),
 		lines,
 		links: [
-			...workLinks(view, productId),
+			...workLinks(view, goods, Boolean(hold)),
 			...looseAt.slice(0, MOST_OF_A_KIND).map((id) => moveLink(view, id)),
 			(lot || serial) && link("git-network-outline", "Recall or hold", "Recall", goods),
 			recordLink("products", record),
@@ -82,7 +108,7 @@ function location(view, { location: record }) {
 	return {
 		title: code,
 		subtitle: dotted("Location", zone),
-		lines: linesAtLocation(view, locationId),
+		lines: byName(view, linesAtLocation(view, locationId)),
 		links: [
 			linesAt(view, { locationId }).length > 0 && moveLink(view, locationId),
 			...counts.map(({ id, code: name }) =>
@@ -100,7 +126,7 @@ const container = (view, { container: record }) => ({
 		record.kind === "package" ? "Package" : "Container",
 		placeText(view, { containerId: record.parentId, locationId: record.locationId }),
 	),
-	lines: linesAt(view, { containerId: record.id }),
+	lines: byName(view, linesAt(view, { containerId: record.id })),
 	hint: "A handler can add to it, remove from it and move it.",
 });
 

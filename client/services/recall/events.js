@@ -53,7 +53,7 @@ export function eventsOf(view, lot) {
 			detail: "Opening stock, counts and corrections",
 		},
 		...lot.stock.map((line) => ({
-			event: "On hand at",
+			event: line.containerId ? "On hand in" : "On hand at",
 			qty: line.qtyBase,
 			place: placeText(view, line),
 			detail: line.serial,

@@ -9,7 +9,11 @@ test("a blind count is sent back, recounted, and posted by a supervisor", async 
 }) => {
 	const bolt = await stocked(plant, "Bolt", 137);
 	const count = await atShelf(worker, plant, { blind: true, approveOverPct: 2 });
-	await worker.tap(/^Bolt/);
+	await worker.tapEach("Back", "Back", "Back");
+	await worker.scanEach(bolt.sku, "A-01");
+	await worker.sees("Blind count");
+	await worker.seesNo(/137 pcs/);
+	await worker.tapEach(/^Count for/, /^Bolt/);
 	await worker.seesNo(/137|Expected/);
 	await worker.keyIn(100);
 	await worker.tap("Save");

@@ -30,6 +30,9 @@ test("offline, each scan says what it is and where its stock lies", async ({ wor
 		await worker.scan(code);
 		for (const text of texts) await worker.sees(text);
 	}
+	await worker.scan("PR:FLOUR;L:L1");
+	await worker.sees("On hold: Metal found");
+	await worker.seesNoControl(/^Pick for/);
 	await worker.scan("FLOUR");
 	await worker.seesControl(`Pick for ${order.number}`);
 	await worker.seesNoControl("Move from A-01");

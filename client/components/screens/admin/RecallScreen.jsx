@@ -26,6 +26,7 @@ const GROW = { flex: 1 };
 const SEARCH = {
 	paddingHorizontal: SPACE.md,
 	paddingTop: SPACE.md,
+	paddingBottom: SPACE.sm,
 	alignSelf: "center",
 	width: "100%",
 	maxWidth: COLUMN_WIDTH,
