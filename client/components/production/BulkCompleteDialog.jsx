@@ -1,7 +1,7 @@
 // One table of quantities and locations for the orders that are completed together.
 import { useState } from "react";
 import { placeText } from "../../../rules/facts/stock";
-import { firstToExpire, outputExpiry } from "../../../rules/production/expiry";
+import { outputExpiry } from "../../../rules/production/expiry";
 import { isUnderWay } from "../../../rules/production/order";
 import { shortOfPlan } from "../../../rules/production/remainder";
 import { plural } from "../../../rules/text";
@@ -12,7 +12,11 @@ import { useView } from "../../hooks/queue/useWork";
 import { themedStyles } from "../../hooks/ui/useLook";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { completionOf } from "../../services/production/completionDraft";
-import { unusedMaterial } from "../../services/production/material";
+import {
+	firstToExpireAsPlanned,
+	unusedMaterial,
+	withPlannedUses,
+} from "../../services/production/material";
 import { bulkTitle } from "../../services/production/orderList";
 import { actorNow } from "../../src/stores/workStore";
 import { Dialog, LocationChooser } from "../layout";
@@ -31,9 +35,12 @@ function quantityText({ order, product, body, isStale }) {
 	return body.producedQty > 0 ? amountText(product, body.producedQty) : "No quantity";
 }
 
-function Expiry({ row: { order, product, body } }) {
-	const expiry = outputExpiry(order, product, body, actorNow());
-	const first = product.tracking !== "none" && firstToExpire(order)?.expiry;
+function Expiry({ row: { shown, product, body, hasRest } }) {
+	const view = useView();
+	const actor = actorNow();
+	const order = withPlannedUses(view, shown, actor);
+	const expiry = hasRest ? outputExpiry(order, product, body, actor) : order.expiry;
+	const first = firstToExpireAsPlanned(view, order, actor)?.expiry;
 	const isOutlived = first && (!expiry || first < expiry);
 	const text = dotted(
 		expiry && `Expires ${expiry}`,
@@ -82,7 +89,7 @@ function OutputRow({ row, onEdit, onRemainder }) {
 					/>
 				</Stack>
 			)}
-			<Expiry row={row} />
+			{product.tracking !== "none" && <Expiry row={row} />}
 			{shortQty > 0 && (
 				<Row
 					title={`New order for the other ${amountText(product, shortQty)}`}

@@ -1,10 +1,10 @@
 // The one summary before an order is completed. It asks for whatever is missing.
 import { useState } from "react";
 import { completeOrder } from "../../../rules/actions/orders";
-import { takeAsPlanned } from "../../../rules/production/plannedUse";
+
 import { shortOfPlan } from "../../../rules/production/remainder";
 import { minus } from "../../../rules/quantities";
-import { outcomeOf } from "../../../rules/refusal";
+
 import { amountText, dotted } from "../../../rules/wording";
 import { performStoring } from "../../hooks/production/orderSteps";
 import { placeScans, serialScans } from "../../hooks/production/storageScans";
@@ -12,22 +12,18 @@ import { useDrafts } from "../../hooks/production/useDrafts";
 import { useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { completionOf } from "../../services/production/completionDraft";
-import { batchesShort, unusedMaterial } from "../../services/production/material";
+import { batchesShort, unusedMaterial, withPlannedUses } from "../../services/production/material";
 import { clearError } from "../../src/stores/noticeStore";
 import { actorNow } from "../../src/stores/workStore";
 import { Dialog } from "../layout";
 import { Banner, Button, Card, Row } from "../ui";
 import { MassFigures } from "../weighing";
 import CompleteButtons, { UnusedBanner } from "./CompleteButtons";
+import EarlierComponent from "./EarlierComponent";
 import { progressText } from "./OrderFacts";
 import SerialList from "./SerialList";
 import StorageFields from "./StorageFields";
 import TotalEditor from "./TotalEditor";
-
-/** The order with its automatic lines booked, which count in the mass and can shorten the expiry. */
-const withAutomaticUses = (view, order) =>
-	outcomeOf(() => takeAsPlanned(view, order, {}, { ...actorNow(), entryId: "preview" })).value
-		?.order ?? order;
 
 function producedDetail({ order, product, isStale, hasRest }) {
 	if (isStale) return `Changed to ${amountText(product, order.producedQty)} meanwhile`;
@@ -49,7 +45,7 @@ export default function CompleteDialog({ order, open, onClose }) {
 	const bySerial = product.tracking === "serial";
 	const shortQty = shown.producedQty > 0 ? shortOfPlan(shown) : 0;
 	const { items } = unusedMaterial(view, [shown]);
-	const afterwards = withAutomaticUses(view, shown);
+	const afterwards = withPlannedUses(view, shown, actorNow());
 	const shortBatches = batchesShort(view, order);
 
 	function change(fields) {
@@ -111,7 +107,10 @@ export default function CompleteDialog({ order, open, onClose }) {
 				<Banner tone="warn" text={`Short in batch ${shortBatches.join(", ")}`} />
 			)}
 			{hasRest && (
-				<StorageFields order={afterwards} product={product} entered={draft} onChange={change} />
+				<StorageFields order={shown} product={product} entered={draft} onChange={change} />
+			)}
+			{!hasRest && product.tracking !== "none" && (
+				<EarlierComponent order={afterwards} product={product} expiry={order.expiry} />
 			)}
 			{bySerial && (hasRest || order.storedQty < order.plannedQty) && (
 				<SerialList

@@ -3,12 +3,14 @@ import { memo, useState } from "react";
 import { holdTextOn, placeText } from "../../../rules/facts/stock";
 import { weightsOf } from "../../../rules/production/componentWording";
 import { inEffect, isUnderWay } from "../../../rules/production/order";
+import { undoEntry } from "../../../rules/production/storing";
 import { entryText } from "../../../rules/production/wording";
+import { outcomeOf } from "../../../rules/refusal";
 import { authorText, dotted } from "../../../rules/wording";
 import { useView } from "../../hooks/queue/useWork";
 import { useOnce } from "../../hooks/ui/useOnce";
 import { momentText } from "../../services/ui/times";
-import { perform } from "../../src/stores/workStore";
+import { actorNow, currentView, perform } from "../../src/stores/workStore";
 import { Confirm } from "../layout";
 import { FirstFew, IconButton, Row } from "../ui";
 
@@ -33,6 +35,18 @@ const Entry = memo(function Entry({ entry, product, onUndo, open }) {
 		</Row>
 	);
 });
+
+/** Later pallets take over the date of the first, so their labels can be wrong once it is undone. */
+function redatingText(order, entry) {
+	if (!entry.expiry) return null;
+	const after = outcomeOf(() => undoEntry(currentView(), order, entry.id, actorNow())).value?.order;
+	const redated = after?.outputs.findLast(
+		(one, index) => one.expiry !== order.outputs[index].expiry,
+	);
+	if (!redated) return null;
+	const day = redated.expiry ? `expire on ${redated.expiry}` : "have no expiry";
+	return `The pallets that took over its date will ${day}, so print their labels again`;
+}
 
 /** `undo` is the action that undoes one of them, and `open` comes from `useOrderTask`. */
 export default function EntryList({ order, entries, product, undo, open }) {
@@ -60,7 +74,9 @@ export default function EntryList({ order, entries, product, undo, open }) {
 			{undoing && (
 				<Confirm
 					title="Undo this entry?"
-					text={`${product.name}: ${entryText(product, undoing)}`}
+					text={[`${product.name}: ${entryText(product, undoing)}`, redatingText(order, undoing)]
+						.filter(Boolean)
+						.join(". ")}
 					action="Undo"
 					decline="Keep"
 					onConfirm={() => once(reverse)}

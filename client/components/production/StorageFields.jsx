@@ -1,32 +1,26 @@
 // Where output goes, and under which lot and expiry.
-import { firstToExpire, outputExpiry } from "../../../rules/production/expiry";
+import { outputExpiry } from "../../../rules/production/expiry";
 import * as field from "../../../rules/schemas/fields";
-import { itemText } from "../../../rules/wording";
+
 import { useView } from "../../hooks/queue/useWork";
 import { storageBody } from "../../services/production/completionDraft";
+import { withPlannedUses } from "../../services/production/material";
 import { actorNow } from "../../src/stores/workStore";
-import { Banner, Button, Card, Input, Labelled, Stack } from "../ui";
+import { Card, Input, Labelled, Stack } from "../ui";
+import EarlierComponent from "./EarlierComponent";
 import OutputLocationRow from "./OutputLocationRow";
 
 const HALF = { flexGrow: 1, flexBasis: 130 };
 
-function EarlierComponent({ order, expiry, onTake }) {
-	const first = firstToExpire(order);
-	const component = useView((view) => view.products.get(first?.productId));
-	if (!first || (expiry && expiry < first.expiry)) return null;
-	const text = `${itemText(component, first)} expires on ${first.expiry}`;
-	if (expiry === first.expiry) return <Banner tone="info" text={text} />;
-	return (
-		<>
-			<Banner tone="warn" text={text} detail="That is earlier than this output." />
-			<Button title={`Expire on ${first.expiry}`} onPress={() => onTake(first.expiry)} />
-		</>
-	);
-}
-
 /** `entered` holds what the worker has chosen so far, and `onChange(fields)` adds to it. */
-export default function StorageFields({ order, product, entered, onChange }) {
+export default function StorageFields({ order: given, product, entered, onChange }) {
 	const view = useView();
+	// Whatever is stored takes its automatic lines with it, whose lots can shorten the expiry.
+	const producedQty = given.producedQty > given.storedQty ? given.producedQty : given.plannedQty;
+	const isDated = product.tracking !== "none";
+	const made = { ...given, producedQty };
+	const isOwn = product.id === given.productId;
+	const order = isDated && isOwn ? withPlannedUses(view, made, actorNow()) : given;
 	const body = storageBody(view, order, product, entered);
 	const isDate = !body.expiry || field.day.safeParse(body.expiry).success;
 	const stated = { lot: body.lot, expiry: isDate ? body.expiry : null };
@@ -40,7 +34,7 @@ export default function StorageFields({ order, product, entered, onChange }) {
 					onChoose={({ id }) => onChange({ outputLocationId: id, containerId: null })}
 				/>
 			</Card>
-			{product.tracking !== "none" && (
+			{isDated && (
 				<Stack row wrap align="flex-start">
 					<Stack style={HALF}>
 						<Labelled icon="pricetags-outline" label="Output lot">
@@ -72,9 +66,10 @@ export default function StorageFields({ order, product, entered, onChange }) {
 					</Stack>
 				</Stack>
 			)}
-			{product.tracking !== "none" && (
+			{isDated && (
 				<EarlierComponent
 					order={order}
+					product={product}
 					expiry={expiry}
 					onTake={(day) => onChange({ expiry: day })}
 				/>

@@ -43,7 +43,9 @@ export default function AmountDialog(props) {
 			{notes}
 			{amount.needsQuantity && <Banner tone="warn" {...quantityQuestion(product)} />}
 
-			{(weighs || scale.reading) && <ScalePanel scale={scale} product={product} />}
+			{(weighs || scale.reading) && (
+				<ScalePanel scale={scale} product={product} onRefused={scan.onRefused} />
+			)}
 			{isImplausible && <Banner tone="warn" text={WRONG_UNIT_QUESTION} />}
 			{gauge && weighs && <TargetGauge {...gauge} />}
 			{gauge && !weighs && (

@@ -31,7 +31,7 @@ function Figure({ name, kg, unit, hint, tone, onPress }) {
 	);
 }
 
-function TareDialog({ title, scale, onClose }) {
+function TareDialog({ title, scale, onRefused, onClose }) {
 	function closing(message) {
 		onClose();
 		return message;
@@ -45,7 +45,7 @@ function TareDialog({ title, scale, onClose }) {
 			title={title}
 			action="Set tare"
 			product={WEIGHT_UNITS}
-			scan={{ prompt: "Scan the scale or the empty vessel", on }}
+			scan={{ prompt: "Scan the scale or the empty vessel", on, onRefused }}
 			onConfirm={({ qty, unitCode }) => scale.setTare(toKg(qty, unitCode))}
 			onClose={onClose}
 		>
@@ -58,7 +58,7 @@ const NAMES = { gross: "Gross", tare: "Tare", net: "Net" };
 const TAKING_NAMES = { gross: "Before", tare: "After", net: "Taken" };
 
 /** A scan in the middle of typing is the weight after all. */
-function GrossDialog({ scale, onClose }) {
+function GrossDialog({ scale, onRefused, onClose }) {
 	function take(match) {
 		onClose();
 		scale.setReading(readingOf(match));
@@ -69,18 +69,22 @@ function GrossDialog({ scale, onClose }) {
 			subtitle="It is recorded as typed."
 			action="Use weight"
 			product={WEIGHT_UNITS}
-			scan={{ prompt: "Or scan the scale", on: { scale: take } }}
+			scan={{ prompt: "Or scan the scale", on: { scale: take }, onRefused }}
 			onConfirm={({ qty, unitCode }) => scale.type(toKg(qty, unitCode))}
 			onClose={onClose}
 		/>
 	);
 }
 
-/** `scale` comes from `useScaleReading`. With a `product` that is kept in grams, it shows grams. */
-export default function ScalePanel({ scale, product }) {
+/**
+ * `scale` comes from `useScaleReading`. With a `product` that is kept in grams, it shows grams.
+ * `onRefused(text)` hears of a scan that is refused while a weight is asked for.
+ */
+export default function ScalePanel({ scale, product, onRefused }) {
 	const [asking, setAsking] = useState(null);
 	const { reading, tareKg, weighing, problem } = scale;
 	const close = () => setAsking(null);
+	const asked = { scale, onRefused, onClose: close };
 	const names = scale.vessel === "from" ? TAKING_NAMES : NAMES;
 	const isNet = reading?.from === "label";
 	const unit = spokenWeightUnit(weighing?.weightKg ?? reading?.weightKg ?? tareKg ?? 0, product);
@@ -106,8 +110,8 @@ export default function ScalePanel({ scale, product }) {
 				<Figure name={names.net} kg={weighing?.weightKg} unit={unit} hint=" " tone="amber" />
 			</Stack>
 			{Boolean(problem) && <Banner tone="bad" text={problem} />}
-			{asking === "tare" && <TareDialog title={names.tare} scale={scale} onClose={close} />}
-			{asking === "gross" && <GrossDialog scale={scale} onClose={close} />}
+			{asking === "tare" && <TareDialog title={names.tare} {...asked} />}
+			{asking === "gross" && <GrossDialog {...asked} />}
 		</Stack>
 	);
 }

@@ -39,7 +39,7 @@ export function useRecordEditor(kind, loaded, session) {
 		fields,
 		start: () => kind.toForm(record, currentView()),
 		async save(input, before, after) {
-			const patch = kind.toPatch(editedFields(input, before, after), input, record);
+			const patch = kind.toPatch(editedFields(input, before, after), input, record, currentView());
 			try {
 				await write(path, { ...patch, seenVersion: record.version }, "PATCH");
 			} catch (error) {

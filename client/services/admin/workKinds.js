@@ -1,9 +1,15 @@
 // The records that give people work. kinds.js says what a kind is.
 import { codeFor } from "../../../rules/codes.js";
+import { productsIn } from "../../../rules/facts/view.js";
 import { LIMITS } from "../../../rules/limits.js";
 import { shortQty } from "../../../rules/picking/order.js";
 import { isFinished } from "../../../rules/production/order.js";
-import { exactQtyOf, recipeLines } from "../../../rules/production/recipe.js";
+import {
+	exactQtyOf,
+	lineIdOf,
+	recipeLines,
+	scaledLines,
+} from "../../../rules/production/recipe.js";
 import { outcomeOf } from "../../../rules/refusal.js";
 import { orderRefusals } from "../../../rules/refusals/orders.js";
 import { countSchema } from "../../../rules/schemas/counts.js";
@@ -75,7 +81,7 @@ const planText = (order, view) => goodsText(order, order.plannedQty, view);
 function componentsHint(order, view) {
 	const product = productOf(order, view);
 	if (order.components.length > 0)
-		return "For the whole order. The tolerance is 2% unless you set one.";
+		return "For the whole order. A quantity that you leave alone follows a new plan. The tolerance is 2% unless set.";
 	if (!product) return "With none listed, they come from the product's recipe.";
 	if (!product.recipe)
 		return `${product.name} has no recipe. With none listed, the order takes any.`;
@@ -96,13 +102,28 @@ function withOwnComponents({ components, ...order }, view) {
 	return isFromRecipe ? order : { ...order, components };
 }
 
+const listedQty = (line, view) =>
+	takesWholeNumbers(productOf(line, view)) ? line.qtyBase : exactQtyOf(line);
+
+/** The server takes the lines that come with a new plan as they are, so those left alone are scaled here. */
+function followingPlan({ components, plannedQty }, order, view) {
+	const scaled = scaledLines(order.components, order.plannedQty, plannedQty, productsIn(view));
+	return components.map((line) => {
+		const index = order.components.findIndex((old) => lineIdOf(old) === lineIdOf(line));
+		const old = order.components[index];
+		const isLeftAlone = old && [old.qtyBase, exactQtyOf(old)].includes(line.qtyBase);
+		return isLeftAlone ? { ...line, qtyBase: listedQty(scaled[index], view) } : line;
+	});
+}
+
 /** A line that is added joins those of the recipe, which the form then has to list. */
 function impliedComponents(values, view) {
 	const typed = outcomeOf(() => readTypedNumber(values.plannedQty, DECIMAL_MARK)).value;
 	const plannedQty = typed || productOf(values, view)?.recipe?.perQty;
-	return linesFromRecipe({ ...values, plannedQty }, view).map((line) =>
-		takesWholeNumbers(productOf(line, view)) ? line : { ...line, qtyBase: exactQtyOf(line) },
-	);
+	return linesFromRecipe({ ...values, plannedQty }, view).map((line) => ({
+		...line,
+		qtyBase: listedQty(line, view),
+	}));
 }
 
 const productionOrders = {
@@ -128,7 +149,10 @@ const productionOrders = {
 	],
 	finish: (input) => (input.components.length > 0 ? input : { ...input, components: null }),
 	toForm: withOwnComponents,
-	toPatch(edited, { components }, order) {
+	toPatch(edited, { components }, order, view) {
+		if (edited.plannedQty && edited.components && !edited.productId) {
+			return { ...edited, components: followingPlan(edited, order, view) };
+		}
 		// An order that is older than its product's recipe takes it now, as its form says.
 		const listsNone = order.components.length === 0 && !isFinished(order);
 		// With a new product, the server drops any components that are not sent again.

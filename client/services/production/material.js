@@ -1,16 +1,43 @@
 // Whether an order's material is there, and how much of it has not been booked.
 import { batchCount } from "../../../rules/production/batches.js";
+import { firstToExpire } from "../../../rules/production/expiry.js";
 import { inEffect } from "../../../rules/production/order.js";
-import { isShortForOutput, unusedForOutput } from "../../../rules/production/plannedUse.js";
+import {
+	isShortForOutput,
+	takeAsPlanned,
+	unusedForOutput,
+} from "../../../rules/production/plannedUse.js";
 import { materialNeeds } from "../../../rules/production/shortage.js";
 import { shortComponents } from "../../../rules/production/targets.js";
 import { plus } from "../../../rules/quantities.js";
+import { outcomeOf } from "../../../rules/refusal.js";
+import { shortages } from "../../../rules/reports/outlook.js";
 
-/** The products that the order still needs more of than is in stock. Null when it needs nothing. */
-export function productsLacking(view, order, actor) {
+/** All the cards on screen ask about the same tables, so the plant's stock is shared out once. */
+let sharedOut = {};
+
+function shortagesOnce(view, actor) {
+	if (Object.keys(view).some((name) => view[name] !== sharedOut.view?.[name])) {
+		const found = shortages(view, actor);
+		const lacks = found.map(({ product, lacking }) => ({ product, orders: new Set(lacking) }));
+		sharedOut = { view, lacks };
+	}
+	return sharedOut.lacks;
+}
+
+/**
+ * Gives the products that are `short` even for this order alone, and those that are `promised` to
+ * orders whose turn comes first. Null when it needs nothing.
+ */
+export function materialOf(view, order, actor) {
 	const needs = materialNeeds(view, [order], actor);
 	if (needs.length === 0) return null;
-	return needs.filter(({ lacking }) => lacking.length > 0).map(({ product }) => product);
+	const listed = view.orders.get(order.id);
+	const products = (items) => items.map(({ product }) => product);
+	return {
+		short: products(needs.filter(({ lacking }) => lacking.length > 0)),
+		promised: products(shortagesOnce(view, actor).filter(({ orders }) => orders.has(listed))),
+	};
 }
 
 /**
@@ -35,6 +62,16 @@ export function unusedMaterial(view, orders) {
 	const items = [...quantities].map(([product, qty]) => ({ product, qty }));
 	return { items: items.filter(({ qty }) => qty > 0), orderIds };
 }
+
+/** The order with its automatic lines booked, or with `useAsPlanned` all. They can shorten its expiry. */
+export function withPlannedUses(view, order, actor, body = {}) {
+	const preview = () => takeAsPlanned(view, order, body, { ...actor, entryId: "preview" });
+	return outcomeOf(preview).value?.order ?? order;
+}
+
+/** The use whose lot expires first, with those that "Use as planned" would add. */
+export const firstToExpireAsPlanned = (view, order, actor) =>
+	firstToExpire(withPlannedUses(view, order, actor, { useAsPlanned: true }));
 
 /** The batches that were begun and lack something, which an excess in another would hide in the total. */
 export function batchesShort({ products }, order) {

@@ -52,7 +52,7 @@ test("several orders are paused with one reason", async ({ worker, plant }) => {
 	await expect.poll(statuses(plant)).toEqual(["paused", "paused"]);
 });
 
-test("Add component joins the lines that an order took from its recipe", async ({
+test("the form scales the lines that an order took from its recipe, and adds to them", async ({
 	worker,
 	plant,
 }) => {
@@ -61,17 +61,20 @@ test("Add component joins the lines that an order took from its recipe", async (
 	const glue = await plant.product({ name: "Glue" });
 	const components = [bolt, nut].map(({ id }) => ({ productId: id, qtyBase: 4 }));
 	const { id: productId } = await plant.product({ recipe: { perQty: 1, components } });
-	const order = await plant.order({ productId });
+	const order = await plant.order({ productId, plannedQty: 30 });
+	await plant.patch(`/products/${productId}`, { recipe: { perQty: 2, components } });
 	await worker.signIn(plant);
-	await worker.tapEach("Admin", /^Production orders/, RegExp(order.number), "Add component");
+	await worker.tapEach("Admin", /^Production orders/, RegExp(order.number));
+	await worker.fill(/^Planned quantity/, "300");
+	await worker.tap("Add component");
 	await worker.tapEach(/^Product/, /^Glue/);
 	await worker.fill("Quantity (pcs)", "2");
 	await worker.tap("Save");
 	await expect
 		.poll(async () => (await plant.get(order.path)).components)
 		.toMatchObject([
-			{ productId: bolt.id, qtyBase: 40 },
-			{ qtyBase: 40 },
+			{ productId: bolt.id, qtyBase: 1200 },
+			{ qtyBase: 1200 },
 			{ productId: glue.id, qtyBase: 2 },
 		]);
 });

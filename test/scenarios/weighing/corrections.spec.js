@@ -18,6 +18,7 @@ test("Correct replaces an entry at its own moment, before the bin was set right"
 
 	await worker.tapEach("Change 2 kg, lot C1", /^Correct/);
 	await worker.sees("Correct 2 kg Cocoa");
+	await worker.sees(/44\.8 kg in BIN-C1/);
 	await weigh(worker, [scale(12)], "12 of 12 kg");
 	await expect.poll(usesOf(plant, order)).toMatchObject([{ reversed: true }, { qtyBase: 12 }]);
 	expect(await plant.balance(cocoa)).toBe(44.8);

@@ -1,6 +1,7 @@
 // Strict lines, older lots, unfit scales and other products.
 import { expect, test } from "../../drivers/fixtures.js";
 import { PASSWORD } from "../../support/plant.js";
+import { blendOf } from "../../support/weighing.js";
 import { inBins, openBlend, printRecord, scale, usesOf, weigh } from "./steps.js";
 
 async function approveAs(worker, { email }, password = PASSWORD) {
@@ -90,6 +91,28 @@ test("a newer lot asks once while an older one is at hand", async ({ worker, pla
 	await expect.poll(() => plant.balance(oats, "NEW")).toBe(50);
 });
 
+test("a supervisor uses an expired lot by its pallet's SSCC, and the record names both", async ({
+	worker,
+	plant,
+}) => {
+	const oats = await inBins(plant, "Oats", {});
+	const pallet = await plant.container({ code: "106141411234567897" });
+	await plant.stock(oats, 100, { containerId: pallet.id, lot: "OLD", expiry: "2020-01-01" });
+	const order = await plant.runningOrder(
+		await plant.operator(),
+		await blendOf(plant, [[oats, 20]]),
+	);
+	await worker.signIn(plant);
+	await worker.sees("Admin");
+	await worker.scanEach(order.kanbanCode, "]C100106141411234567897");
+	await worker.sees("This lot expired on 2020-01-01");
+	await weigh(worker, [scale(20)], "20 of 20 kg");
+	const record = await printRecord(worker);
+	expect(record).toMatch(/20 kg, lot OLD\. Approved by [^.]*\. The lot had expired on 2020-01-01/);
+	expect(record).toContain(`${pallet.code}OLD20 kg`);
+	await expect.poll(() => plant.balance(oats)).toBe(80);
+});
+
 test("a scale that is too coarse, overloaded or overdue is questioned", async ({
 	worker,
 	plant,
@@ -120,9 +143,13 @@ test("a listed substitute counts, and another one needs a supervisor and a reaso
 	const syrup = await inBins(plant, "Syrup", { Y1: 10 });
 	const honey = await inBins(plant, "Honey", { H1: 50 });
 	await openBlend({ worker, plant }, [[sugar, 25, { substitutes: [syrup.id] }]]);
+	await worker.goOffline();
 	await worker.scan("BIN-Y1");
 	await worker.sees("In place of Sugar");
 	await weigh(worker, [scale(10)], "Deducted 10 kg Syrup");
+
+	await worker.goOnline();
+	await expect.poll(() => plant.balance(syrup)).toBe(0);
 	await worker.tap("Close");
 	await worker.tap("Sugar, 10 of 25 kg");
 	await worker.sees("None in stock");
