@@ -56,6 +56,7 @@ export function remarksOn(use, product, people) {
 		use.expired && `The lot had expired on ${use.expiry}`,
 		...(use.scaleDoubts ?? []).map((name) => `Scale ${use.scaleId} ${SCALE_DOUBTS[name]}`),
 		use.writeOffs && `Bin empty: ${amountText(product, total(use.writeOffs))} written off`,
+		use.assumed && "Booked as planned, and not measured",
 		use.replaces && "Corrects an earlier entry",
 		use.late && "Entered after the order was finished",
 		use.reason && `Reason: ${use.reason}`,

@@ -120,6 +120,17 @@ const datedLike = ({ id, at }, movements) =>
 const takenBackFrom = (order, entry) =>
 	inEffect(order.outputs).filter(({ takesBack }) => takesBack === entry.id);
 
+/** A stored entry without what a lower total has taken back from it. */
+export function stillStored(order, entry) {
+	const backs = takenBackFrom(order, entry);
+	const gone = new Set(backs.flatMap(({ serials = [] }) => serials.map(fold)));
+	return {
+		...entry,
+		storedQty: total([entry, ...backs], ({ storedQty }) => storedQty),
+		serials: entry.serials?.filter((serial) => !gone.has(fold(serial))),
+	};
+}
+
 /** The order's lot and expiry are those of the last entry that is still stored. */
 function withLastLot(order) {
 	const last = storedEntries(order).at(-1);
@@ -173,7 +184,7 @@ function entriesToTakeFrom(facts, order, movedTo) {
 function quantitiesToTakeBack(facts, order, entries, excessQty) {
 	const stored = entries.map((entry) => ({
 		entry,
-		qtyBase: total([entry, ...takenBackFrom(order, entry)], ({ storedQty }) => storedQty),
+		qtyBase: stillStored(order, entry).storedQty,
 	}));
 	const left = new Map();
 	const stillThere = stored.map(({ entry, qtyBase }) => {

@@ -18,6 +18,9 @@ export const componentRefusals = catalogue({
 		text: ({ product, reason }) =>
 			`${product.name} is not in the recipe (${reason}). A supervisor has to allow it`,
 	},
+	severalProducts: {
+		text: (place) => `${place} holds several products. Tap the one that you take`,
+	},
 	correctionNeedsReason: {
 		text: (status) => `The order is already ${status}. Give a reason to correct it`,
 	},

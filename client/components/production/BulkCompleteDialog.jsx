@@ -156,7 +156,7 @@ export default function BulkCompleteDialog({ selection, onClose }) {
 		/>
 	);
 	const scan = {
-		prompt: "Scan a location for the orders that have none",
+		prompt: "Scan the output location",
 		on: { location: ({ location }) => place(unplaced, location) },
 	};
 	const shortcuts = (

@@ -73,7 +73,7 @@ export default function CompleteDialog({ order, open, onClose }) {
 		<Dialog
 			title={`Complete ${order.number}`}
 			subtitle={product.name}
-			scan={scan}
+			scan={hasRest || bySerial ? scan : undefined}
 			footer={
 				<CompleteButtons title="Complete" hasUnused={items.length > 0} onComplete={complete} />
 			}

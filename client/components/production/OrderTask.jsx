@@ -1,5 +1,6 @@
 // The dialog that is open on an order. `tasks` comes from `useOrderTask`.
 import { productIdOf } from "../../../rules/production/order";
+import { stillStored } from "../../../rules/production/storing";
 import { amountText } from "../../../rules/wording";
 import { recordProduced, stepOrder } from "../../hooks/production/orderSteps";
 import { useView } from "../../hooks/queue/useWork";
@@ -59,7 +60,9 @@ function AsPlannedQuestion({ order, product, onClose }) {
 
 function OutputLabelDialog({ order, task: { entry }, onClose }) {
 	const product = useView((view) => view.products.get(productIdOf(order, entry)));
-	return <LabelDialog labels={outputLabels(product, entry)} onClose={onClose} />;
+	const stored = stillStored(order, entry);
+	const labels = stored.storedQty > 0 ? outputLabels(product, stored) : [];
+	return <LabelDialog labels={labels} onClose={onClose} />;
 }
 
 function NotTakenDialog({ task: { skipped }, onClose }) {

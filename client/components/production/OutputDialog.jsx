@@ -121,7 +121,7 @@ export default function OutputDialog({ order, task, open, onClose }) {
 			offered={recordedQty || last?.storedQty}
 			means={isOwn && recordedQty === 0 ? "addition" : "part"}
 			actions={task.kind === "add" ? both : [storing]}
-			scan={{ prompt: "To store it, scan a location or a container", on }}
+			scan={{ prompt: "Scan its pallet or location", on }}
 		>
 			{fields}
 		</ProducedDialog>

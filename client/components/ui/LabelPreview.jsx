@@ -9,7 +9,7 @@ export default function LabelPreview({ label: { code, title, detail }, children 
 			<QrCode code={code} size={96} />
 			<Stack grow align="flex-start">
 				<Stack gap="none" style={{ maxWidth: "100%" }}>
-					<Txt bold size="strong" lines={3}>
+					<Txt bold size="strong" lines={6}>
 						{title}
 					</Txt>
 					{Boolean(detail) && (

@@ -8,15 +8,15 @@ import { approveHere } from "../../services/weighing/approveHere";
 import { useAccountStore } from "../../src/stores/accountStore";
 import { useWorkStore } from "../../src/stores/workStore";
 import { Dialog } from "../layout";
-import { Button, Field } from "../ui";
+import { Banner, Button, Field } from "../ui";
 
 const isUnsent = ({ key }) =>
 	useWorkStore
 		.getState()
 		.actions.some((action) => action.key === key && action.status === "pending");
 
-/** `onRefer()` queues the weighing, and gives its action. That closes this dialog. */
-export default function ApprovalDialog({ subtitle, onRefer, onClose }) {
+/** `about` says what is approved. `onRefer()` queues the weighing and gives its action, which closes this. */
+export default function ApprovalDialog({ subtitle, about, onRefer, onClose }) {
 	const session = useAccountStore((account) => account.session);
 	const password = useRef(null);
 	const form = useSchemaForm({
@@ -42,6 +42,7 @@ export default function ApprovalDialog({ subtitle, onRefer, onClose }) {
 			footer={<Button main title="Approve" busy={form.isSubmitting} onPress={form.submitForm} />}
 			onClose={onClose}
 		>
+			<Banner tone="warn" {...about} />
 			<Field
 				form={form}
 				scans="own"

@@ -7,7 +7,7 @@ import { Dialog } from "../layout";
 import { Card, Row } from "../ui";
 
 const CHANGES = [
-	["correct", "create-outline", "Correct", "The amount or the lot was another"],
+	["correct", "create-outline", "Correct", "The amount or the lot was wrong"],
 	["return", "return-up-back", "Return part", "Some was left over, and goes back"],
 	["undo", "arrow-undo", "Undo", "None of it was used"],
 ];

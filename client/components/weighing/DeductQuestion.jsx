@@ -46,7 +46,11 @@ export default function DeductQuestion({ order, deduction, asked, scan, onBook, 
 		>
 			{approving && (
 				<ApprovalDialog
-					subtitle={dotted(product.name, taken, ...doubts.map(({ text }) => text))}
+					subtitle={dotted(product.name, taken)}
+					about={{
+						text: doubts[0].title,
+						detail: approving.reason ?? doubts.map(({ text }) => text).join(" "),
+					}}
 					onRefer={refer}
 					onClose={() => setApproving(null)}
 				/>

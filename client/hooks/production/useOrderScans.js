@@ -44,8 +44,10 @@ export function useOrderScans({ order, selection, weighing, tasks }) {
 
 	if (selection.isOn) return { prompt: "Scan cards, or tap them", on: { order: select } };
 	if (!order) return { prompt: "Scan a Kanban card", on: always };
+	const atWork =
+		order.storedQty > 0 ? "Scan a component or the next pallet" : "Scan a component or the scale";
 	return {
-		prompt: isUnderWay(order) ? "Scan a component or the scale" : "Scan a Kanban card",
+		prompt: isUnderWay(order) ? atWork : "Scan a Kanban card",
 		on: { ...weighing.on, container, location, ...always },
 		onRefused: weighing.onRefused,
 	};

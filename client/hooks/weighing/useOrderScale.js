@@ -29,6 +29,7 @@ export function useOrderScale(order, { tareKey, batch, isDeduction }) {
 	const vessel = isDrum ? "from" : isDeduction && tub.orderId === order.id ? "same" : "separate";
 	const fillTub = (kg, more) =>
 		saveTub({ orderId: order.id, kg, state: tubStateOf(order, userId, batch, more) });
+	const tubKg = vessel === "same" && tub.state === tubStateOf(order, userId, batch) ? tub.kg : null;
 	const ownKg = tares[tareKey] ?? 0;
 	const tareOf = {
 		separate: () => ({
@@ -36,7 +37,7 @@ export function useOrderScale(order, { tareKey, batch, isDeduction }) {
 			set: (kg) => saveTares({ ...tares, [tareKey]: kg || undefined }),
 		}),
 		same: () => ({
-			kg: tub.state === tubStateOf(order, userId, batch) ? tub.kg : null,
+			kg: tubKg,
 			set: (kg) => fillTub(kg),
 		}),
 		from: () => ({
@@ -59,8 +60,7 @@ export function useOrderScale(order, { tareKey, batch, isDeduction }) {
 		const next = readingOf(match);
 		if (next.from === "label") return scale.take(match);
 		if (vessel === "from" && isOnScale) return setDrum({ tareKey, after: next });
-		if (vessel !== "same" || tub.state === tubStateOf(order, userId, batch))
-			return scale.take(match);
+		if (vessel !== "same" || tubKg !== null) return scale.take(match);
 		scale.clear();
 		return scale.setTare(next.weightKg);
 	}
@@ -75,7 +75,12 @@ export function useOrderScale(order, { tareKey, batch, isDeduction }) {
 		chooseVessel(next) {
 			setDrum(next === "from" ? { tareKey, after: null } : null);
 			if (next === "separate") saveTub(NO_TUB);
-			if (next === "same" && tub.orderId !== order.id) fillTub(ownKg);
+			if (next !== "same" || tub.orderId === order.id) return;
+			// What was weighed already may be in the tub, so the scale has to say what that weighs now.
+			const isBegun = inEffect(order.uses).some(
+				(use) => !use.assumed && (use.batch ?? null) === batch,
+			);
+			fillTub(isBegun ? null : ownKg);
 		},
 
 		/** Drops the last reading, and waits for the scale rather than fall back on a quantity. */

@@ -214,8 +214,8 @@ export function useWeighing(order) {
 			setBegun({ ...task, lineId: undefined });
 		},
 		offerAnother: () => begin({ kind: "allow", lineId: task.lineId }),
-		allow: (view, productId) =>
-			narrow(view, { productId }, { from: { lineId: task.lineId, allowing: productId } }),
+		allow: (view, clues) =>
+			narrow(view, clues, { from: { lineId: task.lineId, allowing: clues.productId } }),
 		offerForOutput: (location) => begin({ kind: "place", location }),
 		close: () => setBegun(null),
 	};

@@ -17,7 +17,7 @@ h2,h3,h3+p{break-after:avoid}p,li{margin:1mm 0}ul{margin:0;padding-left:5mm}
 table{width:100%;border-collapse:collapse;table-layout:fixed}tbody{break-inside:avoid}
 thead,tbody{border-bottom:.2mm solid gray}th,td{text-align:left;vertical-align:top;padding:1mm}
 .undone td{text-decoration:line-through}.note{font-style:italic;padding-top:0}
-th{font-size:8pt}th:last-child{width:33mm}th:nth-last-child(2){width:24mm}
+th{font-size:8pt}th:last-child,th:nth-last-child(2){width:21mm}th:first-child:nth-last-child(n+7){width:22mm}
 .signing{display:flex;gap:6mm;margin-top:16mm;break-inside:avoid}.signing p{flex:1;border-top:.2mm solid;padding-top:1mm}`;
 
 const factList = (facts) =>

@@ -1,6 +1,6 @@
 // The components in a batch record: each batch against its targets, and what a reviewer must look at.
 import { holdTextOn } from "../../../rules/facts/stock.js";
-import { batchCount, madeByBatches } from "../../../rules/production/batches.js";
+import { batchCount, latestBatch, madeByBatches } from "../../../rules/production/batches.js";
 import { remarksOn, usedText } from "../../../rules/production/componentWording.js";
 import { inEffect, isFinished } from "../../../rules/production/order.js";
 import {
@@ -136,8 +136,12 @@ export function componentFindings(view, order, { when, who }) {
 		for (const item of items) {
 			const product = productOf(item.productId);
 			const name = dotted(batch && `Batch ${batch}`, lineName(product, item));
-			// While batches are still to come, their total is bound to be short.
-			const isJudged = item.target && (!isTotal || isFinished(order));
+			// While the order goes on, its total and the lines that are still to come are bound to be short.
+			const isToCome =
+				isTotal ||
+				item.line?.automatic ||
+				(item.uses.length === 0 && !(batch < latestBatch(order)));
+			const isJudged = item.target && (!isToCome || isFinished(order));
 			if (isJudged && item.standing !== "within") {
 				const isUnapproved = item.line.strict && !isTotal && isToWeigh(item);
 				const title = dotted(isTotal && "In all", name, isUnapproved && "strict, and not approved");

@@ -48,8 +48,15 @@ export function recordTools(view) {
 
 	function table(columns, entries, cellsOf, remarksOf = () => []) {
 		if (entries.length === 0) return markup`<p>No entries.</p>`;
-		const head = [...columns, "User", "Time"].map((name) => markup`<th>${name}</th>`);
-		const rows = entries.map((entry) => rowsOf(entry, cellsOf(entry), remarksOf(entry)));
+		const cells = entries.map(cellsOf);
+		// Where nothing was weighed, the other columns get the room.
+		const isFilled = (_cell, column) => cells.some((row) => row[column] != null);
+		const head = [...columns.filter(isFilled), "User", "Time"].map(
+			(name) => markup`<th>${name}</th>`,
+		);
+		const rows = entries.map((entry, index) =>
+			rowsOf(entry, cells[index].filter(isFilled), remarksOf(entry)),
+		);
 		return markup`<table><thead><tr>${head}</tr></thead>${rows}</table>`;
 	}
 

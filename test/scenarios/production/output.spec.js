@@ -61,6 +61,7 @@ test("a repack takes its component's expiry, and its material is used as planned
 	await worker.sees("If it is used as planned, so does this output.");
 	await worker.tap("Use as planned and complete");
 	await worker.sees(`Expires ${inDays(10)}`);
+	await worker.sees(/^Booked as planned/);
 	await worker.goOnline();
 	await expect
 		.poll(() => plant.list(`/stock-lines?productId=${jar.id}`))
@@ -213,6 +214,8 @@ test("3960 for 396 is questioned, and a supervisor corrects it afterwards", asyn
 	expect(await worker.tapToPrint("Print batch record")).toContain(
 		"Corrected from 3960 kg to 396 kg, Keyed wrongly",
 	);
+	await worker.tap("Label for what was stored last");
+	await worker.sees(/\s396 kg$/);
 });
 
 test("a correction takes the excess from where it lies now", async ({ worker, plant }) => {

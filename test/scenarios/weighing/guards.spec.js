@@ -142,6 +142,9 @@ test("a listed substitute counts, and another one needs a supervisor and a reaso
 	const sugar = await inBins(plant, "Sugar", {});
 	const syrup = await inBins(plant, "Syrup", { Y1: 10 });
 	const honey = await inBins(plant, "Honey", { H1: 50 });
+	const { id: containerId } = await plant.container({ code: "MIXED" });
+	for (const one of [await plant.product(), await plant.product()])
+		await plant.stock(one, 1, { containerId });
 	await openBlend({ worker, plant }, [[sugar, 25, { substitutes: [syrup.id] }]]);
 	await worker.goOffline();
 	await worker.scan("BIN-Y1");
@@ -154,7 +157,9 @@ test("a listed substitute counts, and another one needs a supervisor and a reaso
 	await worker.tap("Sugar, 10 of 25 kg");
 	await worker.sees("None in stock");
 	await worker.tap("Another product");
-	await weigh(worker, ["HONEY", scale(15)], "Honey is not in the recipe");
+	await worker.scan("MIXED");
+	await worker.seesError("MIXED at A-01 holds several products");
+	await weigh(worker, ["BIN-H1", scale(15)], "Honey is not in the recipe");
 	await worker.seesControl("Supervisor approves", { disabled: true });
 	await worker.fill("Reason", "No sugar left");
 	await worker.tap("Supervisor approves");

@@ -38,6 +38,7 @@ test("a double dose in the first batch is over target, and the record shows each
 	]) {
 		expect(record).toContain(text);
 	}
+	expect(record).toContain("Deviations and approvalsNone.");
 	await worker.goOnline();
 	await expect.poll(usesOf(plant, order)).toMatchObject([{ batch: 1 }, { batch: 1 }, { batch: 2 }]);
 });
@@ -85,6 +86,23 @@ test("ingredients go into one tub with no re-taring, until one is undone", async
 	await expect
 		.poll(usesOf(plant, order))
 		.toMatchObject([{ tareKg: 1.2 }, { tareKg: 11.2, reversed: true }, { tareKg: 11.21 }]);
+});
+
+test("a tub that is chosen after the first ingredient is read before the second", async ({
+	worker,
+	plant,
+}) => {
+	const salt = await inBins(plant, "Salt", { N1: 50 });
+	const oats = await inBins(plant, "Oats", { O1: 50 });
+	await openBlend({ worker, plant }, [
+		[salt, 0.25],
+		[oats, 18],
+	]);
+	await weigh(worker, ["BIN-N1", scale(0.25)], "0.25 of 0.25 kg");
+	await worker.scan("BIN-O1");
+	await worker.choose("Vessel", "Add to the same vessel");
+	await worker.sees("Scan the scale before you add");
+	await weigh(worker, [scale(0.25), scale(18.25)], "18 of 18 kg");
 });
 
 test("a drum on the scale is booked by what it lost", async ({ worker, plant }) => {
