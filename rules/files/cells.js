@@ -1,5 +1,6 @@
 // Turns the cells of a row into checked values. A cell is text, or a workbook's number or Date.
 import { LEFTOVERS, unguarded } from "../csv.js";
+import { hasRightCheckDigit, looksLikeGtin } from "../gtin.js";
 import { fileRefusals } from "../refusals/files.js";
 import { fold } from "../text.js";
 import { conventionsOf } from "./conventions.js";
@@ -25,11 +26,18 @@ function readCode(cell) {
 	return unguarded(cell);
 }
 
+/** An EAN that a number format or a typist has put into groups would never match a scan. */
+function ungrouped(barcode) {
+	const digits = barcode.replace(/[\s.'’]/g, "");
+	return looksLikeGtin(digits) && hasRightCheckDigit(digits) ? digits : barcode;
+}
+
 /** A code cannot hold a semicolon, so that parts a list of them. */
-const readCodes = (cell) =>
+const readBarcodes = (cell) =>
 	readCode(cell)
 		.split(";")
-		.filter((code) => code.trim());
+		.filter((code) => code.trim())
+		.map(ungrouped);
 
 /** A number cell or a date cell has one meaning, if it stands in a column of its type. */
 function readTyped(cell, type, readText) {
@@ -57,7 +65,7 @@ export function rowReader({ columns, titles, delimiter }, options, faults) {
 	const { number, date } = conventions;
 	const readers = {
 		code: readCode,
-		codes: readCodes,
+		barcodes: readBarcodes,
 		text: unguarded,
 		choice: fold,
 		flag: (cell) => FLAGS.get(fold(cell)) ?? cell,

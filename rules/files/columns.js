@@ -7,7 +7,7 @@ const component = componentsSchema.element.shape;
 const location = locationSchema.shape;
 
 /**
- * `type` is code, codes, text, choice, flag, number, percent, date or units. `aliases` are other headers
+ * `type` is code, barcodes, text, choice, flag, number, percent, date or units. `aliases` are other headers
  * that mean it.
  */
 const optional = (name, type, rule, aliases = []) => ({ name, type, rule, aliases });
@@ -35,7 +35,7 @@ export const IMPORT_COLUMNS = {
 		required("name", "text", product.name, ["product name", "item name", "description"]),
 		required("baseUnit", "text", product.baseUnit, UNIT_ALIASES),
 		optional("tracking", "choice", product.tracking),
-		optional("barcode", "codes", product.barcodes, ["barcodes", "ean", "gtin", "upc"]),
+		optional("barcode", "barcodes", product.barcodes, ["barcodes", "ean", "gtin", "upc"]),
 		optional("unitWeightKg", "number", product.unitWeightKg, ["weight kg"]),
 		optional("shelfLifeDays", "number", product.shelfLifeDays, [
 			"shelf life",

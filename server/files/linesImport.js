@@ -14,13 +14,17 @@ import { loadRows } from "./values.js";
 const RECORDS_A_PART = 50;
 const MOST_LINES_PREVIEWED = 20;
 
+/** A no-break space looks like any other. */
+const lookAlike = (a, b) => String(a).normalize("NFKC") === String(b).normalize("NFKC");
+
 /** A column that holds for the whole record may be filled in once, or alike in every row. */
 function sharedValues(columns, rows, faults) {
 	return columns.flatMap((column) => {
 		const [first, ...others] = rows.filter(({ values }) => column in values);
 		const facts = first && { column, value: first.values[column], row: first.row };
 		for (const { row, values } of others) {
-			if (values[column] !== facts.value) faults.add(row, column, fileRefusals.rowsDiffer(facts));
+			if (!lookAlike(values[column], facts.value))
+				faults.add(row, column, fileRefusals.rowsDiffer(facts));
 		}
 		return first ? [[column, facts.value]] : [];
 	});

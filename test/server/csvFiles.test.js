@@ -69,6 +69,25 @@ test("a cell with two meanings is refused until the user says which", async () =
 	assert.deepEqual(await csv.exported("stock"), ["FLOUR,A-01,,L1,,2027-04-03,1234"]);
 });
 
+test("an EAN in groups of digits is saved as a scanner reads it", async () => {
+	const { plant, csv } = await emptyPlant();
+	await csv.imports("products", [
+		"sku;name;baseUnit;barcode",
+		"1.234.567.890;A;pcs;4.006.381.333.931",
+		"B;B;pcs;0\u00a036000 29145 2",
+		"C;C;pcs;12 345",
+	]);
+	const saved = (await plant.list("/products")).filter(({ barcodes }) => barcodes.length > 0);
+	assert.deepEqual(
+		saved.map(({ sku, barcodes }) => [sku, ...barcodes]),
+		[
+			["1.234.567.890", "4006381333931"],
+			["B", "036000291452"],
+			["C", "12 345"],
+		],
+	);
+});
+
 test("a code that a spreadsheet has mangled never becomes a record", async () => {
 	const { plant, csv } = await emptyPlant();
 	const cheese = await plant.product({

@@ -185,6 +185,16 @@ test("an imported pick order keeps what was picked, and its export shows that", 
 	assert.equal((await csv.upload("pick-orders", [PICKS, "SO-1,FLOUR,3,"])).status, 422);
 });
 
+test("a partner is the same with a no-break space", async () => {
+	const { plant, csv } = await bakery();
+	await csv.imports("pick-orders", [
+		`${PICKS},Customer`,
+		"SO-1,FLOUR,6,,Café Rose",
+		"SO-1,BAG,2,,Café\u00a0Rose",
+	]);
+	assert.equal((await plant.list("/pick-orders"))[0].partner, "Café Rose");
+});
+
 test("a recipe's by-products follow a new perQty, and its batch size stays", async () => {
 	const { plant, csv, flour, salt, bread } = await bakery();
 	const components = [{ productId: flour.id, qtyBase: 0.5, tolerancePct: 5 }];
