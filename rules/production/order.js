@@ -1,5 +1,5 @@
 // The shape of a production order, and the entries that work adds to it.
-import { minus, total } from "../quantities.js";
+import { minus, plus, total } from "../quantities.js";
 import { generalRefusals } from "../refusals/general.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { sameText } from "../text.js";
@@ -53,6 +53,9 @@ export const inEffect = (entries) => entries.filter(({ reversed }) => !reversed)
 export const productIdOf = (order, entry) => entry.productId ?? order.productId;
 
 export const scrapQty = (order) => total(inEffect(order.scraps));
+
+/** Scrap took its share of the material too. */
+export const madeQtyOf = (order) => plus(order.producedQty, scrapQty(order));
 
 /** The output that is recorded, and not in stock yet. */
 export const unstoredQty = (order) => minus(order.producedQty, order.storedQty);

@@ -2,21 +2,20 @@
 // stored, and any line when the worker says so at Complete. Such a use is marked `assumed`.
 import { locationIdOf, putMovements } from "../facts/stock.js";
 import { draftOf, productsIn } from "../facts/view.js";
-import { minus, plus, total } from "../quantities.js";
+import { minus, total } from "../quantities.js";
 import { outcomeOf } from "../refusal.js";
 import { orderRefusals } from "../refusals/orders.js";
 import { spreadOver } from "../stock/draws.js";
 import { isSuggestable, placeKey, placeOf } from "../stock/lines.js";
 import { ascending, fold } from "../text.js";
 import { findUse, returnPart, withUseChanged } from "./corrections.js";
-import { inEffect, scrapQty } from "./order.js";
+import { inEffect, madeQtyOf } from "./order.js";
 import { lineIdOf } from "./recipe.js";
 import { unusedQty } from "./targets.js";
 import { makeUse } from "./uses.js";
 
-/** Scrap took its share of the material too. */
 export const unusedForOutput = (facts, order, line) =>
-	unusedQty(order, line, productsIn(facts), plus(order.producedQty, scrapQty(order)));
+	unusedQty(order, line, productsIn(facts), madeQtyOf(order));
 
 /** Further under its share than the line's tolerance allows. */
 export function isShortForOutput(facts, order, line) {

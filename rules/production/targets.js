@@ -7,7 +7,7 @@ import { roundQty, total } from "../quantities.js";
 import { knownUnit, takesWholeNumbers } from "../units/table.js";
 import { kgPerUnit, roundKg, totalKgOf } from "../weights.js";
 import { batchCount, madeByBatches } from "./batches.js";
-import { inEffect } from "./order.js";
+import { inEffect, isFinished, madeQtyOf } from "./order.js";
 import { exactQtyOf, lineIdOf, wholeAbove } from "./recipe.js";
 
 /** A scale that is set to the wrong unit is off by far more than this. */
@@ -48,10 +48,18 @@ function neededFor(order, line, product, madeQty) {
 	return takesWholeNumbers(product) ? new Big(wholeAbove(needed)) : needed;
 }
 
+/** What follows the output is judged, in the end, by what was made. The rest was weighed for the plan. */
+function judgedQty(order, line, uses) {
+	const follows = isFinished(order) && (line.automatic || uses.some(({ assumed }) => assumed));
+	return (follows && madeQtyOf(order)) || order.plannedQty;
+}
+
 /** The line's target for one batch, or with none for the whole order. */
-function targetOf(order, line, product, batch) {
+function targetOf(order, line, product, batch, uses) {
 	const upTo = (count) => neededFor(order, line, product, madeByBatches(order, count));
-	const needed = batch ? upTo(batch).minus(upTo(batch - 1)) : upTo(batchCount(order));
+	const needed = batch
+		? upTo(batch).minus(upTo(batch - 1))
+		: neededFor(order, line, product, judgedQty(order, line, uses));
 	const perUnit = judgedKgPerUnit(product);
 	const exact = perUnit ? new Big(roundKg(needed.times(perUnit))).div(perUnit) : needed.round(3);
 	return { qtyBase: settled(exact), tolerancePct: line.tolerancePct };
@@ -101,7 +109,7 @@ function progressOf(order, [id, allUses], line, productOf, givenBatch) {
 	const batch = line?.automatic || batchCount(order) === 1 ? null : givenBatch;
 	const uses = batch ? allUses.filter((use) => use.batch === batch) : allUses;
 	const product = productOf(line?.productId ?? id);
-	const target = line ? targetOf(order, line, product, batch) : null;
+	const target = line ? targetOf(order, line, product, batch, uses) : null;
 	const used = amountUsed(inEffect(uses), product, productOf);
 	const stands = target && standing(target, used);
 	return { id, line, productId: product.id, target, used, uses, standing: stands };

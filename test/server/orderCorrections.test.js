@@ -5,6 +5,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { deduct } from "../../rules/actions/components.js";
 import { lineAt } from "../../rules/facts/stock.js";
 import { locationsMovedTo } from "../../rules/production/storing.js";
+import { componentProgress } from "../../rules/production/targets.js";
 import { handheldOf } from "../support/handheld.js";
 import { orderAtWork } from "../support/orders.js";
 import { createPlant } from "../support/plant.js";
@@ -107,6 +108,27 @@ test("a corrected quantity leaves a corrected component as it is", async () => {
 	assert.equal(await plant.balance(part), 130);
 	await does("corrections", { producedQty: 109, reason }, plant);
 	assert.equal(await plant.balance(part), 120);
+});
+
+test("an order that is closed short is on target in the lines that follow its output", async () => {
+	const part = await ingredient(500);
+	const standings = [];
+	for (const [line, body] of [
+		[{ automatic: true }, {}],
+		[{}, { useAsPlanned: true }],
+		[{}, {}],
+	]) {
+		const { does } = await orderTaking(part, {}, line);
+		await does("scrap", { qty: 5, reason });
+		const order = await does("complete", { producedQty: 60, ...body });
+		const [{ target, standing }] = componentProgress(order, () => part);
+		standings.push([target.qtyBase, standing]);
+	}
+	assert.deepEqual(standings, [
+		[65, "within"],
+		[65, "within"],
+		[100, "under"],
+	]);
 });
 
 test("a late substitute takes the place of what was used as planned", async () => {

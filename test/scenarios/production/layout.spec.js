@@ -66,7 +66,7 @@ layoutTest("an order and its output", async ({ worker, plant, fits }) => {
 	await worker.tap(/^Scrap/);
 	await fits("Record scrap");
 	await worker.choose("Unit", /^box/);
-	await worker.tapEach("2", "Record scrap");
+	await worker.tapEach("1", "Record scrap");
 	await worker.seesError("reason");
 	await fits("Record scrap");
 	await worker.tapEach("Close", "Pause");

@@ -71,8 +71,10 @@ test("pause, set 8, pause, set 10 and complete put 10 in stock, and the timeline
 		await worker.tap("Set");
 	}
 	await worker.tap(/^Scrap/);
-	await worker.keyIn(2);
+	await worker.keyIn(20);
 	await worker.tap("Record scrap");
+	await worker.sees("30 pcs in all?");
+	await worker.tapEach("Change it", "Delete digit", "Record scrap");
 	await worker.seesError("Choose a reason");
 	await worker.tap("Damaged");
 	await worker.tap("Record scrap");
