@@ -55,7 +55,7 @@ const withdrawal = {
 		const order = facts.orders.get(params.id);
 		const use = order && findUse(order, params.useId ?? body.id);
 		if (!use?.referred || use.reversed) return {};
-		return decisionOf(undoUse(facts, order, use.id, {}, actor));
+		return decisionOf(undoUse(facts, order, use.id, params.useId ? body : {}, actor));
 	},
 };
 

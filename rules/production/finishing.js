@@ -21,11 +21,16 @@ function storeTheRest(facts, before, entry, body, actor) {
 const typesTotal = (order, { producedQty, seenQty }) =>
 	producedQty != null && producedQty !== (seenQty ?? order.producedQty);
 
+/** Output that the worker saw may itself still wait for a supervisor. */
+const hasUnused = (facts, order, { seenQty }) =>
+	seenQty > order.producedQty ||
+	order.components.some((line) => unusedForOutput(facts, order, line) > 0);
+
 /** Whether a Complete says more than that the order is done. */
 const bringsWork = (facts, order, body, actor) =>
 	typesTotal(order, body) ||
 	body.serials?.some((serial) => !order.serials.some((own) => sameText(own, serial))) ||
-	(body.useAsPlanned && order.components.some((line) => unusedForOutput(facts, order, line) > 0)) ||
+	(body.useAsPlanned && hasUnused(facts, order, body)) ||
 	(body.remainder && remainderOf(facts, order, actor) !== null);
 
 /** A colleague finished it first. That is no failure, unless the two disagree about the goods. */

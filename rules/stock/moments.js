@@ -2,6 +2,9 @@
 // the time, the revision at which it reached the server, and the last revision that its device had
 // seen. Where the device's clock jumped, `at` is only the time of arrival.
 
+/** Far more than a request takes on its way. */
+export const CLOCK_JUMP_MS = 120_000;
+
 export const momentOf = ({ at, rev, seenRev, clockJumped }) => ({
 	at,
 	rev,
@@ -19,9 +22,14 @@ export function isAfter(a, b) {
 
 export const oldestFirst = (a, b) => isAfter(a, b) - isAfter(b, a);
 
-/** Neither had seen the other, and a clock was wrong. A time after `now` shows that too. */
+/**
+ * Neither had seen the other, and a clock was wrong. A time after `now` shows that too, and so does a
+ * time after the arrival of something that arrived later.
+ */
 export function isOrderUnknown(a, b, now) {
 	if (a.rev === b.rev || hadSeen(a, b) || hadSeen(b, a)) return false;
-	const later = isAfter(a, b) ? a : b;
-	return Boolean(later.clockJumped) || later.at > now;
+	const [earlier, later] = isAfter(a, b) ? [b, a] : [a, b];
+	return (
+		Boolean(later.clockJumped || (earlier.clockJumped && later.rev < earlier.rev)) || later.at > now
+	);
 }

@@ -1,5 +1,6 @@
 // Turns each action's definition into a route.
 import * as z from "zod";
+import { CLOCK_JUMP_MS } from "../../rules/stock/moments.js";
 import { DAY_MS } from "../../rules/time.js";
 import { ACTIONS } from "../../rules/actions/index.js";
 import { LIMITS } from "../../rules/limits.js";
@@ -11,9 +12,6 @@ import { isOfTheCompany, withWrite } from "../http/runOnce.js";
 import { findRefused, keepRefused, refusedIdOf, settleRefused } from "./refused.js";
 import { TABLES } from "./tables.js";
 import { takeAction } from "./take.js";
-
-/** Far more than a request takes on its way. */
-const CLOCK_JUMP_MS = 120_000;
 
 /** What a device says about an action, beside what the worker entered. */
 const ABOUT_THE_ACTION = {
@@ -35,11 +33,13 @@ function actionOf(write, definition, { params, body: sent }) {
 }
 
 /** Where a clock has jumped since the action was taken, only its arrival is certain. */
-function momentOfAction({ moment, now, rev }, { at, seenRev, sentAt }) {
+function momentOfAction({ moment, now, rev, clockSetBackRev }, { at, seenRev, sentAt }) {
 	if (seenRev == null || !at) return moment;
 	const aheadMs = (time) => Date.parse(time) - Date.parse(now);
 	const clockJumped =
-		aheadMs(at) > CLOCK_JUMP_MS || Math.abs(aheadMs(sentAt ?? now)) > CLOCK_JUMP_MS;
+		seenRev < clockSetBackRev ||
+		aheadMs(at) > CLOCK_JUMP_MS ||
+		Math.abs(aheadMs(sentAt ?? now)) > CLOCK_JUMP_MS;
 	return {
 		at: clockJumped ? now : moment.at,
 		rev,
@@ -64,7 +64,8 @@ async function takeSent(write, definition, request) {
 		withFields(write, { moment, at: moment.at, reading }),
 		action,
 	);
-	if (item) await settleRefused(write, [item], "booked");
+	const stillWaits = decision.referred?.some((part) => part.action.body.id === action.body.id);
+	if (item && !stillWaits) await settleRefused(write, [item], "booked");
 	if (!definition.partOf) return record;
 	const skipped = decision.skipped.map((part) => ({ id: part.id, ...part.refusal.toJSON() }));
 	return { done: decision.done, skipped };

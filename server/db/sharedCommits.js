@@ -3,6 +3,8 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 import { CompiledQuery } from "kysely";
 import { Refusal } from "../../rules/refusal.js";
 import { generalRefusals } from "../../rules/refusals/general.js";
+import { CLOCK_JUMP_MS } from "../../rules/stock/moments.js";
+import { isoTime } from "../../rules/time.js";
 import { inQuickTransaction } from "./postgres.js";
 import { prepared } from "./prepared.js";
 
@@ -12,31 +14,42 @@ const SAVEPOINT = CompiledQuery.raw("savepoint one_write");
 const RELEASE = CompiledQuery.raw("release savepoint one_write");
 const UNDO = CompiledQuery.raw("rollback to savepoint one_write");
 
-const raiseRevision = prepared((db, [id, step]) =>
+/** A clock that was wrong and is right again shows only in this: at some point it went back. */
+const raiseRevision = prepared((db, [id, step, now, ahead]) =>
 	db
 		.updateTable("companies")
-		.set((eb) => ({ rev: eb("rev", "+", step) }))
+		.set((eb) => ({
+			rev: eb("rev", "+", step),
+			lastWriteAt: now,
+			clockSetBackRev: eb
+				.case()
+				.when("lastWriteAt", ">", ahead)
+				.then(eb("rev", "+", eb.lit(1)))
+				.else(eb.ref("clockSetBackRev"))
+				.end(),
+		}))
 		.where("id", "=", id)
-		.returning("rev"),
+		.returning(["rev", "clockSetBackRev"]),
 );
 
-/** Takes `count` revisions and gives the first. That also locks the company for other processes. */
-async function lockCompany(db, companyId, count) {
-	const [company] = await raiseRevision(db, [companyId, count]);
+/** Takes `count` revisions. That also locks the company for other processes. */
+async function takeRevisions(db, companyId, count) {
+	const ahead = isoTime(Date.now() + CLOCK_JUMP_MS);
+	const [company] = await raiseRevision(db, [companyId, count, isoTime(), ahead]);
 	if (!company) throw generalRefusals.notSignedIn();
-	return company.rev - count + 1;
+	return { firstRev: company.rev - count + 1, clockSetBackRev: company.clockSetBackRev ?? 0 };
 }
 
 /** Gives, for each write, the function that tells its caller how it went. */
 async function runTogether(db, companyId, writes) {
-	const firstRev = await lockCompany(db, companyId, writes.length);
+	const { firstRev, clockSetBackRev } = await takeRevisions(db, companyId, writes.length);
 	let taken = 0;
 	const nextRev = () => firstRev + taken++;
 	const endings = [];
 	for (const { work, resolve, reject } of writes) {
 		if (writes.length > 1) await db.executeQuery(SAVEPOINT);
 		try {
-			const result = await work(db, nextRev);
+			const result = await work(db, nextRev, clockSetBackRev);
 			// A statement of this write that has failed must not be blamed on the next.
 			if (writes.length > 1) await db.executeQuery(RELEASE);
 			endings.push(() => resolve(result));
@@ -49,7 +62,7 @@ async function runTogether(db, companyId, writes) {
 			endings.push(() => reject(error));
 		}
 	}
-	if (taken > writes.length) await raiseRevision(db, [companyId, taken - writes.length]);
+	if (taken > writes.length) await takeRevisions(db, companyId, taken - writes.length);
 	return endings;
 }
 

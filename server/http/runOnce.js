@@ -50,17 +50,29 @@ function momentOfWrite(sentAt, now, rev) {
  * - `userId`, the worker, and `sentBy`, whoever else sent it; the sender's `roles`; the `timeZone`;
  * - `at`, when it was taken, also as a `moment` (rules/stock/moments.js), and the server's `now`;
  * - `rev`, to stamp changed rows with, and `nextRev()` for a write that books several actions;
+ * - `clockSetBackRev`, the first revision since the server's clock last went back, or 0;
  * - `clientOpId`, and the `entryId` of what it creates;
  * - `topics`, a set to which it adds what devices should hear of.
  */
 export async function withWrite(app, actor, sent, work) {
 	const topics = new Set();
-	const result = await app.commit(actor.companyId, (db, nextRev) => {
+	const result = await app.commit(actor.companyId, (db, nextRev, clockSetBackRev) => {
 		const now = isoTime();
 		const rev = nextRev();
 		const moment = momentOfWrite(sent.at, now, rev);
 		const { clientOpId, id: entryId = clientOpId } = sent;
-		const own = { db, now, at: moment.at, moment, rev, nextRev, clientOpId, entryId, topics };
+		const own = {
+			db,
+			now,
+			at: moment.at,
+			moment,
+			rev,
+			nextRev,
+			clientOpId,
+			entryId,
+			topics,
+			clockSetBackRev,
+		};
 		return work(Object.assign(own, actor, workerOf(actor, sent)));
 	});
 	app.hints.send(actor.companyId, topics);

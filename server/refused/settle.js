@@ -12,6 +12,7 @@ import { products } from "../records/products.js";
 import { requireRecord } from "../records/store.js";
 import { bookMovements } from "../stock/ledger.js";
 import { storedAction } from "./items.js";
+import { lacksLot, lotMeantBy } from "./lots.js";
 
 /** The same decision again: in the worker's name, at its own moment, with the supervisor's authority. */
 async function book(write, item, reading, action = storedAction(item)) {
@@ -30,6 +31,10 @@ async function book(write, item, reading, action = storedAction(item)) {
 	try {
 		return (await takeAction(actor, action)).movements;
 	} catch (refusal) {
+		if (lacksLot(action, refusal)) {
+			const lot = await lotMeantBy(actor, action, reading);
+			return book(write, item, reading, { ...action, body: { ...action.body, lot } });
+		}
 		const id = refusal.code === "not_found" && action.definition.standInId?.(action.params);
 		if (!id) throw refusal;
 		return book(write, item, reading, { ...action, params: { ...action.params, id } });

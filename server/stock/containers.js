@@ -34,7 +34,7 @@ export const containers = {
 	},
 	async afterSave(write, container, before, fields) {
 		const target = destination(container, before, fields);
-		if (target) await moveContainer(write, container.id, target, before ? write.at : NEVER_MOVED);
+		if (target) await moveContainer(write, container.id, target, before ? null : NEVER_MOVED);
 	},
 	async withDetails(scope, [container]) {
 		const lines = await linesInContainer(scope, container.id);

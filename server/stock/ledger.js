@@ -69,8 +69,9 @@ async function momentOfMovement(write, { moment, datedLike, orderId, at }) {
 }
 
 /** The first observation of a line after a movement's moment, if there is one. */
-async function observationAfter({ db, now }, row, { type, product, moment }) {
-	const since = moment.clockJumped ? earliestFor(moment, now) : moment.at;
+async function observationAfter({ db, now, clockSetBackRev }, row, { type, product, moment }) {
+	const mayBeAhead = moment.clockJumped || moment.rev < clockSetBackRev;
+	const since = mayBeAhead ? earliestFor(moment, now) : moment.at;
 	if (row.observedAt === null || row.observedAt < since) return null;
 	const ofLine = db.selectFrom("observations").selectAll().where("lineId", "=", row.id);
 	const observations = (await ofLine.where("at", ">=", since).execute())

@@ -6,6 +6,8 @@ import { newId } from "../db/ids.js";
 const places = (db) =>
 	db.selectFrom("containers").select(["id", "parentId", "locationId", "movedAt"]);
 
+const movesOf = (db, id) => db.selectFrom("containerMoves").where("containerId", "=", id);
+
 /** Loads all that these containers hold, and gives `childrenOf(id)` over it. */
 export async function loadNesting(db, ids) {
 	const nested = new Map();
@@ -25,15 +27,22 @@ export const familyIds = async (db, id) =>
 	familyOf({ id }, await loadNesting(db, [id])).map((member) => member.id);
 
 /** The container with the `locationId` that it had at the moment `at`, for work that syncs late. */
-export async function asItStood({ db, at }, container) {
-	const moves = db
-		.selectFrom("containerMoves")
-		.select("locationId")
-		.where("containerId", "=", container.id)
-		.limit(1);
-	if (!(await moves.where("at", ">", at).executeTakeFirst())) return container;
-	const until = moves.where("at", "<=", at).orderBy("at", "desc").orderBy("rev", "desc");
+export async function asItStood({ db, at, moment }, container) {
+	const moves = movesOf(db, container.id).select("locationId").limit(1);
+	const cameFirst = (eb) => eb("at", "<=", at).or("rev", "<=", moment?.seenRev ?? 0);
+	if (!(await moves.where((eb) => eb.not(cameFirst(eb))).executeTakeFirst())) return container;
+	const until = moves.where(cameFirst).orderBy("at", "desc").orderBy("rev", "desc");
 	return { ...container, ...(await until.executeTakeFirst()) };
+}
+
+/** A move comes after one that its worker had seen, or that a wrong clock dated ahead. */
+async function timeOfMove({ db, at, now, moment }, { id, movedAt }) {
+	if (!(at < movedAt)) return at;
+	const seen = movesOf(db, id)
+		.select("id")
+		.where("at", "=", movedAt)
+		.where("rev", "<=", moment?.seenRev ?? 0);
+	return movedAt > now || (await seen.executeTakeFirst()) ? movedAt : at;
 }
 
 async function parentsFrom(db, parentId) {
@@ -48,14 +57,10 @@ async function parentsFrom(db, parentId) {
  * Moves a container, with all that it holds, into `parentId` or else to `locationId`. Both must
  * already be known to be the company's. A move dated before the last one only joins the history.
  */
-export async function moveContainer(
-	write,
-	id,
-	{ locationId = null, parentId = null },
-	at = write.at,
-) {
+export async function moveContainer(write, id, { locationId = null, parentId = null }, givenAt) {
 	const { db, companyId, userId, rev } = write;
 	const container = await places(db).where("id", "=", id).executeTakeFirstOrThrow();
+	const at = givenAt ?? (await timeOfMove(write, container));
 	const childrenOf = await loadNesting(db, [id]);
 	const parents = await parentsFrom(db, parentId);
 	checkNesting(id, parents, childrenOf);

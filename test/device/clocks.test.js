@@ -7,6 +7,7 @@ import { openCount } from "../support/counting.js";
 import { handheldOf } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
+import { pickOrderOf } from "../support/warehouse.js";
 
 const server = await serverForSuite();
 const HOUR_MS = 3_600_000;
@@ -64,6 +65,57 @@ test("a balance that was set while the server's clock was ahead still goes down,
 	await plant.stock(bolt, 45, place);
 	assert.equal(await balance(), 45);
 });
+
+test("work that was refused while the server's clock was ahead is in a balance that is set afterwards", async (t) => {
+	const { plant, bolt, place, order, uses, pass, balance, bookAll } = await binOf100(t);
+	await plant.post(`${order.path}/cancel`);
+	pass(2 * HOUR_MS);
+	await assert.rejects(plant.post(uses, { ...place, qty: 30 }));
+	pass(-2 * HOUR_MS);
+	await plant.stock(bolt, 70, place);
+	assert.deepEqual([(await bookAll()).done.length, await balance()], [1, 70]);
+});
+
+test("a bin that was moved while the server's clock was ahead can be picked from, and moved on", async (t) => {
+	const { plant, bolt, place, pass, balance } = await binOf100(t);
+	const { containerId } = place;
+	const near = await plant.location();
+	const far = await plant.location();
+	const move = ({ id }) => plant.post(`/containers/${containerId}/move`, { locationId: id });
+	const { lines } = await pickOrderOf(plant, [[bolt, 30]]);
+	pass(2 * HOUR_MS);
+	await move(near);
+	pass(-2 * HOUR_MS);
+	await plant.post(`${lines[0].path}/pick`, { containerId, locationId: near.id, qty: 30 });
+	assert.deepEqual([await balance(), (await move(far)).locationId], [70, far.id]);
+});
+
+// The bin is set to what it holds while the server's clock is wrong. The device's own is right throughout.
+for (const [errorMs, setFirst] of [
+	[2 * HOUR_MS, true],
+	[-2 * HOUR_MS, false],
+]) {
+	test(`a server's clock that is ${errorMs / HOUR_MS} h off for a while asks for a recount`, async (t) => {
+		const { plant, bolt, place, order, pass, balance, bookAll } = await binOf100(t);
+		const handheld = await handheldOf(t, { server, plant });
+		handheld.fateOf = () => "lost";
+		const take30 = () => handheld.sync.perform(deduct, { id: order.id }, { ...place, qty: 30 });
+		pass(600_000);
+		if (!setFirst) await take30();
+		await plant.location();
+		pass(errorMs);
+		await plant.stock(bolt, setFirst ? 100 : 70, place);
+		pass(600_000 - errorMs);
+		await plant.location();
+		if (setFirst) await take30();
+		pass(5 * HOUR_MS);
+		await handheld.settle();
+
+		assert.equal((await bookAll()).skipped[0].code, "recount_first");
+		await plant.stock(bolt, 70, place);
+		assert.deepEqual([(await bookAll()).done.length, await balance()], [1, 70]);
+	});
+}
 
 // A worker takes 30 offline, and the bin is counted ten minutes before or after that. 70 are left.
 for (const jumpMs of [HOUR_MS, -HOUR_MS]) {

@@ -2,7 +2,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { deduct, undoDeduction } from "../../rules/actions/components.js";
-import { acceptOrder } from "../../rules/actions/orders.js";
+import { acceptOrder, ORDER_STEPS } from "../../rules/actions/orders.js";
+import { output } from "../../rules/actions/output.js";
 import { isoTime } from "../../rules/time.js";
 import { handheldOf } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
@@ -249,4 +250,72 @@ test("a refusal is kept as its code and facts, with no sentence", async (t) => {
 		.where("companyId", "=", plant.company.id);
 	const { code, facts, ...rest } = JSON.parse((await rows.executeTakeFirstOrThrow()).refusal);
 	assert.deepEqual([code, facts.wanted, facts.line.qtyBase, rest], ["shortfall", 31, 30, {}]);
+});
+
+test("a deduction that names no lot is booked from the lot that its empty bin held, or asks which", async (t) => {
+	const { plant, member, order, open, settle } = await offlineAtWork(t, 10);
+	const oats = await plant.product({ name: "Oats", baseUnit: "kg", tracking: "batch" });
+	const bin = { productId: oats.id, containerId: (await plant.container()).id };
+	const useWithoutLot = () =>
+		assert.rejects(member.post(`${order.path}/component-uses`, { ...bin, qty: 4 }));
+	const fillAndEmpty = async (lot) => {
+		for (const qty of [5, 0]) await plant.stock(oats, qty, { ...bin, lot });
+	};
+
+	await useWithoutLot();
+	assert.match((await settle("book")).skipped[0].message, /never held Oats. Dismiss it, and enter/);
+	await settle("dismiss");
+
+	await fillAndEmpty("L1");
+	await useWithoutLot();
+	assert.deepEqual((await settle("book")).skipped, []);
+
+	await fillAndEmpty("L2");
+	await useWithoutLot();
+	const [{ id, readings }] = (await settle("book")).skipped;
+	assert.deepEqual(readings, { L2: "Lot L2", L1: "Lot L1" });
+	await settle("book", { readings: { [id]: "L2" } });
+	const { uses } = await plant.get(order.path);
+	assert.deepEqual(
+		uses.map(({ lot, qtyBase }) => `${qtyBase} of ${lot}`),
+		["4 of L1", "4 of L2"],
+	);
+	assert.deepEqual([await open(), await plant.balance(oats)], [[], 0]);
+});
+
+test("a Retry that is only referred stays on the list", async (t) => {
+	const { member, place, released, open, settle, balance } = await offlineAtWork(t, 10);
+	const send = () =>
+		member.post(`${released.path}/component-uses`, {
+			...place,
+			id: "too-much",
+			qty: 25,
+			refer: true,
+		});
+	await assert.rejects(send());
+	for (const step of ["accept", "start"]) await member.post(`${released.path}/${step}`);
+	await send();
+	assert.equal((await open()).length, 1);
+	await settle("book");
+	assert.equal(await balance(), 0);
+});
+
+test("Use as planned waits on the list with the output that it was for", async (t) => {
+	const { plant, member, place, handheld, settle, balance } = await offlineAtWork(t, 100);
+	const components = [{ productId: place.productId, qtyBase: 20 }];
+	const { id, path } = await plant.runningOrder(member, { components });
+	await handheld.settle();
+	handheld.fateOf = () => "lost";
+	const { serverNow } = handheld.queue.state().snapshot;
+	await plant.post(`${path}/cancel`, { at: isoTime(serverNow) });
+	await plant.patch(`/work-centers/${plant.workCenter.id}`, { outputLocationId: plant.shelf.id });
+	await handheld.sync.perform(output, { id }, { addQty: 10 });
+	await handheld.sync.perform(
+		ORDER_STEPS.complete,
+		{ id },
+		{ seenQty: 10, useAsPlanned: true, outputLocationId: plant.shelf.id },
+	);
+	await handheld.settle();
+	assert.deepEqual((await settle("book")).skipped, []);
+	assert.equal(await balance(), 80);
 });

@@ -1,4 +1,5 @@
-// A row for each wrong password, so that a new password starts afresh, and the earlier epochs.
+// A row for each wrong password, so that a new password starts afresh, the earlier epochs, and what
+// shows that the server's clock went back.
 import { addColumns, createIndex, createTable } from "../tables.js";
 
 export async function up(db) {
@@ -6,5 +7,9 @@ export async function up(db) {
 	await createTable(db, "failedTries", { id: "text", key: "text", expiresAt: "text" });
 	await createIndex(db, "failedTries", ["key"]);
 	await addColumns(db, "members", { passwordSetAt: "text" });
-	await addColumns(db, "companies", { pastEpochs: "text" });
+	await addColumns(db, "companies", {
+		pastEpochs: "text",
+		lastWriteAt: "text",
+		clockSetBackRev: "bigint",
+	});
 }
