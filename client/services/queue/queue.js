@@ -29,12 +29,21 @@ export async function openQueue(session, device, onChange) {
 		snapshot: (await cache.load()) ?? firstSnapshot(session),
 		actions: (await stored.load()).map(withKind),
 	};
+	let shown;
 
 	const download = await openDownload(cache.pages, state.snapshot);
 
-	function keep(changes) {
-		state = { ...state, ...changes };
-		if (!changes.view) state.view = overlay(state.snapshot, state.actions);
+	/** The view is worked out when it is first read, so that changes which nobody sees cost nothing. */
+	function keep({ snapshot = state.snapshot, actions = state.actions, view, showsAsBefore }) {
+		const own = showsAsBefore ? shown : { view };
+		shown = own;
+		state = {
+			snapshot,
+			actions,
+			get view() {
+				return (own.view ??= overlay(snapshot, actions));
+			},
+		};
 	}
 
 	function publish(changes) {
@@ -117,7 +126,7 @@ export async function openQueue(session, device, onChange) {
 		});
 		const showsAsBefore = takesEffect(before) === takesEffect(action);
 		const actions = state.actions.map((other) => (other === before ? action : other));
-		commit({ actions, view: showsAsBefore ? state.view : null });
+		commit({ actions, showsAsBefore });
 		return action;
 	}
 
@@ -132,7 +141,7 @@ export async function openQueue(session, device, onChange) {
 				({ status, skipped, clientOpId }) =>
 					status === "booked" && !skipped && included.has(clientOpId),
 			);
-			if (settled.length > 0) await remove(settled, { view: state.view });
+			if (settled.length > 0) await remove(settled, { showsAsBefore: true });
 		});
 	}
 
@@ -173,7 +182,7 @@ export async function openQueue(session, device, onChange) {
 					snapshot.view === state.snapshot.view && [snapshot, state.snapshot].every(isPlain);
 				const settled = state.actions.filter((action) => isSettledIn(snapshot.view, action));
 				if (settled.length > 0) await remove(settled, { snapshot });
-				else publish({ snapshot, view: same ? state.view : null });
+				else publish({ snapshot, showsAsBefore: same });
 			}),
 
 		showNewerOrders: (snapshot) => inTurn(() => publish({ snapshot })),
