@@ -1,14 +1,16 @@
 // What must hold once a simulation has settled.
 import assert from "node:assert/strict";
+import { sql } from "kysely";
 import { definitionOf } from "../../rules/actions/index.js";
 import { TABLES } from "../../rules/facts/tables.js";
 import { viewOf } from "../../rules/facts/view.js";
-import { fromThousandths } from "../../rules/quantities.js";
+import { fromThousandths, total } from "../../rules/quantities.js";
 import { placeKey } from "../../rules/stock/lines.js";
 import { groupBy } from "../../server/db/batches.js";
 import { findImbalances } from "../../server/stock/verify.js";
 import { apiClient } from "../support/api.js";
-import { firstOrderOf } from "./shelves.js";
+import { firstOrderOf } from "./jobs.js";
+import { KG_A_UNIT } from "./world.js";
 
 const KEY_LENGTH = 36;
 
@@ -23,13 +25,20 @@ const sumOf = (rows = []) => fromThousandths(rows.reduce((sum, { qty }) => sum +
  * are one that was refused and taken back, and one that leaves the books nothing to do.
  * `beeped` are `{key, kind, label, userId, movedQty, undoes}`.
  */
-export async function checkEachActionOnce(server, plant, beeped) {
+export async function checkEachActionOnce(server, plant, { beeped, world }) {
+	const keyOf = sql`substr(${sql.ref("clientOpId")}, 1, ${sql.lit(KEY_LENGTH)})`;
 	const read = (table, ...columns) =>
-		rowsOf(server, plant, table, ["clientOpId", "userId", ...columns]);
+		rowsOf(server, plant, table, ["clientOpId", "userId", ...columns]).where(
+			keyOf,
+			"in",
+			beeped.map(({ key }) => key),
+		);
 	const operations = await byAction(read("operations", "originalUserId", "status"));
 	const items = await byAction(read("refusedActions", "status"));
 	const moved = await byAction(
-		read("movements", "qty").where("type", "not in", ["adjust", "produce"]),
+		read("movements", "qty")
+			.where("type", "!=", "adjust")
+			.where("productId", "not in", world.byOrderIds),
 	);
 	const undone = new Set(beeped.flatMap(({ undoes }) => undoes));
 	const isWithdrawn = (key) => undone.has(key) && items.get(key)?.[0].status === "dismissed";
@@ -55,35 +64,47 @@ export async function checkEachActionOnce(server, plant, beeped) {
 	assert.deepEqual(await findImbalances(server.db), []);
 }
 
-/** The books hold what lies on each shelf, and of each order what it made. */
+/** The books hold what lies on each shelf. */
 export async function checkBooksEqualShelves(server, plant, { shelves, world }) {
 	const inStock = rowsOf(server, plant, "stockLines", ["key", "qty"]).where("qty", ">", 0);
-	const lines = await inStock.where("productId", "not in", world.madeIds).execute();
+	const lines = await inStock.where("productId", "not in", world.byOrderIds).execute();
 	const held = shelves.all().filter(({ qtyBase }) => qtyBase > 0);
 	assert.deepEqual(
 		Object.fromEntries(lines.map(({ key, qty }) => [key, fromThousandths(qty)])),
 		Object.fromEntries(held.map((line) => [placeKey(line), line.qtyBase])),
 	);
+}
 
-	const produced = rowsOf(server, plant, "movements", ["orderId", "productId", "qty"]).where(
-		"type",
-		"=",
-		"produce",
-	);
-	const stored = groupBy(
-		await produced.execute(),
+/** The books hold what each job made, and of each material that follows it, its share. */
+export async function checkBooksEqualJobs(server, plant, { jobs, world }) {
+	const moved = rowsOf(server, plant, "movements", ["orderId", "productId"])
+		.select(({ fn }) => fn.sum("qty").as("qty"))
+		.where("type", "in", ["produce", "consume"])
+		.where("productId", "in", world.byOrderIds)
+		.groupBy(["orderId", "productId"]);
+	const booked = groupBy(
+		await moved.execute(),
 		({ orderId, productId }) => firstOrderOf(orderId) + productId,
 	);
-	const orders = await rowsOf(server, plant, "orders", [
+	const orders = rowsOf(server, plant, "orders", [
 		"id",
 		"number",
 		"productId",
 		"producedQty as qty",
-	]).execute();
-	for (const [id, job] of groupBy(orders, (order) => firstOrderOf(order.id))) {
+	]);
+	const workedOn = groupBy(jobs.orderIds(), firstOrderOf);
+
+	for (const [id, job] of groupBy(await orders.execute(), (order) => firstOrderOf(order.id))) {
 		const [{ number, productId }] = job;
-		const made = shelves.madeByOrder.get(id) ?? 0;
-		assert.deepEqual([number, sumOf(job), sumOf(stored.get(id + productId))], [number, made, made]);
+		const tallies = (workedOn.get(id) ?? []).map(jobs.tallyOf);
+		const madeQty = total(tallies, (tally) => tally.madeQty);
+		assert.deepEqual(
+			[number, sumOf(job), sumOf(booked.get(id + productId))],
+			[number, madeQty, madeQty],
+		);
+		const shareKg = KG_A_UNIT * (madeQty + total(tallies, (tally) => tally.scrapQty));
+		for (const materialId of world.followers.get(productId) ?? [])
+			assert.equal(sumOf(booked.get(id + materialId)), shareKg, `The material of ${number}`);
 	}
 }
 

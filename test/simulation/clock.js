@@ -19,6 +19,7 @@ export function startClock(handhelds) {
 
 	return {
 		stop: () => (Date.now = realNow),
+		pass: (ms) => betweenRequests(() => (aheadMs += ms)),
 		step: () => betweenRequests(() => (aheadMs += STEP_MS)),
 		setDeviceError: (handheld, ms) =>
 			betweenRequests(() => (handheld.clockErrorMs = ms - serverErrorMs)),

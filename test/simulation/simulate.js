@@ -14,13 +14,22 @@ import { revokeToken } from "../../server/auth/tokens.js";
 import { Handheld, memoryStore } from "../support/handheld.js";
 import { createPlant } from "../support/plant.js";
 import { seeded } from "../support/seeded.js";
-import { checkBooksEqualShelves, checkEachActionOnce, checkShowsServerState } from "./checks.js";
+import {
+	checkBooksEqualJobs,
+	checkBooksEqualShelves,
+	checkEachActionOnce,
+	checkShowsServerState,
+} from "./checks.js";
 import { startClock } from "./clock.js";
+import { openJobs } from "./jobs.js";
 import { openShelves } from "./shelves.js";
 import { supervisorOf } from "./supervisor.js";
 import { triesOn } from "./tries/index.js";
+import { variantsOf } from "./variants.js";
 import { buildWorld } from "./world.js";
 
+/** Production is the core job, so it is tried twice as often. */
+const KINDS = [...ACTIONS, ...ACTIONS.filter(({ document }) => document === "orders")];
 const FLOOR_ROLES = ["operator", "picker", "handler", "counter"];
 const FAULTS = ["lost", "replyLost", "timedOut", "serverError"];
 const FAULT_SHARE = 0.15;
@@ -45,13 +54,14 @@ function handheldOnWeakWifi(server, plant, radio, note) {
 
 /**
  * Runs until `actions` have beeped, and on until each fault and kind in `mustHappen` has happened.
- * Gives how often each did.
+ * Gives how often each did. After each of its `shifts`, all is sent, booked and checked.
  * With a `calm` of 2, handhelds restart, fetch and change hands half as often.
  */
-export async function simulate(server, { seed, actions, devices, calm = 1, mustHappen = [] }) {
+export async function simulate(server, options) {
+	const { seed, actions, shifts, devices, calm = 1, mustHappen = [], onShift } = options;
 	const random = seeded(seed);
 	const plant = await createPlant(server);
-	const beeped = [];
+	let beeped = [];
 	const tally = {};
 	const note = (what) => (tally[what] = (tally[what] ?? 0) + 1);
 	const crew = [plant];
@@ -61,10 +71,11 @@ export async function simulate(server, { seed, actions, devices, calm = 1, mustH
 	);
 	const world = await buildWorld(plant, random);
 	const shelves = openShelves(world);
+	const jobs = openJobs();
 	const clock = startClock(handhelds);
-	const supervisor = supervisorOf({ server, plant, world, shelves, clock, random, note });
+	const supervisor = supervisorOf({ server, plant, world, shelves, jobs, clock, random, note });
 
-	async function changeUser(handheld, member = random.pick(crew)) {
+	async function changeUser(handheld, member = random.pick([plant, ...crew])) {
 		const leaves = handheld.session && handheld.session.user.id !== member.userId;
 		if (leaves && handheld.unsynced.length > 0) note("leftUnsynced");
 		if (handheld.life?.expired) await handheld.sync.stop();
@@ -91,8 +102,7 @@ export async function simulate(server, { seed, actions, devices, calm = 1, mustH
 		if (failing && note("setAside")) await sync.setAside(failing.key);
 	}
 
-	const someHours = (most) =>
-		random.chance(0.5) ? 0 : random.between(-most * HOUR_MS, most * HOUR_MS);
+	const someHours = (most) => (random.chance(0.5) ? 0 : random.between(-most, most) * HOUR_MS);
 
 	/** What befalls a handheld between two actions, with its chance. */
 	const EVENTS = {
@@ -120,7 +130,7 @@ export async function simulate(server, { seed, actions, devices, calm = 1, mustH
 
 	async function act(handheld) {
 		if (!handheld.queue.state().snapshot.fetchedAt) return;
-		const definition = random.pick(ACTIONS);
+		const definition = random.pick(KINDS);
 		const { kind } = definition;
 		const isCounting = definition.document === "counts";
 		if (isCounting) await clock.step();
@@ -129,16 +139,18 @@ export async function simulate(server, { seed, actions, devices, calm = 1, mustH
 		const [params, body] =
 			triesOn(view, random, { onShelf: shelves.qtyAt, ...world })[kind]() || [];
 		if (!params) return;
-		const action = { definition, kind, params, body: definition.body.parse(body), at: isoTime() };
-		const foreseen = outcomeOf(() =>
-			applyAction(draftOf(view), { ...action, body: { ...action.body, id: "foreseen" } }),
-		).value;
-		if (!foreseen || !shelves.canHappen(action, foreseen)) return;
+		const entered = { ...definition.body.parse(body), id: "foreseen" };
+		const action = { definition, kind, params, body: entered, at: isoTime() };
+		const foreseen = outcomeOf(() => applyAction(draftOf(view), action)).value;
+		if (!foreseen || !shelves.canHappen(action, foreseen) || !jobs.canHappen(foreseen, view))
+			return;
 		try {
-			const { key, label, decision } = await sync.perform(definition, params, body);
-			shelves.happen(action, decision, foreseen, view);
+			const { key, label, decision, body: sent } = await sync.perform(definition, params, body);
+			const movedQty = total(shelves.happen({ ...action, body: sent }, decision));
 			shelves.observe(decision.records?.countLines ?? []);
-			const movedQty = total((decision.movements ?? []).filter(({ type }) => type !== "produce"));
+			// A fetch may have come since the worker looked, and it is what they saw that counts.
+			jobs.happen(foreseen, view);
+			variantsOf(action, foreseen, view).forEach(note);
 			beeped.push({
 				key,
 				kind,
@@ -176,13 +188,13 @@ export async function simulate(server, { seed, actions, devices, calm = 1, mustH
 		await checkShowsServerState(handheld);
 	}
 
-	const missing = () => mustHappen.filter((what) => !tally[what]);
-
-	try {
-		for (const handheld of handhelds) await changeUser(handheld);
-		for (let turn = 0; beeped.length < actions || missing().length > 0; turn++) {
+	/** A supervisor starts on the first handheld. */
+	async function workShift(mustBeep, missing) {
+		beeped = [];
+		for (const [index, handheld] of handhelds.entries()) await changeUser(handheld, crew[index]);
+		for (let turn = 0; beeped.length < mustBeep || missing().length > 0; turn++) {
 			assert.ok(
-				turn < 2 * actions + MOST_EXTRA_TURNS,
+				turn < 2 * mustBeep + MOST_EXTRA_TURNS,
 				`${beeped.length} beeped. Never: ${missing()}`,
 			);
 			if (turn % TURNS_A_ROUND === 0) await supervisor.round();
@@ -193,11 +205,25 @@ export async function simulate(server, { seed, actions, devices, calm = 1, mustH
 			await nextTurn();
 			await live(handheld);
 		}
+	}
+
+	async function endShift() {
 		await Promise.all(handhelds.map(sendAll));
 		await supervisor.closeTheBooks();
-		await checkEachActionOnce(server, plant, beeped);
+		await checkEachActionOnce(server, plant, { beeped, world });
 		await checkBooksEqualShelves(server, plant, { shelves, world });
+		await checkBooksEqualJobs(server, plant, { jobs, world });
 		for (const handheld of handhelds) await checkDevice(handheld);
+	}
+
+	try {
+		for (let shift = 1; shift <= shifts; shift++) {
+			if (shift > 1) await supervisor.shipAndRest();
+			const awaited = shift === shifts ? mustHappen : [];
+			await workShift(actions / shifts, () => awaited.filter((what) => !tally[what]));
+			await endShift();
+			onShift?.(shift);
+		}
 	} finally {
 		for (const { sync, departed } of handhelds) {
 			for (const cancel of departed.values()) cancel();

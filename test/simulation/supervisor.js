@@ -1,15 +1,21 @@
 // The simulated supervisor: changes things behind the backs of offline devices, and settles the list.
 import assert from "node:assert/strict";
 import { definitionOf } from "../../rules/actions/index.js";
+import { total } from "../../rules/quantities.js";
 import { placeOf } from "../../rules/stock/lines.js";
+import { DAY_MS } from "../../rules/time.js";
 import { csvApi } from "../support/csvApi.js";
 
 const OPEN_ORDERS = "/production-orders?status=released,accepted,running,paused";
+const ASKS_FOR_RECOUNT = ["recount_first", "too_unsure_to_book"];
+const CLOSING_PASSES = 3;
 const MOST_OPEN = 6;
+const REST_MS = 2 * DAY_MS;
 
 /** `note(what)` counts what happens. */
-export function supervisorOf({ server, plant, world, shelves, clock, random, note }) {
+export function supervisorOf({ server, plant, world, shelves, jobs, clock, random, note }) {
 	const { pick, between, chance } = random;
+	let shipments = 0;
 
 	/** What a supervisor sees at a shelf is plainly after one action, and before the next. */
 	async function looking(lines, tell) {
@@ -34,10 +40,12 @@ export function supervisorOf({ server, plant, world, shelves, clock, random, not
 		return status === 200;
 	}
 
-	const finish = async ({ id }) =>
-		(chance(0.7) &&
-			(await tryTo("completedBehind", "POST", `/production-orders/${id}/complete`))) ||
-		tryTo("cancelledBehind", "POST", `/production-orders/${id}/cancel`);
+	async function finish({ id }) {
+		shelves.orderEnds(id);
+		const path = `/production-orders/${id}`;
+		if (chance(0.7) && (await tryTo("completedBehind", "POST", `${path}/complete`))) return;
+		await tryTo("cancelledBehind", "POST", `${path}/cancel`);
+	}
 
 	async function finishOrders(kept) {
 		const open = await plant.list(OPEN_ORDERS);
@@ -108,21 +116,57 @@ export function supervisorOf({ server, plant, world, shelves, clock, random, not
 		await recountFor(plain, skipped);
 	}
 
+	/** Looks at all of each product that is asked for, or at just the serials that are named. */
 	async function recountFor(items, skipped) {
-		const asking = new Set(
-			skipped.filter(({ code }) => code === "recount_first").map(({ id }) => id),
-		);
-		if (asking.size === 0) return;
+		const asking = skipped.filter(({ code }) => ASKS_FOR_RECOUNT.includes(code));
+		if (asking.length === 0) return;
 		note("recountedFirst");
 		const productIds = new Set(
-			items.filter(({ id }) => asking.has(id)).map(({ productId }) => productId),
+			asking.map(({ id }) => items.find((item) => item.id === id).productId),
 		);
-		await setBalances(
-			shelves.all().filter(({ productId }) => productIds.has(productId) || productIds.has(null)),
-		);
+		const asked = asking.map(({ message }) => message).join();
+		const isAskedFor = ({ productId, serial }) =>
+			serial
+				? asked.includes(`serial ${serial} `)
+				: productIds.has(productId) || productIds.has(null);
+		await setBalances(shelves.all().filter(isAskedFor));
+	}
+
+	/** Each box took its paper, whether or not its worker said so. What was booked is never taken twice. */
+	async function bookTheRestAsPlanned() {
+		const { productId, lineId } = world.asPlanned;
+		for (const id of jobs.workedOn) {
+			const { status, body: order } = await plant.send("GET", `/production-orders/${id}`);
+			if (status === 200 && order.productId === productId)
+				await plant.send("POST", `/production-orders/${id}/planned-uses`, { lineId });
+		}
+		jobs.workedOn.clear();
+		assert.deepEqual((await book(await openItems())).skipped, []);
+	}
+
+	async function ship(productId, stock) {
+		if (stock.length === 0) return;
+		const lines = [{ productId, qtyBase: total(stock) }];
+		const order = await plant.post("/pick-orders", { number: `SHIP-${++shipments}`, lines });
+		const path = `/pick-orders/${order.id}/lines/${order.lines[0].id}/pick`;
+		for (const { locationId, containerId, lot, serial, qtyBase: qty } of stock)
+			await plant.post(path, { locationId, containerId, lot, serial, qty });
 	}
 
 	return {
+		/** What was made leaves the plant, and finished work drops out of the working set. */
+		async shipAndRest() {
+			await clock.step();
+			const stock = await plant.list("/stock-lines");
+			for (const productId of [...world.madeIds, world.serialId])
+				await ship(
+					productId,
+					stock.filter((line) => line.productId === productId),
+				);
+			shelves.shipSerials();
+			await clock.pass(REST_MS);
+		},
+
 		async round() {
 			await finishOrders(MOST_OPEN);
 			await changeDocuments("/pick-orders", "open,in_progress", withoutOne);
@@ -136,12 +180,12 @@ export function supervisorOf({ server, plant, world, shelves, clock, random, not
 
 		/** Once every device has sent all that it had. */
 		async closeTheBooks() {
-			const items = await openItems();
-			await recountFor(items, (await book(items, true)).skipped);
-			const { done } = await book(items);
-			done.forEach(() => note("booked"));
-			// Where a clock jumped, an undo can stand before its entry, and goes through the second time.
-			await book(await openItems());
+			// Where a clock jumped, an undo can stand before its entry, and goes through the next time.
+			for (let pass = 0; pass < CLOSING_PASSES; pass++) {
+				const items = await openItems();
+				await recountFor(items, (await book(items, true)).skipped);
+				(await book(items)).done.forEach(() => note("booked"));
+			}
 			// What is left takes back an entry that never came to be, as when a colleague stored it first.
 			const left = await openItems();
 			const isIdleUndo = (item) => item.code === "not_found" && definitionOf(item).undoes;
@@ -156,6 +200,7 @@ export function supervisorOf({ server, plant, world, shelves, clock, random, not
 				decision: "dismiss",
 			});
 			await finishOrders(0);
+			await bookTheRestAsPlanned();
 		},
 	};
 }

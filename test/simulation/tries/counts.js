@@ -1,7 +1,7 @@
 // Tries at a count. A counter reports what lies on the shelf.
 import { isCountOpen } from "../../../rules/counts/scope.js";
 
-export function countTries({ view, any, given, stock, onShelf, pick, isAlone }) {
+export function countTries({ view, any, given, stock, onShelf, pick }) {
 	const onCount = (bodyOf) => () =>
 		given(any("counts", isCountOpen), ({ id }) => given(bodyOf(), (body) => [{ id }, body]));
 	const placeWhere = (test) => given(stock(test), ({ seenQty, ...place }) => place);
@@ -17,7 +17,7 @@ export function countTries({ view, any, given, stock, onShelf, pick, isAlone }) 
 			),
 		),
 		countRemark: onCount(() => given(placeWhere(), (place) => ({ ...place, unmarked: true }))),
-		countSendBack: onCount(() => isAlone && given(placeWhere(), (place) => ({ lines: [place] }))),
+		countSendBack: onCount(() => given(placeWhere(), (place) => ({ lines: [place] }))),
 		countRemove: () =>
 			given(any("counts", isCountOpen), ({ id }) =>
 				given(pick(pick(view.countLines.by("count", id))?.entries ?? []), (entry) => [

@@ -9,22 +9,26 @@ import { warehouseTries } from "./warehouse.js";
 
 /**
  * `onShelf(place)` is what a counter would find there. Only a device that `isAlone` has the server's
- * own figures, so only it tries what takes its quantity from the books, or what orders have made.
+ * own figures, so only it tries what takes its quantity from the books. Nobody handles the goods
+ * of `byOrderIds`, which the shelves do not tally.
  */
-export function triesOn(view, random, { onShelf, madeIds, isAlone }) {
+export function triesOn(view, random, { onShelf, byOrderIds = [], asPlanned, isAlone }) {
 	const any = (table, test = () => true) => random.pick(view[table].all().filter(test));
 	const given = (thing, then) => thing && then(thing);
+	const isTallied = ({ productId }) => !byOrderIds.includes(productId);
 	const tools = {
 		...random,
 		view,
 		onShelf,
 		isAlone,
+		isTallied,
+		mayUseAsPlanned: (order) => isAlone || order.productId === asPlanned.productId,
 		any,
 		given,
 		/** A stock line's place, with the location of its container too, and its balance as `seenQty`. */
 		stock: (test = () => true) =>
 			given(
-				any("stockLines", (line) => (isAlone || !madeIds.includes(line.productId)) && test(line)),
+				any("stockLines", (line) => isTallied(line) && test(line)),
 				(line) => ({
 					...placeOf(line),
 					locationId: locationIdOf(view, line),

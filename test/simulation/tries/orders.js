@@ -2,7 +2,7 @@
 import { isFinished, isUnderWay } from "../../../rules/production/order.js";
 import { lineIdOf } from "../../../rules/production/recipe.js";
 
-export function orderTries({ view, any, given, pick, between, chance, isAlone }) {
+export function orderTries({ view, any, given, pick, between, chance, mayUseAsPlanned }) {
 	const openOrder = () => any("orders", (order) => !isFinished(order));
 	const onRunning = (bodyOf) => () =>
 		given(any("orders", isUnderWay), (order) => [{ id: order.id }, bodyOf(order)]);
@@ -13,11 +13,11 @@ export function orderTries({ view, any, given, pick, between, chance, isAlone })
 		);
 	const place = () =>
 		chance(0.5) ? { containerId: any("containers").id } : { outputLocationId: any("locations").id };
-	const completion = ({ producedQty: seenQty }) => ({
-		seenQty,
-		...(chance(0.5) && { producedQty: seenQty + between(1, 9) }),
+	const completion = (order) => ({
+		seenQty: order.producedQty,
+		...(chance(0.5) && { producedQty: order.producedQty + between(1, 9) }),
 		remainder: chance(0.2),
-		useAsPlanned: isAlone && chance(0.5),
+		useAsPlanned: mayUseAsPlanned(order) && chance(0.7),
 	});
 	const stored = () => ({ store: true, ...(chance(0.5) && place()) });
 	const outputs = [
@@ -50,14 +50,15 @@ export function orderTries({ view, any, given, pick, between, chance, isAlone })
 		noteOrder: () => given(any("orders"), ({ id }) => [{ id }, { text: "Valve 2 drips" }]),
 		output: onRunning((order) => pick(outputs)(order)),
 		plannedUse: () =>
-			isAlone &&
 			given(
-				any("orders", (order) => isUnderWay(order) && order.producedQty > 0),
+				any(
+					"orders",
+					(order) => isUnderWay(order) && order.producedQty > 0 && mayUseAsPlanned(order),
+				),
 				(order) =>
 					given(pick(order.components), (line) => [{ id: order.id }, { lineId: lineIdOf(line) }]),
 			),
 		correctProduced: () =>
-			isAlone &&
 			given(any("orders", isFinished), ({ id, producedQty: seenQty }) => [
 				{ id },
 				{ producedQty: Math.max(0, seenQty + between(-4, 4)), seenQty, reason: "Counted again" },
