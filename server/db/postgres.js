@@ -63,19 +63,24 @@ function poolOf(url, options) {
 export const postgresDialect = (url) =>
 	new PostgresDialect({ pool: poolOf(url, { Client: PatientClient }) });
 
-const pools = new WeakMap();
+const writePools = new WeakMap();
 
-/** The database that a server works on. */
+/** The database that a server works on. Writes have their own connections, so no crowd of reads holds them up. */
 export function openPostgres(url) {
-	const pool = poolOf(url, { Client, pipeline: true });
+	const reads = poolOf(url, { Client });
+	const writes = poolOf(url, { Client, pipeline: true });
+	const pool = {
+		connect: () => reads.connect(),
+		end: () => Promise.all([reads.end(), writes.end()]),
+	};
 	const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
-	pools.set(db, pool);
+	writePools.set(db, writes);
 	return db;
 }
 
 /** Runs `work(db)` in a transaction. On PostgreSQL, an insert or an update may fail later in it. */
 export const inQuickTransaction = (db, work) =>
-	pools.has(db) ? inPipeline(pools.get(db), work) : db.transaction().execute(work);
+	writePools.has(db) ? inPipeline(writePools.get(db), work) : db.transaction().execute(work);
 
 export const singleConnection = (url) => surviveDrops(new pg.Client(settingsFor(url)));
 
