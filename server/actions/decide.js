@@ -49,7 +49,8 @@ export async function decideAndBook(write, action) {
 	const { definition, params } = action;
 	const facts = await loadFacts(write, (loaded) => needsOfAll([action], loaded));
 	const decision = definition.decide(facts, action, write);
-	const movements = await bookMovements(write, await withCountedOutput(write, facts, decision));
+	const decided = await withCountedOutput(write, facts, decision);
+	const movements = await bookMovements(write, decided, facts.stockLines);
 
 	const answersWith = definition.answersWith ?? definition.document;
 	let record = facts[answersWith]?.get(params.id);

@@ -48,10 +48,15 @@ function momentOfAction({ moment, now, rev, clockSetBackRev }, { at, seenRev, se
 	};
 }
 
-async function takeSent(write, definition, request) {
+/** The request's `action`, and the `item` that an earlier try of it left on the list. */
+async function withEarlierTry(write, definition, request) {
 	const { action, id } = actionOf(write, definition, request);
-	const { reading, discarded } = request.body;
 	const [item] = await findRefused(write, [id]);
+	return { action, item };
+}
+
+async function takeSent(write, request, { action, item }) {
+	const { reading, discarded } = request.body;
 	if (item && item.status !== "open")
 		throw queueRefusals.alreadySettled(item.status, { moot: true });
 	if (discarded)
@@ -66,7 +71,7 @@ async function takeSent(write, definition, request) {
 	);
 	const stillWaits = decision.referred?.some((part) => part.action.body.id === action.body.id);
 	if (item && !stillWaits) await settleRefused(write, [item], "booked");
-	if (!definition.partOf) return record;
+	if (!action.definition.partOf) return record;
 	const skipped = decision.skipped.map((part) => ({ id: part.id, ...part.refusal.toJSON() }));
 	return { done: decision.done, skipped };
 }
@@ -93,7 +98,8 @@ function actionRoute(app, definition) {
 		status,
 		strict: true,
 		body: { ...definition.body.shape, ...ABOUT_THE_ACTION },
-		run: (write, request) => takeSent(write, definition, request),
+		lookUp: (write, request) => withEarlierTry(write, definition, request),
+		run: takeSent,
 		...(!definition.partOf && {
 			answer: (write, record) => (record ? answer(write, record) : {}),
 			keep,

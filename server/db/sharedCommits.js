@@ -1,7 +1,7 @@
 // A company's writes run one at a time. Those that wait together share one commit to disk.
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { CompiledQuery } from "kysely";
-import { Refusal } from "../../rules/refusal.js";
+
 import { generalRefusals } from "../../rules/refusals/general.js";
 import { CLOCK_JUMP_MS } from "../../rules/stock/moments.js";
 import { isoTime } from "../../rules/time.js";
@@ -10,9 +10,6 @@ import { prepared } from "./prepared.js";
 
 // PostgreSQL slows down beyond 64 savepoints in one transaction.
 const MOST_A_COMMIT = 32;
-const SAVEPOINT = CompiledQuery.raw("savepoint one_write");
-const RELEASE = CompiledQuery.raw("release savepoint one_write");
-const UNDO = CompiledQuery.raw("rollback to savepoint one_write");
 
 /** A clock that was wrong and is right again shows only in this: at some point it went back. */
 const raiseRevision = prepared((db, [id, step, now, ahead]) =>
@@ -46,19 +43,16 @@ async function runTogether(db, companyId, writes) {
 	let taken = 0;
 	const nextRev = () => firstRev + taken++;
 	const endings = [];
-	for (const { work, resolve, reject } of writes) {
-		if (writes.length > 1) await db.executeQuery(SAVEPOINT);
+	for (const [index, { work, resolve, reject }] of writes.entries()) {
+		// A write's last statement can fail during the next one. That has no savepoint then, and all fail.
+		const savepoint = `savepoint write_${index}`;
+		if (writes.length > 1) await db.executeQuery(CompiledQuery.raw(savepoint));
 		try {
 			const result = await work(db, nextRev, clockSetBackRev);
-			// A statement of this write that has failed must not be blamed on the next.
-			if (writes.length > 1) await db.executeQuery(RELEASE);
 			endings.push(() => resolve(result));
 		} catch (error) {
 			if (writes.length === 1) throw error;
-			// Without the savepoint all of the writes fail, and one's refusal is not the others' answer.
-			await db
-				.executeQuery(UNDO)
-				.catch((cause) => Promise.reject(error instanceof Refusal ? cause : error));
+			await db.executeQuery(CompiledQuery.raw(`rollback to ${savepoint}`));
 			endings.push(() => reject(error));
 		}
 	}
@@ -91,23 +85,28 @@ async function arrivalsIn(queue) {
 /**
  * Gives `commit(companyId, work)`, which runs `work(db, nextRev)` in a transaction and gives its
  * result once that is on disk. `nextRev()` takes a revision to stamp changed rows with. Work that
- * throws leaves nothing, and does not fail the work beside it.
+ * throws leaves nothing, and does not fail the work beside it, which may run again for that.
  */
 export function sharedCommits(database) {
 	const waiting = new Map();
 
+	async function commitTogether(companyId, writes) {
+		try {
+			const endings = await inQuickTransaction(database, (db) =>
+				runTogether(db, companyId, writes),
+			);
+			for (const end of endings) end();
+		} catch (error) {
+			// Nobody knows whose failure it was, so each is tried alone.
+			if (writes.length === 1) writes[0].reject(error);
+			else for (const write of writes) await commitTogether(companyId, [write]);
+		}
+	}
+
 	async function drain(companyId, queue) {
 		while (queue.length > 0) {
 			await arrivalsIn(queue);
-			const writes = queue.splice(0, MOST_A_COMMIT);
-			try {
-				const endings = await inQuickTransaction(database, (db) =>
-					runTogether(db, companyId, writes),
-				);
-				for (const end of endings) end();
-			} catch (error) {
-				for (const { reject } of writes) reject(error);
-			}
+			await commitTogether(companyId, queue.splice(0, MOST_A_COMMIT));
 		}
 		waiting.delete(companyId);
 	}

@@ -73,15 +73,15 @@ async function takeWrite(app, route, request) {
 	if (!refusal && route.preview && (request.query.dryRun || request.body.dryRun))
 		return { status: 200, body: await route.preview(request) };
 	const minimal = request.headers.prefer === "return=minimal";
-	async function work(write) {
+	async function work(write, found) {
 		if (refusal) throw refusal;
-		const result = await route.run(write, request);
+		const result = await route.run(write, request, found);
 		if (!route.answer) return { status, body: result };
 		if (minimal) return { status, body: {} };
 		const body = await route.answer(write, result);
 		return { status, body, kept: route.keep?.(body) };
 	}
-	const outcome = await runOnce(app, request, work, route.onRefusal);
+	const outcome = await runOnce(app, request, work, route);
 	const wasKeptShort = route.reread && outcome.isReplay && outcome.status < 300;
 	if (!wasKeptShort || Object.keys(outcome.body).length === 0)
 		return { status: outcome.status, body: outcome.body };
@@ -95,7 +95,8 @@ async function takeWrite(app, route, request) {
  * - `body`: the zod fields of the body. A route whose body is a file gives `query` instead.
  * - `prepare(request)`: slow work before the transaction; its result is `request.prepared`.
  * - `preview(request)`: the answer to `dryRun`, which leaves its `clientOpId` unused.
- * - `run(write, request)`: judges and books, and gives the answer.
+ * - `run(write, request, found)`: judges and books, and gives the answer. `found` is from
+ *   `lookUp(write, request)`, a first read that costs no round trip of its own.
  * - `onRefusal(write, request, refusal)`: keeps what is needed of a write that was rolled back, and
  *   `onMalformed(request, refusal)` of one whose fields were refused. With `strict`, an unknown one is.
  * - `answer(write, result)`: turns the result into a record. A client that sends

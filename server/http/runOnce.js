@@ -117,21 +117,23 @@ export async function isOfTheCompany({ db, companyId, userId, sentBy }) {
  * Runs `work(write)` unless this `clientOpId` has run before, and gives `{status, body}`. If the work
  * also gives `kept`, only that is stored, and is the `body` of an outcome that `isReplay`.
  * Refused work is rolled back, and then `onRefusal(write, request, refusal)` runs.
+ * `lookUp(write, request)` reads beside the search for an earlier run, and `work` gets what it gives.
  */
-export async function runOnce(app, request, work, onRefusal) {
+export async function runOnce(app, request, work, { onRefusal, lookUp }) {
 	const sent = envelopeOf(request);
-	const once = (job) =>
-		withWrite(
-			app,
-			request.actor,
-			sent,
-			async (write) => (await firstOutcome(write, sent.fingerprint)) ?? job(write),
-		);
-	try {
-		return await once(async (write) => {
-			if (!(await isOfTheCompany(write))) throw generalRefusals.notFound("Member");
-			return storeOutcome(write, sent.fingerprint, await work(write));
+	const once = (job, read) =>
+		withWrite(app, request.actor, sent, async (write) => {
+			const [first, found] = await Promise.all([
+				firstOutcome(write, sent.fingerprint),
+				read?.(write, request),
+			]);
+			return first ?? job(write, found);
 		});
+	try {
+		return await once(async (write, found) => {
+			if (!(await isOfTheCompany(write))) throw generalRefusals.notFound("Member");
+			return storeOutcome(write, sent.fingerprint, await work(write, found));
+		}, lookUp);
 	} catch (refusal) {
 		if (!(refusal instanceof Refusal)) throw refusal;
 		const isReplayed = REPLAYED_REFUSALS.includes(refusal.status);

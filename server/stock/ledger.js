@@ -93,10 +93,12 @@ async function observationAfter({ db, now, clockSetBackRev }, row, { type, produ
  *
  * A movement from before an observation of its line is already in that balance. It is booked with
  * an opposite adjustment, so the balance stands and the history stays whole.
+ * `loaded` has stock lines, by key, that this write has just read.
  */
-export async function bookMovements(write, given) {
+export async function bookMovements(write, given, loaded) {
 	if (given.length === 0) return [];
-	const lines = await openLines(write, given.flatMap(({ from, to }) => [from, to]).filter(Boolean));
+	const places = given.flatMap(({ from, to }) => [from, to]).filter(Boolean);
+	const lines = await openLines(write, places, loaded);
 	const movements = [];
 	const offsets = [];
 	for (const one of given) {

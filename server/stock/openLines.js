@@ -15,8 +15,8 @@ export const storedLines = (db, places) => rowsBy(db, "stockLines", "key", place
 
 const keyOfSerial = ({ productId, serial }) => serialKey(productId, serial);
 
-const emptyRow = ({ companyId }, place) => ({
-	id: newId(),
+const emptyRow = ({ companyId }, place, id = newId()) => ({
+	id,
 	companyId,
 	key: placeKey(place),
 	...placeOf(place),
@@ -25,6 +25,22 @@ const emptyRow = ({ companyId }, place) => ({
 	qty: 0,
 	observedAt: null,
 });
+
+const rowOfLine = (write, line) =>
+	Object.assign(emptyRow(write, line, line.id), {
+		expiry: line.expiry,
+		receivedAt: line.receivedAt,
+		qty: toThousandths(line.qtyBase),
+		observedAt: line.observedAt ?? null,
+		hold: JSON.stringify(line.hold) ?? null,
+	});
+
+/** The stored rows of these places. If all are among the lines that are `loaded`, none is read again. */
+async function storedRows(write, places, loaded) {
+	const lines = loaded && new Set(places.map((place) => loaded.get(placeKey(place))));
+	if (!lines || lines.has(undefined)) return storedLines(write.db, places);
+	return [...lines].map((line) => rowOfLine(write, line));
+}
 
 /** The spelling, expiry and age that the books have for these rows' lots, by `lotKey`. */
 async function loadLots(db, rows) {
@@ -66,9 +82,9 @@ async function saveExpiries({ db, rev }, lots) {
  * Loads the lines of `places`. Gives the rows that were `stored`, `rowAt(place)`, which is a new one
  * where there was none, the `books` for `applyMovements`, and `save` for what that gives.
  */
-export async function openLines(write, places) {
+export async function openLines(write, places, loaded) {
 	const { db, rev } = write;
-	const stored = await storedLines(db, places);
+	const stored = await storedRows(write, places, loaded);
 	const lines = new Map(stored.map((row) => [row.key, toLine(row)]));
 	const rows = new Map(stored.map((row) => [row.key, row]));
 	for (const place of places) {
