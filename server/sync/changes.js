@@ -15,7 +15,7 @@ import { planOrders } from "./orders.js";
 import { firstPageOf, PAGE_BYTES } from "./pages.js";
 
 /** Up to this many rows, an answer is too short to keep anyone waiting. */
-const QUICK_ROWS = 300;
+const QUICK_ROWS = 1000;
 /** A client that takes no pages may have as many as could fit. */
 const MOST_ROWS = { inParts: 4000, atOnce: 20_000 };
 /** Beside pages, a table this small still comes with the answer. */

@@ -1,7 +1,7 @@
 // The pages of a large download, in the order of their rows' revisions.
 //
 // Pages are read at different moments. A row that changes meanwhile gets a later revision, so the
-// device's next catch-up brings it. For the same reason a full page may be kept and sent to every
+// device's next catch-up brings it. For the same reason a page may be kept and sent to every
 // device, which is how 200 of them get the same import from one reading of it.
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
@@ -19,6 +19,8 @@ import { itemsWithin } from "./items.js";
 /** A device saves each page under one key, of which Android reads 2 MB at most. */
 export const PAGE_BYTES = 1_000_000;
 const PAGE_ROWS = { short: 2000, long: 250 };
+/** A table's last page still grows and cannot be kept, so it is a short one. */
+const LAST_PAGE_ROWS = 200;
 const KEPT = { maxSize: 64_000_000, ttl: 600_000 };
 const SHARE_BASE_MS = 60_000;
 
@@ -65,23 +67,24 @@ async function readPage(scope, place) {
 	const most = collection.hasLongRows ? PAGE_ROWS.long : PAGE_ROWS.short;
 	const rest = whereAfter(rowsFor(scope, collection, filter), columns, after);
 	const sorted = columns.reduce((query, column) => query.orderBy(column), rest);
-	const found = await sorted.limit(most + 1).execute();
 
 	// Devices come from different revisions. An import begins a page, so that from there they share.
-	const cutRev = found[most]?.rev;
-	const endsEarly = cutRev > found[0]?.rev;
-	const rows = endsEarly ? found.filter(({ rev }) => rev < cutRev) : found.slice(0, most);
+	const cut = await sorted.clearSelect().select("rev").offset(most).limit(1).executeTakeFirst();
+	const endsEarly = cut?.rev > after[0];
+	const rows = await (endsEarly ? sorted.where("rev", "<", cut.rev) : sorted).limit(most).execute();
 	const toItems = (some) => collection.toItems(scope, some);
 	const { items } = await itemsWithin(PAGE_BYTES, rows, toItems, { atLeastOne: true });
+	const hasAll = items.length === rows.length;
+	const isLast = hasAll && !cut && rows.length < LAST_PAGE_ROWS;
 	const end = () =>
-		endsEarly && items.length === rows.length
-			? startOf(cutRev, name)
+		endsEarly && hasAll
+			? startOf(cut.rev, name)
 			: columns.map((column) => rows[items.length - 1][column]);
 	const changes = { [name]: items };
 	return {
 		changes,
 		containers: await containersNamedIn(scope, changes),
-		next: items.length < found.length ? encode({ ...place, after: end() }) : null,
+		next: isLast ? null : encode({ ...place, after: end() }),
 		readAt: momentOf(await companyOf(scope)),
 	};
 }
@@ -110,7 +113,6 @@ export function sharedPages(inLine) {
 			async function pack() {
 				const page = await inSnapshot(scope.db, (db) => readPage({ ...scope, db }, place));
 				const packed = await promisify(gzip)(JSON.stringify(page));
-				// The last page of a table still grows.
 				if (page.next && !visible && !isPersonal) kept.set(key, packed);
 				return packed;
 			}

@@ -136,8 +136,13 @@ export function workerWith(driver) {
 			await driver.tap("Continue");
 		},
 
-		/** Signs in through the screens, as a member from test/support/plant.js. */
-		async signIn({ serverName, email }, password = PASSWORD) {
+		/** Signs in as a member from test/support/plant.js, and waits for the first download. */
+		async signIn(member, password) {
+			await worker.enterPassword(member, password);
+			await worker.seesNo(/^Downloading the plant's data/);
+		},
+
+		async enterPassword({ serverName, email }, password = PASSWORD) {
 			await driver.reachServerEntry();
 			await worker.enterServer(serverName);
 			await driver.fill("E-mail", email);

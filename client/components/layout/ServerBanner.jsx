@@ -8,8 +8,7 @@ import { Banner, Meter } from "../ui";
 const TOO_OLD = {
 	tone: "warn",
 	text: "Update the app",
-	detail:
-		"It is too old for the server. Your work stays on this device, and is sent after the update.",
+	detail: "It is too old for the server. Your work waits on this device.",
 };
 
 function downloadWords({ online, downloaded }) {
