@@ -22,9 +22,7 @@ export default function MaterialFact({ order }) {
 		return <Fact icon="alert-circle-outline" tone="rose" text={`Short of ${namesOf(short)}`} />;
 	}
 	if (promised.length > 0) {
-		return (
-			<Fact icon="people-outline" tone="amber" text={`Others need the ${namesOf(promised)}`} />
-		);
+		return <Fact icon="people-outline" tone="amber" text={`Others need ${namesOf(promised)}`} />;
 	}
 	return <Fact icon="cube-outline" tone="emerald" text="Material in stock" />;
 }

@@ -320,5 +320,5 @@ test("orders that share too little material say which of them it goes to", async
 	const recipe = { perQty: 1, components: [{ productId: screw.id, qtyBase: 4 }] };
 	await openList({ worker, plant }, ["released", "released", "running"], { recipe });
 	const enough = "Material in stock";
-	await worker.seesList(/^(Material|Others)/, [enough, "Others need the Screw", enough]);
+	await worker.seesList(/^(Material|Others)/, [enough, "Others need Screw", enough]);
 });

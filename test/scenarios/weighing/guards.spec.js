@@ -104,7 +104,9 @@ test("a supervisor uses an expired lot by its pallet's SSCC, and the record name
 	);
 	await worker.signIn(plant);
 	await worker.sees("Admin");
-	await worker.scanEach(order.kanbanCode, "]C100106141411234567897");
+	await worker.scan(order.kanbanCode);
+	await worker.sees("Running");
+	await worker.scan("]C100106141411234567897");
 	await worker.sees("This lot expired on 2020-01-01");
 	await weigh(worker, [scale(20)], "20 of 20 kg");
 	const record = await printRecord(worker);
