@@ -30,9 +30,11 @@ const inParts = flag
 		"Takes pages, listed in `more`. An order that `hasOnlyChanges` lacks the entries that were fetched before",
 	);
 
-/** Long reads take turns, so that work on the floor never waits for more than one of them. */
-function lineOfLongReads() {
-	const inTurn = pLimit(1);
+const READS_AT_ONCE = { quick: 4, long: 1 };
+
+/** Reads take turns, so that work on the floor never waits for 200 devices that one hint has woken. */
+function lineOfReads(atOnce) {
+	const inTurn = pLimit(atOnce);
 	return (request, job) =>
 		inTurn(async () => {
 			await otherRequests();
@@ -42,8 +44,9 @@ function lineOfLongReads() {
 }
 
 export function syncRoutes(app) {
-	const inLine = lineOfLongReads();
-	const pages = sharedPages(inLine);
+	const inQuickLine = lineOfReads(READS_AT_ONCE.quick);
+	const inLongLine = lineOfReads(READS_AT_ONCE.long);
+	const pages = sharedPages(inLongLine);
 
 	readRoute(app, {
 		path: "/working-set",
@@ -68,7 +71,8 @@ export function syncRoutes(app) {
 				app.hints.send(scope.companyId, ["counts"]);
 			const read = (onlyIfQuick) =>
 				inSnapshot(app.db, (db) => readChanges({ ...scope, db }, query, { pages, onlyIfQuick }));
-			return (await read(true)) ?? inLine(request, () => read(false));
+			const quick = await inQuickLine(request, () => read(true));
+			return quick ?? inLongLine(request, () => read(false));
 		},
 	});
 

@@ -7,9 +7,8 @@ import { resolveScan } from "../../rules/resolveScan.js";
 import { DAY_MS, isoTime } from "../../rules/time.js";
 import { beginEpochs } from "../../server/companies/epochs.js";
 import { checkShowsServerState } from "../simulation/checks.js";
-import { csvApi } from "../support/csvApi.js";
 import { Handheld, handheldOf, until } from "../support/handheld.js";
-import { importProducts, importStock, rowsOf } from "../support/largePlant.js";
+import { importOrders, importProducts, importStock } from "../support/largePlant.js";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
 
@@ -137,12 +136,7 @@ test("a download goes by the roles that its user has at its end", async (t) => {
 
 test("orders with long recipes come in answers of under 5 MB, to those who may have them", async () => {
 	const plant = await createPlant(server);
-	const csv = csvApi(server, plant);
-	await importProducts(server, plant, 101);
-	const lines = rowsOf(100, (n) => `BULK-100,1,BULK-${n},1`);
-	await csv.imports("recipes", ["sku,perQty,component,qty", ...lines]);
-	const rows = rowsOf(900, (n) => `MO-${n},WC-A,BULK-100,1`);
-	await csv.imports("production-orders", ["number,workCenter,sku,plannedQty", ...rows]);
+	await importOrders(server, plant, 900, 100);
 
 	const sizes = [];
 	async function read(path) {
@@ -177,6 +171,18 @@ test("orders with long recipes come in answers of under 5 MB, to those who may h
 	assert.equal(await refusal(await plant.member("picker"), firstPage), "role_missing");
 	assert.equal(await refusal(plant, `${PAGES}?page=e30`), "malformed");
 	assert.deepEqual((await (await createPlant(server)).get(firstPage)).changes.orders, []);
+});
+
+test("a page is read once for all who ask, and not for a device that has gone", async (t) => {
+	const { plant } = await largePlant();
+	const [{ page: givenUp }, { page }] = (await plant.get("/working-set?inParts=true")).more;
+	const reads = t.mock.method(server.db, "transaction");
+	const hangUp = ({ socket }) => socket.destroy();
+	server.app.server.once("request", hangUp);
+	await assert.rejects(plant.get(`${PAGES}?page=${givenUp}`));
+	await plant.get(`${PAGES}?page=${page}`);
+	await plant.get(`${PAGES}?page=${page}`);
+	assert.equal(reads.mock.callCount(), 1);
 });
 
 test("an import of unchanged rows wakes no device", async (t) => {
