@@ -169,7 +169,9 @@ export function deductComponent(facts, before, body, actor) {
 		? withUseChanged(judged.order, { userId: waiting.userId, at: waiting.at, ...use })
 		: withEntry(judged.order, "uses", use, actor);
 	const product = facts.products.get(use.productId);
-	const dating = use.takenAt && { datedLike: replaced?.id ?? use.id };
+	const dating =
+		use.takenAt &&
+		(replaced ? { datedLike: replaced.id } : { datedLike: use.id, moment: before.statusMoment });
 	const movements = movementsOf(order, findUse(order, use.id), product).map((movement) => ({
 		...movement,
 		...dating,

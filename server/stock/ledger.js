@@ -65,7 +65,7 @@ async function momentOfMovement(write, { moment, datedLike, orderId, at }) {
 		.select(MOMENT_COLUMNS)
 		.where("orderId", "=", orderId);
 	const original = await ofOrder.where("entryId", "=", datedLike).executeTakeFirst();
-	return original ?? { at: at ?? write.at, rev: write.rev };
+	return original ?? moment ?? { at: at ?? write.at, rev: write.rev };
 }
 
 /** The first observation of a line after a movement's moment, if there is one. */

@@ -90,6 +90,17 @@ test("a bin that was moved while the server's clock was ahead can be picked from
 	assert.deepEqual([await balance(), (await move(far)).locationId], [70, far.id]);
 });
 
+test("what is added to an order that ended while the server's clock was behind leaves the bin", async (t) => {
+	const { plant, place, order, uses, pass, balance } = await binOf100(t);
+	pass(600_000);
+	await plant.post("/stock-adjustments", { ...place, qtyBase: 90 });
+	pass(-2 * HOUR_MS);
+	await plant.post(`${order.path}/cancel`);
+	pass(2 * HOUR_MS);
+	await plant.post(uses, { ...place, qty: 20, reason: "It was not scanned" });
+	assert.equal(await balance(), 70);
+});
+
 // The bin is set to what it holds while the server's clock is wrong. The device's own is right throughout.
 for (const [errorMs, setFirst] of [
 	[2 * HOUR_MS, true],

@@ -319,3 +319,21 @@ test("Use as planned waits on the list with the output that it was for", async (
 	assert.deepEqual((await settle("book")).skipped, []);
 	assert.equal(await balance(), 80);
 });
+
+test("Retry all books each once, and does not decide the whole queue again for each", async (t) => {
+	const { plant, place, order, handheld, use, colleagueTakes, open } = await offlineAtWork(t, 100);
+	for (let i = 0; i < 60; i++) await use(1);
+	await colleagueTakes(100);
+	await handheld.settle();
+	await plant.post("/stock-adjustments", { ...place, qtyBase: 100 });
+	await handheld.settle();
+
+	handheld.fateOf = () => "lost";
+	const decide = t.mock.method(deduct, "decide");
+	await handheld.sync.retry(handheld.unsynced.map(({ key }) => key));
+	assert.equal(handheld.view.orders.get(order.id).uses.length, 60);
+	assert.ok(decide.mock.callCount() <= 2 * 60);
+	await handheld.settle();
+	assert.deepEqual([await open(), handheld.unsynced], [[], []]);
+	assert.equal((await plant.get(order.path)).uses.length, 60);
+});

@@ -113,22 +113,16 @@ export function supervisorOf({ server, plant, world, shelves, jobs, clock, rando
 		if ((await book(plain, true)).stock.some(({ foundQty }) => foundQty > 0)) return;
 		const { done, skipped } = await book(plain);
 		done.forEach(() => note("booked"));
-		await recountFor(plain, skipped);
+		await recountFor(skipped);
 	}
 
-	/** Looks at all of each product that is asked for, or at just the serials that are named. */
-	async function recountFor(items, skipped) {
+	/** Looks at all of each product that a refusal names, or at just the serials that it names. */
+	async function recountFor(skipped) {
 		const asking = skipped.filter(({ code }) => ASKS_FOR_RECOUNT.includes(code));
 		if (asking.length === 0) return;
 		note("recountedFirst");
-		const productIds = new Set(
-			asking.map(({ id }) => items.find((item) => item.id === id).productId),
-		);
-		const asked = asking.map(({ message }) => message).join();
-		const isAskedFor = ({ productId, serial }) =>
-			serial
-				? asked.includes(`serial ${serial} `)
-				: productIds.has(productId) || productIds.has(null);
+		const words = new Set(asking.flatMap(({ message }) => message.split(/[ ,]/)));
+		const isAskedFor = ({ productId, serial }) => words.has(serial ?? world.names.get(productId));
 		await setBalances(shelves.all().filter(isAskedFor));
 	}
 
@@ -183,7 +177,7 @@ export function supervisorOf({ server, plant, world, shelves, jobs, clock, rando
 			// Where a clock jumped, an undo can stand before its entry, and goes through the next time.
 			for (let pass = 0; pass < CLOSING_PASSES; pass++) {
 				const items = await openItems();
-				await recountFor(items, (await book(items, true)).skipped);
+				await recountFor((await book(items, true)).skipped);
 				(await book(items)).done.forEach(() => note("booked"));
 			}
 			// What is left takes back an entry that never came to be, as when a colleague stored it first.

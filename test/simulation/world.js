@@ -86,6 +86,7 @@ export async function buildWorld(plant, random, { isAlone = false } = {}) {
 		]),
 		asPlanned: { productId: box.id, lineId: paper.id },
 		palletIds: [pallet.id],
+		names: new Map([flour, bolt, rye].map(({ id, name }) => [id, name])),
 		/** The SKU or code of each id. */
 		codes: new Map(
 			[flour, bolt, rye, spare, ...shelves].map(({ id, sku, code }) => [id, sku ?? code]),

@@ -1,30 +1,43 @@
 // Tries at an order's components.
 import { meIn } from "../../../rules/facts/view.js";
-import { isFinished, isUnderWay } from "../../../rules/production/order.js";
+import { inEffect, isFinished, isUnderWay } from "../../../rules/production/order.js";
 import { needsProduct } from "../../../rules/production/components.js";
 import { hasRole } from "../../../rules/roles.js";
 import { ascending } from "../../../rules/text.js";
 
 const LATELY = 4;
+const CORRECTION = { reason: "Keyed wrongly" };
 
 export function componentTries(tools) {
 	const { view, any, given, stock, qtyOf, pick, chance, isAlone, isTallied } = tools;
 
+	const corrects = () => hasRole(meIn(view).roles, "supervisor") && chance(0.6);
+	const oneOfTheLatest = (items, timeOf) =>
+		pick(items.sort((a, b) => ascending(timeOf(b), timeOf(a))).slice(0, LATELY));
+	const usesOf = ({ id, uses }) => uses.filter(isTallied).map((use) => ({ ...use, orderId: id }));
+
 	/** On a running order, or as a supervisor's correction of one that was finished lately. */
-	const onOrder = (tryOn) => () => {
-		if (!hasRole(meIn(view).roles, "supervisor") || chance(0.5))
-			return given(any("orders", isUnderWay), tryOn);
-		const finished = view.orders
-			.all()
-			.filter(isFinished)
-			.sort((a, b) => ascending(b.statusAt, a.statusAt));
-		const tried = given(pick(finished.slice(0, LATELY)), tryOn);
-		return given(tried, ([params, body]) => [params, { ...body, reason: "Keyed wrongly" }]);
+	const onOrder = (bodyOf) => () => {
+		const correction = corrects() && CORRECTION;
+		const order = correction
+			? oneOfTheLatest(view.orders.all().filter(isFinished), ({ statusAt }) => statusAt)
+			: any("orders", isUnderWay);
+		return given(order && bodyOf(order), (body) => [{ id: order.id }, { ...body, ...correction }]);
 	};
-	const onUse = (bodyOf) =>
-		onOrder(({ id, uses }) =>
-			given(pick(uses.filter(isTallied)), (use) => [{ id, useId: use.id }, bodyOf()]),
+	const onUse = (bodyOf) => () => {
+		const correction = corrects() && CORRECTION;
+		const uses = view.orders
+			.all()
+			.filter(correction ? isFinished : isUnderWay)
+			.flatMap(usesOf);
+		const use = correction ? oneOfTheLatest(inEffect(uses), ({ at }) => at) : pick(uses);
+		return (
+			use && [
+				{ id: use.orderId, useId: use.id },
+				{ ...bodyOf(), ...correction },
+			]
 		);
+	};
 	const amountOf = (qty) =>
 		pick([
 			{ qty },
@@ -38,7 +51,7 @@ export function componentTries(tools) {
 	return {
 		returnComponent: onUse(() => amountOf(1)),
 		deduct: onOrder((order) => {
-			const { id, productId, components, uses } = order;
+			const { productId, components, uses } = order;
 			const line =
 				(chance(0.3) && substituteIn(components)) || stock((one) => one.productId !== productId);
 			if (!line) return null;
@@ -50,7 +63,7 @@ export function componentTries(tools) {
 			];
 			const more = isAlone && chance(0.6) ? pick(fromTheBooks) : {};
 			const onTheSpot = !needsProduct(order, line.productId) && { reason: "Ran out", refer: true };
-			return [{ id }, { ...line, ...amountOf(qty), ...onTheSpot, ...more }];
+			return { ...line, ...amountOf(qty), ...onTheSpot, ...more };
 		}),
 		undoDeduction: onUse(() => ({})),
 	};
