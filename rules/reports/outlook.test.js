@@ -74,15 +74,15 @@ test("a lot's places add up, from two weeks before its expiry until it is gone",
 		{ lot: "L1", qtyBase: 0.1, expiry: "2027-01-25" },
 		{ lot: "L1", qtyBase: 0.2, expiry: "2027-01-25" },
 		{ lot: "L2", qtyBase: 9, expiry: "2027-01-26" },
-		{ lot: "L3", qtyBase: 4, expiry: "2027-01-10" },
+		{ lot: "L3", qtyBase: 4, expiry: "2027-01-10", hold: { reason: "Damp" } },
 		{ lot: "L4", qtyBase: 7, expiry: null },
 	];
 	const lots = expiringLots(viewOf({ stock }), NOW);
 	assert.deepEqual(
-		lots.map(({ lot, qtyBase, daysLeft }) => [lot, qtyBase, daysLeft]),
+		lots.map(({ lot, qtyBase, daysLeft, hold }) => [lot, qtyBase, daysLeft, hold?.reason]),
 		[
-			["L3", 4, -1],
-			["L1", 0.3, 14],
+			["L3", 4, -1, "Damp"],
+			["L1", 0.3, 14, undefined],
 		],
 	);
 });

@@ -21,16 +21,18 @@ test(
 		await plant.product({ name: "Hex bolt M10 × 30" });
 		const operator = await plant.operator();
 		const order = await plant.runningOrder(operator);
-		const consume = (product, qty) =>
+		const consume = (product, qty, at) =>
 			operator.post(`${order.path}/component-uses`, {
 				productId: product.id,
 				locationId: plant.shelf.id,
 				qty,
+				at,
 			});
 		const count = await atShelf(worker, plant);
 		await worker.goOffline();
 
-		await consume(nut, 12);
+		// A device's clock lags by the time that an answer took, which may be longer than these steps.
+		await consume(nut, 12, count.openedAt);
 		worker.resetSteps();
 		await worker.tap(/^Lock nut/);
 		await worker.keyIn(185);

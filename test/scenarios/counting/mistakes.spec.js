@@ -94,16 +94,18 @@ test("a counter is told when stock moves while the keypad is open", async ({ wor
 test("going on to a lot that is already counted asks Add or Replace", async ({ worker, plant }) => {
 	const seal = await stocked(plant, "Seal", 5, { tracking: "batch" }, { lot: "L1" });
 	await plant.stock(seal, 20, { lot: "L2" });
+	await plant.post("/lot-holds", { productId: seal.id, lot: "L2", reason: "Brittle" });
 	await atShelf(worker, plant);
-	await enter(worker, /^Seal, lot L2/, 20);
+	await enter(worker, /^Seal, lot L2.*On hold: Brittle/, 20);
 	await worker.tapEach("Add item", /^Seal SKU-\d+$/);
 	await worker.choose("Lot", "L1");
 	await worker.keyIn(5);
 	await worker.tap("Add more");
 	await worker.sees("Done");
-	await worker.choose("Lot", "L2");
+	await worker.choose("Lot", "L2 · on hold");
 	await worker.keyIn(20);
 	await worker.sees("Add = 40");
+	await worker.sees(/Expected 20 pcs · On hold: Brittle$/);
 	await worker.tap("Replace");
 	await worker.sees("Seal, lot L2: 20 pcs");
 });

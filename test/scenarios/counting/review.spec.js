@@ -52,9 +52,13 @@ test("an undone deduction and output that was not stored each ask for a recount"
 	await enter(worker, /^Bolt/, 90);
 	await enter(worker, /^Cart/, 98);
 	await worker.sees("Cart: 98 pcs");
-	await toReview(worker);
+	await worker.seesUnsynced(0);
 	await operator.post(`${path}/component-uses/${id}/reverse`);
 	await operator.post(`${path}/complete`);
+	// With this, the device has seen both steps, so that the recounts come after them by any clock.
+	await stocked(plant, "Nut", 1);
+	await worker.sees("Nut");
+	await toReview(worker);
 
 	await worker.sees("Recount or clear 2 lines first");
 	await enter(worker, /^Bolt.*a deduction from before the count was undone/, 100, "Replace");
