@@ -1,4 +1,5 @@
-// Queries that are built once, since building one costs more than running it.
+// Queries that are built once. Building them each time adds half to the work of an action, and Kysely
+// keeps no compiled query.
 import { OperationNodeTransformer, ValueNode } from "kysely";
 import { LRUCache } from "lru-cache";
 import { isPostgres, nameStatement } from "./postgres.js";
