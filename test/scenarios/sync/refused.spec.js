@@ -24,7 +24,7 @@ async function loseARace({ worker, plant }, deductions = 1) {
 	});
 	await worker.goOnline();
 	await worker.seesError("Stock changed");
-	return { bolt, order };
+	return { bolt, bin, order };
 }
 
 test("a supervisor sees what Book will do, books it, and the worker's card goes", async ({
@@ -51,6 +51,16 @@ test("a supervisor sees what Book will do, books it, and the worker's card goes"
 	expect((await plant.get(order.path)).uses).toMatchObject([
 		{ qtyBase: 4, userId: order.operatorId, sentBy: plant.userId },
 	]);
+});
+
+test("Retry all books what was refused, once the stock is back", async ({ worker, plant }) => {
+	const { bolt, bin, order } = await loseARace({ worker, plant }, 2);
+	await expect.poll(() => plant.list("/refused-actions?status=open")).toHaveLength(2);
+	await plant.stock(bolt, 10, { containerId: bin.id });
+	await worker.tapEach(/^Unsynced actions: 2/, "Retry all 2");
+	await worker.sees("All your work is sent");
+	expect((await plant.get(order.path)).uses).toMatchObject([{ qtyBase: 4 }, { qtyBase: 4 }]);
+	expect(await plant.list("/refused-actions?status=open")).toEqual([]);
 });
 
 test("what a worker discards stays on the list, until a supervisor dismisses it", async ({
