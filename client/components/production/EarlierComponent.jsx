@@ -15,13 +15,17 @@ export default function EarlierComponent({ order, product, expiry, onTake }) {
 	if (expiry === first.expiry) return <Banner tone="info" text={text} />;
 	if (product.expiryFromComponents) {
 		const isUsed = first === firstToExpire(order);
-		const detail = isUsed ? "So does this output." : "If it is used as planned, so does this output.";
+		const detail = isUsed
+			? "So does this output."
+			: "If it is used as planned, so does this output.";
 		return <Banner tone="warn" text={text} detail={detail} />;
 	}
 	return (
 		<>
 			<Banner tone="warn" text={text} detail="That is earlier than this output." />
-			{onTake && <Button title={`Expire on ${first.expiry}`} onPress={() => onTake(first.expiry)} />}
+			{onTake && (
+				<Button title={`Expire on ${first.expiry}`} onPress={() => onTake(first.expiry)} />
+			)}
 		</>
 	);
 }
