@@ -15,8 +15,8 @@ import { toLine } from "../stock/lines.js";
 import { containerCollection } from "./containers.js";
 import { orderCollection } from "./orders.js";
 
-/** With a literal, the database can tell that its index of the lines in stock will do. */
-const inStock = (query) => query.where("qty", ">", sql.lit(0));
+/** Worded as the index of the lines in stock is, so that the database uses it. */
+const inStock = (query) => query.where("qty", "!=", sql.lit(0));
 
 const everyRow = (query) => query;
 

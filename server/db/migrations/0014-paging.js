@@ -18,11 +18,12 @@ export async function up(db) {
 		await db.schema.dropIndex(`${table}_by_companyId_rev`).execute();
 		await createIndex(db, table, ["companyId", "rev", ...keys]);
 	}
+	// With `>`, SQLite would plan each query that says `qty > ?` anew every time that it runs.
 	await db.schema
 		.createIndex("stockLines_in_stock")
 		.on("stockLines")
 		.columns(["companyId", "rev", "id"])
-		.where(sql.ref("qty"), ">", 0)
+		.where(sql.ref("qty"), "!=", 0)
 		.execute();
 	await createIndex(db, "containers", ["companyId", "kind", "updatedAt"]);
 	await addColumns(db, "orderEntries", { changedRev: "bigint" });
