@@ -24,7 +24,7 @@ async function* inPages(query, table, by) {
 }
 
 export const stockExport = {
-	columns: columnNames("stock"),
+	columns: [...columnNames("stock"), "hold"],
 	async *pages({ db, companyId }) {
 		const held = db
 			.selectFrom("stockLines as line")
@@ -35,14 +35,18 @@ export const stockExport = {
 					eb.fn.coalesce("line.locationId", "containers.locationId"),
 				),
 			)
-			.select(["sku", "lot", "serial", "expiry", "qty"])
+			.select(["sku", "lot", "serial", "expiry", "qty", "hold"])
 			.select(["locations.code as location", "containers.code as container"])
 			.where("line.companyId", "=", companyId)
 			.where("qty", ">", 0)
 			.orderBy("line.id");
 		// In one read, or stock that moves meanwhile would be listed twice or not at all.
 		for (const rows of chunks(await held.execute(), PART_ROWS)) {
-			yield rows.map((row) => ({ ...row, qty: fromThousandths(row.qty) }));
+			yield rows.map((row) => ({
+				...row,
+				qty: fromThousandths(row.qty),
+				hold: JSON.parse(row.hold)?.reason,
+			}));
 		}
 	},
 };

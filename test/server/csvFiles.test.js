@@ -66,7 +66,7 @@ test("a cell with two meanings is refused until the user says which", async () =
 	await assertRefused([date], 2, "expiry", /"03\/04\/2027" .* can mean 2027-04-03 or 2027-03-04/);
 	await assertRefused([number], 2, "qty", /"1.234" .* can mean 1.234 or 1234/);
 	await csv.imports("stock", file, { dateOrder: "dmy", decimalMark: "comma" });
-	assert.deepEqual(await csv.exported("stock"), ["FLOUR,A-01,,L1,,2027-04-03,1234"]);
+	assert.deepEqual(await csv.exported("stock"), ["FLOUR,A-01,,L1,,2027-04-03,1234,"]);
 });
 
 test("an EAN in groups of digits is saved as a scanner reads it", async () => {

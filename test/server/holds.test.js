@@ -77,6 +77,19 @@ test("a held lot can be packed, received and counted, and is held wherever it th
 	assert.deepEqual(await heldLines(), ["L1 4", "L1 5", "L3 2"]);
 });
 
+test("the stock export gives a held lot's reason", async () => {
+	const { plant, hold } = await twoLots();
+	await hold();
+	const rows = await csvApi(server, plant).exportedRows("stock");
+	assert.deepEqual(
+		rows.map((row) => [row.lot, row.hold]),
+		[
+			["L1", "Metal found"],
+			["L2", ""],
+		],
+	);
+});
+
 test("use from before the hold is booked late, and the hold names it and what Book approved", async () => {
 	const { plant, operator, flour, order, picking, goods, usePath, pickPath, hold } =
 		await twoLots();

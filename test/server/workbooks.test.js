@@ -27,7 +27,7 @@ test("a text code, a date cell and an umlaut arrive as they were typed", async (
 	const { csv } = await cheesePlant();
 	await csv.imports("stock", workbookOf({ Stock: [STOCK, ["00123", "A-01", 42, APRIL_3, 1.234]] }));
 	assert.deepEqual(await csv.exported("products"), ["00123,Bergkäse,kg,batch,4006381333931,,0,,"]);
-	assert.deepEqual(await csv.exported("stock"), ["00123,A-01,,42,,2027-04-03,1.234"]);
+	assert.deepEqual(await csv.exported("stock"), ["00123,A-01,,42,,2027-04-03,1.234,"]);
 });
 
 test("a number cell has one meaning, whatever the text cells beside it say", async () => {
