@@ -111,7 +111,9 @@ export async function checkBooksEqualJobs(server, plant, { jobs, world }) {
 /** The device shows all that a fresh one would, and no stock beyond it. */
 export async function checkShowsServerState({ view, session }) {
 	const { changes, me } = await apiClient(session.address, session.token).get("/working-set");
-	const fresh = viewOf({ ...changes, me: [me] });
+	// Settled items only clear cards, and the oldest of them come and go with the server's clock.
+	const refusedActions = changes.refusedActions?.filter(({ status }) => status === "open");
+	const fresh = viewOf({ ...changes, refusedActions, me: [me] });
 	for (const [name, { keyOf }] of Object.entries(TABLES)) {
 		for (const row of fresh[name].all()) assert.deepEqual(view[name].get(keyOf(row)), row);
 	}
