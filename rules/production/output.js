@@ -202,7 +202,8 @@ export function undoOutput(facts, before, entryId, actor) {
 
 /** A supervisor's new total for a finished order. Unless it names a location, more goes where the last went. */
 export function correctOutput(facts, order, body, actor) {
-	if (!isFinished(order)) throw orderRefusals.correctUnfinished();
+	// The Complete that its device showed may have been overtaken.
+	if (!isFinished(order) && !actor.approved) throw orderRefusals.correctUnfinished();
 	const entry = entryForTotal(order, productMadeBy(facts, order), body, actor);
 	if (entry.qtyBase === 0 && unstoredQty(order) === 0) {
 		throw orderRefusals.nothingToCorrect(null, { moot: true });

@@ -337,3 +337,13 @@ test("Retry all books each once, and does not decide the whole queue again for e
 	assert.deepEqual([await open(), handheld.unsynced], [[], []]);
 	assert.equal((await plant.get(order.path)).uses.length, 60);
 });
+
+test("a correction of an order that turns out to be running is booked as its total", async (t) => {
+	const { plant, member, order, settle } = await offlineAtWork(t, 10);
+	await member.post(`${order.path}/output`, { addQty: 8 });
+	const correction = { producedQty: 5, seenQty: 8, reason: "Counted again" };
+	await assert.rejects(plant.post(`${order.path}/corrections`, correction), /not finished/);
+	assert.deepEqual((await settle("book")).skipped, []);
+	const { status, producedQty, storedQty } = await plant.get(order.path);
+	assert.deepEqual([status, producedQty, storedQty], ["running", 5, 0]);
+});
