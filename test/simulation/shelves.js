@@ -58,7 +58,8 @@ export function openShelves({ firstStock, palletIds, byOrderIds }) {
 	/** A correction says what lay there at an earlier moment, which a count since has disproved. */
 	function isDisproved({ params, body }, { datedLike, from }) {
 		if (datedLike && datedLike !== body.id) return !unobserved.has(datedLike);
-		const isAddition = body.reason && !params.useId && from;
+		if (body.reason && params.useId) return !unobserved.has(params.useId);
+		const isAddition = body.reason && from;
 		return isAddition && looks.atPlace.get(placeKey(from)) > looks.atEndOf.get(params.id);
 	}
 
