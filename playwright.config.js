@@ -22,8 +22,7 @@ export default defineConfig({
 	expect: { timeout: 15_000 },
 	forbidOnly: Boolean(process.env.CI),
 	workers: Math.max(2, availableParallelism() - 1),
-	// Scans are told from typing by their pace, which a stalled machine can spoil. The report names a
-	// test that needed its second try.
+	// A stalled machine can outlast a test's patience. The report names a test that needed its second try.
 	retries: 1,
 	fullyParallel: true,
 	reporter: "list",

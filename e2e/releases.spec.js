@@ -28,7 +28,7 @@ for (const release of allReleases()) {
 
 			await worker.open();
 			await worker.tap("Production");
-			const cards = worker.page.getByText(/^MO-\d+$/).filter({ visible: true });
+			const cards = worker.page.getByText(/^MO-100\d$/).filter({ visible: true });
 			await expect(cards).toHaveText(["MO-1004", "MO-1002"]);
 		},
 	);

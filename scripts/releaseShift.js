@@ -59,8 +59,12 @@ async function workOnWeakWifi(handheld, act, id, api) {
 	await send("delivered", deduct, { id: id("MO-1002") }, { ...sugar, qty: 10, seenQty: 50 });
 	await send("delivered", startOrder, { id: id("MO-1002") });
 
-	const orderIds = ["MO-2001", "MO-2002"].map(id);
+	const orderIds = ["MO-2002", "MO-2003"].map(id);
 	await send("delivered", stepOrders, {}, { action: "start", orderIds });
+	const brackets = id("MO-2003");
+	await api.post(`/production-orders/${brackets}/output`, { addQty: 5 });
+	const outputs = { [brackets]: { producedQty: 12, seenQty: 0 } };
+	await send("delivered", stepOrders, {}, { action: "complete", orderIds: [brackets], outputs });
 	const plates = { productId: id("PLATE"), containerId: id("BIN-30"), qty: 10 };
 	const { key } = await send("replyLost", deduct, { id: id("MO-2002") }, { ...plates });
 	await handheld.sync.setAside(key);
@@ -112,7 +116,7 @@ async function pickAndStore(act, id, view) {
 	await act(pick, lineOf("MOTOR"), motor);
 	const pallet = { locationId: id("A-01"), containerId: id("PAL-100") };
 	const oats = (lot, qty) => ({ ...pallet, lot, suggestedLot: lot, qty });
-	await act(pickParts, lineOf("OATS"), { parts: [oats("OT-2611", 50), oats("OT-2612", 25)] });
+	await act(pickParts, lineOf("OATS"), { parts: [oats("OT-2611", 32), oats("OT-2612", 43)] });
 	await act(closeLineShort, lineOf("BAG-5KG"), { locationId: id("A-03") });
 
 	const tub = { id: id("TUB-1") };

@@ -52,7 +52,7 @@ for (const release of allReleases()) {
 			assert.deepEqual(store.getState(), { ...store.getInitialState(), ...state });
 		}
 		const actions = actionsIn(kept);
-		assert.deepEqual(outlineOf(handheld.unsynced), outlineOf(actions));
+		assert.deepEqual(outlineOf(handheld.queue.state().actions), outlineOf(actions));
 
 		await handheld.settle();
 		assert.deepEqual(
