@@ -41,15 +41,13 @@ const HOUR_MS = 3_600_000;
 
 const stuckOn = (handheld) => handheld.unsynced.filter(isStuck);
 
-function handheldOnWeakWifi(server, plant, radio, note) {
-	const handheld = new Handheld(server, plant);
+function weakenWifi(handheld, radio, note) {
 	const fateOnAir = () => (radio.chance(FAULT_SHARE) ? radio.pick(FAULTS) : "delivered");
 	handheld.fateOf = () => {
 		const fate = handheld.isOffline ? "lost" : fateOnAir();
 		note(fate);
 		return fate;
 	};
-	return handheld;
 }
 
 /**
@@ -66,9 +64,8 @@ export async function simulate(server, options) {
 	const note = (what) => (tally[what] = (tally[what] ?? 0) + 1);
 	const crew = [plant];
 	while (crew.length <= devices) crew.push(await plant.member(...FLOOR_ROLES));
-	const handhelds = Array.from({ length: devices }, (_, index) =>
-		handheldOnWeakWifi(server, plant, seeded(seed * 100 + index), note),
-	);
+	const handhelds = Array.from({ length: devices }, () => new Handheld(server, plant));
+	const radios = handhelds.map((_, index) => seeded(seed * 100 + index));
 	const world = await buildWorld(plant, random);
 	const shelves = openShelves(world);
 	const jobs = openJobs();
@@ -188,10 +185,14 @@ export async function simulate(server, options) {
 		await checkShowsServerState(handheld);
 	}
 
-	/** A supervisor starts on the first handheld. */
+	/** A supervisor starts on the first handheld. The last shift ended on a sound network. */
 	async function workShift(mustBeep, missing) {
 		beeped = [];
-		for (const [index, handheld] of handhelds.entries()) await changeUser(handheld, crew[index]);
+		const lostBefore = tally.lost;
+		for (const [index, handheld] of handhelds.entries()) {
+			weakenWifi(handheld, radios[index], note);
+			await changeUser(handheld, crew[index]);
+		}
 		for (let turn = 0; beeped.length < mustBeep || missing().length > 0; turn++) {
 			assert.ok(
 				turn < 2 * mustBeep + MOST_EXTRA_TURNS,
@@ -205,6 +206,7 @@ export async function simulate(server, options) {
 			await nextTurn();
 			await live(handheld);
 		}
+		assert.notEqual(tally.lost, lostBefore, "No request was lost in this shift");
 	}
 
 	async function endShift() {
