@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
-import { inDays, pickOrderOf, receiptOf } from "../support/warehouse.js";
+import { inDays, minutesAgo, pickOrderOf, receiptOf } from "../support/warehouse.js";
 
 const server = await serverForSuite();
 
@@ -227,6 +227,29 @@ for (const [verb, sign] of [
 		});
 	});
 }
+
+test("a serial that was found elsewhere since is booked once its place is set right", async () => {
+	const { plant, worker, far, here, open, bookAll, spreadOf } = await warehouse();
+	const motor = await plant.product({ tracking: "serial" });
+	const bin = await plant.container();
+	const serial = "S1";
+	await plant.stock(motor, 1, { serial, at: minutesAgo(20) });
+	await plant.post(`/containers/${bin.id}/move`, { locationId: far.id });
+	const body = { ...here, productId: motor.id, serial, qty: 1, at: minutesAgo(10) };
+	await worker.refusal(`/containers/${bin.id}/add`, body);
+	await plant.stock(motor, 0, { serial });
+	await plant.stock(motor, 1, { serial, locationId: far.id });
+
+	const ids = (await open()).map(({ id }) => id);
+	const { skipped } = await plant.post("/refused-actions/settle", { ids, decision: "book" });
+	assert.deepEqual(
+		skipped.map(({ message }) => message),
+		["Serial S1 is already in stock"],
+	);
+	await plant.stock(motor, 0, { serial, containerId: bin.id });
+	await bookAll();
+	assert.deepEqual(await spreadOf(motor), { [far.id]: 1 });
+});
 
 for (const [reading, balance] of [
 	["same", 10],

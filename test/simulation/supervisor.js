@@ -7,7 +7,7 @@ import { DAY_MS } from "../../rules/time.js";
 import { csvApi } from "../support/csvApi.js";
 
 const OPEN_ORDERS = "/production-orders?status=released,accepted,running,paused";
-const ASKS_FOR_RECOUNT = ["recount_first", "too_unsure_to_book"];
+const ASKS_FOR_RECOUNT = ["recount_first", "too_unsure_to_book", "serial_in_stock"];
 const CLOSING_PASSES = 3;
 const MOST_OPEN = 6;
 const REST_MS = 2 * DAY_MS;
