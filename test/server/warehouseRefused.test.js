@@ -4,7 +4,7 @@ import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { createPlant } from "../support/plant.js";
 import { serverForSuite } from "../support/suite.js";
-import { inDays, minutesAgo, pickOrderOf, receiptOf } from "../support/warehouse.js";
+import { inDays, pickOrderOf, receiptOf } from "../support/warehouse.js";
 
 const server = await serverForSuite();
 
@@ -233,9 +233,9 @@ test("a serial that was found elsewhere since is booked once its place is set ri
 	const motor = await plant.product({ tracking: "serial" });
 	const bin = await plant.container();
 	const serial = "S1";
-	await plant.stock(motor, 1, { serial, at: minutesAgo(20) });
+	await plant.stock(motor, 1, { serial });
 	await plant.post(`/containers/${bin.id}/move`, { locationId: far.id });
-	const body = { ...here, productId: motor.id, serial, qty: 1, at: minutesAgo(10) };
+	const body = { ...here, productId: motor.id, serial, qty: 1 };
 	await worker.refusal(`/containers/${bin.id}/add`, body);
 	await plant.stock(motor, 0, { serial });
 	await plant.stock(motor, 1, { serial, locationId: far.id });
