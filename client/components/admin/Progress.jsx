@@ -1,7 +1,7 @@
 // What the floor has done on a document, line by line.
 import { useState } from "react";
 import { SPACE } from "../../constants/theme";
-import { Button, Card, Row, Section, Stack, Txt } from "../ui";
+import { Button, Card, Detail, Row, Section, Stack } from "../ui";
 
 const ROWS_AT_ONCE = 20;
 const BELOW = { marginTop: -SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md };
@@ -12,14 +12,7 @@ const LineResult = ({ detail, warning, ...row }) => (
 		<Row {...row} />
 		{Boolean(detail) && (
 			<Stack gap="none" style={BELOW}>
-				<Txt size="small" tone="soft">
-					{detail}
-				</Txt>
-				{Boolean(warning) && (
-					<Txt bold size="small" tone="rose">
-						{warning}
-					</Txt>
-				)}
+				<Detail text={detail} warning={warning} />
 			</Stack>
 		)}
 	</>

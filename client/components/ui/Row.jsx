@@ -2,8 +2,8 @@
 import { View } from "react-native";
 import { SPACE, TOUCH } from "../../constants/theme";
 import { themedStyles } from "../../hooks/ui/useLook";
+import Detail from "./Detail";
 import Icon from "./Icon";
-
 import Touchable from "./Touchable";
 import Txt from "./Txt";
 
@@ -49,16 +49,7 @@ export default function Row({
 			<View style={styles.parts}>
 				<View style={styles.words}>
 					<Txt bold>{title}</Txt>
-					{Boolean(detail) && (
-						<Txt size="small" tone="soft">
-							{detail}
-						</Txt>
-					)}
-					{Boolean(warning) && (
-						<Txt bold size="small" tone="rose">
-							{warning}
-						</Txt>
-					)}
+					<Detail text={detail} warning={warning} />
 				</View>
 				{value != null && (
 					<Txt bold tone={valueTone} style={styles.value}>

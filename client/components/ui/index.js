@@ -4,6 +4,7 @@ export { default as Banner } from "./Banner";
 export { default as Button } from "./Button";
 export { default as Card } from "./Card";
 export { default as Chips } from "./Chips";
+export { default as Detail } from "./Detail";
 export { default as Empty, Skeletons } from "./Empty";
 export { default as Field, errorOf } from "./Field";
 export { default as Figures } from "./Figures";
