@@ -12,6 +12,15 @@ const CLOSING_PASSES = 3;
 const MOST_OPEN = 6;
 const REST_MS = 2 * DAY_MS;
 
+/**
+ * It takes back an entry that never came to be, as when a colleague stored it first. Or it is a step
+ * that moves no stock, and is listed only for being over a week old.
+ */
+function isIdle(item) {
+	const { undoes, changesBooks, partOf } = definitionOf(item);
+	return (item.code === "not_found" && undoes) || !(changesBooks || partOf);
+}
+
 /** `note(what)` counts what happens. */
 export function supervisorOf({ server, plant, world, shelves, jobs, clock, random, note }) {
 	const { pick, between, chance } = random;
@@ -180,13 +189,9 @@ export function supervisorOf({ server, plant, world, shelves, jobs, clock, rando
 				await recountFor((await book(items, true)).skipped);
 				(await book(items)).done.forEach(() => note("booked"));
 			}
-			// What is left takes back an entry that never came to be, as when a colleague stored it first.
 			const left = await openItems();
-			const isIdleUndo = (item) => item.code === "not_found" && definitionOf(item).undoes;
 			assert.deepEqual(
-				left
-					.filter((item) => !isIdleUndo(item))
-					.map(({ action, message }) => `${action}: ${message}`),
+				left.filter((item) => !isIdle(item)).map(({ action, message }) => `${action}: ${message}`),
 				[],
 			);
 			await plant.post("/refused-actions/settle", {
