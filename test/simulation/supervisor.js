@@ -4,6 +4,7 @@ import { definitionOf } from "../../rules/actions/index.js";
 import { total } from "../../rules/quantities.js";
 import { placeOf } from "../../rules/stock/lines.js";
 import { DAY_MS } from "../../rules/time.js";
+import { toLine } from "../../server/stock/lines.js";
 import { csvApi } from "../support/csvApi.js";
 
 const OPEN_ORDERS = "/production-orders?status=released,accepted,running,paused";
@@ -132,7 +133,13 @@ export function supervisorOf({ server, plant, world, shelves, jobs, clock, rando
 		note("recountedFirst");
 		const words = new Set(asking.flatMap(({ message }) => message.split(/[ ,]/)));
 		const isAskedFor = ({ productId, serial }) => words.has(serial ?? world.names.get(productId));
-		await setBalances(shelves.all().filter(isAskedFor));
+		// The shelves keep no tally of what goes by order, so there the count finds what the books have.
+		const byOrder = server.db
+			.selectFrom("stockLines")
+			.selectAll()
+			.where("productId", "in", world.byOrderIds);
+		const inBooks = (await byOrder.execute()).map(toLine);
+		await setBalances([...shelves.all(), ...inBooks].filter(isAskedFor));
 	}
 
 	/** Each box took its paper, whether or not its worker said so. What was booked is never taken twice. */

@@ -72,13 +72,14 @@ export async function buildWorld(plant, random, { isAlone = false } = {}) {
 		await plant.post("/counts", { code: number, locationIds: shelves.map(({ id }) => id) });
 	}
 
+	const byOrder = [made, bran, box, kit, glue, paper];
 	return {
 		firstStock,
 		releaseWork,
 		madeIds: [made, bran, box, kit].map(({ id }) => id),
 		serialId: motor.id,
 		/** What is tallied by order, and not by shelf. */
-		byOrderIds: [made, bran, box, kit, glue, paper].map(({ id }) => id),
+		byOrderIds: byOrder.map(({ id }) => id),
 		/** For each product, the materials that nobody scans. All of a box can be used as planned. */
 		followers: new Map([
 			[box.id, [glue.id, paper.id]],
@@ -86,7 +87,7 @@ export async function buildWorld(plant, random, { isAlone = false } = {}) {
 		]),
 		asPlanned: { productId: box.id, lineId: paper.id },
 		palletIds: [pallet.id],
-		names: new Map([flour, bolt, rye].map(({ id, name }) => [id, name])),
+		names: new Map([flour, bolt, rye, ...byOrder].map(({ id, name }) => [id, name])),
 		/** The SKU or code of each id. */
 		codes: new Map(
 			[flour, bolt, rye, spare, ...shelves].map(({ id, sku, code }) => [id, sku ?? code]),
