@@ -20,8 +20,10 @@ test("a socket needs a token that holds", async (t) => {
 
 test("a hint carries no data, and stays in its company", async (t) => {
 	const topics = ["catalogue", `${plant.company.id}/catalogue`];
-	const outsider = await listen(t, stranger.token, topics);
 	const member = await listen(t, plant.token);
+	// Hints go out together, so those of the stranger's own set-up are gone after this one.
+	await changeUntilHeard(member, plant.location);
+	const outsider = await listen(t, stranger.token, topics);
 	await changeUntilHeard(member, plant.location);
 	await changeUntilHeard(member, plant.location);
 	assert.deepEqual(member.heard[0], ["changed"]);
