@@ -19,8 +19,9 @@ test("a first download shows how far it is, and goes on after a cut and a restar
 	await worker.enterPassword(plant);
 	await worker.sees("Download paused: 40%");
 
-	allowPages(3, "hang");
 	await worker.restart();
+	await worker.sees("Download paused: 40%");
+	allowPages(3, "hang");
 	await worker.sees("Downloading the plant's data: 80%");
 	await worker.scan("BULK-4999");
 	await worker.seesError("The plant's data is still downloading");
