@@ -1,4 +1,5 @@
 // Keeps the snapshot fresh, at a pace that a busy plant's server and Wi-Fi can bear.
+import { rowsIn } from "../workingSet/download.js";
 import { joinedChanges } from "../workingSet/joining.js";
 import { cursorAt, nextSnapshot, withNewerOrders } from "../workingSet/snapshot.js";
 import { definitionOf } from "../../../rules/actions/index.js";
@@ -20,7 +21,7 @@ const bookedIds = (actions) => idsOf(actions.filter(({ status }) => status === "
 
 /** The more that a fetch brought, the longer hints wait, so they never set off a storm. */
 function restAfter({ whole, changes }) {
-	const rows = whole ? 0 : Object.values(changes).reduce((sum, { length }) => sum + length, 0);
+	const rows = whole ? 0 : rowsIn(changes);
 	return Math.min(REST_MS.least + rows * REST_MS.perRow, REST_MS.most);
 }
 

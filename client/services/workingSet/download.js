@@ -5,7 +5,8 @@
 // left, and the latest revision that was read in each of the server's epochs.
 import { oneAtATime } from "../queue/oneAtATime.js";
 
-const rowsIn = (changes) => Object.values(changes).reduce((sum, { length }) => sum + length, 0);
+export const rowsIn = (changes) =>
+	Object.values(changes).reduce((sum, { length }) => sum + length, 0);
 
 /** `saved` is the `pages` of savedSnapshot.js. */
 export async function openDownload(saved, snapshot) {
